@@ -1,0 +1,44 @@
+const ES_MODULE_PACKAGES = 'is-network-error|p-limit|p-retry|uuid|yocto-queue';
+const REACT_NATIVE_PACKAGES =
+  '@?react-native|@react-navigation|@notifee|@reduxjs|@shopify|immer|react-redux';
+
+const createNodeProject = (displayName, testMatch) => ({
+  displayName,
+  testMatch,
+  testEnvironment: 'node',
+  modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/preset-env', { targets: { node: 'current' } }]],
+        plugins: ['babel-plugin-transform-import-meta'],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES})`],
+});
+
+module.exports = {
+  testTimeout: 60000,
+  // Each worker holds its own connection pools, and MySQL allows 151 by default.
+  maxWorkers: 3,
+  projects: [
+    {
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      testMatch: [
+        '<rootDir>/__tests__/*.test.js',
+        '<rootDir>/__tests__/{adapters,components,hooks,screens}/**/*.test.js',
+      ],
+      modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+      transformIgnorePatterns: [`node_modules/(?!${REACT_NATIVE_PACKAGES})`],
+    },
+    createNodeProject('node', [
+      '<rootDir>/__tests__/{application,dev,domain,server}/**/*.test.js',
+    ]),
+    createNodeProject('faults', ['<rootDir>/test/faults/**/*.test.js']),
+    createNodeProject('kannel', ['<rootDir>/test/kannel/**/*.test.js']),
+  ],
+};

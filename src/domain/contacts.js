@@ -1,0 +1,35 @@
+import { DomainError } from './errors.js';
+
+export const MAX_CONTACT_COUNT = 5;
+
+/** Throws unless `phoneE164` may join a list that holds `otherContacts`. */
+export const assertContactAllowed = (
+  phoneE164,
+  otherContacts,
+  ownPhoneE164,
+) => {
+  if (phoneE164 === ownPhoneE164) {
+    throw new DomainError(
+      'contactOwnNumber',
+      "phoneE164 is the user's own number",
+      {
+        field: 'phoneE164',
+      },
+    );
+  }
+  if (otherContacts.some(contact => contact.phoneE164 === phoneE164)) {
+    throw new DomainError(
+      'contactDuplicate',
+      'phoneE164 belongs to another contact',
+      {
+        field: 'phoneE164',
+      },
+    );
+  }
+  if (otherContacts.length >= MAX_CONTACT_COUNT) {
+    throw new DomainError(
+      'contactLimitReached',
+      `The account has the maximum of ${MAX_CONTACT_COUNT} contacts`,
+    );
+  }
+};

@@ -1,0 +1,37 @@
+// Converts between a cycle and its API representation.
+import { getCycleState, INITIAL_CYCLE, listStateTransitions } from './cycle.js';
+import { listReminders } from './reminders.js';
+import { formatIsoTime, parseIsoTime } from './time.js';
+
+const convertTimes = (cycle, convertTime) => ({
+  lastCheckInAt: convertTime(cycle.lastCheckInAt),
+  deadlineAt: convertTime(cycle.deadlineAt),
+  graceEndsAt: convertTime(cycle.graceEndsAt),
+  pausedUntil: convertTime(cycle.pausedUntil),
+  lastAlertAt: convertTime(cycle.lastAlertAt),
+  checkInCutoffAt: convertTime(cycle.checkInCutoffAt),
+});
+
+const serializeEntry = entry => ({ ...entry, at: formatIsoTime(entry.at) });
+
+export const serializeCycle = (cycle, settings, now, getUtcOffsetMin) => ({
+  state: getCycleState(cycle, now),
+  stopReason: cycle.stopReason,
+  snoozeCount: cycle.snoozeCount,
+  revision: cycle.revision,
+  serverTime: formatIsoTime(now),
+  stateTransitions: listStateTransitions(cycle, now).map(serializeEntry),
+  reminders: listReminders(cycle, settings, now, getUtcOffsetMin).map(
+    serializeEntry,
+  ),
+  ...convertTimes(cycle, formatIsoTime),
+});
+
+export const deserializeCycle = resource => ({
+  ...INITIAL_CYCLE,
+  ...convertTimes(resource, parseIsoTime),
+  state: resource.state,
+  stopReason: resource.stopReason,
+  snoozeCount: resource.snoozeCount,
+  revision: resource.revision,
+});

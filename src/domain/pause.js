@@ -1,0 +1,35 @@
+import { getCycleState, getCycleTimes, startCycle } from './cycle.js';
+import { DomainError } from './errors.js';
+import { DAY_MS } from './time.js';
+
+/** A paused cycle already holds the deadline that follows its scheduled end. */
+export const pauseCycle = (cycle, settings, durationDays, now) => {
+  const state = getCycleState(cycle, now);
+  if (state === null) {
+    throw new DomainError('notMonitoring', 'Cannot pause: state is null');
+  }
+  if (state === 'Alerted') {
+    throw new DomainError('checkInRequired', 'Cannot pause: state is Alerted');
+  }
+  const pausedUntil = now + durationDays * DAY_MS;
+  return {
+    ...startCycle(cycle, settings, pausedUntil, now),
+    state: 'Paused',
+    pausedUntil,
+    checkInCutoffAt: now,
+  };
+};
+
+/** Returns `now`, or the scheduled end of the pause if that has passed. */
+export const getResumeTime = (cycle, now) => Math.min(cycle.pausedUntil, now);
+
+export const resumeCycle = (cycle, settings, now) => {
+  const resumedAt = getResumeTime(cycle, now);
+  return startCycle(cycle, settings, resumedAt, resumedAt);
+};
+
+/** New settings leave a running cycle alone and shape the one after a pause. */
+export const applySettingsChange = (cycle, settings, now) =>
+  getCycleState(cycle, now) === 'Paused'
+    ? { ...cycle, ...getCycleTimes(cycle.pausedUntil, settings) }
+    : cycle;

@@ -1,0 +1,76 @@
+import {
+  parsePhoneNumberFromString,
+  validatePhoneNumberLength,
+} from 'libphonenumber-js/max';
+
+import { DomainError } from './errors.js';
+
+const MOBILE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
+const VISIBLE_DIGIT_COUNT = 4;
+
+const LENGTH_ERROR_CODES = {
+  INVALID_COUNTRY: 'phoneCountryUnknown',
+  TOO_SHORT: 'phoneTooShort',
+  TOO_LONG: 'phoneTooLong',
+  INVALID_LENGTH: 'phoneLengthInvalid',
+};
+
+// The library stops at a letter, so a typed "O" for "0" would shorten the
+// number to a stranger's wherever a country allows several lengths.
+const LETTER_BESIDE_DIGIT = /\d[a-z]|[a-z]\d/i;
+
+const createPhoneError = (code, cause) =>
+  new DomainError(code, `phoneE164 ${cause}`, { field: 'phoneE164' });
+
+const normalizePhoneInput = (input, defaultCountry) => {
+  const text = input
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  // "00" is written for "+" also where the international prefix is another.
+  return validatePhoneNumberLength(text, defaultCountry)
+    ? text.replace(/^00/, '+')
+    : text;
+};
+
+/**
+ * Returns the E.164 form of a typed, pasted or address-book number, or throws.
+ * `defaultCountry` (ISO 3166-1) applies when `input` has no country code.
+ */
+export const parsePhoneInput = (input, defaultCountry) => {
+  const text = normalizePhoneInput(input, defaultCountry);
+  const lengthError = validatePhoneNumberLength(text, defaultCountry);
+  if (lengthError === 'NOT_A_NUMBER' && /^\+?\d{1,2}$/.test(text)) {
+    throw createPhoneError('phoneTooShort', 'has fewer than 3 digits');
+  }
+  const number = parsePhoneNumberFromString(text, defaultCountry);
+  if (number?.ext) {
+    throw createPhoneError('phoneHasExtension', 'has an extension');
+  }
+  if (LETTER_BESIDE_DIGIT.test(text)) {
+    throw createPhoneError('phoneHasLetters', 'has a letter among its digits');
+  }
+  if (!number?.isPossible()) {
+    throw createPhoneError(
+      LENGTH_ERROR_CODES[lengthError] ?? 'phoneInvalid',
+      `is not a possible phone number (${lengthError})`,
+    );
+  }
+  if (number.getType() === 'PREMIUM_RATE') {
+    throw createPhoneError('phonePremiumRate', 'is a premium-rate number');
+  }
+  return number.number;
+};
+
+/** Returns the display forms, country and SMS capability of `phoneE164`. */
+export const describePhoneNumber = phoneE164 => {
+  const number = parsePhoneNumberFromString(phoneE164);
+  const visibleDigits = number.nationalNumber.slice(-VISIBLE_DIGIT_COUNT);
+  return {
+    country: number.country ?? number.getPossibleCountries()[0] ?? null,
+    formattedNumber: number.formatInternational(),
+    maskedNumber: `+${number.countryCallingCode} ••• ${visibleDigits}`,
+    mayNotReceiveTexts: !MOBILE_TYPES.includes(number.getType()),
+  };
+};

@@ -1,0 +1,15 @@
+export const CYCLE_HOURS_OPTIONS = [12, 24, 48];
+export const GRACE_HOURS_OPTIONS = [1, 3, 6];
+export const REMINDER_LEAD_MIN_OPTIONS = [0, 30, 60];
+export const PAUSE_DAYS_OPTIONS = [1, 2, 3, 4, 5, 6, 7];
+
+export const DEFAULT_SETTINGS = {
+  cycleHours: 24,
+  graceHours: 3,
+  reminderLeadMin: 30,
+  senderName: '',
+  messageBody:
+    "I missed my check-in. Please call me. If I don't answer, send someone to check on me.",
+  recoverySmsEnabled: true,
+  eveningReminderEnabled: true,
+};

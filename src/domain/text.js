@@ -1,0 +1,64 @@
+import { parseDigits } from 'libphonenumber-js/max';
+
+import { DomainError } from './errors.js';
+
+export const TEXT_LIMITS = {
+  name: { minLength: 1, maxLength: 30 },
+  senderName: { minLength: 1, maxLength: 20 },
+  messageBody: { minLength: 10, maxLength: 200 },
+};
+
+export const SIGN_IN_CODE_LENGTH = 6;
+
+// Whitespace plus the zero-width and direction marks that surround pasted text.
+// \p{Cf} is too wide: it includes the tag characters that end some flag emoji.
+const PADDING =
+  '[\\s\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2060\\u2066-\\u2069]';
+const OUTER_PADDING = new RegExp(
+  `^${PADDING}+|(?<!${PADDING})${PADDING}+$`,
+  'g',
+);
+const UNSENDABLE_CHARACTER = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
+
+export const normalizeText = text =>
+  text.normalize('NFC').replace(/\r\n?/g, '\n').replace(OUTER_PADDING, '');
+
+/** Counts the Unicode code points of `text` after normalization. */
+export const countCharacters = text => [...normalizeText(text)].length;
+
+/** Returns the normalized `text` of a TEXT_LIMITS `field`, or throws. */
+export const parseTextField = (field, text) => {
+  const { minLength, maxLength } = TEXT_LIMITS[field];
+  const length = countCharacters(text);
+  if (length < minLength || length > maxLength) {
+    throw new DomainError(
+      length < minLength ? 'textTooShort' : 'textTooLong',
+      `${field} has ${length} characters; expected ${minLength} to ${maxLength}`,
+      { field },
+    );
+  }
+  const normalizedText = normalizeText(text);
+  if (UNSENDABLE_CHARACTER.test(normalizedText)) {
+    throw new DomainError(
+      'textInvalidCharacter',
+      `${field} contains a control character or an unpaired surrogate`,
+      { field },
+    );
+  }
+  return normalizedText;
+};
+
+const EMBEDDED_CODE = new RegExp(`(?<!\\d)\\d{${SIGN_IN_CODE_LENGTH}}(?!\\d)`);
+
+/** Returns the code in `input`: digits with any separators, or the whole SMS. */
+export const parseSignInCode = input => {
+  const code = input.match(EMBEDDED_CODE)?.[0] ?? parseDigits(input);
+  if (code.length !== SIGN_IN_CODE_LENGTH) {
+    throw new DomainError(
+      'codeMalformed',
+      `code has ${code.length} digits; expected ${SIGN_IN_CODE_LENGTH}`,
+      { field: 'code' },
+    );
+  }
+  return code;
+};

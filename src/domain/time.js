@@ -1,0 +1,10 @@
+// Every time in the domain is a count of milliseconds since the Unix epoch.
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const formatIsoTime = time =>
+  time === null ? null : new Date(time).toISOString();
+
+export const parseIsoTime = isoTime => (isoTime ? Date.parse(isoTime) : null);
