@@ -1,0 +1,11 @@
+import { AppState } from 'react-native';
+
+export const createAppState = () => ({
+  isActive: () => AppState.currentState === 'active',
+  subscribe: listener => {
+    const subscription = AppState.addEventListener('change', state =>
+      listener(state === 'active'),
+    );
+    return () => subscription.remove();
+  },
+});
