@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { AppRegistry } from 'react-native';
+import appConfig from './app.json';
+import { createAddressBook } from './src/adapters/addressBook.js';
+import { createApiClient } from './src/adapters/apiClient.js';
+import { createAppState } from './src/adapters/appState.js';
+import {
+  registerBackgroundFetchTask,
+  scheduleBackgroundFetch,
+} from './src/adapters/backgroundFetch.js';
+import { getApiUrl } from './src/adapters/buildSettings.js';
+import { createClock } from './src/adapters/clock.js';
+import { createKeychain } from './src/adapters/keychain.js';
+import { createNetwork } from './src/adapters/network.js';
+import { Pager } from './src/adapters/Pager.js';
+import { createPushGateway } from './src/adapters/pushGateway.js';
+import { createShareSheet } from './src/adapters/shareSheet.js';
+import { createStorage } from './src/adapters/storage.js';
+import { createWidget, registerWidgetTask } from './src/adapters/widget.js';
+import App from './src/App.js';
+import { startApp } from './src/application/lifecycle.js';
+import { createAppStore } from './src/application/store.js';
+import { synchronize } from './src/application/sync.js';
+
+const apiClient = createApiClient({ apiUrl: getApiUrl(), fetch });
+const adapters = {
+  addressBook: createAddressBook(),
+  apiClient,
+  appState: createAppState(),
+  clock: createClock(),
+  keychain: createKeychain(),
+  network: createNetwork(),
+  Pager,
+  pushGateway: createPushGateway({ apiClient }),
+  shareSheet: createShareSheet(),
+  storage: createStorage(),
+  widget: createWidget(),
+};
+const store = createAppStore(adapters);
+
+const runSync = async () => {
+  await store.dispatch(synchronize());
+};
+
+const Root = () => {
+  useEffect(() => {
+    scheduleBackgroundFetch(runSync);
+  }, []);
+  return <App store={store} adapters={adapters} />;
+};
+
+// Headless tasks and notification actions load this file but never mount Root.
+store.dispatch(startApp());
+registerBackgroundFetchTask(runSync);
+registerWidgetTask(runSync);
+AppRegistry.registerComponent(appConfig.name, () => Root);

@@ -1,0 +1,25 @@
+import PushNotificationIOS from '@react-native-community/push-notification-ios';
+
+// iOS calls neither listener while APNs is unreachable.
+const REGISTRATION_TIMEOUT_MS = 3000;
+
+/**
+ * Resolves to the APNs device token, or to null if registration fails or times
+ * out. Shows the permission prompt unless the user has already answered it.
+ */
+export const requestApnsToken = () =>
+  new Promise(resolve => {
+    const settleRequest = deviceToken => {
+      clearTimeout(timeoutId);
+      PushNotificationIOS.removeEventListener('register');
+      PushNotificationIOS.removeEventListener('registrationError');
+      resolve(deviceToken);
+    };
+    const failRequest = () => settleRequest(null);
+    const timeoutId = setTimeout(failRequest, REGISTRATION_TIMEOUT_MS);
+
+    PushNotificationIOS.addEventListener('register', settleRequest);
+    PushNotificationIOS.addEventListener('registrationError', failRequest);
+    // This is the library's only call to registerForRemoteNotifications.
+    PushNotificationIOS.requestPermissions().catch(failRequest);
+  });

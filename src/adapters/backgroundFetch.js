@@ -1,0 +1,36 @@
+import BackgroundFetch from 'react-native-background-fetch';
+
+const FETCH_INTERVAL_MIN = 15;
+
+const finishTask = taskId => BackgroundFetch.finish(taskId);
+
+const runTask = (taskId, runSync) =>
+  runSync().finally(() => finishTask(taskId));
+
+/** Registers `runSync` for fetch events that Android sends with the app closed. */
+export const registerBackgroundFetchTask = runSync =>
+  BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
+    timeout ? finishTask(taskId) : runTask(taskId, runSync),
+  );
+
+/**
+ * Asks the OS to call `runSync` periodically. Must not be called from a headless
+ * task: on Android it reschedules the job, which ends the running task.
+ */
+export const scheduleBackgroundFetch = async runSync => {
+  try {
+    await BackgroundFetch.configure(
+      {
+        minimumFetchInterval: FETCH_INTERVAL_MIN,
+        enableHeadless: true,
+        startOnBoot: true,
+        stopOnTerminate: false,
+      },
+      taskId => runTask(taskId, runSync),
+      finishTask,
+    );
+  } catch (error) {
+    // iOS rejects while Background App Refresh is off. No alert depends on it.
+    console.warn('BackgroundFetch.configure failed:', error.message);
+  }
+};

@@ -1,0 +1,1 @@
+export const createClock = () => ({ now: () => Date.now() });

@@ -1,0 +1,23 @@
+import { AppRegistry, NativeModules } from 'react-native';
+
+const SYNC_TASK_NAME = 'StillwellWidgetSync';
+
+export const createWidget = () => {
+  const { StillwellWidget } = NativeModules;
+  return {
+    saveToken: widgetToken => StillwellWidget.saveToken(widgetToken),
+    hasToken: () => StillwellWidget.hasToken(),
+    // A check-in that the widget sends after writtenAt overrides hasUnsentCheckIn.
+    writeSnapshot: snapshot =>
+      StillwellWidget.writeSnapshot(
+        JSON.stringify({ ...snapshot, writtenAt: Date.now() }),
+      ),
+    listOperations: () => StillwellWidget.listOperations(),
+    removeOperation: id => StillwellWidget.removeOperation(id),
+    clear: () => StillwellWidget.clear(),
+  };
+};
+
+/** Registers `runSync` as the task that the Android widget starts after a tap. */
+export const registerWidgetTask = runSync =>
+  AppRegistry.registerHeadlessTask(SYNC_TASK_NAME, () => runSync);
