@@ -1,0 +1,10 @@
+<?xml version="1.0" encoding="utf-8"?>
+<ripple xmlns:android="http://schemas.android.com/apk/res/android"
+    android:color="#66ffffff">
+    <item>
+        <shape>
+            <solid android:color="@color/primary" />
+            <corners android:radius="12dp" />
+        </shape>
+    </item>
+</ripple>
