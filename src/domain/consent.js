@@ -1,3 +1,5 @@
+import { stopMonitoring } from './cycle.js';
+
 // An ISO date, so that string order is release order. Change it together with
 // CONSENT_DATA_CATEGORIES; every user must then agree again.
 export const CONSENT_VERSION = '2027-01-07';
@@ -27,3 +29,16 @@ export const isConsentCurrent = (consent, requiredVersion) =>
   consent !== null &&
   consent.withdrawnAt === null &&
   consent.version >= requiredVersion;
+
+export const isAwaitingConsent = ({ stopReason }) =>
+  stopReason === 'consentRequired' || stopReason === 'consentOutdated';
+
+/** Returns `cycle` stopped if `consent` is older than `requiredVersion`. */
+export const enforceConsentVersion = (cycle, consent, requiredVersion, now) => {
+  if (isAwaitingConsent(cycle) || isConsentCurrent(consent, requiredVersion)) {
+    return cycle;
+  }
+  const isSetUp = cycle.stopReason !== 'setupIncomplete';
+  const stopReason = isSetUp ? 'consentOutdated' : 'consentRequired';
+  return stopMonitoring(cycle, stopReason, now);
+};

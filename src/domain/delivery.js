@@ -6,7 +6,8 @@ import { MINUTE_MS } from './time.js';
 export const MAX_ATTEMPT_COUNT = 4;
 export const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 
-export const SMS_KINDS = ['alert', 'recovery', 'notice', 'test', 'consent'];
+// recovery is "all is well"; stopped tells the user that monitoring has stopped.
+export const SMS_KINDS = ['alert', 'recovery', 'notice', 'test', 'stopped'];
 export const DELIVERY_STATUSES = ['queued', 'sent', 'delivered', 'failed'];
 
 export const createDelivery = now => ({
@@ -25,6 +26,10 @@ export const createDelivery = now => ({
 
 export const isDeliveryAccepted = ({ status }) =>
   status === 'sent' || status === 'delivered';
+
+/** A held delivery is an "all is well" that waits for the result of its alert. */
+export const isDeliveryHeld = ({ status, nextAttemptAt }) =>
+  status === 'queued' && nextAttemptAt === null;
 
 /** "All is well" follows an alert that is over and did or may have arrived. */
 export const isRecoveryDue = alert =>

@@ -1,9 +1,15 @@
 import {
+  getCountries,
+  getCountryCallingCode,
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
 } from 'libphonenumber-js/max';
 
 import { DomainError } from './errors.js';
+
+export const CALLING_CODES_BY_COUNTRY = Object.fromEntries(
+  getCountries().map(country => [country, getCountryCallingCode(country)]),
+);
 
 const MOBILE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 const VISIBLE_DIGIT_COUNT = 4;

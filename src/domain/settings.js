@@ -1,3 +1,5 @@
+import { DomainError } from './errors.js';
+
 export const CYCLE_HOURS_OPTIONS = [12, 24, 48];
 export const GRACE_HOURS_OPTIONS = [1, 3, 6];
 export const REMINDER_LEAD_MIN_OPTIONS = [0, 30, 60];
@@ -12,4 +14,13 @@ export const DEFAULT_SETTINGS = {
     "I missed my check-in. Please call me. If I don't answer, send someone to check on me.",
   recoverySmsEnabled: true,
   eveningReminderEnabled: true,
+};
+
+/** Every SMS to a contact names the sender, so the name is saved first. */
+export const assertSenderNameSet = ({ senderName }) => {
+  if (senderName === '') {
+    throw new DomainError('senderNameRequired', 'senderName is not set', {
+      field: 'senderName',
+    });
+  }
 };

@@ -24,3 +24,6 @@ export const buildSignInCodeText = (code, validityMin) =>
 
 export const CONSENT_OUTDATED_TEXT =
   'Stillwell has stopped monitoring because its privacy terms changed. Your contacts will not be texted. Open the app and give your consent to start again.';
+
+export const LAST_CONTACT_REMOVED_TEXT =
+  'Stillwell has stopped monitoring because your only contact asked to be removed. Open the app and add a contact to start again.';

@@ -1,0 +1,71 @@
+import { DomainError, SECOND_MS } from '@stillwell/domain';
+import Fastify, { LogController } from 'fastify';
+
+import { registerAccountRoutes } from './routes/account.js';
+import { registerAuthRoutes } from './routes/auth.js';
+import { addAuthentication } from './routes/authentication.js';
+import { registerConsentRoutes } from './routes/consent.js';
+import { registerContactRemovalRoutes } from './routes/contactRemovals.js';
+import { registerContactRoutes } from './routes/contacts.js';
+import { registerCycleRoutes } from './routes/cycle.js';
+import { handleError } from './routes/errorHandler.js';
+import { registerEventRoutes } from './routes/events.js';
+import { registerHealthRoutes } from './routes/health.js';
+import { addOpenApi } from './routes/openApi.js';
+import { registerPushTokenRoutes } from './routes/pushToken.js';
+import { registerReceiptRoutes } from './routes/receipts.js';
+import { registerSettingsRoutes } from './routes/settings.js';
+import { registerSmsRoutes } from './routes/sms.js';
+
+const MAX_BODY_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+
+const ROUTE_PLUGINS = [
+  registerAuthRoutes,
+  registerConsentRoutes,
+  registerAccountRoutes,
+  registerSettingsRoutes,
+  registerContactRoutes,
+  registerContactRemovalRoutes,
+  registerCycleRoutes,
+  registerEventRoutes,
+  registerSmsRoutes,
+  registerReceiptRoutes,
+  registerPushTokenRoutes,
+  registerHealthRoutes,
+];
+
+// Many HTTP clients send the JSON content type on requests without a body.
+const allowEmptyJsonBody = app => {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null) : parseJson(request, body, done),
+  );
+};
+
+/** `context` is {db, clock, smsSender, config, logger, metrics, scheduler}. */
+export const buildApp = async context => {
+  const app = Fastify({
+    loggerInstance: context.logger,
+    // A receipt's query string can hold a phone number.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: context.config.trustedProxies,
+    frameworkErrors: handleError,
+    // Coercion would store a null as 0 or false.
+    ajv: { customOptions: { coerceTypes: false, removeAdditional: false } },
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new DomainError('notFound', 'No route has this method and path');
+  });
+  allowEmptyJsonBody(app);
+  addAuthentication(app, context);
+  await addOpenApi(app);
+  ROUTE_PLUGINS.forEach(plugin => app.register(plugin, { context }));
+  return app;
+};

@@ -1,0 +1,125 @@
+// Each function handles one batch and returns true if more rows may be due.
+import { DAY_MS } from '@stillwell/domain';
+import { and, eq, inArray, isNull, lte, notInArray } from 'drizzle-orm';
+
+import { runTransaction } from '../db/client.js';
+import {
+  deliveries,
+  devices,
+  events,
+  rateLimits,
+  signInCodes,
+  users,
+} from '../db/schema.js';
+import { lockCycles } from './accounts.js';
+import { queryHistoryEvents } from './history.js';
+
+export const UNCONSENTED_RETENTION_MS = 7 * DAY_MS;
+export const PURGE_INTERVAL_MS = 7 * DAY_MS;
+const IDEMPOTENCY_RETENTION_MS = 30 * DAY_MS;
+const DELIVERY_RETENTION_MS = 90 * DAY_MS;
+const UNUSED_DEVICE_RETENTION_MS = 400 * DAY_MS;
+const USER_BATCH_SIZE = 100;
+const ROW_BATCH_SIZE = 1000;
+
+const selectDueUsers = (db, dueColumn, now) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(lte(dueColumn, now))
+    .orderBy(dueColumn)
+    .limit(USER_BATCH_SIZE);
+
+/** Erases deleted and never-consented accounts; foreign keys cascade. */
+export const eraseDueAccounts = async ({ db, clock }) => {
+  const now = clock.now();
+  const userIds = (await selectDueUsers(db, users.eraseAt, now)).map(
+    ({ id }) => id,
+  );
+  if (userIds.length > 0) {
+    await runTransaction(db, async tx => {
+      await lockCycles(tx, userIds);
+      await tx
+        .delete(users)
+        .where(and(inArray(users.id, userIds), lte(users.eraseAt, now)));
+    });
+  }
+  return userIds.length === USER_BATCH_SIZE;
+};
+
+const purgeEvents = async (tx, userId, now) => {
+  const history = await queryHistoryEvents(tx, { userId });
+  await tx.delete(events).where(
+    and(
+      eq(events.userId, userId),
+      lte(events.createdAt, now - IDEMPOTENCY_RETENTION_MS),
+      notInArray(
+        events.id,
+        history.map(({ id }) => id),
+      ),
+    ),
+  );
+};
+
+// Committed before the purge, so that no check-in waits for a user row's lock.
+const claimUsersToPurge = (db, now) =>
+  runTransaction(db, async tx => {
+    const rows = await selectDueUsers(tx, users.nextPurgeAt, now).for(
+      'update',
+      {
+        skipLocked: true,
+      },
+    );
+    const userIds = rows.map(({ id }) => id);
+    await tx
+      .update(users)
+      .set({ nextPurgeAt: now + PURGE_INTERVAL_MS })
+      .where(inArray(users.id, userIds));
+    return userIds;
+  });
+
+/** Purges the old events, finished SMS and unused devices of due accounts. */
+export const purgeDueAccounts = async ({ db, clock }) => {
+  const now = clock.now();
+  const userIds = await claimUsersToPurge(db, now);
+  if (userIds.length === 0) {
+    return false;
+  }
+  await runTransaction(db, async tx => {
+    for (const userId of userIds) {
+      await purgeEvents(tx, userId, now);
+    }
+    await tx
+      .delete(deliveries)
+      .where(
+        and(
+          inArray(deliveries.userId, userIds),
+          isNull(deliveries.nextAttemptAt),
+          lte(deliveries.updatedAt, now - DELIVERY_RETENTION_MS),
+        ),
+      );
+    await tx
+      .delete(devices)
+      .where(
+        and(
+          inArray(devices.userId, userIds),
+          lte(devices.lastUsedAt, now - UNUSED_DEVICE_RETENTION_MS),
+        ),
+      );
+  });
+  return userIds.length === USER_BATCH_SIZE;
+};
+
+export const purgeExpiredRows = ({ db, clock }) =>
+  runTransaction(db, async tx => {
+    let hasMoreRows = false;
+    for (const table of [rateLimits, signInCodes]) {
+      const [{ affectedRows }] = await tx
+        .delete(table)
+        .where(lte(table.expiresAt, clock.now()))
+        .orderBy(table.expiresAt)
+        .limit(ROW_BATCH_SIZE);
+      hasMoreRows ||= affectedRows === ROW_BATCH_SIZE;
+    }
+    return hasMoreRows;
+  });

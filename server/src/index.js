@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+
+import { createApnsPushGateway } from './adapters/apnsPushGateway.js';
+import { createHttpSmsSender } from './adapters/httpSmsSender.js';
+import { readConfig } from './config.js';
+import { assertMigrated } from './db/migrator.js';
+import { createLogger } from './logger.js';
+import { buildMetricsApp } from './metrics.js';
+import { runCommand } from './runCommand.js';
+import { createServer } from './server.js';
+
+runCommand(async () => {
+  const config = readConfig(process.env);
+  const pushGateway = config.apns && createApnsPushGateway(config.apns);
+  const { app, scheduler, context, close } = await createServer({
+    config,
+    clock: { now: Date.now },
+    smsSender: createHttpSmsSender(config.smsGateway),
+    pushGateway,
+    logger: createLogger(config),
+  });
+  await assertMigrated(context.db);
+
+  const metricsApp = config.metricsPort
+    ? buildMetricsApp(context.metrics)
+    : null;
+  await metricsApp?.listen({
+    host: config.metricsHost,
+    port: config.metricsPort,
+  });
+  await app.listen({ host: config.host, port: config.port });
+  scheduler.start();
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  app.log.info('Finishing the requests and sends in flight');
+  await metricsApp?.close();
+  await close();
+  await pushGateway?.close();
+});

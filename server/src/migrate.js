@@ -1,0 +1,8 @@
+import { readDatabaseUrl } from './config.js';
+import { applyMigrations } from './db/migrator.js';
+import { runCommand } from './runCommand.js';
+
+runCommand(async () => {
+  await applyMigrations(readDatabaseUrl(process.env));
+  console.log('The database schema is up to date.');
+});

@@ -1,0 +1,93 @@
+import { listContacts } from '../application/contactList.js';
+import {
+  addContact,
+  deleteContact,
+  resendNotice,
+  updateContact,
+} from '../application/contacts.js';
+import {
+  allowNull,
+  BOOLEAN,
+  COUNTRY,
+  createArraySchema,
+  createObjectSchema,
+  createPatchSchema,
+  createTextSchema,
+  DELIVERY_STATUS,
+  EMPTY_RESPONSE,
+  ID_PARAMS,
+  PHONE_INPUT,
+  STRING,
+  TIME,
+} from './schemas.js';
+
+const contact = createObjectSchema({
+  id: STRING,
+  name: STRING,
+  phoneE164: STRING,
+  noticeSentAt: allowNull(TIME),
+  createdAt: TIME,
+  noticeStatus: DELIVERY_STATUS,
+  lastSmsStatus: DELIVERY_STATUS,
+  mayNotReceiveTexts: BOOLEAN,
+});
+
+const fields = { name: createTextSchema('name'), phoneE164: PHONE_INPUT };
+
+const listSchema = {
+  summary: 'List the contacts, oldest first',
+  response: { 200: createArraySchema(contact) },
+};
+
+const addSchema = {
+  summary: "Add a contact and send the notice; country defaults to the user's",
+  body: createObjectSchema(fields, { country: COUNTRY }),
+  response: { 200: contact },
+};
+
+const updateSchema = {
+  summary: 'Change a contact; a new number gets the notice',
+  params: ID_PARAMS,
+  body: createPatchSchema({ ...fields, country: COUNTRY }),
+  response: { 200: contact },
+};
+
+const deleteSchema = {
+  summary: 'Delete a contact; deleting the last one stops monitoring',
+  params: ID_PARAMS,
+  response: EMPTY_RESPONSE,
+};
+
+const noticeSchema = {
+  summary: 'Send the notice again',
+  params: ID_PARAMS,
+  response: { 200: contact },
+};
+
+export const registerContactRoutes = async (app, { context }) => {
+  app.get('/contacts', { schema: listSchema }, ({ userId }) =>
+    listContacts(context, userId),
+  );
+  app.post('/contacts', { schema: addSchema }, ({ userId, body, ip }) =>
+    addContact(context, userId, body, ip),
+  );
+  app.patch(
+    '/contacts/:id',
+    { schema: updateSchema },
+    ({ userId, params, body, ip }) =>
+      updateContact(context, userId, params.id, body, ip),
+  );
+  app.delete(
+    '/contacts/:id',
+    { schema: deleteSchema },
+    async ({ userId, params }, reply) => {
+      await deleteContact(context, userId, params.id);
+      reply.code(204);
+    },
+  );
+  app.post(
+    '/contacts/:id/notice',
+    { schema: noticeSchema },
+    ({ userId, params, ip }) => resendNotice(context, userId, params.id, ip),
+  );
+};

@@ -1,0 +1,39 @@
+import { listHistory } from '../application/history.js';
+import {
+  allowNull,
+  createArraySchema,
+  createEnumSchema,
+  createObjectSchema,
+  DELIVERY_STATUS,
+  INTEGER,
+  STRING,
+  TIME,
+} from './schemas.js';
+
+const alertDelivery = createObjectSchema({
+  id: STRING,
+  contactId: allowNull(STRING),
+  contactName: STRING,
+  status: DELIVERY_STATUS,
+  attempts: INTEGER,
+  recoveryStatus: allowNull(DELIVERY_STATUS),
+});
+
+const event = createObjectSchema({
+  id: STRING,
+  type: createEnumSchema(['checkIn', 'snooze', 'alert', 'pause', 'resume']),
+  at: TIME,
+  source: createEnumSchema(['app', 'widget', 'server']),
+  deliveries: createArraySchema(alertDelivery),
+});
+
+const schema = {
+  summary: 'List the last 60 events, newest first',
+  response: { 200: createArraySchema(event) },
+};
+
+export const registerEventRoutes = async (app, { context }) => {
+  app.get('/events', { schema }, request =>
+    listHistory(context, request.userId),
+  );
+};

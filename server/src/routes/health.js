@@ -1,0 +1,13 @@
+import { checkHealth } from '../application/health.js';
+import { NO_TOKEN } from './authentication.js';
+import { createObjectSchema, STRING } from './schemas.js';
+
+const schema = {
+  summary: 'Answer 503 when the database or the scheduler is not working',
+  security: NO_TOKEN,
+  response: { 200: createObjectSchema({ status: STRING }) },
+};
+
+export const registerHealthRoutes = async (app, { context }) => {
+  app.get('/health', { schema }, () => checkHealth(context));
+};

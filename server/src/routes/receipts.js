@@ -1,0 +1,25 @@
+import formBody from '@fastify/formbody';
+
+import { recordReceipt } from '../application/receipts.js';
+import { NO_TOKEN } from './authentication.js';
+import { createObjectSchema, EMPTY_RESPONSE, ID } from './schemas.js';
+
+const schema = {
+  summary: "Take the SMS gateway's delivery receipt, as query, form or JSON",
+  security: NO_TOKEN,
+  params: createObjectSchema({ id: ID, leaseCount: ID, signature: ID }),
+  response: EMPTY_RESPONSE,
+};
+
+export const registerReceiptRoutes = async (app, { context }) => {
+  await app.register(formBody);
+  app.route({
+    method: ['GET', 'POST'],
+    url: '/sms/receipts/:id/:leaseCount/:signature',
+    schema,
+    handler: async ({ params, query, body }, reply) => {
+      await recordReceipt(context, params, { ...query, ...body });
+      reply.code(204);
+    },
+  });
+};

@@ -1,0 +1,55 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { SECOND_MS } from '@stillwell/domain';
+
+import { createJobs } from './jobs.js';
+
+const ERROR_DELAY_MS = SECOND_MS;
+const STALL_THRESHOLD_MS = 30 * SECOND_MS;
+
+export const createScheduler = context => {
+  const { clock, logger, metrics } = context;
+  const jobs = createJobs(context);
+  const lastSuccessTimes = new Map(jobs.map(job => [job, clock.now()]));
+  const stopController = new AbortController();
+  let loops = [];
+
+  const reportError = (job, error) => {
+    logger.error({ err: error, job: job.name }, 'Scheduler job failed');
+    metrics.jobErrors.inc({ task: job.name });
+  };
+
+  const runLoop = async job => {
+    const signal = AbortSignal.any([stopController.signal]);
+    while (!signal.aborted) {
+      let delayMs;
+      try {
+        delayMs = (await job.runPass()) ? 0 : job.intervalMs;
+        lastSuccessTimes.set(job, clock.now());
+      } catch (error) {
+        reportError(job, error);
+        delayMs = Math.max(job.intervalMs, ERROR_DELAY_MS);
+      }
+      // The rejection is the abort, which ends the loop.
+      await sleep(delayMs, null, { signal }).catch(() => {});
+    }
+    await job.stop?.().catch(error => reportError(job, error));
+  };
+
+  return {
+    start: () => {
+      loops = jobs.map(runLoop);
+    },
+    /** Resolves when the sends in flight have finished and are recorded. */
+    stop: async () => {
+      stopController.abort();
+      await Promise.all(loops);
+    },
+    listStalledJobs: () =>
+      jobs
+        .filter(
+          job => clock.now() - lastSuccessTimes.get(job) > STALL_THRESHOLD_MS,
+        )
+        .map(({ name }) => name),
+  };
+};
