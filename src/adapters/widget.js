@@ -12,6 +12,11 @@ export const createWidget = () => {
       StillwellWidget.writeSnapshot(
         JSON.stringify({ ...snapshot, writtenAt: Date.now() }),
       ),
+    // Resolves to the widget's last {accountId, cycle, writtenAt}, or to null.
+    readCycle: async () => {
+      const json = await StillwellWidget.readResponse();
+      return json ? JSON.parse(json) : null;
+    },
     listOperations: () => StillwellWidget.listOperations(),
     removeOperation: id => StillwellWidget.removeOperation(id),
     clear: () => StillwellWidget.clear(),
