@@ -1,6 +1,8 @@
 import {
   getCountries,
   getCountryCallingCode,
+  isPossiblePhoneNumber,
+  isValidPhoneNumber,
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
 } from 'libphonenumber-js/max';
@@ -23,7 +25,7 @@ const LENGTH_ERROR_CODES = {
 
 // The library stops at a letter, so a typed "O" for "0" would shorten the
 // number to a stranger's wherever a country allows several lengths.
-const LETTER_BESIDE_DIGIT = /\d[a-z]|[a-z]\d/i;
+const LETTER_BESIDE_DIGIT = /\d[\p{Lu}\p{Ll}]|[\p{Lu}\p{Ll}]\d/u;
 
 const createPhoneError = (code, cause) =>
   new DomainError(code, `phoneE164 ${cause}`, { field: 'phoneE164' });
@@ -35,8 +37,10 @@ const normalizePhoneInput = (input, defaultCountry) => {
     .replace(/\s+/g, ' ')
     .trim();
   // "00" is written for "+" also where the international prefix is another.
-  return validatePhoneNumberLength(text, defaultCountry)
-    ? text.replace(/^00/, '+')
+  const internationalText = text.replace(/^00/, '+');
+  return !isValidPhoneNumber(text, defaultCountry) &&
+    isPossiblePhoneNumber(internationalText)
+    ? internationalText
     : text;
 };
 
