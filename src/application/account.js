@@ -1,0 +1,67 @@
+import { getDeviceTimeZone } from '../deviceLocale.js';
+import { resetLocalAccount, signOutLocally } from './localAccount.js';
+import { sendRequest } from './requests.js';
+import { selectPendingOperations, selectUser } from './selectors.js';
+import { removeOperations } from './storedSlice.js';
+import { synchronize, synchronizeOrThrow } from './sync.js';
+
+export const requestSignInCode =
+  phoneE164 =>
+  (dispatch, getState, { apiClient }) =>
+    apiClient.sendRequest({
+      method: 'POST',
+      path: '/auth/code',
+      body: { phoneE164 },
+    });
+
+export const signIn =
+  (phoneE164, code) =>
+  async (dispatch, getState, { apiClient, keychain, memory }) => {
+    const { token, user } = await apiClient.sendRequest({
+      method: 'POST',
+      path: '/auth/verify',
+      body: { phoneE164, code, timezone: getDeviceTimeZone() },
+    });
+    await keychain.saveToken(token);
+    memory.token = token;
+    await dispatch(
+      resetLocalAccount({ id: user.id, phoneE164: user.phoneE164 }),
+    );
+    await dispatch(synchronize());
+  };
+
+export const signOut = () => async dispatch => {
+  await dispatch(synchronizeOrThrow());
+  await dispatch(sendRequest({ method: 'DELETE', path: '/auth/token' }));
+  await dispatch(signOutLocally());
+};
+
+const requestErasure =
+  path =>
+  async (dispatch, getState, { pushGateway, widget }) => {
+    await dispatch(synchronizeOrThrow());
+    await dispatch(sendRequest({ method: 'POST', path }));
+    dispatch(
+      removeOperations(selectPendingOperations(getState()).map(({ id }) => id)),
+    );
+    await Promise.allSettled([widget.clear(), pushGateway.unregister()]);
+  };
+
+export const withdrawConsent = () => async (dispatch, getState) => {
+  try {
+    await dispatch(requestErasure('/consent/withdraw'));
+    await dispatch(resetLocalAccount({ ...selectUser(getState()) }));
+  } finally {
+    // Also after a lost response: Home must not stay Active if monitoring stopped.
+    await dispatch(synchronize());
+  }
+};
+
+export const deleteAccount = () => async dispatch => {
+  try {
+    await dispatch(requestErasure('/account/deletion'));
+    await dispatch(signOutLocally());
+  } finally {
+    await dispatch(synchronize());
+  }
+};

@@ -1,0 +1,100 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { isRepeatedCheckIn, isRepeatedSnooze } from '@stillwell/domain';
+
+import {
+  describeUnsentConsequence,
+  describeUnsentOperation,
+  OPERATION_NAMES,
+} from '../wording/operations.js';
+import { reportError } from './notices.js';
+import { loadState, saveState } from './persistence.js';
+import { setToast, updateRuntime } from './runtimeSlice.js';
+import {
+  selectClockOffset,
+  selectConfirmedCycle,
+  selectDisplayedCycle,
+  selectIsAppActive,
+  selectPendingOperations,
+  selectUser,
+} from './selectors.js';
+import { addOperation } from './storedSlice.js';
+import { synchronize } from './sync.js';
+
+const CONFIRMATIONS = {
+  checkIn: 'Checked in. Thank you.',
+  snooze: 'Snoozed for 1 hour.',
+};
+
+const isRepeatedTap = (state, kind, at) => {
+  const previousAt = state.runtime.lastTapTimes[kind] ?? null;
+  return kind === 'snooze'
+    ? isRepeatedSnooze(previousAt, at)
+    : isRepeatedCheckIn(previousAt, at) &&
+        selectDisplayedCycle(state)?.state !== 'Paused';
+};
+
+const queueOperation =
+  kind =>
+  (dispatch, getState, { clock }) => {
+    const state = getState();
+    const at = clock.now();
+    if (!isRepeatedTap(state, kind, at)) {
+      dispatch(
+        addOperation({
+          id: nanoid(),
+          kind,
+          at,
+          source: 'app',
+          accountId: selectUser(state).id,
+        }),
+      );
+      dispatch(
+        updateRuntime({
+          lastTapTimes: { ...state.runtime.lastTapTimes, [kind]: at },
+        }),
+      );
+    }
+    const message = state.runtime.isOnline
+      ? CONFIRMATIONS[kind]
+      : `Your ${OPERATION_NAMES[kind]} is saved. It will be sent when you are online.`;
+    dispatch(setToast({ message }));
+  };
+
+/** Syncs, and tells the user if an operation is still unsent afterwards. */
+const sendQueue = async (dispatch, getState, { clock, pushGateway }) => {
+  const error = await dispatch(synchronize());
+  const state = getState();
+  const [operation] = selectPendingOperations(state).slice(-1);
+  if (!error || !operation) {
+    return;
+  }
+  const title = describeUnsentOperation(operation);
+  if (!selectIsAppActive(state)) {
+    const now = clock.now() + selectClockOffset(state);
+    await pushGateway.showNotice({
+      title,
+      body: describeUnsentConsequence(selectConfirmedCycle(state), now),
+    });
+  } else if (state.runtime.isOnline) {
+    dispatch(
+      setToast({
+        message: `${title}.`,
+        isError: true,
+        operationId: operation.id,
+        onRetry: () => dispatch(sendQueue),
+      }),
+    );
+  }
+};
+
+/** Records a tap of `kind`, checkIn or snooze, from a screen or a notification. */
+export const recordTap = kind => async (dispatch, getState) => {
+  await dispatch(loadState());
+  if (!selectUser(getState())) {
+    await dispatch(reportError({ code: 'unauthorized' }));
+    return;
+  }
+  dispatch(queueOperation(kind));
+  await dispatch(saveState());
+  await dispatch(sendQueue);
+};

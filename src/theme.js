@@ -1,0 +1,51 @@
+export const colors = {
+  background: '#0f172a',
+  card: '#1e293b',
+  border: '#334155',
+  controlBorder: '#7c8ba1',
+  text: '#f8fafc',
+  secondaryText: '#cbd5e1',
+  mutedText: '#94a3b8',
+  primary: '#2563eb',
+  danger: '#dc2626',
+  link: '#93c5fd',
+  success: '#34d399',
+  warning: '#fde047',
+  error: '#fca5a5',
+  backdrop: 'rgba(2, 6, 23, 0.85)',
+};
+
+export const stateColors = {
+  Active: { foreground: '#34d399', background: '#064e3b' },
+  Due: { foreground: '#fde047', background: '#713f12' },
+  InGrace: { foreground: '#fdba74', background: '#7c2d12' },
+  Alerted: { foreground: '#fecaca', background: '#991b1b' },
+  Paused: { foreground: '#bfdbfe', background: '#1e3a8a' },
+};
+
+export const cardTones = {
+  neutral: { backgroundColor: colors.card, borderColor: colors.border },
+  warning: { backgroundColor: '#3b2a0c', borderColor: '#a16207' },
+  danger: { backgroundColor: '#3f1518', borderColor: '#b91c1c' },
+};
+
+export const spacing = { tiny: 4, small: 8, medium: 12, large: 16, huge: 24 };
+
+export const sizes = {
+  radius: 12,
+  pillRadius: 999,
+  touchTarget: 48,
+  control: 56,
+  maxContentWidth: 560,
+};
+
+export const typography = {
+  display: { fontSize: 40, lineHeight: 48, fontWeight: '700' },
+  title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
+  heading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  label: { fontSize: 18, lineHeight: 24, fontWeight: '600' },
+  body: { fontSize: 18, lineHeight: 26 },
+  caption: { fontSize: 16, lineHeight: 22 },
+};
+
+export const pressedStyle = { opacity: 0.7 };

@@ -1,0 +1,20 @@
+import { getCycleState } from '@stillwell/domain';
+
+import { formatTime } from './times.js';
+
+export const OPERATION_NAMES = { checkIn: 'check-in', snooze: 'snooze' };
+
+/** Says what the server does for as long as an operation has not reached it. */
+export const describeUnsentConsequence = (confirmedCycle, now) => {
+  const state = getCycleState(confirmedCycle, now);
+  if (state === null || state === 'Paused') {
+    return `Until it does, monitoring stays ${state ? 'paused' : 'off'}.`;
+  }
+  const alertTime = formatTime(confirmedCycle.graceEndsAt, now);
+  return state === 'Alerted'
+    ? `Your contacts were alerted at ${alertTime} and do not know yet that you are OK.`
+    : `Until it does, your contacts would still be texted at ${alertTime}.`;
+};
+
+export const describeUnsentOperation = ({ kind }) =>
+  `Your ${OPERATION_NAMES[kind]} has not reached us yet`;
