@@ -1,0 +1,108 @@
+/* eslint-env jest */
+import { createNotifeeModule } from './notifeeModule.js';
+
+export const API_URL = 'https://api.stillwell.test';
+export const APNS_TOKEN = 'a1b2c3';
+
+const EVENT_EMITTER = { addListener: () => {}, removeListeners: () => {} };
+
+const createStorageModule = () => {
+  const values = new Map();
+  return {
+    getValues: async (database, keys) =>
+      keys.map(key => ({ key, value: values.get(`${database}/${key}`) })),
+    setValues: jest.fn(async (database, entries) =>
+      entries.forEach(({ key, value }) =>
+        values.set(`${database}/${key}`, value),
+      ),
+    ),
+  };
+};
+
+const createKeychainModule = () => {
+  const items = new Map();
+  return {
+    getGenericPasswordForOptions: jest.fn(
+      async ({ service }) => items.get(service) ?? false,
+    ),
+    setGenericPasswordForOptions: jest.fn(
+      async ({ service }, username, password) => {
+        items.set(service, { username, password });
+        return { service };
+      },
+    ),
+    resetGenericPasswordForOptions: async ({ service }) =>
+      items.delete(service),
+  };
+};
+
+const createWidgetModule = () => ({
+  saveToken: jest.fn().mockResolvedValue(null),
+  hasToken: jest.fn().mockResolvedValue(false),
+  writeSnapshot: jest.fn().mockResolvedValue(null),
+  readResponse: jest.fn().mockResolvedValue(null),
+  listOperations: jest.fn().mockResolvedValue([]),
+  removeOperation: jest.fn().mockResolvedValue(null),
+  clear: jest.fn().mockResolvedValue(null),
+});
+
+export const emitNativeEvent = (name, event) =>
+  require('react-native').DeviceEventEmitter.emit(name, event);
+
+const createPushModule = () => ({
+  ...EVENT_EMITTER,
+  requestPermissions: jest.fn(async () =>
+    emitNativeEvent('remoteNotificationsRegistered', {
+      deviceToken: APNS_TOKEN,
+    }),
+  ),
+});
+
+const createNativeModules = platform => ({
+  Contacts: { getAllWithoutPhotos: jest.fn(), requestPermission: jest.fn() },
+  HeadlessJsTaskSupport: { notifyTaskFinished: jest.fn() },
+  NotifeeApiModule: { ...EVENT_EMITTER, ...createNotifeeModule() },
+  PermissionsAndroid: { requestPermission: jest.fn() },
+  RNAsyncStorage: createStorageModule(),
+  RNBackgroundFetch: {
+    ...EVENT_EMITTER,
+    configure: jest.fn().mockResolvedValue(2),
+    finish: jest.fn(),
+  },
+  RNCNetInfo: {
+    ...EVENT_EMITTER,
+    configure: () => {},
+    getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
+  },
+  RNCPushNotificationIOS: platform === 'ios' ? createPushModule() : undefined,
+  RNKeychainManager: createKeychainModule(),
+  StillwellBuildSettings: { getConstants: () => ({ apiUrl: API_URL }) },
+  StillwellWidget: createWidgetModule(),
+});
+
+/**
+ * Starts a new module registry for `platform`, so the code under test must be
+ * loaded afterwards. Pass an earlier result as `modules` to simulate a restart.
+ */
+export const installNativeModules = (
+  platform,
+  modules = createNativeModules(platform),
+) => {
+  jest.resetModules();
+  const { NativeModules, Platform } = require('react-native');
+  Platform.OS = platform;
+  Object.assign(NativeModules, modules);
+  return modules;
+};
+
+/** Runs a headless task as Android does, and resolves when it reports its end. */
+export const runHeadlessTask = (name, data = {}) =>
+  new Promise(resolve => {
+    const { AppRegistry, NativeModules } = require('react-native');
+    NativeModules.HeadlessJsTaskSupport.notifyTaskFinished.mockImplementationOnce(
+      resolve,
+    );
+    AppRegistry.startHeadlessTask(1, name, data);
+  });
+
+export const flushPromises = () => new Promise(resolve => setTimeout(resolve));
