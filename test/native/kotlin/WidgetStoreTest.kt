@@ -1,0 +1,79 @@
+package app.stillwell.widget.core
+
+import java.io.File
+import kotlin.concurrent.thread
+import kotlin.io.path.createTempDirectory
+import kotlin.test.assertEquals
+import kotlin.test.assertFalse
+import kotlin.test.assertNull
+import kotlin.test.assertTrue
+
+fun testWidgetStore() {
+    test("loses no operation while the app and the widget write concurrently") {
+        val directory = createTempDirectory().toFile()
+        val appStore = createStore(directory)
+        repeat(50) { appStore.addOperation(0) }
+        val importedOperations = appStore.listOperations()
+        val tapTimes = (1L..50L).toList()
+        val threads = tapTimes.map { at -> thread { WidgetStore(directory, TestJsonCodec).addOperation(at) } }
+        for (operation in importedOperations) {
+            appStore.removeOperation(operation.id)
+            appStore.writeSnapshot(buildSnapshot())
+        }
+        threads.forEach(Thread::join)
+        assertEquals(tapTimes, appStore.listOperations().map { it.at })
+    }
+
+    test("skips a corrupt operation file") {
+        val directory = createTempDirectory().toFile()
+        val store = createStore(directory).apply { addOperation(checkInAt) }
+        File(directory, "operations/corrupt.json").writeText("{\"id\":")
+        assertEquals(listOf(checkInAt), store.listOperations().map { it.at })
+    }
+
+    test("keeps the cycle with the highest revision, whoever wrote it") {
+        val store = createStore()
+        store.saveCycle(ACCOUNT_ID, getCycle("paused"), checkInAt)
+        store.saveCycle(ACCOUNT_ID, getCycle("snoozed"), checkInAt)
+        store.writeSnapshot(buildSnapshot())
+        assertEquals(getCycle("paused"), store.readSnapshot()?.getObject("cycle"))
+        store.writeSnapshot(buildSnapshot("cycle" to getCycle("stopped")))
+        assertEquals(getCycle("stopped"), store.readSnapshot()?.getObject("cycle"))
+    }
+
+    test("returns the widget's cycle to the app") {
+        val store = createStore().apply { saveCycle(ACCOUNT_ID, getCycle("paused"), checkInAt) }
+        val expected = mapOf("accountId" to ACCOUNT_ID, "cycle" to getCycle("paused"), "writtenAt" to checkInAt)
+        assertEquals(expected, store.readResponseJson()?.let(TestJsonCodec::parse))
+    }
+
+    test("overrides the app's hasUnsentCheckIn only with a later response") {
+        val store = createStore().apply { saveCycle(ACCOUNT_ID, getCycle("snoozed"), checkInAt + 1) }
+        store.writeSnapshot(buildSnapshot("hasUnsentCheckIn" to true))
+        assertFalse(readContent(store, checkInAt).hasUnsentCheckIn)
+        store.writeSnapshot(buildSnapshot("hasUnsentCheckIn" to true, "writtenAt" to checkInAt + 2))
+        assertTrue(readContent(store, checkInAt).hasUnsentCheckIn)
+    }
+
+    test("drops the token and cycle of the previous account") {
+        val store = createStore().apply { saveCycle(ACCOUNT_ID, getCycle("paused"), checkInAt) }
+        store.writeSnapshot(buildSnapshot("accountId" to "account-2"))
+        store.saveCycle(ACCOUNT_ID, getCycle("alerted"), checkInAt)
+        assertNull(store.readToken())
+        assertEquals(getCycle("active"), store.readSnapshot()?.getObject("cycle"))
+    }
+
+    test("keeps a token that replaced the rejected one") {
+        assertEquals(TOKEN, createStore().apply { removeToken("previous-token") }.readToken())
+    }
+
+    test("stores nothing after clear") {
+        val directory = createTempDirectory().toFile()
+        val store = createStore(directory).apply { addOperation(checkInAt) }
+        store.clear()
+        store.addOperation(checkInAt)
+        store.saveCycle(ACCOUNT_ID, getCycle("paused"), checkInAt)
+        assertFalse(directory.exists())
+        assertEquals(WidgetContent(WidgetStatus.SignedOut), readContent(store, checkInAt))
+    }
+}
