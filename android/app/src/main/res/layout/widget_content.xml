@@ -33,7 +33,6 @@
             android:id="@+id/countdown"
             android:layout_width="wrap_content"
             android:layout_height="wrap_content"
-            android:countDown="true"
             android:fontFeatureSettings="tnum"
             android:maxLines="1"
             android:textColor="?android:attr/textColorPrimary"
