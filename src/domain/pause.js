@@ -23,10 +23,11 @@ export const pauseCycle = (cycle, settings, durationDays, now) => {
 /** Returns `now`, or the scheduled end of the pause if that has passed. */
 export const getResumeTime = (cycle, now) => Math.min(cycle.pausedUntil, now);
 
-export const resumeCycle = (cycle, settings, now) => {
-  const resumedAt = getResumeTime(cycle, now);
-  return startCycle(cycle, settings, resumedAt, resumedAt);
-};
+/** After the scheduled end, the next cycle is already running and is kept. */
+export const resumeCycle = (cycle, settings, now) =>
+  now < cycle.pausedUntil
+    ? startCycle(cycle, settings, now, now)
+    : { ...cycle, state: 'Active', pausedUntil: null };
 
 /** New settings leave a running cycle alone and shape the one after a pause. */
 export const applySettingsChange = (cycle, settings, now) =>
