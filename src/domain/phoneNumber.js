@@ -15,6 +15,7 @@ export const CALLING_CODES_BY_COUNTRY = Object.fromEntries(
 
 const MOBILE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 const VISIBLE_DIGIT_COUNT = 4;
+const MAX_E164_LENGTH = 16;
 
 const LENGTH_ERROR_CODES = {
   INVALID_COUNTRY: 'phoneCountryUnknown',
@@ -44,16 +45,41 @@ const normalizePhoneInput = (input, defaultCountry) => {
     : text;
 };
 
+const assertPossibleNumber = (text, defaultCountry) => {
+  if (/^\+?\d{1,2}$/.test(text)) {
+    throw createPhoneError('phoneTooShort', 'has fewer than 3 digits');
+  }
+  if (!parsePhoneNumberFromString(text, defaultCountry)?.isPossible()) {
+    const lengthError = validatePhoneNumberLength(text, defaultCountry);
+    throw createPhoneError(
+      LENGTH_ERROR_CODES[lengthError] ?? 'phoneInvalid',
+      `is not a possible phone number (${lengthError})`,
+    );
+  }
+};
+
+// Some numbers are possible only in national form, such as a Canadian one
+// without its area code. The server parses phoneE164 again, so it must be stable.
+const assertSendableNumber = phoneE164 => {
+  assertPossibleNumber(phoneE164);
+  const number = parsePhoneNumberFromString(phoneE164);
+  if (phoneE164.length > MAX_E164_LENGTH) {
+    throw createPhoneError('phoneTooLong', 'has more than 15 digits');
+  }
+  if (number.number !== phoneE164) {
+    throw createPhoneError('phoneInvalid', 'repeats its trunk prefix');
+  }
+  if (number.getType() === 'PREMIUM_RATE') {
+    throw createPhoneError('phonePremiumRate', 'is a premium-rate number');
+  }
+};
+
 /**
  * Returns the E.164 form of a typed, pasted or address-book number, or throws.
  * `defaultCountry` (ISO 3166-1) applies when `input` has no country code.
  */
 export const parsePhoneInput = (input, defaultCountry) => {
   const text = normalizePhoneInput(input, defaultCountry);
-  const lengthError = validatePhoneNumberLength(text, defaultCountry);
-  if (lengthError === 'NOT_A_NUMBER' && /^\+?\d{1,2}$/.test(text)) {
-    throw createPhoneError('phoneTooShort', 'has fewer than 3 digits');
-  }
   const number = parsePhoneNumberFromString(text, defaultCountry);
   if (number?.ext) {
     throw createPhoneError('phoneHasExtension', 'has an extension');
@@ -61,15 +87,8 @@ export const parsePhoneInput = (input, defaultCountry) => {
   if (LETTER_BESIDE_DIGIT.test(text)) {
     throw createPhoneError('phoneHasLetters', 'has a letter among its digits');
   }
-  if (!number?.isPossible()) {
-    throw createPhoneError(
-      LENGTH_ERROR_CODES[lengthError] ?? 'phoneInvalid',
-      `is not a possible phone number (${lengthError})`,
-    );
-  }
-  if (number.getType() === 'PREMIUM_RATE') {
-    throw createPhoneError('phonePremiumRate', 'is a premium-rate number');
-  }
+  assertPossibleNumber(text, defaultCountry);
+  assertSendableNumber(number.number);
   return number.number;
 };
 
