@@ -17,7 +17,7 @@ const MIN_MORNING_REMINDER_DELAY_MS = HOUR_MS;
 const REMINDER_TEXTS = {
   evening: alertTime => ({
     title: 'Check in before bed',
-    body: `Your check-in falls due overnight. Without one, your contacts are texted at ${alertTime}.`,
+    body: `Tap "I'm OK" before you sleep. Without a check-in, your contacts are texted at ${alertTime}.`,
   }),
   lead: alertTime => ({
     title: 'Time to check in',
