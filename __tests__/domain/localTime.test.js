@@ -1,0 +1,32 @@
+import { formatClockTime, formatZonedTime } from '@stillwell/domain';
+
+import { getOffsetLookup } from '../../server/src/application/timeZones.js';
+
+test.each([
+  ['UTC', '2027-01-07T00:00Z', 'Jan 7, 12:00 AM UTC'],
+  ['Asia/Seoul', '2027-12-31T15:00Z', 'Jan 1, 12:00 AM UTC+9'],
+  ['Asia/Kathmandu', '2027-01-07T06:15Z', 'Jan 7, 12:00 PM UTC+5:45'],
+  ['America/St_Johns', '2027-01-07T00:00Z', 'Jan 6, 8:30 PM UTC-3:30'],
+  ['America/New_York', '2027-11-07T05:59:59.999Z', 'Nov 7, 1:59 AM UTC-4'],
+  ['America/New_York', '2027-11-07T06:00:00.000Z', 'Nov 7, 1:00 AM UTC-5'],
+])('formatZonedTime in %s formats %s as "%s"', (timezone, time, expected) => {
+  expect(formatZonedTime(Date.parse(time), getOffsetLookup(timezone))).toBe(
+    expected,
+  );
+});
+
+test.each([
+  ['2027-03-11T23:59:59.999-05:00', '11:59 PM on Thu, Mar 11'],
+  ['2027-03-12T23:59:59.999-05:00', '11:59 PM yesterday'],
+  ['2027-03-13T00:00:00.000-05:00', '12:00 AM'],
+  ['2027-03-13T23:59:59.999-05:00', '11:59 PM'],
+  ['2027-03-14T00:00:00.000-05:00', '12:00 AM tomorrow'],
+  // March 14 has 23 hours in this zone.
+  ['2027-03-14T23:59:59.999-04:00', '11:59 PM tomorrow'],
+  ['2027-03-15T00:00:00.000-04:00', '12:00 AM on Mon, Mar 15'],
+])('formatClockTime on March 13 formats %s as "%s"', (time, expected) => {
+  const now = Date.parse('2027-03-13T20:00-05:00');
+  expect(
+    formatClockTime(Date.parse(time), now, getOffsetLookup('America/New_York')),
+  ).toBe(expected);
+});

@@ -1,0 +1,98 @@
+import {
+  buildSignInCodeText,
+  countCharacters,
+  normalizeText,
+  parseSignInCode,
+  parseTextField,
+} from '@stillwell/domain';
+import fc from 'fast-check';
+
+import { matchError, PROPERTY_OPTIONS } from './fixtures.js';
+
+describe.each([
+  ['name', 1, 30],
+  ['senderName', 1, 20],
+  ['messageBody', 10, 200],
+])('%s has %i to %i code points', (field, minLength, maxLength) => {
+  test.each([
+    ['ASCII', 'a'],
+    ['surrogate pairs', '🙂'],
+    ['decomposed Hangul', '한'.normalize('NFD')],
+  ])('of %s', (_, character) => {
+    const parseRepeated = length =>
+      parseTextField(field, ` ${character.repeat(length)}\n`);
+    expect(() => parseRepeated(minLength - 1)).toThrow(
+      matchError('textTooShort', field),
+    );
+    expect([...parseRepeated(minLength)]).toHaveLength(minLength);
+    expect([...parseRepeated(maxLength)]).toHaveLength(maxLength);
+    expect(() => parseRepeated(maxLength + 1)).toThrow(
+      matchError('textTooLong', field),
+    );
+  });
+});
+
+describe('normalizeText', () => {
+  test.each([
+    ['composes accents', 'Zoe\u0308', 'Zo\u00eb', 3],
+    ['trims whitespace', '\u00a0\t Mina\u3000\r\n', 'Mina', 4],
+    ['trims invisible marks', '\ufeff\u202aMina\u202c\u200b', 'Mina', 4],
+    ['unifies line breaks', 'a\r\nb\rc', 'a\nb\nc', 5],
+  ])('%s', (_, text, expected, length) => {
+    expect(normalizeText(text)).toBe(expected);
+    expect(countCharacters(text)).toBe(length);
+  });
+
+  test('is idempotent, so the app and the server count alike', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'binary' }).map(normalizeText), text => {
+        expect(normalizeText(text)).toBe(text);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
+
+describe('parseTextField', () => {
+  test.each([
+    ['Korean', '어머니'],
+    ['Persian with a non-joiner', 'علی\u200cرضا'],
+    ['a joined emoji', '👩\u200d👩\u200d👧'],
+    [
+      'a flag that ends in tag characters',
+      '🏴\u{e0067}\u{e0062}\u{e0077}\u{e006c}\u{e0073}\u{e007f}',
+    ],
+    ['inner line breaks and tabs', 'a\n\tb'],
+  ])('keeps %s intact', (_, text) => {
+    expect(parseTextField('name', text)).toBe(text);
+  });
+
+  test.each([
+    ['a NUL character', 'Mi\u0000na'],
+    ['an escape character', 'Mi\u001bna'],
+    ['an unpaired surrogate', 'Mina\ud83d'],
+  ])('refuses %s', (_, text) => {
+    expect(() => parseTextField('name', text)).toThrow(
+      matchError('textInvalidCharacter', 'name'),
+    );
+  });
+});
+
+describe('parseSignInCode', () => {
+  test.each([
+    '012345',
+    ' 012 345\n',
+    '012-345',
+    '０１２３４５',
+    '٠١٢٣٤٥',
+    buildSignInCodeText('012345', 10),
+  ])('accepts %j', input => {
+    expect(parseSignInCode(input)).toBe('012345');
+  });
+
+  test.each(['', '01234', '0123456', 'O12345'])('refuses %j', input => {
+    expect(() => parseSignInCode(input)).toThrow(
+      matchError('codeMalformed', 'code'),
+    );
+  });
+});
