@@ -49,3 +49,11 @@ export const typography = {
 };
 
 export const pressedStyle = { opacity: 0.7 };
+
+export const controlStyle = {
+  backgroundColor: colors.background,
+  borderColor: colors.controlBorder,
+  borderRadius: sizes.radius,
+  borderWidth: 1,
+  minHeight: sizes.control,
+};

@@ -1,7 +1,7 @@
 import { DomainError } from '@stillwell/domain';
 
 import { selectUser } from './selectors.js';
-import { setCycle } from './storedSlice.js';
+import { setCycle, updateClockOffset } from './storedSlice.js';
 
 /** Sends `request` with the sign-in token, and resolves to the response body. */
 export const sendRequest =
@@ -33,5 +33,9 @@ export const requestCycle =
     if (!Number.isInteger(cycle?.revision)) {
       throw new DomainError('unreachable', `${request.path} returned no cycle`);
     }
-    dispatch(setCycle({ cycle, sentAt, receivedAt: clock.now() }));
+    const serverTime = Date.parse(cycle.serverTime);
+    dispatch(
+      updateClockOffset({ serverTime, sentAt, receivedAt: clock.now() }),
+    );
+    dispatch(setCycle(cycle));
   };

@@ -19,14 +19,18 @@ export const storedSlice = createSlice({
   reducers: {
     restoreState: (state, { payload }) => ({ ...state, ...payload }),
     setUser: (state, { payload: user }) => ({ ...state, ...NO_ACCOUNT, user }),
-    setCycle: (state, { payload: { cycle, sentAt, receivedAt } }) => {
-      // The server read its clock at some time between the two device readings.
-      const serverTime = Date.parse(cycle.serverTime);
+    // The server read its clock at some time between the two device readings.
+    updateClockOffset: (
+      state,
+      { payload: { serverTime, sentAt, receivedAt } },
+    ) => {
       state.clockOffsetMs = clamp(
         state.clockOffsetMs,
         serverTime - receivedAt,
         serverTime - sentAt,
       );
+    },
+    setCycle: (state, { payload: cycle }) => {
       if (!state.cycle || cycle.revision >= state.cycle.revision) {
         state.cycle = cycle;
       }
@@ -58,4 +62,5 @@ export const {
   setSettings,
   setUser,
   setWidgetTheme,
+  updateClockOffset,
 } = storedSlice.actions;

@@ -14,7 +14,8 @@ import {
   selectPendingOperations,
   selectUser,
 } from './selectors.js';
-import { addOperation, removeOperations, setSettings } from './storedSlice.js';
+import { removeOperations, setSettings } from './storedSlice.js';
+import { importWidgetState, provideWidgetToken } from './widgetSync.js';
 
 const OPERATION_PATHS = { checkIn: '/checkins', snooze: '/snoozes' };
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
@@ -22,12 +23,9 @@ const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 const isFinalRefusal = ({ status, code }) =>
   (status === 400 || status === 409) && code !== 'unreachable';
 
-const importWidgetOperations = async (dispatch, getState, { widget }) => {
-  // The widget also sends its own queue, so a failed read loses nothing.
-  for (const operation of await widget.listOperations().catch(() => [])) {
-    dispatch(addOperation({ ...operation, kind: 'checkIn', source: 'widget' }));
-  }
-};
+// A fault in the widget or the notifications must not hold back the queue or a
+// change of settings. The next sync repeats the step.
+const runOptionalStep = promise => Promise.allSettled([promise]);
 
 const sendOperation =
   ({ id, kind, at, source }, onRefusal) =>
@@ -45,7 +43,7 @@ const sendOperation =
     );
     dispatch(removeOperations([id]));
     if (source === 'widget') {
-      await widget.removeOperation(id);
+      await runOptionalStep(widget.removeOperation(id));
     }
   };
 
@@ -67,21 +65,7 @@ const exchangeState = onRefusal => async (dispatch, getState) => {
   dispatch(refreshQueries());
 };
 
-const registerTokens = async (
-  dispatch,
-  getState,
-  { pushGateway, widget, memory },
-) => {
-  if (!(await widget.hasToken())) {
-    const { token } = await dispatch(
-      sendRequest({ method: 'POST', path: '/auth/widget-token' }),
-    );
-    await widget.saveToken(token);
-  }
-  await pushGateway.registerDevice(memory.token);
-};
-
-const runSync = async (dispatch, getState, { pushGateway }) => {
+const runSync = async (dispatch, getState, { pushGateway, memory }) => {
   await dispatch(loadState());
   if (!selectUser(getState())) {
     return;
@@ -90,20 +74,21 @@ const runSync = async (dispatch, getState, { pushGateway }) => {
   const previousGraceEndsAt = getGraceEnd();
   const refusals = [];
   try {
-    await dispatch(importWidgetOperations);
+    await runOptionalStep(dispatch(importWidgetState()));
     await dispatch(exchangeState(error => refusals.push(error)));
   } finally {
     await dispatch(saveState());
     await dispatch(publishState());
     // The reminders on display name the old grace end.
     if (getGraceEnd() !== previousGraceEndsAt) {
-      await pushGateway.dismissReminders();
+      await runOptionalStep(pushGateway.dismissReminders());
     }
     if (refusals.length > 0) {
       await dispatch(reportError(refusals[0]));
     }
   }
-  await dispatch(registerTokens);
+  await runOptionalStep(dispatch(provideWidgetToken()));
+  await runOptionalStep(pushGateway.registerDevice(memory.token));
 };
 
 export const cancelSyncRetry =

@@ -1,0 +1,29 @@
+import { sendRequest } from './requests.js';
+import { selectUser } from './selectors.js';
+import { addOperation, setCycle } from './storedSlice.js';
+
+/** Takes over the widget's unsent check-ins, and the cycle it got for sent ones. */
+export const importWidgetState =
+  () =>
+  async (dispatch, getState, { widget }) => {
+    for (const operation of await widget.listOperations()) {
+      dispatch(
+        addOperation({ ...operation, kind: 'checkIn', source: 'widget' }),
+      );
+    }
+    const snapshot = await widget.readSnapshot();
+    if (snapshot?.cycle && snapshot.accountId === selectUser(getState()).id) {
+      dispatch(setCycle(snapshot.cycle));
+    }
+  };
+
+export const provideWidgetToken =
+  () =>
+  async (dispatch, getState, { widget }) => {
+    if (!(await widget.hasToken())) {
+      const { token } = await dispatch(
+        sendRequest({ method: 'POST', path: '/auth/widget-token' }),
+      );
+      await widget.saveToken(token);
+    }
+  };

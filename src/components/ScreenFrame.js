@@ -1,0 +1,64 @@
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors, pressedStyle, sizes, spacing } from '../theme.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+
+/** The parts of a screen that never scroll: Back at the top and `footer` below. */
+const ScreenFrame = ({ footer, onBack, children }) => {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const isFirstScreen = useNavigationState(
+    state => state.routes[0].key === key,
+  );
+  const goBack = onBack ?? (isFirstScreen ? null : navigation.goBack);
+  return (
+    <View style={styles.frame}>
+      {goBack && (
+        <Pressable
+          role="button"
+          onPress={() => goBack()}
+          style={({ pressed }) => [styles.back, pressed && pressedStyle]}
+        >
+          <Icon name="back" color="link" />
+          <AppText variant="label" color="link">
+            Back
+          </AppText>
+        </Pressable>
+      )}
+      {children}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {
+    alignSelf: 'center',
+    flex: 1,
+    maxWidth: sizes.maxContentWidth,
+    width: '100%',
+  },
+  back: {
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.small,
+    paddingRight: spacing.huge,
+  },
+  footer: {
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+    gap: spacing.small,
+    paddingHorizontal: spacing.large,
+    paddingVertical: spacing.medium,
+  },
+});
+
+export default ScreenFrame;

@@ -1,0 +1,27 @@
+import { MINUTE_MS } from '@stillwell/domain';
+import { useEffect, useReducer } from 'react';
+import { useSelector } from 'react-redux';
+
+import { selectClockOffset } from '../application/selectors.js';
+import { useAdapters } from './useAdapters.js';
+
+const getNextMinute = now => now - (now % MINUTE_MS) + MINUTE_MS;
+
+/**
+ * Returns the server's time, and renders again at `getNextRenderTime(now)` and
+ * on each return to the foreground. No timer runs in the background.
+ */
+export const useNow = (getNextRenderTime = getNextMinute) => {
+  const { clock } = useAdapters();
+  const activatedAt = useSelector(state => state.runtime.activatedAt);
+  const now = clock.now() + useSelector(selectClockOffset);
+  const [, requestRender] = useReducer(renderCount => renderCount + 1, 0);
+
+  useEffect(() => {
+    if (activatedAt !== null) {
+      const timer = setTimeout(requestRender, getNextRenderTime(now) - now);
+      return () => clearTimeout(timer);
+    }
+  });
+  return now;
+};

@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import ActionButton from '../components/ActionButton.js';
+import AppText from '../components/AppText.js';
+import Button from '../components/Button.js';
+import Card from '../components/Card.js';
+import FieldError from '../components/FieldError.js';
+import QueryStatus from '../components/QueryStatus.js';
+import Screen from '../components/Screen.js';
+import ToggleRow from '../components/ToggleRow.js';
+import Warning from '../components/Warning.js';
+import { useCommands } from '../hooks/useCommands.js';
+import { useFormSubmit } from '../hooks/useFormSubmit.js';
+import { useConsentQuery } from '../hooks/useQueries.js';
+import DeletionDialog from './settings/DeletionDialog.js';
+
+const Agreement = ({ control, name, label }) => {
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { required: 'Tick this box to continue.' },
+  });
+  return (
+    <>
+      <ToggleRow
+        role="checkbox"
+        label={label}
+        isOn={field.value}
+        onChange={field.onChange}
+      />
+      <FieldError message={fieldState.error?.message} />
+    </>
+  );
+};
+
+const ConsentForm = ({ version, dataCategories, onAgreed }) => {
+  const { giveConsent } = useCommands();
+  const form = useForm({
+    defaultValues: { processingAgreed: false, smsAgreed: false },
+  });
+  const submission = useFormSubmit(form, values =>
+    giveConsent({ version, ...values }).then(onAgreed),
+  );
+  return (
+    <>
+      <Card title="What we store, and why">
+        {dataCategories.map(({ title, purpose }) => (
+          <View key={title}>
+            <AppText variant="label">{title}</AppText>
+            <AppText color="secondaryText">{purpose}</AppText>
+          </View>
+        ))}
+      </Card>
+      <Agreement
+        control={form.control}
+        name="processingAgreed"
+        label="Stillwell may store and process this data."
+      />
+      <Agreement
+        control={form.control}
+        name="smsAgreed"
+        label="Stillwell may send text messages (SMS) to my contacts."
+      />
+      <Button
+        label="Agree"
+        onPress={submission.run}
+        isBusy={submission.isRunning}
+      />
+    </>
+  );
+};
+
+const ConsentScreen = ({ navigation, route }) => {
+  const query = useConsentQuery();
+  const { signOut } = useCommands();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const isRenewal = route.name === 'ConsentRenewal';
+  return (
+    <Screen title="Your consent">
+      {isRenewal && (
+        <Warning text="Our privacy terms have changed, so monitoring has stopped. Your contacts and message are kept. Agree to start again." />
+      )}
+      <QueryStatus query={query} />
+      {query.data && (
+        <ConsentForm
+          key={query.data.version}
+          {...query.data}
+          onAgreed={() => isRenewal && navigation.popToTop()}
+        />
+      )}
+      <ActionButton variant="outline" label="Decline" action={signOut} />
+      <AppText variant="caption" color="secondaryText">
+        Declining signs you out. If you agree, you can withdraw at any time in
+        Settings.
+      </AppText>
+      <Button
+        variant="dangerOutline"
+        label="Request data deletion"
+        onPress={() => setIsDeleting(true)}
+      />
+      {isDeleting && <DeletionDialog onClose={() => setIsDeleting(false)} />}
+    </Screen>
+  );
+};
+
+export default ConsentScreen;

@@ -1,0 +1,36 @@
+import { useForm } from 'react-hook-form';
+
+import Button from '../components/Button.js';
+import MessageFields from '../components/MessageFields.js';
+import Screen from '../components/Screen.js';
+import UnsavedChangesGuard from '../components/UnsavedChangesGuard.js';
+import { useCommands } from '../hooks/useCommands.js';
+import { useFormSubmit } from '../hooks/useFormSubmit.js';
+import { useSettings } from '../hooks/useStoreState.js';
+
+const MessageScreen = () => {
+  const { saveSettings, setToast } = useCommands();
+  const { senderName, messageBody } = useSettings();
+  const form = useForm({ defaultValues: { senderName, messageBody } });
+  const submission = useFormSubmit(form, async values => {
+    await saveSettings(values);
+    setToast({ message: 'Message saved.' });
+  });
+  return (
+    <Screen
+      title="Message"
+      footer={
+        <Button
+          label="Save"
+          onPress={submission.run}
+          isBusy={submission.isRunning}
+        />
+      }
+    >
+      <MessageFields control={form.control} />
+      <UnsavedChangesGuard control={form.control} closesOnSave />
+    </Screen>
+  );
+};
+
+export default MessageScreen;

@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+
+import AppText from '../components/AppText.js';
+import Card from '../components/Card.js';
+import IconRow from '../components/IconRow.js';
+import QueryStatus from '../components/QueryStatus.js';
+import Screen from '../components/Screen.js';
+import Warning from '../components/Warning.js';
+import { useCommands } from '../hooks/useCommands.js';
+import { useProtectionChecks } from '../hooks/useProtectionChecks.js';
+import { useContactsQuery } from '../hooks/useQueries.js';
+
+const describeVerdict = (problemCount, isVerified) => {
+  if (problemCount > 0) {
+    return {
+      color: 'warning',
+      children:
+        problemCount === 1
+          ? '1 thing needs your attention.'
+          : `${problemCount} things need your attention.`,
+    };
+  }
+  return isVerified
+    ? { color: 'success', children: 'Yes. Everything is ready.' }
+    : { color: 'secondaryText', children: 'Checking…' };
+};
+
+const ProtectionScreen = () => {
+  const { synchronize } = useCommands();
+  const [hasSynchronized, setHasSynchronized] = useState(false);
+  const contactsQuery = useContactsQuery();
+  const checks = Object.values(useProtectionChecks()).flat();
+  const problems = checks.filter(check => check.onFix);
+  const passedChecks = checks.filter(check => !check.onFix);
+
+  useEffect(() => {
+    synchronize().then(() => setHasSynchronized(true));
+  }, [synchronize]);
+
+  return (
+    <Screen title="Protection status">
+      <Card title="Would it work right now?">
+        <AppText
+          role="status"
+          variant="label"
+          {...describeVerdict(
+            problems.length,
+            hasSynchronized && contactsQuery.isSuccess,
+          )}
+        />
+      </Card>
+      {problems.map(problem => (
+        <Warning key={problem.id} {...problem} />
+      ))}
+      {problems.length === 0 && <QueryStatus query={contactsQuery} />}
+      {passedChecks.map(({ id, text }) => (
+        <IconRow key={id} icon="check" color="success">
+          <AppText>{text}</AppText>
+        </IconRow>
+      ))}
+    </Screen>
+  );
+};
+
+export default ProtectionScreen;

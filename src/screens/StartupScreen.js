@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import Logo from '../components/Logo.js';
+import Page from '../components/Page.js';
+import Spinner from '../components/Spinner.js';
+import Warning from '../components/Warning.js';
+import { useCommands } from '../hooks/useCommands.js';
+import { spacing } from '../theme.js';
+
+const StartupScreen = ({ hasFailed }) => {
+  const { synchronize } = useCommands();
+  return (
+    <Page>
+      <View style={styles.center}>
+        <Logo />
+        {hasFailed ? (
+          <Warning
+            text="We could not load your account. Check your connection."
+            fixLabel="Try again"
+            onFix={synchronize}
+          />
+        ) : (
+          <Spinner />
+        )}
+      </View>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  center: { flexGrow: 1, gap: spacing.huge, justifyContent: 'center' },
+});
+
+export default StartupScreen;

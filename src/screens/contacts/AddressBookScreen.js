@@ -1,0 +1,53 @@
+import { useForm, useWatch } from 'react-hook-form';
+
+import AppText from '../../components/AppText.js';
+import ListScreen from '../../components/ListScreen.js';
+import Spinner from '../../components/Spinner.js';
+import TextField from '../../components/TextField.js';
+import Tile from '../../components/Tile.js';
+import Warning from '../../components/Warning.js';
+import { useAddressBookEntries } from '../../hooks/useAddressBookEntries.js';
+
+const AddressBookScreen = ({ navigation }) => {
+  const { control } = useForm({ defaultValues: { searchText: '' } });
+  const { entries, hasFailed } = useAddressBookEntries(
+    useWatch({ control, name: 'searchText' }),
+  );
+
+  const renderEntry = ({ name, label, number }) => (
+    <Tile
+      icon="person"
+      label={name || number}
+      detail={label ? `${number} (${label})` : number}
+      onPress={() =>
+        navigation.popTo(
+          'ContactForm',
+          { addressBookEntry: { name, phoneE164: number } },
+          { merge: true },
+        )
+      }
+    />
+  );
+  return (
+    <ListScreen title="Address book" items={entries} renderItem={renderEntry}>
+      <TextField
+        control={control}
+        name="searchText"
+        label="Search"
+        inputMode="search"
+        autoCorrect={false}
+      />
+      {hasFailed && (
+        <Warning text="We could not read your address book. Go back and type the number." />
+      )}
+      {!entries && !hasFailed && <Spinner />}
+      {entries?.length === 0 && (
+        <AppText color="secondaryText">
+          Nobody found. You can go back and type the number.
+        </AppText>
+      )}
+    </ListScreen>
+  );
+};
+
+export default AddressBookScreen;

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { describePhoneNumber } from '@stillwell/domain';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import ActionButton from '../../components/ActionButton.js';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import Dialog from '../../components/Dialog.js';
+import SwipeToDelete from '../../components/SwipeToDelete.js';
+import { useCommands } from '../../hooks/useCommands.js';
+import { spacing } from '../../theme.js';
+import { describeSmsStatus } from '../../wording/statuses.js';
+
+const ContactCard = ({ contact, isLastContact = false }) => {
+  const navigation = useNavigation();
+  const { deleteContact, resendNotice } = useCommands();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const {
+    id,
+    name,
+    phoneE164,
+    noticeStatus,
+    lastSmsStatus,
+    mayNotReceiveTexts,
+  } = contact;
+  const hasFailed = lastSmsStatus === 'failed';
+  return (
+    <>
+      <SwipeToDelete onSwipe={() => setIsDeleting(true)}>
+        <Card tone={hasFailed ? 'warning' : 'neutral'}>
+          <View>
+            <AppText variant="heading">{name}</AppText>
+            <AppText>{describePhoneNumber(phoneE164).maskedNumber}</AppText>
+            <AppText variant="caption" color="secondaryText">
+              “You were added” text: {describeSmsStatus(noticeStatus)}
+            </AppText>
+          </View>
+          {mayNotReceiveTexts && (
+            <AppText color="warning">
+              This number may not receive texts.
+            </AppText>
+          )}
+          {hasFailed && (
+            <>
+              <AppText color="warning">
+                Our last text failed. Correct the number, or send it again.
+              </AppText>
+              <ActionButton
+                label="Send again"
+                aria-label={`Send again to ${name}`}
+                action={() => resendNotice(id)}
+              />
+            </>
+          )}
+          <View style={styles.actions}>
+            <Button
+              variant="outline"
+              label="Edit"
+              aria-label={`Edit ${name}`}
+              onPress={() => navigation.navigate('ContactForm', { contact })}
+              style={styles.action}
+            />
+            <Button
+              variant="dangerOutline"
+              label="Delete"
+              aria-label={`Delete ${name}`}
+              onPress={() => setIsDeleting(true)}
+              style={styles.action}
+            />
+          </View>
+        </Card>
+      </SwipeToDelete>
+      {isDeleting && (
+        <Dialog
+          title={`Delete ${name}?`}
+          text={
+            isLastContact
+              ? 'This is your last contact. Monitoring stops until you add another, and nobody will be texted.'
+              : 'They will no longer be texted if you miss a check-in.'
+          }
+          confirmLabel="Delete contact"
+          onConfirm={() => deleteContact(id)}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  action: { flexGrow: 1, minWidth: '45%' },
+});
+
+export default ContactCard;

@@ -1,0 +1,94 @@
+import { describePhoneNumber, parseTextField } from '@stillwell/domain';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import ActionButton from '../../components/ActionButton.js';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import PhoneField from '../../components/PhoneField.js';
+import Screen from '../../components/Screen.js';
+import TextField from '../../components/TextField.js';
+import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.js';
+import Warning from '../../components/Warning.js';
+import { getDeviceCountry } from '../../deviceLocale.js';
+import { useAdapters } from '../../hooks/useAdapters.js';
+import { useCommands } from '../../hooks/useCommands.js';
+import { useFormSubmit } from '../../hooks/useFormSubmit.js';
+import { useUser } from '../../hooks/useStoreState.js';
+
+const getDefaultValues = (contact, user) => {
+  const { country, formattedNumber } = describePhoneNumber(
+    (contact ?? user).phoneE164,
+  );
+  return {
+    name: contact?.name ?? '',
+    country: country ?? getDeviceCountry(),
+    phoneE164: contact ? formattedNumber : '',
+  };
+};
+
+const ContactFormScreen = ({ navigation, route }) => {
+  const { contact, addressBookEntry } = route.params ?? {};
+  const { addressBook } = useAdapters();
+  const { saveContact, setToast } = useCommands();
+  const [isAddressBookDenied, setIsAddressBookDenied] = useState(false);
+  const form = useForm({ defaultValues: getDefaultValues(contact, useUser()) });
+  const { control, setValue } = form;
+
+  useEffect(() => {
+    for (const [name, value] of Object.entries(addressBookEntry ?? {})) {
+      setValue(name, value, { shouldDirty: true, shouldValidate: true });
+    }
+  }, [addressBookEntry, setValue]);
+
+  const submission = useFormSubmit(form, async values => {
+    await saveContact({ id: contact?.id, ...values });
+    setToast({ message: 'Contact saved.' });
+  });
+  const openAddressBook = async () => {
+    const isGranted = await addressBook.requestPermission();
+    setIsAddressBookDenied(!isGranted);
+    if (isGranted) {
+      navigation.navigate('AddressBook');
+    }
+  };
+  return (
+    <Screen
+      title={contact ? 'Edit contact' : 'New contact'}
+      footer={
+        <Button
+          label="Save"
+          onPress={submission.run}
+          isBusy={submission.isRunning}
+        />
+      }
+    >
+      <ActionButton
+        variant="outline"
+        label="Choose from address book"
+        action={openAddressBook}
+      />
+      {isAddressBookDenied && (
+        <Warning text="Stillwell is not allowed to open your address book. Type the name and number below." />
+      )}
+      <TextField
+        control={control}
+        name="name"
+        parse={text => parseTextField('name', text)}
+        label="Name"
+        autoCapitalize="words"
+      />
+      <PhoneField
+        control={control}
+        label="Mobile number"
+        onSubmitEditing={submission.run}
+      />
+      <AppText variant="caption" color="secondaryText">
+        A new number gets one text to say that you added it.
+      </AppText>
+      <UnsavedChangesGuard control={control} closesOnSave />
+    </Screen>
+  );
+};
+
+export default ContactFormScreen;

@@ -1,0 +1,55 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import AppText from '../../components/AppText.js';
+import Icon from '../../components/Icon.js';
+import Rings from '../../components/Rings.js';
+import {
+  colors,
+  pressedStyle,
+  sizes,
+  spacing,
+  stateColors,
+  typography,
+} from '../../theme.js';
+
+const BUTTON_DIAMETER = 212;
+const OUTER_DIAMETER = 268;
+
+const CheckInButton = ({ state, onPress }) => (
+  <Rings
+    color={stateColors[state].foreground}
+    gap={spacing.medium}
+    style={styles.rings}
+  >
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, pressed && pressedStyle]}
+    >
+      <Icon name="check" size={44} />
+      <AppText
+        variant="display"
+        isCentered
+        style={state === 'Paused' && styles.longLabel}
+      >
+        {state === 'Paused' ? 'End pause and check in' : "I'm OK"}
+      </AppText>
+    </Pressable>
+  </Rings>
+);
+
+const styles = StyleSheet.create({
+  rings: { alignSelf: 'center', width: OUTER_DIAMETER },
+  button: {
+    alignItems: 'center',
+    backgroundColor: colors.primary,
+    borderRadius: sizes.pillRadius,
+    justifyContent: 'center',
+    minHeight: BUTTON_DIAMETER,
+    padding: spacing.large,
+    paddingBottom: 2 * spacing.large,
+  },
+  longLabel: typography.title,
+});
+
+export default CheckInButton;

@@ -1,0 +1,29 @@
+import { describePhoneNumber } from '@stillwell/domain';
+
+import ActionButton from '../../components/ActionButton.js';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import { useCommands } from '../../hooks/useCommands.js';
+import { useUser } from '../../hooks/useStoreState.js';
+
+const AccountCard = ({ openDialog }) => {
+  const { synchronizeOrThrow } = useCommands();
+  const { formattedNumber } = describePhoneNumber(useUser().phoneE164);
+  // The dialog quotes the server's grace end, so queued taps are sent first.
+  const startSignOut = () =>
+    synchronizeOrThrow().then(() => openDialog('signOut'));
+  return (
+    <Card title="Account">
+      <AppText color="secondaryText">Signed in as {formattedNumber}</AppText>
+      <ActionButton variant="outline" label="Sign out" action={startSignOut} />
+      <Button
+        variant="dangerOutline"
+        label="Request data deletion"
+        onPress={() => openDialog('deletion')}
+      />
+    </Card>
+  );
+};
+
+export default AccountCard;

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { MAX_CONTACT_COUNT } from '@stillwell/domain';
+
+import Button from '../../components/Button.js';
+import Field from '../../components/Field.js';
+import MessageFields from '../../components/MessageFields.js';
+import Page from '../../components/Page.js';
+import QueryStatus from '../../components/QueryStatus.js';
+import { useCommands } from '../../hooks/useCommands.js';
+import { useFormSubmit } from '../../hooks/useFormSubmit.js';
+import ContactCard from '../contacts/ContactCard.js';
+
+const ContactsStep = ({ form, contactsQuery }) => {
+  const navigation = useNavigation();
+  const { saveSettings } = useCommands();
+  const contacts = contactsQuery.data ?? [];
+  // The text that a new contact gets names the sender, so the name is saved first.
+  const addition = useFormSubmit(form, async values => {
+    await saveSettings(values);
+    navigation.navigate('ContactForm');
+  });
+  return (
+    <Page title="Who should we text?">
+      <MessageFields control={form.control}>
+        <Field label="Your contacts">
+          <QueryStatus query={contactsQuery} />
+          {contacts.map(contact => (
+            <ContactCard key={contact.id} contact={contact} />
+          ))}
+          {contacts.length < MAX_CONTACT_COUNT && (
+            <Button
+              variant="outline"
+              label="Add a contact"
+              onPress={addition.run}
+              isBusy={addition.isRunning}
+            />
+          )}
+        </Field>
+      </MessageFields>
+    </Page>
+  );
+};
+
+export default ContactsStep;

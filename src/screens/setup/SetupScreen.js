@@ -1,0 +1,96 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { BackHandler, Platform } from 'react-native';
+
+import Button from '../../components/Button.js';
+import FieldError from '../../components/FieldError.js';
+import ScreenFrame from '../../components/ScreenFrame.js';
+import { useAdapters } from '../../hooks/useAdapters.js';
+import { useCommands } from '../../hooks/useCommands.js';
+import { useFormSubmit } from '../../hooks/useFormSubmit.js';
+import { useContactsQuery } from '../../hooks/useQueries.js';
+import { useSettings } from '../../hooks/useStoreState.js';
+import ContactsStep from './ContactsStep.js';
+import ScheduleStep from './ScheduleStep.js';
+import StepIndicator from './StepIndicator.js';
+
+const STEP_COUNT = 3;
+
+const useAndroidBackButton = onBack =>
+  useFocusEffect(
+    useCallback(() => {
+      if (onBack && Platform.OS === 'android') {
+        return BackHandler.addEventListener('hardwareBackPress', () => {
+          onBack();
+          return true;
+        }).remove;
+      }
+    }, [onBack]),
+  );
+
+const SetupScreen = () => {
+  const { Pager } = useAdapters();
+  const { recordTap, requestReminderPermission, saveSettings } = useCommands();
+  const { cycleHours, graceHours, senderName, messageBody } = useSettings();
+  const form = useForm({
+    defaultValues: { cycleHours, graceHours, senderName, messageBody },
+  });
+  const contactsQuery = useContactsQuery();
+  const hasNoContacts = contactsQuery.data?.length === 0;
+  const [stepIndex, setStepIndex] = useState(0);
+  const [hasTriedToStart, setHasTriedToStart] = useState(false);
+
+  const submission = useFormSubmit(form, async values => {
+    await saveSettings(values);
+    await Promise.all([recordTap('checkIn'), requestReminderPermission()]);
+  });
+  const startMonitoring = () => {
+    setHasTriedToStart(true);
+    if (!hasNoContacts) {
+      submission.run();
+    }
+  };
+  const goBack = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
+  useAndroidBackButton(goBack);
+
+  const footer =
+    stepIndex < STEP_COUNT - 1 ? (
+      <Button label="Next" onPress={() => setStepIndex(stepIndex + 1)} />
+    ) : (
+      <>
+        <FieldError
+          message={
+            hasTriedToStart && hasNoContacts && 'Add at least one contact'
+          }
+        />
+        <Button
+          label="Start"
+          onPress={startMonitoring}
+          isBusy={submission.isRunning}
+        />
+      </>
+    );
+  return (
+    <ScreenFrame onBack={goBack} footer={footer}>
+      <StepIndicator stepIndex={stepIndex} stepCount={STEP_COUNT} />
+      <Pager pageIndex={stepIndex}>
+        <ScheduleStep
+          control={form.control}
+          name="cycleHours"
+          title="How often will you check in?"
+          introduction="Each check-in starts the clock again. Once a day suits most people."
+        />
+        <ScheduleStep
+          control={form.control}
+          name="graceHours"
+          title="How long should we wait?"
+          introduction="If you miss a check-in, you get this much extra time before we text anyone."
+        />
+        <ContactsStep form={form} contactsQuery={contactsQuery} />
+      </Pager>
+    </ScreenFrame>
+  );
+};
+
+export default SetupScreen;

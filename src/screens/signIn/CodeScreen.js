@@ -1,0 +1,57 @@
+import {
+  describePhoneNumber,
+  parseSignInCode,
+  SIGN_IN_CODE_LENGTH,
+} from '@stillwell/domain';
+import { useForm } from 'react-hook-form';
+
+import ActionButton from '../../components/ActionButton.js';
+import Button from '../../components/Button.js';
+import Screen from '../../components/Screen.js';
+import TextField from '../../components/TextField.js';
+import { useCommands } from '../../hooks/useCommands.js';
+import { useFormSubmit } from '../../hooks/useFormSubmit.js';
+
+const CodeScreen = ({ route }) => {
+  const { phoneE164 } = route.params;
+  const { requestSignInCode, setToast, signIn } = useCommands();
+  const form = useForm({ defaultValues: { code: '' } });
+  const submission = useFormSubmit(form, ({ code }) => signIn(phoneE164, code));
+
+  const resendCode = async () => {
+    await requestSignInCode(phoneE164);
+    form.reset();
+    setToast({ message: 'We texted you a new code.' });
+  };
+  return (
+    <Screen
+      title="Enter your code"
+      introduction={`We texted a ${SIGN_IN_CODE_LENGTH}-digit code to ${describePhoneNumber(phoneE164).formattedNumber}.`}
+      footer={
+        <Button
+          label="Sign in"
+          onPress={submission.run}
+          isBusy={submission.isRunning}
+        />
+      }
+    >
+      <TextField
+        control={form.control}
+        name="code"
+        parse={parseSignInCode}
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={submission.run}
+      />
+      <ActionButton
+        variant="outline"
+        label="Send a new code"
+        action={resendCode}
+      />
+    </Screen>
+  );
+};
+
+export default CodeScreen;

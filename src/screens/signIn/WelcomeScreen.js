@@ -1,0 +1,58 @@
+import { parsePhoneInput } from '@stillwell/domain';
+import { useForm } from 'react-hook-form';
+
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import Logo from '../../components/Logo.js';
+import PhoneField from '../../components/PhoneField.js';
+import Screen from '../../components/Screen.js';
+import { getDeviceCountry } from '../../deviceLocale.js';
+import { useCommands } from '../../hooks/useCommands.js';
+import { useFormSubmit } from '../../hooks/useFormSubmit.js';
+
+const WelcomeScreen = ({ navigation }) => {
+  const { requestSignInCode } = useCommands();
+  const form = useForm({
+    defaultValues: { country: getDeviceCountry(), phoneE164: '' },
+  });
+  const submission = useFormSubmit(form, async values => {
+    const phoneE164 = parsePhoneInput(values.phoneE164, values.country);
+    await requestSignInCode(phoneE164);
+    navigation.navigate('Code', { phoneE164 });
+  });
+  return (
+    <Screen
+      footer={
+        <Button
+          label="Text me a code"
+          onPress={submission.run}
+          isBusy={submission.isRunning}
+        />
+      }
+    >
+      <Logo />
+      <AppText variant="title" isCentered>
+        Stillwell
+      </AppText>
+      <AppText color="secondaryText" isCentered>
+        For people who live alone. One tap says “I'm OK”. If you miss a
+        check-in, we text the people you choose.
+      </AppText>
+      <Card>
+        <PhoneField
+          control={form.control}
+          label="Your mobile number"
+          autoComplete="tel"
+          onSubmitEditing={submission.run}
+        />
+      </Card>
+      <AppText variant="caption" color="secondaryText" isCentered>
+        Stillwell is not a medical device or a rescue service, and it does not
+        track your location. In an emergency, call your local emergency number.
+      </AppText>
+    </Screen>
+  );
+};
+
+export default WelcomeScreen;
