@@ -12,8 +12,8 @@ export const createWidget = () => {
       StillwellWidget.writeSnapshot(
         JSON.stringify({ ...snapshot, writtenAt: Date.now() }),
       ),
-    // Resolves to the widget's last {accountId, cycle, writtenAt}, or to null.
-    readCycle: async () => {
+    // Resolves to the last {accountId, cycle} that the widget received, or null.
+    readSnapshot: async () => {
       const json = await StillwellWidget.readResponse();
       return json ? JSON.parse(json) : null;
     },
