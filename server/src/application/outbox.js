@@ -2,12 +2,18 @@ import {
   applySendResult,
   isDeliveryAccepted,
   leaseDelivery,
+  RETRY_INTERVAL_MS,
 } from '@stillwell/domain';
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 
 import { prepareQuery, runTransaction } from '../db/client.js';
 import { contacts, deliveries } from '../db/schema.js';
 import { releaseRecoveries } from './alerts.js';
+import {
+  FAILED_ROW_DELAY_MS,
+  processBatch,
+  processRowByRow,
+} from './batches.js';
 import { saveDeliveries } from './deliveries.js';
 
 const claimDueDeliveries = prepareQuery(db =>
@@ -38,20 +44,56 @@ const countFailures = ({ metrics }, changedDeliveries) =>
     .filter(({ status }) => status === 'failed')
     .forEach(({ kind }) => metrics.failedDeliveries.inc({ kind }));
 
-/** Leases and returns up to `maxCount` due deliveries of one `kind`. */
+const postponeDeliveries = async ({ db, clock }, ids, delayMs) => {
+  if (ids.length > 0) {
+    await db
+      .update(deliveries)
+      .set({ nextAttemptAt: clock.now() + delayMs })
+      .where(
+        and(inArray(deliveries.id, ids), isNotNull(deliveries.nextAttemptAt)),
+      );
+  }
+};
+
+/** Leases up to `maxCount` due deliveries of one `kind` and passes each to `startSend`. */
 export const leaseDueDeliveries = async (
   context,
   { kind, maxCount, leaseDurationMs },
+  startSend,
 ) => {
-  const claimed = await runTransaction(context.db, async tx => {
-    const now = context.clock.now();
-    const rows = await claimDueDeliveries(tx, { kind, now, maxCount });
-    const changed = rows.map(row => leaseDelivery(row, leaseDurationMs, now));
-    await saveDeliveries(tx, changed);
-    return changed;
-  });
-  countFailures(context, claimed);
-  return claimed.filter(({ isLeased }) => isLeased);
+  const leaseRows = async lockRows => {
+    const changed = await runTransaction(context.db, async tx => {
+      const rows = await lockRows(tx);
+      const now = context.clock.now();
+      const changedRows = rows
+        .filter(({ nextAttemptAt }) => (nextAttemptAt ?? Infinity) <= now)
+        .map(row => leaseDelivery(row, leaseDurationMs, now));
+      await saveDeliveries(tx, changedRows);
+      return changedRows;
+    });
+    countFailures(context, changed);
+    changed.filter(({ isLeased }) => isLeased).forEach(startSend);
+  };
+
+  let claimed = [];
+  try {
+    await leaseRows(async tx => {
+      const now = context.clock.now();
+      claimed = await claimDueDeliveries(tx, { kind, now, maxCount });
+      return claimed;
+    });
+  } catch (error) {
+    if (claimed.length === 0) {
+      throw error;
+    }
+    const failedIds = await processRowByRow(
+      context,
+      `${kind}Outbox`,
+      claimed.map(({ id }) => id),
+      ids => leaseRows(tx => lockDeliveries(tx, { ids })),
+    );
+    await postponeDeliveries(context, failedIds, FAILED_ROW_DELAY_MS);
+  }
 };
 
 const listNotices = rows => rows.filter(({ kind }) => kind === 'notice');
@@ -100,9 +142,19 @@ export const updateDeliveries = async (context, targets, getNextRow) => {
 };
 
 /** Records `results`: leased deliveries with `outcome` and `messageId` added. */
-export const recordSendResults = (context, results) => {
+export const recordSendResults = async (context, kind, results) => {
   const resultsById = new Map(results.map(result => [result.id, result]));
-  return updateDeliveries(context, results, (row, now) =>
-    applySendResult(row, resultsById.get(row.id), now),
+  const failedIds = await processBatch(
+    context,
+    `${kind}Outbox`,
+    [...resultsById.keys()],
+    ids =>
+      updateDeliveries(
+        context,
+        ids.map(id => resultsById.get(id)),
+        (row, now) => applySendResult(row, resultsById.get(row.id), now),
+      ),
   );
+  // Without a result they are sent again, but no more often than a retry.
+  await postponeDeliveries(context, failedIds, RETRY_INTERVAL_MS);
 };

@@ -12,6 +12,7 @@ import {
   users,
 } from '../db/schema.js';
 import { lockCycles } from './accounts.js';
+import { processBatch } from './batches.js';
 import { queryHistoryEvents } from './history.js';
 
 export const UNCONSENTED_RETENTION_MS = 7 * DAY_MS;
@@ -31,20 +32,20 @@ const selectDueUsers = (db, dueColumn, now) =>
     .limit(USER_BATCH_SIZE);
 
 /** Erases deleted and never-consented accounts; foreign keys cascade. */
-export const eraseDueAccounts = async ({ db, clock }) => {
+export const eraseDueAccounts = async context => {
+  const { db, clock } = context;
   const now = clock.now();
-  const userIds = (await selectDueUsers(db, users.eraseAt, now)).map(
-    ({ id }) => id,
-  );
-  if (userIds.length > 0) {
-    await runTransaction(db, async tx => {
-      await lockCycles(tx, userIds);
+  const rows = await selectDueUsers(db, users.eraseAt, now);
+  const userIds = rows.map(({ id }) => id);
+  const failedIds = await processBatch(context, 'erasure', userIds, ids =>
+    runTransaction(db, async tx => {
+      await lockCycles(tx, ids);
       await tx
         .delete(users)
-        .where(and(inArray(users.id, userIds), lte(users.eraseAt, now)));
-    });
-  }
-  return userIds.length === USER_BATCH_SIZE;
+        .where(and(inArray(users.id, ids), lte(users.eraseAt, now)));
+    }),
+  );
+  return userIds.length - failedIds.length === USER_BATCH_SIZE;
 };
 
 const purgeEvents = async (tx, userId, now) => {
@@ -78,14 +79,8 @@ const claimUsersToPurge = (db, now) =>
     return userIds;
   });
 
-/** Purges the old events, finished SMS and unused devices of due accounts. */
-export const purgeDueAccounts = async ({ db, clock }) => {
-  const now = clock.now();
-  const userIds = await claimUsersToPurge(db, now);
-  if (userIds.length === 0) {
-    return false;
-  }
-  await runTransaction(db, async tx => {
+const purgeAccounts = (db, userIds, now) =>
+  runTransaction(db, async tx => {
     for (const userId of userIds) {
       await purgeEvents(tx, userId, now);
     }
@@ -107,6 +102,15 @@ export const purgeDueAccounts = async ({ db, clock }) => {
         ),
       );
   });
+
+/** Purges the old events, finished SMS and unused devices of due accounts. */
+export const purgeDueAccounts = async context => {
+  const { db, clock } = context;
+  const now = clock.now();
+  const userIds = await claimUsersToPurge(db, now);
+  await processBatch(context, 'accountRetention', userIds, ids =>
+    purgeAccounts(db, ids, now),
+  );
   return userIds.length === USER_BATCH_SIZE;
 };
 

@@ -2,6 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import { MINUTE_MS } from '@stillwell/domain';
 import { LRUCache } from 'lru-cache';
 
+const ZONE_NAME = /^[\w/+:-]{1,64}$/;
 // Every zone changes its offset on a quarter hour of UTC.
 const OFFSET_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -23,13 +24,19 @@ const offsetLookups = new LRUCache({
   memoMethod: createOffsetLookup,
 });
 
-/** Returns the domain's getUtcOffsetMin(time) for the IANA zone `timezone`. */
-export const getOffsetLookup = timezone => offsetLookups.memo(timezone);
-
 export const isKnownTimeZone = timezone => {
   try {
-    return timezone !== undefined && Boolean(getOffsetLookup(timezone));
+    return (
+      ZONE_NAME.test(timezone ?? '') && Boolean(offsetLookups.memo(timezone))
+    );
   } catch {
     return false;
   }
 };
+
+/**
+ * Returns the domain's getUtcOffsetMin(time) for the IANA zone `timezone`. A zone
+ * stored by an instance with newer data reads as UTC, so the alert still goes out.
+ */
+export const getOffsetLookup = timezone =>
+  offsetLookups.memo(isKnownTimeZone(timezone) ? timezone : 'UTC');

@@ -4,6 +4,16 @@ import pRetry from 'p-retry';
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' };
 
+// The database closes a session that is silent for this long, which frees the
+// row locks of a frozen or disconnected instance. Its default is 8 hours.
+const SESSION_TIMEOUT_SEC = 20;
+const IDLE_CONNECTION_TIMEOUT_MS = 10_000;
+
+const SESSION_STATEMENTS = [
+  'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
+  `SET SESSION wait_timeout = ${SESSION_TIMEOUT_SEC}`,
+];
+
 const DEADLOCK_RETRY_OPTIONS = {
   retries: 8,
   minTimeout: 5,
@@ -15,6 +25,10 @@ export const openDatabase = (databaseUrl, connectionLimit = 1) => {
   const pool = createPool({
     uri: databaseUrl,
     connectionLimit,
+    // mysql2 applies idleTimeout only when maxIdle is below connectionLimit.
+    maxIdle: connectionLimit - 1,
+    idleTimeout: IDLE_CONNECTION_TIMEOUT_MS,
+    gracefulEnd: true,
     charset: 'utf8mb4',
     // Detects a database host that vanished without closing its connections.
     keepAliveInitialDelay: 10_000,
@@ -22,15 +36,16 @@ export const openDatabase = (databaseUrl, connectionLimit = 1) => {
     trace: false,
   });
   pool.on('connection', connection =>
-    connection.query(
-      'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
-      error => error && connection.destroy(),
+    SESSION_STATEMENTS.forEach(statement =>
+      connection.query(statement, error => error && connection.destroy()),
     ),
   );
   return drizzle(pool, DRIZZLE_OPTIONS);
 };
 
 export const closeDatabase = db => db.$client.end();
+
+export const isConnectionError = error => Boolean((error.cause ?? error).fatal);
 
 const memoizeByObject = createValue => {
   const values = new WeakMap();

@@ -1,13 +1,16 @@
-import { SECOND_MS } from '@stillwell/domain';
-import { and, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
+import { and, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
 
 import { lockCycles } from '../application/accounts.js';
 import { advanceAccounts } from '../application/advanceAccounts.js';
+import {
+  FAILED_ROW_DELAY_MS,
+  processBatch,
+  processRowByRow,
+} from '../application/batches.js';
 import { prepareQuery, runTransaction } from '../db/client.js';
 import { consents, cycles } from '../db/schema.js';
 
 const BATCH_SIZE = 100;
-const FAILED_ROW_DELAY_MS = 10 * SECOND_MS;
 
 const claimDueCycles = prepareQuery(db =>
   db
@@ -19,44 +22,35 @@ const claimDueCycles = prepareQuery(db =>
     .for('update', { skipLocked: true }),
 );
 
-const advanceOrPostpone = async (context, userId) => {
-  const { db, clock, logger, metrics } = context;
-  try {
-    return await runTransaction(db, async tx => {
-      await lockCycles(tx, [userId]);
-      return advanceAccounts(context, tx, [userId]);
-    });
-  } catch (error) {
-    const now = clock.now();
-    await db
-      .update(cycles)
-      .set({ nextActionAt: now + FAILED_ROW_DELAY_MS })
-      .where(and(eq(cycles.userId, userId), lte(cycles.nextActionAt, now)));
-    logger.error({ err: error, userId }, 'Cycle failed and was postponed');
-    metrics.jobErrors.inc({ task: 'cycles' });
-    return [];
-  }
+const advanceOrPostpone = async (context, pushQueue, userIds) => {
+  const { db, clock } = context;
+  const failedIds = await processRowByRow(context, 'cycles', userIds, ids =>
+    runTransaction(db, async tx => {
+      await lockCycles(tx, ids);
+      return advanceAccounts(context, tx, ids);
+    }).then(pushQueue.enqueuePushes),
+  );
+  const now = clock.now();
+  await db
+    .update(cycles)
+    .set({ nextActionAt: now + FAILED_ROW_DELAY_MS })
+    .where(
+      and(inArray(cycles.userId, failedIds), lte(cycles.nextActionAt, now)),
+    );
 };
 
 /** Advances one batch of due cycles, and returns true if more may be due. */
 export const advanceDueCycles = async (context, pushQueue) => {
   let userIds = [];
-  const pushes = await runTransaction(context.db, async tx => {
+  await runTransaction(context.db, async tx => {
     const rows = await claimDueCycles(tx, { now: context.clock.now() });
     userIds = rows.map(({ userId }) => userId);
     return advanceAccounts(context, tx, userIds);
-  }).catch(async error => {
-    if (userIds.length === 0) {
-      throw error;
-    }
-    // One transaction per row, so that a row that throws blocks no other.
-    const rowPushes = [];
-    for (const userId of userIds) {
-      rowPushes.push(...(await advanceOrPostpone(context, userId)));
-    }
-    return rowPushes;
-  });
-  await pushQueue.enqueuePushes(pushes);
+  }).then(pushQueue.enqueuePushes, error =>
+    userIds.length > 0
+      ? advanceOrPostpone(context, pushQueue, userIds)
+      : Promise.reject(error),
+  );
   return userIds.length === BATCH_SIZE;
 };
 
@@ -73,15 +67,15 @@ export const expireOutdatedConsents = async context => {
     .where(isOutdated)
     .limit(BATCH_SIZE);
   const userIds = rows.map(({ userId }) => userId);
-  if (userIds.length > 0) {
-    await runTransaction(db, async tx => {
-      await lockCycles(tx, userIds);
-      await advanceAccounts(context, tx, userIds);
+  const failedIds = await processBatch(context, 'consentExpiry', userIds, ids =>
+    runTransaction(db, async tx => {
+      await lockCycles(tx, ids);
+      await advanceAccounts(context, tx, ids);
       await tx
         .update(consents)
         .set({ expiredAt: clock.now() })
-        .where(and(inArray(consents.userId, userIds), isOutdated));
-    });
-  }
-  return userIds.length === BATCH_SIZE;
+        .where(and(inArray(consents.userId, ids), isOutdated));
+    }),
+  );
+  return userIds.length - failedIds.length === BATCH_SIZE;
 };

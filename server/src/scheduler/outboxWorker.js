@@ -45,26 +45,23 @@ export const createOutboxWorker = (context, kind, concurrency) => {
   const recordResults = async () => {
     const results = [...unrecordedResults];
     if (results.length > 0) {
-      await recordSendResults(context, results);
+      await recordSendResults(context, kind, results);
       unrecordedResults.splice(0, results.length);
     }
   };
 
+  const startSend = delivery => {
+    const send = limitConcurrency(sendDelivery, delivery).finally(() =>
+      pendingSends.delete(send),
+    );
+    pendingSends.add(send);
+  };
+
   const startDueSends = async () => {
     const maxCount = PREFETCH_FACTOR * concurrency - pendingSends.size;
-    if (maxCount === 0) {
-      return;
-    }
-    const leased = await leaseDueDeliveries(context, {
-      kind,
-      maxCount,
-      leaseDurationMs,
-    });
-    for (const delivery of leased) {
-      const send = limitConcurrency(sendDelivery, delivery).finally(() =>
-        pendingSends.delete(send),
-      );
-      pendingSends.add(send);
+    if (maxCount > 0) {
+      const lease = { kind, maxCount, leaseDurationMs };
+      await leaseDueDeliveries(context, lease, startSend);
     }
   };
 
