@@ -1,4 +1,6 @@
+import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { isIP } from 'node:net';
 
 import { CONSENT_VERSION } from '@stillwell/domain';
 import envSchema from 'env-schema';
@@ -115,12 +117,19 @@ const parseList = text =>
     .trim()
     .split(/\s*,\s*/);
 
-const parseNetworkList = text =>
-  parseList(text).map(network =>
-    String(
-      network.includes('/') ? ipaddr.parseCIDR(network) : ipaddr.parse(network),
-    ),
-  );
+const isNetwork = text =>
+  isIP(text) || (isIP(text.split('/')[0]) && ipaddr.isValidCIDR(text));
+
+const parseNetworkList = text => {
+  const networks = parseList(text);
+  if (!networks.every(isNetwork)) {
+    throw new Error('expected comma-separated IP addresses or CIDR ranges');
+  }
+  return networks;
+};
+
+const readPrivateKey = path =>
+  createPrivateKey(readFileSync(path)).export({ type: 'pkcs8', format: 'pem' });
 
 const readSmsGateway = read => {
   const templates = `${read('SMS_GATEWAY_URL')} ${read('SMS_GATEWAY_BODY')}`;
@@ -150,7 +159,7 @@ const readSmsGateway = read => {
 const readApns = read =>
   read('APNS_KEY_FILE') && {
     token: {
-      key: read('APNS_KEY_FILE', path => readFileSync(path)),
+      key: read('APNS_KEY_FILE', readPrivateKey),
       keyId: read('APNS_KEY_ID'),
       teamId: read('APNS_TEAM_ID'),
     },

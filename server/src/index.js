@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-
 import { createApnsPushGateway } from './adapters/apnsPushGateway.js';
 import { createHttpSmsSender } from './adapters/httpSmsSender.js';
 import { readConfig } from './config.js';
@@ -8,6 +6,11 @@ import { createLogger } from './logger.js';
 import { buildMetricsApp } from './metrics.js';
 import { runCommand } from './runCommand.js';
 import { createServer } from './server.js';
+
+// The listeners stay: npm forwards a signal that the process group also got, and
+// with no listener that second copy would kill the process in mid-send.
+const waitForStopSignal = () =>
+  new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
 runCommand(async () => {
   const config = readConfig(process.env);
@@ -31,7 +34,7 @@ runCommand(async () => {
   await app.listen({ host: config.host, port: config.port });
   scheduler.start();
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await waitForStopSignal();
   app.log.info('Finishing the requests and sends in flight');
   await metricsApp?.close();
   await close();

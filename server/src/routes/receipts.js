@@ -2,13 +2,14 @@ import formBody from '@fastify/formbody';
 
 import { recordReceipt } from '../application/receipts.js';
 import { NO_TOKEN } from './authentication.js';
-import { createObjectSchema, EMPTY_RESPONSE, ID } from './schemas.js';
+import { createObjectSchema, ID } from './schemas.js';
 
 const schema = {
   summary: "Take the SMS gateway's delivery receipt, as query, form or JSON",
   security: NO_TOKEN,
   params: createObjectSchema({ id: ID, leaseCount: ID, signature: ID }),
-  response: EMPTY_RESPONSE,
+  // Kannel takes a 204 for a failure and sends the receipt again.
+  response: { 200: createObjectSchema({}) },
 };
 
 export const registerReceiptRoutes = async (app, { context }) => {
@@ -17,9 +18,9 @@ export const registerReceiptRoutes = async (app, { context }) => {
     method: ['GET', 'POST'],
     url: '/sms/receipts/:id/:leaseCount/:signature',
     schema,
-    handler: async ({ params, query, body }, reply) => {
+    handler: async ({ params, query, body }) => {
       await recordReceipt(context, params, { ...query, ...body });
-      reply.code(204);
+      return {};
     },
   });
 };
