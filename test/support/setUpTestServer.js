@@ -8,6 +8,7 @@ export const setUpTestServer = environment => {
     Object.assign(server, await startTestServer(environment));
   });
   beforeEach(() => server.reset());
+  afterEach(() => jest.restoreAllMocks());
   afterAll(() => server.close());
   return server;
 };

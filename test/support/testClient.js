@@ -103,3 +103,27 @@ export const createMonitoredUser = async (
   server.smsSender.reset();
   return { ...client, contacts };
 };
+
+/** Calls `sendRequest(index)` `requestCount` times at once and counts each status. */
+export const countStatuses = async (requestCount, sendRequest) => {
+  const responses = await Promise.all(
+    Array.from({ length: requestCount }, (_, index) => sendRequest(index)),
+  );
+  const counts = {};
+  for (const { status } of responses) {
+    counts[status] = (counts[status] ?? 0) + 1;
+  }
+  return counts;
+};
+
+/** Lists the operations of the OpenAPI document, each with its method and path. */
+export const listApiOperations = async server => {
+  const { paths } = await createTestClient(server).getBody('/openapi.json');
+  return Object.entries(paths).flatMap(([path, operations]) =>
+    Object.entries(operations).map(([method, operation]) => ({
+      ...operation,
+      method: method.toUpperCase(),
+      path,
+    })),
+  );
+};

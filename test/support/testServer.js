@@ -15,6 +15,10 @@ import { createFakeSmsSender } from '../fakes/SmsSender.js';
 
 export const START_TIME = Date.parse('2027-01-07T12:00:00Z');
 
+/** Returns the ISO 8601 time `elapsedMs` after START_TIME. */
+export const formatElapsedTime = elapsedMs =>
+  new Date(START_TIME + elapsedMs).toISOString();
+
 export const generateDatabaseName = () =>
   `stillwell_test_${randomUUID().slice(0, 8)}`;
 

@@ -1,0 +1,158 @@
+import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
+
+import { setUpTestServer } from '../../test/support/setUpTestServer.js';
+import {
+  CONTACT_PHONES,
+  createMonitoredUser,
+} from '../../test/support/testClient.js';
+
+const server = setUpTestServer();
+const [PHONE, SECOND_PHONE] = CONTACT_PHONES;
+const GRACE_END_MS = 13 * HOUR_MS;
+const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
+let client;
+
+const listAttempts = () => server.smsSender.listAttempts();
+
+const sendReceipt = (status, { receiptUrl } = listAttempts().at(-1)) =>
+  fetch(`${receiptUrl}?status=${status}`);
+
+const getAlertDelivery = async () =>
+  (await client.getBody('/events')).find(({ type }) => type === 'alert')
+    .deliveries[0];
+
+beforeEach(async () => {
+  client = await createMonitoredUser(server, { contactPhones: [PHONE] });
+});
+
+test.each([
+  ['query', '?status=delivered', {}],
+  [
+    'form',
+    '',
+    { method: 'POST', body: new URLSearchParams({ status: 'delivered' }) },
+  ],
+  [
+    'JSON',
+    '',
+    {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: '{"status":"delivered"}',
+    },
+  ],
+])('a %s receipt marks the delivery delivered', async (_, query, options) => {
+  await server.advanceTime(GRACE_END_MS);
+  expect(
+    (await fetch(listAttempts()[0].receiptUrl + query, options)).status,
+  ).toBe(200);
+  expect(await getAlertDelivery()).toMatchObject({
+    status: 'delivered',
+    attempts: 1,
+  });
+});
+
+test.each([
+  ['signature', url => `${url}x`],
+  ['send number', url => url.replace('/1/', '/2/')],
+  ['delivery id', url => url.replace('/receipts/', '/receipts/0')],
+])('a receipt with a changed %s is refused', async (_, changeUrl) => {
+  await server.advanceTime(GRACE_END_MS);
+  const receiptUrl = changeUrl(listAttempts()[0].receiptUrl);
+  expect((await sendReceipt('delivered', { receiptUrl })).status).toBe(403);
+  expect((await getAlertDelivery()).status).toBe('sent');
+});
+
+test('"not delivered" receipts, each sent twice, fail the delivery after 4 attempts', async () => {
+  await server.advanceTime(GRACE_END_MS);
+  for (const attemptCount of [1, 2, 3, 4, 4]) {
+    await Promise.all([sendReceipt('failed'), sendReceipt('failed')]);
+    await server.advanceTime(RETRY_INTERVAL_MS - 1);
+    expect(listAttempts()).toHaveLength(attemptCount);
+    await server.advanceTime(1);
+  }
+  expect(await getAlertDelivery()).toMatchObject({
+    status: 'failed',
+    attempts: 4,
+  });
+  expect(await client.getBody('/contacts')).toMatchObject([
+    { lastSmsStatus: 'failed' },
+  ]);
+});
+
+test('"delivered" is final', async () => {
+  await server.advanceTime(GRACE_END_MS);
+  for (const status of ['delivered', 'delivered', 'failed']) {
+    await sendReceipt(status);
+  }
+  await server.advanceTime(RETRY_INTERVAL_MS);
+  expect(await getAlertDelivery()).toMatchObject({
+    status: 'delivered',
+    attempts: 1,
+  });
+});
+
+test('a late "not delivered" receipt does not fail a later attempt', async () => {
+  await server.advanceTime(GRACE_END_MS);
+  await sendReceipt('failed');
+  await server.advanceTime(RETRY_INTERVAL_MS);
+  await sendReceipt('failed', listAttempts()[0]);
+  expect(await getAlertDelivery()).toMatchObject({
+    status: 'sent',
+    attempts: 2,
+  });
+});
+
+test('a "delivered" receipt for a send that timed out cancels its retry', async () => {
+  server.smsSender.setFailure(PHONE, 'unknown');
+  await server.advanceTime(GRACE_END_MS);
+  await sendReceipt('delivered');
+  await server.advanceTime(RETRY_INTERVAL_MS);
+  expect(listAttempts()).toHaveLength(1);
+});
+
+test.each([
+  ['delivered', 'delivered'],
+  ['failed', 'queued'],
+])(
+  'a %s receipt ahead of the gateway response leaves the delivery %s',
+  async (receiptStatus, status) => {
+    jest.spyOn(server.smsSender, 'send').mockImplementation(async message => {
+      await sendReceipt(receiptStatus, message);
+      return { outcome: 'sent' };
+    });
+    await server.advanceTime(GRACE_END_MS);
+    expect(await getAlertDelivery()).toMatchObject({ status, attempts: 1 });
+  },
+);
+
+test.each([
+  ['a check-in', () => client.checkIn()],
+  [
+    'deleting the contact',
+    () => client.delete(`/contacts/${client.contacts[0].id}`),
+  ],
+  ['withdrawal', () => client.post('/consent/withdraw')],
+])(
+  'a "not delivered" receipt after %s starts no retry',
+  async (_, endAlert) => {
+    await server.advanceTime(GRACE_END_MS);
+    const [alert] = listAttempts();
+    await endAlert();
+    expect((await sendReceipt('failed', alert)).status).toBe(200);
+    await server.advanceTime(RETRY_INTERVAL_MS);
+    expect(
+      listAttempts().filter(({ text }) => !text?.includes('All is well')),
+    ).toEqual([alert]);
+  },
+);
+
+test('a notice that was not delivered no longer shows as sent', async () => {
+  await client.addContact(SECOND_PHONE);
+  await server.runScheduler();
+  await sendReceipt('failed');
+  expect((await client.getBody('/contacts'))[1]).toMatchObject({
+    noticeStatus: 'queued',
+    noticeSentAt: null,
+  });
+});

@@ -1,0 +1,11 @@
+/** Runs `work` while the database refuses rows of `tableName` that fail the SQL `condition`. */
+export const withConstraint = async (db, tableName, condition, work) => {
+  const alterTable = clause =>
+    db.$client.query(`ALTER TABLE ${tableName} ${clause}`);
+  await alterTable(`ADD CONSTRAINT injected_fault CHECK (${condition})`);
+  try {
+    return await work();
+  } finally {
+    await alterTable('DROP CONSTRAINT injected_fault');
+  }
+};
