@@ -42,7 +42,7 @@ module.exports = {
     forbidImports(
       ['src/application/**'],
       ['adapters', 'components', 'hooks', 'screens'],
-      ['react', 'react-native*'],
+      ['/react', 'react-native*'],
     ),
     forbidImports(
       ['server/src/app.js', 'server/src/{routes,scheduler}/**'],

@@ -11,9 +11,9 @@ export const importWidgetState =
         addOperation({ ...operation, kind: 'checkIn', source: 'widget' }),
       );
     }
-    const snapshot = await widget.readSnapshot();
-    if (snapshot?.cycle && snapshot.accountId === selectUser(getState()).id) {
-      dispatch(setCycle(snapshot.cycle));
+    const record = await widget.readCycle();
+    if (record?.accountId === selectUser(getState()).id) {
+      dispatch(setCycle(record.cycle));
     }
   };
 

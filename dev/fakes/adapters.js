@@ -1,0 +1,52 @@
+import { createApiClient } from '../../src/adapters/apiClient.js';
+import { createFakeAddressBook } from './addressBook.js';
+import { createFakePushGateway } from './PushGateway/device.js';
+import { createFakeWidget } from './widget.js';
+
+/** Returns the app's adapters for the simulated phone `device`, with the real API client. */
+export const createFakeAdapters = (device, { clock, fetch, ...apiOptions }) => {
+  const { getState, setState, subscribe } = device;
+  const subscribeToKey = (key, listener) =>
+    subscribe(changes => key in changes && listener(changes[key]));
+  const apiClient = createApiClient({
+    ...apiOptions,
+    fetch: (url, options) =>
+      getState().isOnline
+        ? fetch(url, options)
+        : Promise.reject(new Error('The device is offline')),
+  });
+
+  return {
+    apiClient,
+    clock,
+    addressBook: createFakeAddressBook(device),
+    pushGateway: createFakePushGateway(device, apiClient),
+    widget: createFakeWidget(device, apiClient, clock),
+    appState: {
+      isActive: () => getState().isAppActive,
+      subscribe: listener => subscribeToKey('isAppActive', listener),
+    },
+    network: {
+      subscribe: listener => {
+        listener(getState().isOnline);
+        return subscribeToKey('isOnline', listener);
+      },
+    },
+    keychain: {
+      readToken: async () => {
+        if (getState().isKeychainLocked) {
+          throw new Error('The keychain is locked');
+        }
+        return getState().token;
+      },
+      saveToken: async token => setState({ token }),
+      clearToken: async () => setState({ token: null }),
+    },
+    storage: {
+      getItem: async key => getState().storedItems[key] ?? null,
+      setItem: async (key, value) =>
+        setState({ storedItems: { ...getState().storedItems, [key]: value } }),
+    },
+    shareSheet: { shareText: async sharedText => setState({ sharedText }) },
+  };
+};

@@ -1,0 +1,36 @@
+const INITIAL_STATE = {
+  storedItems: {},
+  token: null,
+  isKeychainLocked: false,
+  isOnline: true,
+  isAppActive: true,
+  isTextLarge: false,
+  isContactsPermissionGranted: true,
+  isPermissionGranted: true,
+  isChannelEnabled: true,
+  isExactAlarmAllowed: true,
+  isBatteryUnrestricted: true,
+  scheduledReminders: [],
+  displayedNotifications: [],
+  widgetToken: null,
+  widgetSnapshot: null,
+  widgetOperations: [],
+  sharedText: null,
+};
+
+/** The observable state of the simulated phone, which outlives the app. */
+export const createDeviceState = savedState => {
+  let state = { ...INITIAL_STATE, ...savedState };
+  const listeners = new Set();
+  return {
+    getState: () => state,
+    setState: changes => {
+      state = { ...state, ...changes };
+      [...listeners].forEach(listener => listener(changes));
+    },
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+};

@@ -1,0 +1,75 @@
+import { SECOND_MS } from '@stillwell/domain';
+
+import { createApiClient } from '../../src/adapters/apiClient.js';
+import { createCoalescingQueue } from '../../src/application/coalescingQueue.js';
+import { startApp } from '../../src/application/lifecycle.js';
+import { createAppStore } from '../../src/application/store.js';
+import { createFakeAdapters } from '../fakes/adapters.js';
+import { createDeviceState } from '../fakes/deviceState.js';
+import { FakePager } from '../fakes/Pager.js';
+
+const STORAGE_KEY = 'stillwell-preview-device';
+const COMMAND_TIMEOUT_MS = 60 * SECOND_MS;
+
+/** Starts the app on a simulated phone that shares the dev server's clock. */
+export const startSimulator = async () => {
+  const devClient = createApiClient({
+    apiUrl: '',
+    fetch,
+    timeoutMs: COMMAND_TIMEOUT_MS,
+  });
+  const postToServer = (path, body) =>
+    devClient.sendRequest({ method: 'POST', path, body });
+  const fetchServerState = () => devClient.sendRequest({ path: '/dev/state' });
+
+  const device = createDeviceState({
+    ...JSON.parse(localStorage.getItem(STORAGE_KEY)),
+    server: await fetchServerState(),
+  });
+  const stopSaving = device.subscribe(() =>
+    localStorage.setItem(
+      STORAGE_KEY,
+      JSON.stringify({ ...device.getState(), server: null }),
+    ),
+  );
+  const clock = {
+    now: () => Date.now() + device.getState().server.clockOffsetMs,
+  };
+  const adapters = {
+    ...createFakeAdapters(device, { apiUrl: '', fetch, clock }),
+    Pager: FakePager,
+  };
+  const store = createAppStore(adapters);
+  store.dispatch(startApp());
+
+  const enqueueRefresh = createCoalescingQueue();
+  const refreshServerState = () =>
+    enqueueRefresh(async () => {
+      const pushes = await postToServer('/dev/drain-pushes');
+      device.setState({ server: await fetchServerState() });
+      adapters.pushGateway.deliverReminders(
+        clock.now(),
+        device.getState().isOnline ? pushes : [],
+      );
+    });
+  setInterval(() => refreshServerState().catch(console.warn), SECOND_MS);
+
+  return {
+    adapters,
+    device,
+    store,
+    refreshServerState,
+    /** Posts to the server, then lets the app see the result as it would on reopening. */
+    sendCommand: async (path, body) => {
+      await postToServer(path, body);
+      await refreshServerState();
+      device.setState({ isAppActive: device.getState().isAppActive });
+    },
+    resetAll: async () => {
+      await postToServer('/dev/reset');
+      stopSaving();
+      localStorage.removeItem(STORAGE_KEY);
+      location.reload();
+    },
+  };
+};

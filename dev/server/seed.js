@@ -1,0 +1,29 @@
+import { recordCheckIn } from '../../server/src/application/checkIns.js';
+import { giveConsent } from '../../server/src/application/consent.js';
+import { addContact } from '../../server/src/application/contacts.js';
+import { updateSettings } from '../../server/src/application/settings.js';
+import { createUser, findUser } from '../../server/src/application/users.js';
+import {
+  SET_UP_USER_CONTACTS,
+  SET_UP_USER_PHONE,
+  SET_UP_USER_SETTINGS,
+} from '../testLogins.js';
+
+/** Creates the fully set-up test login, unless it exists. */
+export const seedSetUpUser = async (context, timezone, ipAddress) => {
+  const { db, clock, config } = context;
+  if (await findUser(db, SET_UP_USER_PHONE)) {
+    return;
+  }
+  const { id } = await createUser(db, SET_UP_USER_PHONE, timezone, clock.now());
+  await giveConsent(context, id, {
+    version: config.consentVersion,
+    processingAgreed: true,
+    smsAgreed: true,
+  });
+  await updateSettings(context, id, SET_UP_USER_SETTINGS);
+  for (const contact of SET_UP_USER_CONTACTS) {
+    await addContact(context, id, contact, ipAddress);
+  }
+  await recordCheckIn(context, id, { at: clock.now(), source: 'app' });
+};
