@@ -25,14 +25,14 @@ test('writes the snapshot as JSON with the time of writing', async () => {
 
 test("parses the widget's cycle", async () => {
   nativeModule.readResponse.mockResolvedValue(JSON.stringify(record));
-  expect(await widget.readSnapshot()).toEqual(record);
+  expect(await widget.readCycle()).toEqual(record);
 });
 
 test.each([null, undefined])(
   'reads a response of %s as no cycle',
   async response => {
     nativeModule.readResponse.mockResolvedValue(response);
-    expect(await widget.readSnapshot()).toBeNull();
+    expect(await widget.readCycle()).toBeNull();
   },
 );
 
