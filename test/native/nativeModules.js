@@ -75,6 +75,14 @@ const createNativeModules = platform => ({
     getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
   },
   RNCPushNotificationIOS: platform === 'ios' ? createPushModule() : undefined,
+  RNCSafeAreaContext: {
+    getConstants: () => ({
+      initialWindowMetrics: {
+        frame: { x: 0, y: 0, width: 390, height: 844 },
+        insets: { top: 47, right: 0, bottom: 34, left: 0 },
+      },
+    }),
+  },
   RNKeychainManager: createKeychainModule(),
   StillwellBuildSettings: { getConstants: () => ({ apiUrl: API_URL }) },
   StillwellWidget: createWidgetModule(),
@@ -83,6 +91,7 @@ const createNativeModules = platform => ({
 /**
  * Starts a new module registry for `platform`, so the code under test must be
  * loaded afterwards. Pass an earlier result as `modules` to simulate a restart.
+ * Only Platform.OS changes: Jest still resolves a library's .ios.js files.
  */
 export const installNativeModules = (
   platform,
