@@ -1,5 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { validateHeaderName, validateHeaderValue } from 'node:http';
 import { isIP } from 'node:net';
 
 import { CONSENT_VERSION } from '@stillwell/domain';
@@ -111,6 +112,16 @@ const parseJsonObject = text => {
   return JSON.parse(text);
 };
 
+// Unlike Headers, these checks leave the value out of their error message.
+const parseHeaders = text =>
+  Object.fromEntries(
+    Object.entries(parseJsonObject(text)).map(([name, value]) => {
+      validateHeaderName(name);
+      validateHeaderValue(name, value);
+      return [name.toLowerCase(), String(value)];
+    }),
+  );
+
 const parseList = text =>
   text
     .toLowerCase()
@@ -140,9 +151,7 @@ const readSmsGateway = read => {
   }
   return {
     url: read('SMS_GATEWAY_URL', parseHttpUrl),
-    headers: read('SMS_GATEWAY_HEADERS', text =>
-      Object.fromEntries(new Headers(parseJsonObject(text))),
-    ),
+    headers: read('SMS_GATEWAY_HEADERS', parseHeaders),
     body: read('SMS_GATEWAY_BODY', parseJsonObject),
     bodyFormat: read('SMS_GATEWAY_BODY_FORMAT'),
     unicodeQuery: read('SMS_GATEWAY_UNICODE_QUERY'),

@@ -16,7 +16,7 @@ const BUSY_INTERVAL_MS = 20;
 
 /** Sends the outbox rows of one `kind`, at most `concurrency` at a time. */
 export const createOutboxWorker = (context, kind, concurrency) => {
-  const { config, smsSender, logger, metrics } = context;
+  const { clock, config, smsSender, logger, metrics } = context;
   const leaseDurationMs =
     PREFETCH_FACTOR * config.smsGateway.timeoutMs + LEASE_MARGIN_MS;
   const limitConcurrency = pLimit(concurrency);
@@ -24,6 +24,10 @@ export const createOutboxWorker = (context, kind, concurrency) => {
   const unrecordedResults = [];
 
   const sendDelivery = async delivery => {
+    // After the lease, another worker may have sent it and then "all is well".
+    if (clock.now() >= delivery.nextAttemptAt) {
+      return;
+    }
     const { outcome, messageId, reason } = await smsSender
       .send({
         to: delivery.phoneE164,
