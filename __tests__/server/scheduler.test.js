@@ -116,6 +116,17 @@ test('a locked cycle is skipped and alerted later', async () => {
   expect(countTexts()).toEqual([1, 1, 1]);
 });
 
+test('a worker that stalled past its leases does not send the waiting alerts twice', async () => {
+  server.config.smsGateway = { ...server.config.smsGateway, concurrency: 1 };
+  jest.spyOn(server.smsSender, 'send').mockImplementationOnce(async () => {
+    server.clock.advanceBy(MINUTE_MS);
+    await server.runScheduler();
+    return { outcome: 'unknown' };
+  });
+  await server.advanceTime(GRACE_END_MS);
+  expect(countTexts()).toEqual([1, 1, 1]);
+});
+
 describe('a crashed worker', () => {
   const abandonLeases = async () => {
     await advanceDueCycles(server.context, createPushQueue(server.context));

@@ -1,5 +1,4 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createSecureServer } from 'node:http2';
 import { tmpdir } from 'node:os';
@@ -57,7 +56,7 @@ export const startApnsServer = async () => {
     respond: response => response.end(),
     close: async () => {
       sessions.forEach(session => session.destroy());
-      await once(server.close(), 'close');
+      await new Promise(resolve => server.close(resolve));
       await rm(directory, { recursive: true });
     },
   };

@@ -1,0 +1,58 @@
+import { SECOND_MS } from '@stillwell/domain';
+
+import { createServer } from '../../server/src/server.js';
+import { startDatabaseProxy } from '../../test/support/databaseProxy.js';
+import { setUpTestServer } from '../../test/support/setUpTestServer.js';
+import { createTestClient } from '../../test/support/testClient.js';
+import { waitUntil } from '../../test/support/waitUntil.js';
+
+const server = setUpTestServer();
+let proxy;
+let instance;
+let client;
+
+beforeEach(async () => {
+  const { config, clock, smsSender, logger } = server;
+  proxy = await startDatabaseProxy(config.databaseUrl);
+  instance = await createServer({
+    config: { ...config, databaseUrl: proxy.databaseUrl },
+    clock,
+    smsSender,
+    logger,
+  });
+  client = createTestClient({
+    url: await instance.app.listen({ host: '127.0.0.1', port: 0 }),
+  });
+});
+
+afterEach(async () => {
+  await instance.close();
+  await proxy.close();
+});
+
+test('/health fails after 30 seconds without a scheduler pass, until the next', async () => {
+  server.clock.advanceBy(30 * SECOND_MS);
+  expect(await client.getBody('/health')).toEqual({ status: 'ok' });
+
+  server.clock.advanceBy(1);
+  expect(await client.get('/health')).toMatchObject({
+    status: 503,
+    body: { message: expect.stringContaining('alertOutbox') },
+  });
+
+  instance.scheduler.start();
+  await waitUntil(async () => (await client.get('/health')).status === 200);
+});
+
+test('/health fails while the database is unreachable', async () => {
+  await client.get('/health');
+  proxy.isRefusing = true;
+  proxy.cutConnections();
+  expect(await client.get('/health')).toMatchObject({
+    status: 503,
+    body: { message: 'The database is unreachable' },
+  });
+
+  proxy.isRefusing = false;
+  expect((await client.get('/health')).status).toBe(200);
+});
