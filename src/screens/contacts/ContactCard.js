@@ -90,8 +90,13 @@ const ContactCard = ({ contact, isLastContact = false }) => {
 };
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  action: { flexGrow: 1, minWidth: '45%' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: '2%',
+    rowGap: spacing.small,
+  },
+  action: { flexGrow: 1, minWidth: '48.9%' },
 });
 
 export default ContactCard;

@@ -30,8 +30,13 @@ const HomeLinks = () => {
 };
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  link: { flexGrow: 1, minWidth: '48%' },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: '2%',
+    rowGap: spacing.small,
+  },
+  link: { flexGrow: 1, minWidth: '48.9%' },
 });
 
 export default HomeLinks;

@@ -1,0 +1,93 @@
+import { expect } from '@playwright/test';
+
+const getDeviceState = page =>
+  page.evaluate(() =>
+    JSON.parse(localStorage.getItem('stillwell-preview-device')),
+  );
+
+/** Acts as the user of the app in the phone frame. */
+export const createAppDriver = page => {
+  const dialog = page.getByRole('dialog');
+  const root = page.locator('#phone');
+  const getButton = name => root.getByRole('button', { name, exact: true });
+  const getField = label =>
+    root
+      .or(dialog)
+      .getByLabel(label, { exact: true })
+      .filter({ visible: true });
+  const getText = text =>
+    root.or(dialog).getByText(text).filter({ visible: true });
+  const pressButton = name => getButton(name).click();
+  const expectTitle = name =>
+    expect(root.getByRole('heading', { name, exact: true })).toBeVisible();
+  const submitContact = async (name, phoneInput) => {
+    await getField('Name').fill(name);
+    await getField('Mobile number').fill(phoneInput);
+    await pressButton('Save');
+  };
+
+  return {
+    root,
+    dialog,
+    getButton,
+    getField,
+    getText,
+    pressButton,
+    expectTitle,
+    submitContact,
+    getDeviceState: () => getDeviceState(page),
+    pressDialogButton: name =>
+      dialog.getByRole('button', { name, exact: true }).click(),
+    expectText: text => expect(getText(text).first()).toBeVisible(),
+    expectNoText: text => expect(getText(text)).toHaveCount(0),
+    expectState: label => expect(getField(`Status: ${label}`)).toBeVisible(),
+    giveConsent: async () => {
+      await root.getByRole('checkbox', { name: 'store and process' }).click();
+      await root.getByRole('checkbox', { name: 'send text messages' }).click();
+      await pressButton('Agree');
+    },
+    addContact: async (name, phoneInput) => {
+      await pressButton('Add a contact');
+      await submitContact(name, phoneInput);
+      await expect(getButton('Save')).toBeHidden();
+    },
+    /** Reads `path` from the server as the signed-in user. */
+    fetchResource: async path => {
+      const { token } = await getDeviceState(page);
+      return (
+        await page.request.get(path, {
+          headers: { authorization: `Bearer ${token}` },
+        })
+      ).json();
+    },
+  };
+};
+
+/** Operates the dev panel. */
+export const createPanelDriver = page => {
+  const root = page.locator('#panel');
+  const getSection = name => root.getByRole('region', { name });
+  const pressButton = async (name, scope = root) => {
+    await scope.getByRole('button', { name, exact: true }).click();
+    await expect(root.locator('button:disabled')).toHaveCount(0);
+  };
+  const getItem = (sectionName, hasText) =>
+    getSection(sectionName).getByRole('listitem').filter({ hasText });
+
+  return {
+    getSection,
+    getItem,
+    pressButton,
+    setOption: (label, isChecked) =>
+      root.getByLabel(label, { exact: true }).setChecked(isChecked),
+    pressForNumber: (name, phoneE164) =>
+      pressButton(name, getItem('Gateway and operator', phoneE164)),
+    getSms: (phoneE164, hasText) =>
+      getItem('SMS inbox', phoneE164).filter({ hasText }),
+    advanceClock: async (...labels) => {
+      for (const label of labels) {
+        await pressButton(label);
+      }
+    },
+  };
+};
