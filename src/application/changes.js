@@ -1,5 +1,6 @@
 // Changes that need a connection, unlike the queued check-ins and snoozes.
 import { requestCycle, sendRequest } from './requests.js';
+import { setToast } from './runtimeSlice.js';
 import { setSettings } from './storedSlice.js';
 import { synchronize, synchronizeOrThrow } from './sync.js';
 
@@ -8,6 +9,7 @@ import { synchronize, synchronizeOrThrow } from './sync.js';
  * The second fetches the effects, or the state that explains a refusal.
  */
 const applyChange = change => async dispatch => {
+  dispatch(setToast(null));
   await dispatch(synchronizeOrThrow());
   try {
     return await dispatch(change);

@@ -4,7 +4,6 @@ import { isRepeatedCheckIn, isRepeatedSnooze } from '@stillwell/domain';
 import {
   describeUnsentConsequence,
   describeUnsentOperation,
-  OPERATION_NAMES,
 } from '../wording/operations.js';
 import { reportError } from './notices.js';
 import { loadState, saveState } from './persistence.js';
@@ -38,10 +37,11 @@ const queueOperation =
   (dispatch, getState, { clock }) => {
     const state = getState();
     const at = clock.now();
+    const id = nanoid();
     if (!isRepeatedTap(state, kind, at)) {
       dispatch(
         addOperation({
-          id: nanoid(),
+          id,
           kind,
           at,
           source: 'app',
@@ -54,10 +54,16 @@ const queueOperation =
         }),
       );
     }
-    const message = state.runtime.isOnline
-      ? CONFIRMATIONS[kind]
-      : `Your ${OPERATION_NAMES[kind]} is saved. It will be sent when you are online.`;
-    dispatch(setToast({ message }));
+    dispatch(
+      setToast(
+        state.runtime.isOnline
+          ? { message: CONFIRMATIONS[kind] }
+          : {
+              message: 'Saved. We will send it when you are online.',
+              operationId: id,
+            },
+      ),
+    );
   };
 
 /** Syncs, and tells the user if an operation is still unsent afterwards. */
@@ -89,9 +95,9 @@ const sendQueue = async (dispatch, getState, { clock, pushGateway }) => {
 
 /** Records a tap of `kind`, checkIn or snooze, from a screen or a notification. */
 export const recordTap = kind => async (dispatch, getState) => {
-  await dispatch(loadState());
+  const loadError = await dispatch(loadState()).catch(error => error);
   if (!selectUser(getState())) {
-    await dispatch(reportError({ code: 'unauthorized' }));
+    await dispatch(reportError(loadError ?? { code: 'unauthorized' }));
     return;
   }
   dispatch(queueOperation(kind));

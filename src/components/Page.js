@@ -4,8 +4,9 @@ import { spacing } from '../theme.js';
 import AppText from './AppText.js';
 
 /** Scrolling content under an optional `title` and `introduction`. */
-const Page = ({ title, introduction, children }) => (
+const Page = ({ title, introduction, scrollRef, children }) => (
   <ScrollView
+    ref={scrollRef}
     tabIndex={0}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.content}

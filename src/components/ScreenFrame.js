@@ -5,8 +5,10 @@ import {
 } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { usePhase } from '../hooks/useStoreState.js';
 import { colors, pressedStyle, sizes, spacing } from '../theme.js';
 import AppText from './AppText.js';
+import CheckInShortcut from './CheckInShortcut.js';
 import Icon from './Icon.js';
 
 /** The parts of a screen that never scroll: Back at the top and `footer` below. */
@@ -16,20 +18,24 @@ const ScreenFrame = ({ footer, onBack, children }) => {
   const isFirstScreen = useNavigationState(
     state => state.routes[0].key === key,
   );
+  const isMainPhase = usePhase() === 'main';
   const goBack = onBack ?? (isFirstScreen ? null : navigation.goBack);
   return (
     <View style={styles.frame}>
       {goBack && (
-        <Pressable
-          role="button"
-          onPress={() => goBack()}
-          style={({ pressed }) => [styles.back, pressed && pressedStyle]}
-        >
-          <Icon name="back" color="link" />
-          <AppText variant="label" color="link">
-            Back
-          </AppText>
-        </Pressable>
+        <View style={styles.header}>
+          <Pressable
+            role="button"
+            onPress={() => goBack()}
+            style={({ pressed }) => [styles.back, pressed && pressedStyle]}
+          >
+            <Icon name="back" color="link" />
+            <AppText variant="label" color="link">
+              Back
+            </AppText>
+          </Pressable>
+          {isMainPhase && <CheckInShortcut />}
+        </View>
       )}
       {children}
       {footer && <View style={styles.footer}>{footer}</View>}
@@ -44,9 +50,13 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxContentWidth,
     width: '100%',
   },
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingRight: spacing.large,
+  },
   back: {
     alignItems: 'center',
-    alignSelf: 'flex-start',
     flexDirection: 'row',
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.small,

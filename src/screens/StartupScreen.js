@@ -12,7 +12,6 @@ const StartupScreen = ({ hasFailed }) => {
   return (
     <Page>
       <View style={styles.center}>
-        <Logo />
         {hasFailed ? (
           <Warning
             text="We could not load your account. Check your connection."
@@ -20,7 +19,10 @@ const StartupScreen = ({ hasFailed }) => {
             onFix={synchronize}
           />
         ) : (
-          <Spinner />
+          <>
+            <Logo />
+            <Spinner />
+          </>
         )}
       </View>
     </Page>

@@ -2,7 +2,7 @@ import { getCycleState } from '@stillwell/domain';
 
 import { formatTime } from './times.js';
 
-export const OPERATION_NAMES = { checkIn: 'check-in', snooze: 'snooze' };
+const OPERATION_NAMES = { checkIn: 'check-in', snooze: 'snooze' };
 
 /** Says what the server does for as long as an operation has not reached it. */
 export const describeUnsentConsequence = (confirmedCycle, now) => {
@@ -12,7 +12,7 @@ export const describeUnsentConsequence = (confirmedCycle, now) => {
   }
   const alertTime = formatTime(confirmedCycle.graceEndsAt, now);
   return state === 'Alerted'
-    ? `Your contacts were alerted at ${alertTime} and do not know yet that you are OK.`
+    ? `Your contacts were due to be texted at ${alertTime}, and may not know that you are OK.`
     : `Until it does, your contacts would still be texted at ${alertTime}.`;
 };
 

@@ -114,7 +114,7 @@ for (const [displayName, { viewport, isTextLarge }] of Object.entries(
       await app.expectState('In grace');
       await auditScreen('home-in-grace');
       await panel.advanceClock('+1 hour');
-      await app.expectText('We alerted your contacts');
+      await app.expectText('We began texting');
       await auditScreen('home-alerted');
       await panel.setOption('Offline', true);
       await app.pressButton("I'm OK");

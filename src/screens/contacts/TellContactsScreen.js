@@ -9,7 +9,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useSettings } from '../../hooks/useStoreState.js';
 
 const buildNote = ({ senderName }) =>
-  `I use an app called Stillwell to check in, and I chose you as a contact. If I miss a check-in, you will get a text from a number you don't know. It starts with "[${senderName}]". It is not spam.\n\nIf you get one, please call me. If I don't answer, come by or send someone to check on me.`;
+  `I use an app called Stillwell to check in, and I chose you as a contact. If I miss a check-in, you will get a text from a number you don't know. It starts with [${senderName}]. It is not spam.\n\nIf you get one, please call me. If I don't answer, come by or send someone to check on me.`;
 
 const TellContactsScreen = () => {
   const { shareSheet } = useAdapters();

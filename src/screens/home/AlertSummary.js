@@ -22,7 +22,7 @@ const AlertSummary = ({ cycle, state, now }) => {
     <Card title="Who was told" tone={isAlerted ? 'danger' : 'neutral'}>
       <AppText color="secondaryText">
         {alert
-          ? `We alerted your contacts at ${formatTime(Date.parse(alert.at), now)}.`
+          ? `We began texting your contacts at ${formatTime(Date.parse(alert.at), now)}.`
           : `Your contacts were due to be texted at ${formatTime(cycle.graceEndsAt, now)}. We have no details yet.`}
       </AppText>
       {alert && <AlertDeliveries deliveries={alert.deliveries} />}

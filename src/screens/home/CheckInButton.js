@@ -9,8 +9,8 @@ import {
   sizes,
   spacing,
   stateColors,
-  typography,
 } from '../../theme.js';
+import { useHeadlineStyle } from './useHeadlineStyle.js';
 
 const BUTTON_DIAMETER = 212;
 const OUTER_DIAMETER = 268;
@@ -30,7 +30,7 @@ const CheckInButton = ({ state, onPress }) => (
       <AppText
         variant="display"
         isCentered
-        style={state === 'Paused' && styles.longLabel}
+        style={[useHeadlineStyle(), state === 'Paused' && styles.longLabel]}
       >
         {state === 'Paused' ? 'End pause and check in' : "I'm OK"}
       </AppText>
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     padding: spacing.large,
     paddingBottom: 2 * spacing.large,
   },
-  longLabel: typography.title,
+  longLabel: { fontSize: 24, lineHeight: 30 },
 });
 
 export default CheckInButton;

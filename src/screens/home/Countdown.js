@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import { useNow } from '../../hooks/useNow.js';
 import { describeCountdown } from '../../wording/times.js';
+import { useHeadlineStyle } from './useHeadlineStyle.js';
 
 const GRACE_TARGET = {
   field: 'graceEndsAt',
-  caption: 'until your contacts are texted',
+  caption: 'until we text your contacts',
 };
 
 const TARGETS = {
@@ -18,7 +19,11 @@ const TARGETS = {
 
 const Headline = ({ text, spokenText = text, caption }) => (
   <View accessible role="timer" aria-label={`${spokenText} ${caption}`}>
-    <AppText variant="display" isCentered style={styles.digits}>
+    <AppText
+      variant="display"
+      isCentered
+      style={[styles.digits, useHeadlineStyle()]}
+    >
       {text}
     </AppText>
     <AppText color="secondaryText" isCentered>

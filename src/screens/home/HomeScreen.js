@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { isSnoozeAllowed } from '@stillwell/domain';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button.js';
@@ -7,6 +8,7 @@ import Screen from '../../components/Screen.js';
 import StatusPill from '../../components/StatusPill.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
+import { useIsAppActive } from '../../hooks/useStoreState.js';
 import { spacing } from '../../theme.js';
 import AlertSummary from './AlertSummary.js';
 import CheckInButton from './CheckInButton.js';
@@ -18,6 +20,14 @@ import HomeWarning from './HomeWarning.js';
 const HomeScreen = ({ navigation }) => {
   const { recordTap } = useCommands();
   const { cycle, settings, state, now } = useCycle();
+  const scrollRef = useRef(null);
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+
+  // Home always opens on the state and the button.
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [isFocused, isAppActive]);
 
   useEffect(() => {
     if (cycle.stopReason === 'consentOutdated') {
@@ -26,7 +36,7 @@ const HomeScreen = ({ navigation }) => {
   }, [cycle.stopReason, navigation]);
 
   return (
-    <Screen>
+    <Screen scrollRef={scrollRef}>
       <View style={styles.main}>
         <StatusPill state={state} />
         {state && (

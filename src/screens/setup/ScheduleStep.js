@@ -3,12 +3,13 @@ import Page from '../../components/Page.js';
 import ScheduleField from '../../components/ScheduleField.js';
 import Timeline from '../../components/Timeline.js';
 
-const ScheduleStep = ({ control, name, ...pageProps }) => (
+const ScheduleStep = ({ control, name, children, ...pageProps }) => (
   <Page {...pageProps}>
     <ScheduleField control={control} name={name} />
     <Card>
       <Timeline control={control} />
     </Card>
+    {children}
   </Page>
 );
 

@@ -1,33 +1,21 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { BackHandler, Platform } from 'react-native';
 
 import Button from '../../components/Button.js';
 import FieldError from '../../components/FieldError.js';
 import ScreenFrame from '../../components/ScreenFrame.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useContactsQuery } from '../../hooks/useQueries.js';
 import { useSettings } from '../../hooks/useStoreState.js';
+import CancelSetupButton from './CancelSetupButton.js';
 import ContactsStep from './ContactsStep.js';
 import ScheduleStep from './ScheduleStep.js';
 import StepIndicator from './StepIndicator.js';
 
 const STEP_COUNT = 3;
-
-const useAndroidBackButton = onBack =>
-  useFocusEffect(
-    useCallback(() => {
-      if (onBack && Platform.OS === 'android') {
-        return BackHandler.addEventListener('hardwareBackPress', () => {
-          onBack();
-          return true;
-        }).remove;
-      }
-    }, [onBack]),
-  );
 
 const SetupScreen = () => {
   const { Pager } = useAdapters();
@@ -80,7 +68,9 @@ const SetupScreen = () => {
           name="cycleHours"
           title="How often will you check in?"
           introduction="Each check-in starts the clock again. Once a day suits most people."
-        />
+        >
+          <CancelSetupButton />
+        </ScheduleStep>
         <ScheduleStep
           control={form.control}
           name="graceHours"

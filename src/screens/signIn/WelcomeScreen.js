@@ -36,7 +36,7 @@ const WelcomeScreen = ({ navigation }) => {
         Stillwell
       </AppText>
       <AppText color="secondaryText" isCentered>
-        For people who live alone. One tap says “I'm OK”. If you miss a
+        For people who live alone. One tap says “I'm&nbsp;OK”. If you miss a
         check-in, we text the people you choose.
       </AppText>
       <Card>
