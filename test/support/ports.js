@@ -1,5 +1,7 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
+
+import { waitUntil } from './waitUntil.js';
 
 /** Makes the net or HTTP `server` listen on loopback, and returns its port. */
 export const listenOnLoopback = async server => {
@@ -13,3 +15,12 @@ export const findFreePorts = async portCount => {
   await Promise.all(servers.map(server => once(server.close(), 'close')));
   return ports;
 };
+
+export const waitForPort = port =>
+  waitUntil(() => {
+    const socket = connect(port, '127.0.0.1');
+    return once(socket, 'connect').then(
+      () => socket.destroy(),
+      () => false,
+    );
+  });

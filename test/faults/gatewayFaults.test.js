@@ -1,0 +1,73 @@
+import { MINUTE_MS } from '@stillwell/domain';
+import { and, eq, gt, isNull, or } from 'drizzle-orm';
+
+import { getSeededContact } from '../../bench/seedUsers.js';
+import { deliveries } from '../../server/src/db/schema.js';
+import { setUpCluster } from '../support/setUpCluster.js';
+import { respondWith } from '../support/smsGatewayServer.js';
+import { START_TIME } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
+import {
+  acceptSms,
+  ALERT_COUNT,
+  auditAlerts,
+  OVERDUE_USER_COUNT,
+  seedBacklog,
+} from './alertBacklog.js';
+
+const cluster = setUpCluster();
+
+/** Fails the first 0, 1, 2, 3 or 4 requests for each user's first contact. */
+const failRequests = (outcome, respond) => {
+  const failureCounts = new Map(
+    Array.from({ length: OVERDUE_USER_COUNT }, (_, userIndex) => [
+      getSeededContact(userIndex, 0).phoneE164,
+      userIndex % 5,
+    ]),
+  );
+  cluster.gateway.respond = (response, request) => {
+    const failureCount = failureCounts.get(request.query.to);
+    if (failureCount > 0) {
+      failureCounts.set(request.query.to, failureCount - 1);
+      request.outcome = outcome;
+      respond(response);
+    } else {
+      acceptSms(response, request);
+    }
+  };
+};
+
+const waitForAttemptResults = ({ db, clock }) => {
+  const isIdle = and(
+    eq(deliveries.isLeased, false),
+    or(
+      isNull(deliveries.nextAttemptAt),
+      gt(deliveries.nextAttemptAt, clock.now()),
+    ),
+  );
+  return waitUntil(
+    async () => (await db.$count(deliveries, isIdle)) >= ALERT_COUNT,
+  );
+};
+
+test.each([
+  ['answers 500', 'rejected', respondWith(500), {}],
+  ['answers 429', 'rejected', respondWith(429), {}],
+  ['resets', 'unknown', response => response.socket.resetAndDestroy(), {}],
+  [
+    'hangs',
+    'unknown',
+    () => {},
+    { SMS_GATEWAY_TIMEOUT_MS: '4000', SMS_GATEWAY_CONCURRENCY: '400' },
+  ],
+])('the gateway %s', async (_, outcome, respond, variables) => {
+  await cluster.setTime(START_TIME);
+  await seedBacklog(cluster);
+  failRequests(outcome, respond);
+  await cluster.startInstance(variables);
+  for (const minute of [0, 5, 10, 15]) {
+    await cluster.setTime(START_TIME + minute * MINUTE_MS);
+    await waitForAttemptResults(cluster);
+  }
+  expect((await auditAlerts(cluster)).failed).toBe(OVERDUE_USER_COUNT / 5);
+});

@@ -1,0 +1,95 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { deliveries } from '../../server/src/db/schema.js';
+import { setUpCluster } from '../support/setUpCluster.js';
+import {
+  countStatuses,
+  createTestClient,
+  USER_PHONE,
+} from '../support/testClient.js';
+import { waitUntil } from '../support/waitUntil.js';
+import {
+  ALERT_COUNT,
+  auditAlerts,
+  injectFaults,
+  seedBacklog,
+  waitForEmptyOutbox,
+} from './alertBacklog.js';
+
+const cluster = setUpCluster();
+const EXACTLY_ONCE = { texted: ALERT_COUNT, unknownOutcomeDuplicates: 0 };
+
+const startThreeInstances = () =>
+  Promise.all(Array.from({ length: 3 }, () => cluster.startInstance()));
+
+const restartRepeatedly = async signal => {
+  const exitCodes = [];
+  await seedBacklog(cluster);
+  let instance = await cluster.startInstance();
+  await injectFaults(cluster, 5, async () => {
+    exitCodes.push((await instance.stop(signal)).code);
+    instance = await cluster.startInstance();
+  });
+  return exitCodes;
+};
+
+const hasLockedDeliveries = async ({ db }) => {
+  const unlockedRows = await db
+    .select()
+    .from(deliveries)
+    .for('update', { skipLocked: true });
+  return unlockedRows.length < (await db.$count(deliveries));
+};
+
+const freezeInTransaction = ({ child }) =>
+  waitUntil(async () => {
+    child.kill('SIGCONT');
+    await sleep(3);
+    child.kill('SIGSTOP');
+    // Lets a COMMIT that was already sent finish.
+    await sleep(100);
+    return hasLockedDeliveries(cluster);
+  });
+
+test('SIGKILL, 5 times', async () => {
+  await restartRepeatedly('SIGKILL');
+  expect((await auditAlerts(cluster)).texted).toBe(ALERT_COUNT);
+});
+
+test('SIGTERM, 5 times', async () => {
+  expect(await restartRepeatedly('SIGTERM')).toEqual([0, 0, 0, 0, 0]);
+  expect(await auditAlerts(cluster)).toMatchObject(EXACTLY_ONCE);
+});
+
+test('three instances at once', async () => {
+  await startThreeInstances();
+  await seedBacklog(cluster);
+  expect(await auditAlerts(cluster)).toMatchObject(EXACTLY_ONCE);
+});
+
+test('one of two instances frozen while it holds row locks', async () => {
+  await seedBacklog(cluster);
+  const frozenInstance = await cluster.startInstance();
+  await injectFaults(cluster, 1, () => freezeInTransaction(frozenInstance));
+  await cluster.startInstance();
+  await waitForEmptyOutbox(cluster);
+
+  frozenInstance.child.kill('SIGCONT');
+  await waitUntil(
+    async () =>
+      (await createTestClient(frozenInstance).get('/health')).status === 200,
+  );
+  await frozenInstance.stop();
+  expect((await auditAlerts(cluster)).texted).toBe(ALERT_COUNT);
+});
+
+test('three instances share one rate limit', async () => {
+  const clients = (await startThreeInstances()).map(instance =>
+    createTestClient(instance),
+  );
+  expect(
+    await countStatuses(30, index =>
+      clients[index % 3].post('/auth/code', { phoneE164: USER_PHONE }),
+    ),
+  ).toEqual({ 204: 5, 429: 25 });
+});
