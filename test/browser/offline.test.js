@@ -1,0 +1,46 @@
+import { expect, test } from './support/fixtures.js';
+
+test('a restart opens a working Home while every request hangs', async ({
+  app,
+  page,
+  panel,
+}) => {
+  await panel.advanceClock('+12 hours');
+  await page.route(/\/(cycle|settings|checkins|contact)/, () => {});
+  await page.reload();
+  await app.expectState('Due');
+  await app.pressButton("I'm OK");
+  await app.expectState('Active');
+
+  await page.reload();
+  await app.expectText(
+    /has not reached us yet\. Until it does, your contacts would still be texted at 3:0\d AM/,
+  );
+});
+
+test('a list that failed to load offers to try again', async ({
+  app,
+  page,
+}) => {
+  await page.route('/events', route => route.fulfill({ status: 500 }));
+  await app.pressButton('History');
+  await app.expectText('We could not reach Stillwell');
+  await page.route('/events', route => route.fulfill({ json: [] }));
+  await app.pressButton('Try again');
+  await app.expectText(/^No check-ins yet\.$/);
+});
+
+test('the state follows the clock with no request', async ({ app, panel }) => {
+  await panel.setOption('Offline', true);
+  await panel.advanceClock('+12 hours');
+  await app.expectState('Due');
+  await app.pressButton('Snooze 1 hour');
+  await app.expectText('Your snooze has not reached us yet');
+  await panel.advanceClock('+1 hour');
+
+  await panel.setOption('Offline', false);
+  await app.expectState('Alerted');
+  await expect(app.root.getByRole('alert')).toContainText(
+    'snooze could not be applied',
+  );
+});

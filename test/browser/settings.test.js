@@ -1,0 +1,158 @@
+import { SET_UP_USER_PHONE } from '../../dev/testLogins.js';
+import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
+
+test('the preview is the SMS that contacts get, in any script', async ({
+  app,
+  panel,
+}) => {
+  const messageBody =
+    '전화해 주세요 🙏 "now" & 100% {text}\n<b>key</b> under mat';
+  await app.pressButton('Message');
+  await app.getField('Your name (the sender)').fill(' 미나 ');
+  await app.getField('Your message').fill(messageBody);
+  const preview = await app.getText('(Last check-in:').textContent();
+  expect(preview).toContain(`[미나] ${messageBody}`);
+  await app.pressButton('Save');
+  await app.expectState('Active');
+
+  await panel.advanceClock('+24 hours');
+  expect(
+    await panel
+      .getSms(DAUGHTER_PHONE, 'Last check-in')
+      .locator('p')
+      .textContent(),
+  ).toBe(preview);
+});
+
+test('a failed save keeps the text, asks before leaving, and can be retried', async ({
+  app,
+  panel,
+}) => {
+  await app.pressButton('Message');
+  await app.getField('Your message').fill('Please ring the bell twice.');
+  await panel.setOption('Offline', true);
+  await app.pressButton('Save');
+  await app.expectText('We could not reach Stillwell');
+  await app.pressButton('Back');
+  await app.pressDialogButton('Keep editing');
+
+  await panel.setOption('Offline', false);
+  await app.pressButton('Retry');
+  await app.expectText('Message saved.');
+  expect(await app.fetchResource('/settings')).toMatchObject({
+    messageBody: 'Please ring the bell twice.',
+  });
+});
+
+test('the timeline follows the pickers, and a new cycle waits for the next check-in', async ({
+  app,
+  panel,
+}) => {
+  await app.expectText(
+    /Reminder at 9:00 PM\. Contacts texted at 3:0\d AM tomorrow/,
+  );
+  await app.pressButton('Settings');
+  await app.getField('Check-in cycle').selectOption('24 hours');
+  await app.getField('Grace time').selectOption('6 hours');
+  await app.getField('Reminder before the deadline').selectOption('60 minutes');
+  await expect(app.root.getByRole('listitem')).toHaveText([
+    /^Reminder at 1:0\d PM tomorrow/,
+    /^Check-in due at 2:0\d PM tomorrow/,
+    /^Last reminder at 7:3\d PM tomorrow/,
+    /^Contacts texted at 8:0\d PM tomorrow/,
+  ]);
+  await app.pressButton('Save schedule');
+  await app.expectText('Schedule saved.');
+  await app.pressButton('Back');
+  await panel.advanceClock('+1 hour');
+  await app.expectText(/texted at 3:0\d AM tomorrow/);
+  await app.pressButton("I'm OK");
+  await app.expectText('24 h 0 min');
+});
+
+test('the switches turn off the evening reminder and "all is well"', async ({
+  app,
+}) => {
+  await app.pressButton('Settings');
+  await app.getField('Evening reminder').click();
+  await app.getField('“All is well” text').click();
+  await expect
+    .poll(() => app.fetchResource('/settings'))
+    .toMatchObject({
+      eveningReminderEnabled: false,
+      recoverySmsEnabled: false,
+    });
+  await app.pressButton('Back');
+  await app.expectText(/Reminder at 1:3\d AM tomorrow/);
+});
+
+test('the widget theme is kept on the device', async ({ app, page, panel }) => {
+  await app.pressButton('Settings');
+  await app.getField('Widget theme').selectOption('Dark');
+  await page.reload();
+  await app.expectState('Active');
+  await expect(panel.getSection('Widget').locator('.widget')).toHaveCSS(
+    'color-scheme',
+    'dark',
+  );
+});
+
+test('pausing needs a connection, and a check-in ends the pause', async ({
+  app,
+  panel,
+}) => {
+  await app.pressButton('Settings');
+  await panel.setOption('Offline', true);
+  await app.pressButton('Pause monitoring');
+  await expect(app.dialog).toContainText(
+    /starts again at 2:0\d PM tomorrow\. Reminder at 9:00 PM tomorrow/,
+  );
+  await app.pressDialogButton('Pause');
+  await expect(app.dialog.getByRole('alert')).toContainText(
+    'Check your connection',
+  );
+
+  await panel.setOption('Offline', false);
+  await app.pressDialogButton('Pause');
+  await app.pressButton('Back');
+  await app.pressButton('End pause and check in');
+  await expect
+    .poll(() => app.fetchResource('/cycle'))
+    .toMatchObject({ state: 'Active' });
+});
+
+test('the test SMS goes to the user only', async ({ app, panel }) => {
+  await app.pressButton('Settings');
+  await app.pressButton('Send test SMS to myself');
+  await app.expectText('Your test text: sent');
+  await expect(panel.getItem('SMS inbox', 'TEST')).toContainText([
+    SET_UP_USER_PHONE,
+  ]);
+});
+
+test('signing out says when contacts would be texted', async ({
+  app,
+  panel,
+}) => {
+  await app.pressButton('Settings');
+  await app.pressButton('Sign out');
+  await expect(app.dialog).toContainText(/will be texted at 3:0\d AM tomorrow/);
+  await expect(app.dialog.getByRole('button')).toHaveText([
+    'Pause monitoring',
+    'Stop monitoring',
+    'Sign out',
+    'Cancel',
+  ]);
+  await app.pressDialogButton('Sign out');
+  await app.expectTitle('Stillwell');
+  await expect(panel.getSection('Widget')).toContainText('sign in');
+});
+
+test('deletion signs out and stops the alerts', async ({ app, panel }) => {
+  await app.pressButton('Settings');
+  await app.pressButton('Request data deletion');
+  await app.pressDialogButton('Delete my data');
+  await app.expectTitle('Stillwell');
+  await panel.advanceClock('+24 hours');
+  await expect(panel.getItem('SMS inbox', 'Last check-in')).toHaveCount(0);
+});
