@@ -73,11 +73,24 @@ test('Gradle and the Kotlin packages agree on the identifier', () => {
 
 test('the manifest disables backup and asks for no other permission', () => {
   assert.match(manifest, /android:allowBackup="false"/);
-  assert.deepEqual(listMatches(manifest, /android\.permission\.(\w+)" \/>/g), [
-    'INTERNET',
-    'POST_NOTIFICATIONS',
-    'READ_CONTACTS',
-    'RECEIVE_BOOT_COMPLETED',
-    'SCHEDULE_EXACT_ALARM',
-  ]);
+  assert.deepEqual(
+    listMatches(
+      manifest,
+      /android\.permission\.(\w+)"(?! tools:node="remove")/g,
+    ),
+    [
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'READ_CONTACTS',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
+    ],
+  );
+});
+
+test('no library can limit the exact alarm permission to old Android versions', () => {
+  assert.match(
+    manifest,
+    /SCHEDULE_EXACT_ALARM" tools:remove="android:maxSdkVersion"/,
+  );
 });
