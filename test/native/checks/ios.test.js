@@ -100,6 +100,19 @@ test('the bridging header exists', () => {
   }
 });
 
+test('the scene manifest names an existing scene delegate', () => {
+  const { UISceneConfigurations } = readPlist(
+    'Stillwell/Info.plist',
+  ).UIApplicationSceneManifest;
+  const [configuration] =
+    UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const [, className] = configuration.UISceneDelegateClassName.split('.');
+  assert.match(
+    readText(`ios/Stillwell/${className}.swift`),
+    new RegExp(`class ${className}: .*UIWindowSceneDelegate`),
+  );
+});
+
 test('the app builds and embeds the widget', () => {
   const app = getTarget('Stillwell');
   assert.deepEqual(
