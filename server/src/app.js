@@ -1,6 +1,7 @@
 import { DomainError, SECOND_MS } from '@stillwell/domain';
 import Fastify, { LogController } from 'fastify';
 
+import { addGracefulClose } from './gracefulClose.js';
 import { registerAccountRoutes } from './routes/account.js';
 import { registerAuthRoutes } from './routes/auth.js';
 import { addAuthentication } from './routes/authentication.js';
@@ -54,6 +55,8 @@ export const buildApp = async context => {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Otherwise a connection that is unused or busy at close stays open for minutes.
+    forceCloseConnections: true,
     trustProxy: context.config.trustedProxies,
     frameworkErrors: handleError,
     // Coercion would store a null as 0 or false.
@@ -63,6 +66,7 @@ export const buildApp = async context => {
   app.setNotFoundHandler(() => {
     throw new DomainError('notFound', 'No route has this method and path');
   });
+  addGracefulClose(app);
   allowEmptyJsonBody(app);
   addAuthentication(app, context);
   await addOpenApi(app);
