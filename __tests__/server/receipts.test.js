@@ -156,3 +156,8 @@ test('a notice that was not delivered no longer shows as sent', async () => {
     noticeSentAt: null,
   });
 });
+
+test('a receipt for a sign-in code is accepted', async () => {
+  await client.post('/auth/code', { phoneE164: SECOND_PHONE });
+  expect((await sendReceipt('delivered')).status).toBe(200);
+});

@@ -40,12 +40,12 @@ const BODY_FORMATS = {
 };
 
 const appendQuery = (url, query) =>
-  url && query ? `${url}${url.includes('?') ? '&' : '?'}${query}` : url;
+  query ? `${url}${url.includes('?') ? '&' : '?'}${query}` : url;
 
 const getFieldValue = (object, path) =>
   path.split('.').reduce((value, key) => value?.[key], object);
 
-const buildRequest = (gateway, { to, text, receiptUrl = '' }) => {
+const buildRequest = (gateway, { to, text, receiptUrl }) => {
   const values = {
     to,
     toDigits: to.slice(1),

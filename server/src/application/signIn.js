@@ -23,6 +23,7 @@ import {
   listSharedSmsLimits,
   lockRateLimits,
 } from './rateLimits.js';
+import { buildReceiptUrl } from './receipts.js';
 import { createUser, findUser } from './users.js';
 
 const CODE_VALIDITY_MIN = 10;
@@ -69,6 +70,8 @@ export const sendSignInCode = async (context, input, ipAddress) => {
   const { outcome, reason } = await smsSender.send({
     to: phoneE164,
     text: buildSignInCodeText(code, CODE_VALIDITY_MIN),
+    // A gateway expects a working URL. This one names no row, so it changes nothing.
+    receiptUrl: buildReceiptUrl(config, { id: 'code', leaseCount: 0 }),
   });
   metrics.smsAttempts.inc({ kind: 'code', outcome });
   if (outcome !== 'sent') {
