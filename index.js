@@ -8,6 +8,10 @@ import {
   registerBackgroundFetchTask,
   scheduleBackgroundFetch,
 } from './src/adapters/backgroundFetch.js';
+import {
+  registerSyncTask,
+  requestBackgroundExecution,
+} from './src/adapters/backgroundSync.js';
 import { getApiUrl } from './src/adapters/buildSettings.js';
 import { createClock } from './src/adapters/clock.js';
 import { createKeychain } from './src/adapters/keychain.js';
@@ -16,9 +20,10 @@ import { Pager } from './src/adapters/Pager.js';
 import { createPushGateway } from './src/adapters/pushGateway.js';
 import { createShareSheet } from './src/adapters/shareSheet.js';
 import { createStorage } from './src/adapters/storage.js';
-import { createWidget, registerWidgetTask } from './src/adapters/widget.js';
+import { createWidget } from './src/adapters/widget.js';
 import App from './src/App.js';
 import { startApp } from './src/application/lifecycle.js';
+import { selectPendingOperations } from './src/application/selectors.js';
 import { createAppStore } from './src/application/store.js';
 import { synchronize } from './src/application/sync.js';
 
@@ -42,6 +47,19 @@ const runSync = async () => {
   await store.dispatch(synchronize());
 };
 
+const isQueueEmpty = () =>
+  selectPendingOperations(store.getState()).length === 0;
+
+// A tap must still be sent if the user locks the phone at once, or is offline.
+let previousTapTimes = store.getState().runtime.lastTapTimes;
+store.subscribe(() => {
+  const { lastTapTimes } = store.getState().runtime;
+  if (lastTapTimes !== previousTapTimes && !isQueueEmpty()) {
+    requestBackgroundExecution();
+  }
+  previousTapTimes = lastTapTimes;
+});
+
 const Root = () => {
   useEffect(() => {
     scheduleBackgroundFetch(runSync);
@@ -52,5 +70,5 @@ const Root = () => {
 // Headless tasks and notification actions load this file but never mount Root.
 store.dispatch(startApp());
 registerBackgroundFetchTask(runSync);
-registerWidgetTask(runSync);
+registerSyncTask(runSync, isQueueEmpty);
 AppRegistry.registerComponent(appConfig.name, () => Root);

@@ -109,6 +109,9 @@ describe.each(['android', 'ios'])('on %s', platform => {
       writtenAt: expect.any(Number),
     });
     expect(modules.RNBackgroundFetch.configure).toHaveBeenCalledTimes(1);
+    expect(
+      modules.StillwellBackgroundSync.requestExecution,
+    ).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -167,13 +170,34 @@ describe('with the app closed', () => {
     expect(modules.RNBackgroundFetch.configure).not.toHaveBeenCalled();
   });
 
-  test("the widget's task sends its queued check-in and moves the reminders", async () => {
+  test('an offline action requests the worker, which retries until it is sent', async () => {
+    const modules = await installSignedInDevice('android');
+    const { reportQueueState, requestExecution } =
+      modules.StillwellBackgroundSync;
+    global.fetch = () =>
+      Promise.reject(new TypeError('Network request failed'));
+    await pressCheckInAction();
+
+    installNativeModules('android', modules);
+    await launchHeadlessTask('StillwellSync');
+    expect(reportQueueState).toHaveBeenLastCalledWith(false);
+
+    installNativeModules('android', modules);
+    global.fetch = api.fetch;
+    await launchHeadlessTask('StillwellSync');
+    expect(reportQueueState).toHaveBeenLastCalledWith(true);
+    expect(listRequests('POST /checkins')).toHaveLength(1);
+    // A request made by the worker's own run would cancel that run.
+    expect(requestExecution).toHaveBeenCalledTimes(1);
+  });
+
+  test("the worker's task sends the widget's queued check-in and moves the reminders", async () => {
     const modules = await installSignedInDevice('android');
     const { listOperations, removeOperation } = modules.StillwellWidget;
     listOperations.mockResolvedValueOnce([
       { id: 'tap-1', at: NOW, accountId: USER.id },
     ]);
-    await launchHeadlessTask('StillwellWidgetSync');
+    await launchHeadlessTask('StillwellSync');
     expect(listRequests('POST /checkins')).toMatchObject([
       { body: { id: 'tap-1', source: 'widget' } },
     ]);

@@ -10,9 +10,14 @@ let adapter;
 let runSync;
 let finishSync;
 
-beforeEach(() => {
-  nativeModule = installNativeModules('android').RNBackgroundFetch;
+const loadAdapter = platform => {
+  const modules = installNativeModules(platform);
+  nativeModule = modules.RNBackgroundFetch;
   adapter = require('../../src/adapters/backgroundFetch.js');
+  return modules;
+};
+
+beforeEach(() => {
   runSync = jest.fn(
     () =>
       new Promise(resolve => {
@@ -22,10 +27,11 @@ beforeEach(() => {
 });
 
 describe.each([
-  ['running', event => emitNativeEvent('fetch', event)],
-  ['closed', event => runHeadlessTask('BackgroundFetch', event)],
-])('with the app %s', (_, emitFetchEvent) => {
+  ['ios', 'running', event => emitNativeEvent('fetch', event)],
+  ['android', 'closed', event => runHeadlessTask('BackgroundFetch', event)],
+])('on %s with the app %s', (platform, _, emitFetchEvent) => {
   beforeEach(() => {
+    loadAdapter(platform);
     adapter.registerBackgroundFetchTask(runSync);
     return adapter.scheduleBackgroundFetch(runSync);
   });
@@ -46,7 +52,17 @@ describe.each([
   });
 });
 
+test('on android with the app running, delegates to the worker', async () => {
+  const { StillwellBackgroundSync } = loadAdapter('android');
+  await adapter.scheduleBackgroundFetch(runSync);
+  emitNativeEvent('fetch', { taskId: 'task', timeout: false });
+  expect(runSync).not.toHaveBeenCalled();
+  expect(StillwellBackgroundSync.requestExecution).toHaveBeenCalledTimes(1);
+  expect(nativeModule.finish).toHaveBeenCalledWith('task');
+});
+
 test('keeps running after the app is closed or the phone restarts', async () => {
+  loadAdapter('android');
   await adapter.scheduleBackgroundFetch(runSync);
   expect(nativeModule.configure.mock.lastCall[0]).toMatchObject({
     enableHeadless: true,
@@ -56,6 +72,7 @@ test('keeps running after the app is closed or the phone restarts', async () => 
 });
 
 test('only warns when Background App Refresh is off', async () => {
+  loadAdapter('ios');
   const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   nativeModule.configure.mockRejectedValue(new Error('1'));
   await adapter.scheduleBackgroundFetch(runSync);

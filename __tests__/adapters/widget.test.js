@@ -1,7 +1,4 @@
-import {
-  installNativeModules,
-  runHeadlessTask,
-} from '../../test/native/nativeModules.js';
+import { installNativeModules } from '../../test/native/nativeModules.js';
 import fixture from '../../test/fixtures/widgetStates.json';
 
 const record = { accountId: 'account-1', cycle: fixture.cycles.active };
@@ -46,11 +43,4 @@ test.each([
   nativeModule[method].mockResolvedValue('result');
   expect(await widget[method](...parameters)).toBe('result');
   expect(nativeModule[method]).toHaveBeenCalledWith(...parameters);
-});
-
-test("syncs in the widget's headless task", async () => {
-  const runSync = jest.fn().mockResolvedValue();
-  require('../../src/adapters/widget.js').registerWidgetTask(runSync);
-  await runHeadlessTask('StillwellWidgetSync');
-  expect(runSync).toHaveBeenCalledTimes(1);
 });

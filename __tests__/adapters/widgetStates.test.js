@@ -20,13 +20,11 @@ test.each(Object.entries(fixture.cycles))(
     );
     expect(resource).toEqual({
       ...expected,
-      reminders: expected.reminders
-        .slice(0, 1)
-        .map(reminder => ({
-          ...reminder,
-          title: expect.any(String),
-          body: expect.any(String),
-        })),
+      reminders: expected.reminders.slice(0, 1).map(reminder => ({
+        ...reminder,
+        title: expect.any(String),
+        body: expect.any(String),
+      })),
     });
   },
 );

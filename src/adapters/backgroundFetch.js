@@ -1,4 +1,6 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
+import { requestBackgroundExecution } from './backgroundSync.js';
 
 const FETCH_INTERVAL_MIN = 15;
 
@@ -6,6 +8,13 @@ const finishTask = taskId => BackgroundFetch.finish(taskId);
 
 const runTask = (taskId, runSync) =>
   runSync().finally(() => finishTask(taskId));
+
+// Outside a headless task, Android runs no timers in the background, and fetch
+// needs one to settle.
+const delegateTaskToWorker = taskId => {
+  requestBackgroundExecution();
+  finishTask(taskId);
+};
 
 /** Registers `runSync` for fetch events that Android sends with the app closed. */
 export const registerBackgroundFetchTask = runSync =>
@@ -26,7 +35,9 @@ export const scheduleBackgroundFetch = async runSync => {
         startOnBoot: true,
         stopOnTerminate: false,
       },
-      taskId => runTask(taskId, runSync),
+      Platform.OS === 'android'
+        ? delegateTaskToWorker
+        : taskId => runTask(taskId, runSync),
       finishTask,
     );
   } catch (error) {

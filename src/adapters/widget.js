@@ -1,6 +1,4 @@
-import { AppRegistry, NativeModules } from 'react-native';
-
-const SYNC_TASK_NAME = 'StillwellWidgetSync';
+import { NativeModules } from 'react-native';
 
 export const createWidget = () => {
   const { StillwellWidget } = NativeModules;
@@ -22,7 +20,3 @@ export const createWidget = () => {
     clear: () => StillwellWidget.clear(),
   };
 };
-
-/** Registers `runSync` as the task that the Android widget starts after a tap. */
-export const registerWidgetTask = runSync =>
-  AppRegistry.registerHeadlessTask(SYNC_TASK_NAME, () => runSync);

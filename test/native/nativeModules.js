@@ -84,6 +84,10 @@ const createNativeModules = platform => ({
     }),
   },
   RNKeychainManager: createKeychainModule(),
+  StillwellBackgroundSync: {
+    requestExecution: jest.fn(),
+    reportQueueState: jest.fn().mockResolvedValue(null),
+  },
   StillwellBuildSettings: { getConstants: () => ({ apiUrl: API_URL }) },
   StillwellWidget: createWidgetModule(),
 });

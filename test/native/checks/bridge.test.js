@@ -19,28 +19,47 @@ const swift = readSources(
 );
 const objectiveC = readText('ios/Stillwell/NativeModules.m');
 
+const MODULE_NAMES = [
+  'StillwellBackgroundSync',
+  'StillwellBuildSettings',
+  'StillwellWidget',
+];
+const ANDROID_ONLY_METHODS = ['reportQueueState'];
+
 test('both platforms export the modules that JavaScript uses', () => {
-  const expected = ['StillwellBuildSettings', 'StillwellWidget'];
-  assert.deepEqual(
-    [...new Set(listMatches(javascript, /(Stillwell\w+)\./g))],
-    expected,
-  );
-  assert.deepEqual(listMatches(kotlin, /val NAME = "(\w+)"/g), expected);
-  assert.deepEqual(listMatches(swift, /@objc\((\w+)\)/g), expected);
-  assert.deepEqual(listMatches(objectiveC, /_MODULE\((\w+)/g), expected);
+  for (const [source, pattern] of [
+    [javascript, /(Stillwell\w+)\./g],
+    [kotlin, /val NAME = "(\w+)"/g],
+    [swift, /@objc\((\w+)\)/g],
+    [objectiveC, /_MODULE\((\w+)/g],
+  ]) {
+    assert.deepEqual(
+      [...new Set(listMatches(source, pattern))].sort(),
+      MODULE_NAMES,
+    );
+  }
 });
 
-test('both platforms export the widget methods that JavaScript calls', () => {
-  const expected = listMatches(javascript, /StillwellWidget\.(\w+)\(/g);
+test('both platforms export the methods that JavaScript calls', () => {
+  const expected = listMatches(
+    javascript,
+    /Stillwell\w+\.(?!getConstants)(\w+)\(/g,
+  );
   assert.deepEqual(listMatches(kotlin, /@ReactMethod\s+fun (\w+)/g), expected);
-  assert.deepEqual(listMatches(objectiveC, /_METHOD\((\w+)/g), expected);
+  assert.deepEqual(
+    listMatches(objectiveC, /_METHOD\((\w+)/g),
+    expected.filter(name => !ANDROID_ONLY_METHODS.includes(name)),
+  );
 });
 
 test('Swift implements each selector that Objective-C declares', () => {
   assert.deepEqual(
-    listMatches(swift, /@objc\(([\w:]+:)\)/g),
+    listMatches(
+      swift,
+      /@objc(?:\((?=\w+:)| func (?!constantsToExport))([\w:]+)/g,
+    ),
     listMatches(objectiveC, /_METHOD\((.+)\)/g).map(declaration =>
-      listMatches(declaration, /(\w+:)/g).join(''),
+      declaration.replace(/\(.+?\)\w+ ?/g, ''),
     ),
   );
 });
