@@ -94,3 +94,10 @@ test('no library can limit the exact alarm permission to old Android versions', 
     /SCHEDULE_EXACT_ALARM" tools:remove="android:maxSdkVersion"/,
   );
 });
+
+test('the activity that receives notification actions is not exported', () => {
+  assert.match(
+    manifest,
+    /NotificationReceiverActivity"\s+android:exported="false"/,
+  );
+});

@@ -35,6 +35,13 @@
             </intent-filter>
         </activity>
 
+        <!-- Notifee exports this, which would let any app forge an "I'm OK" action. -->
+        <activity
+            android:name="app.notifee.core.NotificationReceiverActivity"
+            android:exported="false"
+            tools:ignore="MissingClass"
+            tools:replace="android:exported" />
+
         <receiver
             android:name=".widget.WidgetProvider"
             android:exported="false">
