@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@stillwell/domain';
 
+import { rateLimits } from '../../server/src/db/schema.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,
@@ -11,6 +12,7 @@ import {
   signIn,
   USER_PHONE,
 } from '../../test/support/testClient.js';
+import { formatElapsedTime } from '../../test/support/testServer.js';
 
 const server = setUpTestServer();
 const [PHONE, SECOND_PHONE] = CONTACT_PHONES;
@@ -164,6 +166,16 @@ describe('test SMS', () => {
       });
     },
   );
+});
+
+test('the limit on check-ins that move no deadline spares an ordinary one', async () => {
+  const client = await createMonitoredUser(server);
+  const oldCheckIn = { at: formatElapsedTime(-HOUR_MS) };
+  await client.checkIn(oldCheckIn);
+  await server.db.update(rateLimits).set({ hitCount: 1000 });
+  server.clock.advanceBy(12 * HOUR_MS);
+  expect((await client.checkIn(oldCheckIn)).status).toBe(429);
+  expect((await client.checkIn()).body.state).toBe('Active');
 });
 
 describe('X-Forwarded-For', () => {
