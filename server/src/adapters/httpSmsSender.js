@@ -14,6 +14,10 @@ const CONNECT_ERROR_CODES = [
   'ENOTFOUND',
   'UND_ERR_CONNECT_TIMEOUT',
 ];
+const TIMEOUT_ERROR = new DOMException(
+  'The SMS gateway did not respond',
+  'TimeoutError',
+);
 
 // One pass, so a placeholder inside a user's text stays text.
 const fillTemplate = (template, values, escape = String) =>
@@ -81,13 +85,19 @@ const readMessageId = async (body, messageIdField) => {
 export const createHttpSmsSender = gateway => ({
   /** Resolves to {outcome, messageId, reason}; outcome is sent, rejected or unknown. */
   send: async message => {
+    // AbortSignal.timeout() would hold each finished send's timer until it fires.
+    const controller = new AbortController();
+    const timer = setTimeout(
+      () => controller.abort(TIMEOUT_ERROR),
+      gateway.timeoutMs,
+    );
     try {
       const { url, ...options } = buildRequest(gateway, message);
       const { statusCode, body } = await request(url, {
-        ...options,
         // A GET sends an SMS here, so it must never be repeated silently.
         idempotent: false,
-        signal: AbortSignal.timeout(gateway.timeoutMs),
+        signal: controller.signal,
+        ...options,
       });
       // The status alone decides the outcome, whatever the body holds.
       const messageId = await readMessageId(body, gateway.messageIdField).catch(
@@ -107,6 +117,8 @@ export const createHttpSmsSender = gateway => ({
         outcome: CONNECT_ERROR_CODES.includes(code) ? 'rejected' : 'unknown',
         reason: `${name} ${code}`,
       };
+    } finally {
+      clearTimeout(timer);
     }
   },
 

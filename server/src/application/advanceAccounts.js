@@ -51,6 +51,12 @@ const buildWrites = ({ account, cycle, resumedAt, isAlertDue }, contacts) => {
   return { cycleRow: buildCycleRow(account, cycle), events, deliveries };
 };
 
+// A burst queues many pushes in memory, so `account` keeps only what an event needs.
+const buildPush = ({ account: { user, now }, cycle, reminder }) => ({
+  account: { user: { id: user.id }, cycle: { revision: cycle.revision }, now },
+  reminder: buildReminder(cycle, reminder, getOffsetLookup(user.timezone)),
+});
+
 /**
  * Applies the elapsed time and the consent version to the accounts `userIds`,
  * whose cycle rows `tx` has locked. Returns the {account, reminder} pairs to
@@ -82,14 +88,5 @@ export const advanceAccounts = async ({ clock, config }, tx, userIds) => {
     tx,
     writes.flatMap(({ deliveries }) => deliveries),
   );
-  return plans
-    .filter(({ reminder }) => reminder)
-    .map(({ account, cycle, reminder }) => ({
-      account,
-      reminder: buildReminder(
-        cycle,
-        reminder,
-        getOffsetLookup(account.user.timezone),
-      ),
-    }));
+  return plans.filter(({ reminder }) => reminder).map(buildPush);
 };

@@ -10,10 +10,10 @@ export const saveDeliveries = prepareUpsert(deliveries);
 
 /** Returns an outbox row that is due now; `fields` has kind, phoneE164 and text. */
 export const buildDelivery = ({ user, now }, fields) => ({
-  ...createDelivery(now),
   id: createId(),
   userId: user.id,
   createdAt: now,
+  ...createDelivery(now),
   ...fields,
 });
 

@@ -42,7 +42,7 @@ export const createOutboxWorker = (context, kind, concurrency) => {
         'SMS attempt failed',
       );
     }
-    unrecordedResults.push({ ...delivery, outcome, messageId });
+    unrecordedResults.push({ outcome, ...delivery, messageId });
   };
 
   // Results stay in the list until stored, so they outlast a database outage.
