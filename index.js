@@ -32,6 +32,7 @@ const adapters = {
   addressBook: createAddressBook(),
   apiClient,
   appState: createAppState(),
+  backgroundSync: { requestBackgroundExecution },
   clock: createClock(),
   keychain: createKeychain(),
   network: createNetwork(),
@@ -49,16 +50,6 @@ const runSync = async () => {
 
 const isQueueEmpty = () =>
   selectPendingOperations(store.getState()).length === 0;
-
-// A tap must still be sent if the user locks the phone at once, or is offline.
-let previousTapTimes = store.getState().runtime.lastTapTimes;
-store.subscribe(() => {
-  const { lastTapTimes } = store.getState().runtime;
-  if (lastTapTimes !== previousTapTimes && !isQueueEmpty()) {
-    requestBackgroundExecution();
-  }
-  previousTapTimes = lastTapTimes;
-});
 
 const Root = () => {
   useEffect(() => {

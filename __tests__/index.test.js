@@ -88,7 +88,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
     const screen = await launchApp();
     expect(screen.getByText('Due')).toBeTruthy();
 
-    testingLibrary.fireEvent.press(screen.getByText("I'm OK"));
+    await testingLibrary.userEvent.press(screen.getByText("I'm OK"));
     await flushUpdates();
 
     const { deadlineAt } = api.getCycle();

@@ -48,6 +48,8 @@ export const typography = {
   caption: { fontSize: 16, lineHeight: 22 },
 };
 
+export const doubleTap = { intervalMs: 500, distance: 24 };
+
 export const pressedStyle = { opacity: 0.7 };
 
 export const controlStyle = {

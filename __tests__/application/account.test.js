@@ -174,6 +174,16 @@ describe('with a monitored account', () => {
     expect(phone.select(selectPhase)).toBe('consent');
   });
 
+  test('a deletion whose response is lost still succeeds', async () => {
+    phone.fetch = (url, options) =>
+      (url.endsWith('/deletion') ? NETWORK_FAULTS.lostResponse : fetch)(
+        url,
+        options,
+      );
+    await phone.dispatch(deleteAccount());
+    expect(phone.select(selectPhase)).toBe('signIn');
+  });
+
   test('deletion clears this device, and another at its next sync', async () => {
     const otherPhone = await createSignedInPhone(server);
     await phone.dispatch(deleteAccount());

@@ -22,6 +22,8 @@ export const createFakeAdapters = (device, { clock, fetch, ...apiOptions }) => {
     addressBook: createFakeAddressBook(device),
     pushGateway: createFakePushGateway(device, apiClient),
     widget: createFakeWidget(device, apiClient, clock),
+    // The simulated phone never suspends the app.
+    backgroundSync: { requestBackgroundExecution: () => {} },
     appState: {
       isActive: () => getState().isAppActive,
       subscribe: listener => subscribeToKey('isAppActive', listener),

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@stillwell/domain';
 
-const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+// iOS gives a notification action about 30 seconds, which must cover two timeouts.
+const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
 
 const createApiError = (message, details) =>
   Object.assign(new Error(message), details);

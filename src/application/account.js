@@ -1,4 +1,5 @@
 import { getDeviceTimeZone } from '../deviceLocale.js';
+import { applyChange } from './applyChange.js';
 import { resetLocalAccount, signOutLocally } from './localAccount.js';
 import { sendRequest } from './requests.js';
 import { selectPendingOperations, selectUser } from './selectors.js';
@@ -39,7 +40,6 @@ export const signOut = () => async dispatch => {
 const requestErasure =
   path =>
   async (dispatch, getState, { pushGateway, widget }) => {
-    await dispatch(synchronizeOrThrow());
     await dispatch(sendRequest({ method: 'POST', path }));
     dispatch(
       removeOperations(selectPendingOperations(getState()).map(({ id }) => id)),
@@ -47,21 +47,20 @@ const requestErasure =
     await Promise.allSettled([widget.clear(), pushGateway.unregister()]);
   };
 
-export const withdrawConsent = () => async (dispatch, getState) => {
-  try {
+export const withdrawConsent = () =>
+  applyChange(async (dispatch, getState) => {
     await dispatch(requestErasure('/consent/withdraw'));
     await dispatch(resetLocalAccount({ ...selectUser(getState()) }));
-  } finally {
-    // Also after a lost response: Home must not stay Active if monitoring stopped.
-    await dispatch(synchronize());
-  }
+  });
+
+const requestDeletion = async dispatch => {
+  await dispatch(requestErasure('/account/deletion')).catch(async error => {
+    // If only the response was lost, the token is now revoked.
+    if ((await dispatch(synchronize()))?.code !== 'unauthorized') {
+      throw error;
+    }
+  });
+  await dispatch(signOutLocally());
 };
 
-export const deleteAccount = () => async dispatch => {
-  try {
-    await dispatch(requestErasure('/account/deletion'));
-    await dispatch(signOutLocally());
-  } finally {
-    await dispatch(synchronize());
-  }
-};
+export const deleteAccount = () => applyChange(requestDeletion);

@@ -1,22 +1,9 @@
 // Changes that need a connection, unlike the queued check-ins and snoozes.
-import { requestCycle, sendRequest } from './requests.js';
-import { setToast } from './runtimeSlice.js';
-import { setSettings } from './storedSlice.js';
-import { synchronize, synchronizeOrThrow } from './sync.js';
+import { normalizeText, parsePhoneInput } from '@stillwell/domain';
 
-/**
- * The first sync lets queued taps count under the rules they were made under.
- * The second fetches the effects, or the state that explains a refusal.
- */
-const applyChange = change => async dispatch => {
-  dispatch(setToast(null));
-  await dispatch(synchronizeOrThrow());
-  try {
-    return await dispatch(change);
-  } finally {
-    await dispatch(synchronize());
-  }
-};
+import { applyChange } from './applyChange.js';
+import { requestCycle, sendRequest } from './requests.js';
+import { setSettings } from './storedSlice.js';
 
 const sendChange = (method, path, body) =>
   applyChange(sendRequest({ method, path, body }));
@@ -34,10 +21,24 @@ export const saveSettings = body =>
     );
   });
 
+const addContact = body => async dispatch => {
+  const phoneE164 = parsePhoneInput(body.phoneE164, body.country);
+  const contacts = await dispatch(sendRequest({ path: '/contacts' }));
+  // An earlier try whose response was lost may have saved this very contact.
+  const isSaved = contacts.some(
+    contact =>
+      contact.phoneE164 === phoneE164 &&
+      contact.name === normalizeText(body.name),
+  );
+  if (!isSaved) {
+    await dispatch(sendRequest({ method: 'POST', path: '/contacts', body }));
+  }
+};
+
 export const saveContact = ({ id, ...body }) =>
   id
     ? sendChange('PATCH', `/contacts/${id}`, body)
-    : sendChange('POST', '/contacts', body);
+    : applyChange(addContact(body));
 
 export const deleteContact = id => sendChange('DELETE', `/contacts/${id}`);
 

@@ -1,16 +1,28 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 
+import { saveState } from './persistence.js';
 import { sendRequest } from './requests.js';
+import { setResource } from './storedSlice.js';
 
 const ACCOUNT_TAGS = ['account'];
+const STORED_PATHS = ['/contacts', '/contact-removals'];
 
-/** The server data that is read on demand and never stored on the device. */
+const fetchResource = async (path, { dispatch }) => {
+  try {
+    const data = await dispatch(sendRequest({ path }));
+    if (STORED_PATHS.includes(path)) {
+      dispatch(setResource({ path, data }));
+      dispatch(saveState());
+    }
+    return { data };
+  } catch ({ code }) {
+    return { error: { code } };
+  }
+};
+
+/** The server data that screens read on demand. */
 export const queryApi = createApi({
-  baseQuery: (path, { dispatch }) =>
-    dispatch(sendRequest({ path })).then(
-      data => ({ data }),
-      ({ code }) => ({ error: { code } }),
-    ),
+  baseQuery: fetchResource,
   tagTypes: ACCOUNT_TAGS,
   refetchOnMountOrArgChange: true,
   // A finite value would leave a timer running in the background.

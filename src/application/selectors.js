@@ -40,6 +40,14 @@ export const selectDisplayedCycle = createSelector(
   },
 );
 
+export const selectSyncStatus = state => ({
+  confirmedCycle: selectConfirmedCycle(state),
+  pendingOperation: selectPendingOperations(state).at(-1),
+  hasUnconfirmedChange: state.stored.hasUnconfirmedChange,
+  hasFailed: state.runtime.syncFailureCount > 0,
+  isOnline: state.runtime.isOnline,
+});
+
 const PHASES_BY_STOP_REASON = {
   consentRequired: 'consent',
   setupIncomplete: 'setup',

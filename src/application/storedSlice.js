@@ -1,7 +1,15 @@
 // Everything in this slice is written to device storage.
 import { createSlice } from '@reduxjs/toolkit';
 
-const NO_ACCOUNT = { user: null, cycle: null, settings: null };
+const NO_ACCOUNT = {
+  user: null,
+  cycle: null,
+  settings: null,
+  // API responses by path, for the warnings that must outlast a restart offline.
+  resources: {},
+  // True from sending a change until the next complete sync.
+  hasUnconfirmedChange: false,
+};
 
 const clamp = (value, minimum, maximum) =>
   Math.min(Math.max(value, minimum), maximum);
@@ -34,9 +42,18 @@ export const storedSlice = createSlice({
       if (!state.cycle || cycle.revision >= state.cycle.revision) {
         state.cycle = cycle;
       }
+      if (state.cycle.stopReason === 'consentRequired') {
+        state.resources = {};
+      }
     },
     setSettings: (state, { payload }) => {
       state.settings = payload;
+    },
+    setResource: (state, { payload: { path, data } }) => {
+      state.resources[path] = data;
+    },
+    setUnconfirmedChange: (state, { payload }) => {
+      state.hasUnconfirmedChange = payload;
     },
     addOperation: (state, { payload }) => {
       if (!state.pendingOperations.some(({ id }) => id === payload.id)) {
@@ -59,7 +76,9 @@ export const {
   removeOperations,
   restoreState,
   setCycle,
+  setResource,
   setSettings,
+  setUnconfirmedChange,
   setUser,
   setWidgetTheme,
   updateClockOffset,

@@ -14,7 +14,11 @@ import {
   selectPendingOperations,
   selectUser,
 } from './selectors.js';
-import { removeOperations, setSettings } from './storedSlice.js';
+import {
+  removeOperations,
+  setSettings,
+  setUnconfirmedChange,
+} from './storedSlice.js';
 import { importWidgetState, provideWidgetToken } from './widgetSync.js';
 
 const OPERATION_PATHS = { checkIn: '/checkins', snooze: '/snoozes' };
@@ -62,6 +66,7 @@ const exchangeState = onRefusal => async (dispatch, getState) => {
     dispatch(requestCycle({ path: '/cycle' })),
   ]);
   dispatch(setSettings(settings));
+  dispatch(setUnconfirmedChange(false));
   dispatch(refreshQueries());
 };
 

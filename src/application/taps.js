@@ -57,7 +57,7 @@ const queueOperation =
     dispatch(
       setToast(
         state.runtime.isOnline
-          ? { message: CONFIRMATIONS[kind] }
+          ? { message: 'Saved. Sending…' }
           : {
               message: 'Saved. We will send it when you are online.',
               operationId: id,
@@ -66,41 +66,55 @@ const queueOperation =
     );
   };
 
-/** Syncs, and tells the user if an operation is still unsent afterwards. */
-const sendQueue = async (dispatch, getState, { clock, pushGateway }) => {
-  const error = await dispatch(synchronize());
-  const state = getState();
-  const [operation] = selectPendingOperations(state).slice(-1);
-  if (!error || !operation) {
-    return;
-  }
-  const title = describeUnsentOperation(operation);
-  if (!selectIsAppActive(state)) {
-    const now = clock.now() + selectClockOffset(state);
-    await pushGateway.showNotice({
-      title,
-      body: describeUnsentConsequence(selectConfirmedCycle(state), now),
-    });
-  } else if (state.runtime.isOnline) {
-    dispatch(
-      setToast({
-        message: `${title}.`,
-        isError: true,
-        operationId: operation.id,
-        onRetry: () => dispatch(sendQueue),
-      }),
-    );
-  }
-};
+/** Syncs, and tells the user whether the tap of `kind` has reached the server. */
+const sendQueue =
+  kind =>
+  async (dispatch, getState, { clock, pushGateway }) => {
+    const error = await dispatch(synchronize());
+    const state = getState();
+    const operation = selectPendingOperations(state).at(-1);
+    // An error toast at this point reports a refusal.
+    if (!operation && !state.runtime.toast?.isError) {
+      dispatch(
+        setToast(
+          selectIsAppActive(state) ? { message: CONFIRMATIONS[kind] } : null,
+        ),
+      );
+    }
+    if (!error || !operation) {
+      return;
+    }
+    const title = describeUnsentOperation(operation);
+    if (!selectIsAppActive(state)) {
+      const now = clock.now() + selectClockOffset(state);
+      await pushGateway.showNotice({
+        title,
+        body: describeUnsentConsequence(selectConfirmedCycle(state), now),
+      });
+    } else if (state.runtime.isOnline) {
+      dispatch(
+        setToast({
+          message: `${title}.`,
+          isError: true,
+          operationId: operation.id,
+          onRetry: () => dispatch(sendQueue(kind)),
+        }),
+      );
+    }
+  };
 
 /** Records a tap of `kind`, checkIn or snooze, from a screen or a notification. */
-export const recordTap = kind => async (dispatch, getState) => {
-  const loadError = await dispatch(loadState()).catch(error => error);
-  if (!selectUser(getState())) {
-    await dispatch(reportError(loadError ?? { code: 'unauthorized' }));
-    return;
-  }
-  dispatch(queueOperation(kind));
-  await dispatch(saveState());
-  await dispatch(sendQueue);
-};
+export const recordTap =
+  kind =>
+  async (dispatch, getState, { backgroundSync }) => {
+    const loadError = await dispatch(loadState()).catch(error => error);
+    if (!selectUser(getState())) {
+      await dispatch(reportError(loadError ?? { code: 'unauthorized' }));
+      return;
+    }
+    dispatch(queueOperation(kind));
+    // The tap must still be sent if the user locks the phone at once.
+    backgroundSync.requestBackgroundExecution();
+    await dispatch(saveState());
+    await dispatch(sendQueue(kind));
+  };

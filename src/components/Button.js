@@ -1,7 +1,8 @@
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { colors, pressedStyle, sizes, spacing } from '../theme.js';
+import { colors, sizes, spacing } from '../theme.js';
 import AppText from './AppText.js';
+import Touchable from './Touchable.js';
 
 /** `variant` is primary, danger, outline or dangerOutline. */
 const Button = ({
@@ -12,14 +13,13 @@ const Button = ({
   style,
   ...props
 }) => (
-  <Pressable
-    role="button"
+  <Touchable
     aria-busy={isBusy}
-    onPress={() => onPress()}
-    style={({ pressed }) => [
+    onPress={onPress}
+    style={[
       styles.button,
       styles[variant],
-      pressed && pressedStyle,
+      props.disabled && styles.disabled,
       style,
     ]}
     {...props}
@@ -33,7 +33,7 @@ const Button = ({
     >
       {label}
     </AppText>
-  </Pressable>
+  </Touchable>
 );
 
 const styles = StyleSheet.create({
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     padding: spacing.medium,
   },
   label: { flexShrink: 1 },
+  disabled: { opacity: 0.4 },
   primary: { backgroundColor: colors.primary, borderColor: colors.primary },
   danger: { backgroundColor: colors.danger, borderColor: colors.danger },
   outline: { borderColor: colors.controlBorder },

@@ -31,8 +31,10 @@ const Dialog = ({
       setErrorMessage(describeError(error));
     }
   });
+  // A request under way cannot be taken back.
+  const cancel = () => confirmation.isRunning || onClose();
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose}>
+    <Modal transparent aria-label={title} onRequestClose={cancel}>
       <SafeAreaView style={styles.backdrop}>
         <ScrollView contentContainerStyle={styles.content}>
           <Card title={title} style={styles.card}>
@@ -45,7 +47,12 @@ const Dialog = ({
               onPress={confirmation.run}
               isBusy={confirmation.isRunning}
             />
-            <Button variant="outline" label={cancelLabel} onPress={onClose} />
+            <Button
+              variant="outline"
+              label={cancelLabel}
+              onPress={cancel}
+              disabled={confirmation.isRunning}
+            />
           </Card>
         </ScrollView>
       </SafeAreaView>

@@ -3,13 +3,14 @@ import {
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { usePhase } from '../hooks/useStoreState.js';
-import { colors, pressedStyle, sizes, spacing } from '../theme.js';
+import { colors, sizes, spacing } from '../theme.js';
 import AppText from './AppText.js';
 import CheckInShortcut from './CheckInShortcut.js';
 import Icon from './Icon.js';
+import Touchable from './Touchable.js';
 
 /** The parts of a screen that never scroll: Back at the top and `footer` below. */
 const ScreenFrame = ({ footer, onBack, children }) => {
@@ -24,16 +25,12 @@ const ScreenFrame = ({ footer, onBack, children }) => {
     <View style={styles.frame}>
       {goBack && (
         <View style={styles.header}>
-          <Pressable
-            role="button"
-            onPress={() => goBack()}
-            style={({ pressed }) => [styles.back, pressed && pressedStyle]}
-          >
+          <Touchable onPress={goBack} style={styles.back}>
             <Icon name="back" color="link" />
             <AppText variant="label" color="link">
               Back
             </AppText>
-          </Pressable>
+          </Touchable>
           {isMainPhase && <CheckInShortcut />}
         </View>
       )}

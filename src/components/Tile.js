@@ -1,22 +1,19 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { cardTones, pressedStyle, sizes, spacing } from '../theme.js';
+import { cardTones, sizes, spacing } from '../theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
+import Touchable from './Touchable.js';
 
 /** A quiet card-shaped button that leads somewhere. */
 const Tile = ({ icon, label, detail, onPress, style }) => (
-  <Pressable
-    role="button"
-    onPress={onPress}
-    style={({ pressed }) => [styles.tile, pressed && pressedStyle, style]}
-  >
+  <Touchable onPress={onPress} style={[styles.tile, style]}>
     <Icon name={icon} color="link" />
     <View style={styles.text}>
       <AppText variant="label">{label}</AppText>
       {detail && <AppText color="secondaryText">{detail}</AppText>}
     </View>
-  </Pressable>
+  </Touchable>
 );
 
 const styles = StyleSheet.create({

@@ -1,14 +1,15 @@
 import { SECOND_MS } from '@stillwell/domain';
 import { useEffect } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useCommands } from '../hooks/useCommands.js';
 import { useIsAppActive, useToast } from '../hooks/useStoreState.js';
-import { pressedStyle, sizes, spacing, stateColors } from '../theme.js';
+import { sizes, spacing, stateColors } from '../theme.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import Icon from './Icon.js';
+import Touchable from './Touchable.js';
 
 const CONFIRMATION_DURATION_MS = 6 * SECOND_MS;
 
@@ -42,14 +43,13 @@ const Toast = () => {
         <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
           <AppText role="alert">{toast.message}</AppText>
         </ScrollView>
-        <Pressable
-          role="button"
+        <Touchable
           aria-label="Dismiss"
           onPress={() => setToast(null)}
-          style={({ pressed }) => [styles.dismiss, pressed && pressedStyle]}
+          style={styles.dismiss}
         >
           <Icon name="close" />
-        </Pressable>
+        </Touchable>
       </View>
       {toast.onRetry && (
         <Button label="Retry" onPress={retry} style={styles.retry} />

@@ -1,28 +1,25 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, pressedStyle, sizes, spacing } from '../theme.js';
+import { colors, sizes, spacing } from '../theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
+import Touchable from './Touchable.js';
 
 /** A checkbox or a switch, by `role`, whose whole row is the touch target. */
 const ToggleRow = ({ role, label, isOn, onChange }) => (
-  <Pressable
+  <Touchable
     role={role}
     aria-label={label}
     aria-checked={isOn}
     onPress={() => onChange(!isOn)}
-    style={({ pressed }) => [
-      styles.row,
-      role === 'switch' && styles.reversed,
-      pressed && pressedStyle,
-    ]}
+    style={[styles.row, role === 'switch' && styles.reversed]}
   >
     <View style={[styles.control, styles[role], isOn && styles.on]}>
       {isOn && <Icon name="check" />}
       {role === 'switch' && <View style={styles.thumb} />}
     </View>
     <AppText style={styles.label}>{label}</AppText>
-  </Pressable>
+  </Touchable>
 );
 
 const styles = StyleSheet.create({

@@ -7,12 +7,15 @@ import Dialog from './Dialog.js';
 /** Asks before a form's edits are discarded; `closesOnSave` leaves once they are saved. */
 const UnsavedChangesGuard = ({ control, closesOnSave = false }) => {
   const navigation = useNavigation();
-  const { isDirty, isSubmitSuccessful } = useFormState({ control });
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
+    control,
+  });
   const [blockedAction, setBlockedAction] = useState(null);
   const isFinished = closesOnSave && isSubmitSuccessful;
 
+  // A save under way cannot be discarded, so the screen waits for its result.
   usePreventRemove(isDirty && !isFinished, ({ data }) =>
-    setBlockedAction(data.action),
+    setBlockedAction(isSubmitting ? null : data.action),
   );
   useEffect(() => {
     if (isFinished) {

@@ -9,11 +9,7 @@ import {
 import { useCommands } from './useCommands.js';
 import { useCycle } from './useCycle.js';
 import { useContactRemovalsQuery, useContactsQuery } from './useQueries.js';
-import {
-  useHasSyncFailed,
-  useLastPendingOperation,
-  useReminderStatus,
-} from './useStoreState.js';
+import { useReminderStatus, useSyncStatus } from './useStoreState.js';
 
 /** Returns the checks that answer "Would it work right now?", by subject. */
 export const useProtectionChecks = () => {
@@ -24,7 +20,7 @@ export const useProtectionChecks = () => {
   const removals = useContactRemovalsQuery().data ?? [];
   return {
     monitoring: checkMonitoring(cycle, state, now, actions),
-    sync: checkSync(useLastPendingOperation(), useHasSyncFailed(), actions),
+    sync: checkSync(useSyncStatus(), now, actions),
     reminders: checkReminders(useReminderStatus(), actions),
     contacts: checkContacts(contacts, removals, actions),
   };

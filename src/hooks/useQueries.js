@@ -15,9 +15,11 @@ const useResource = (path, isChanging = () => false) => {
   const isFocused = useIsFocused();
   const { data } = useQueryState(path);
   const isPolling = isAppActive && isFocused && data && isChanging(data);
-  return useQuery(path, {
+  const query = useQuery(path, {
     pollingInterval: isPolling ? POLLING_INTERVAL_MS : 0,
   });
+  const storedData = useSelector(state => state.stored.resources[path]);
+  return { ...query, data: query.data ?? storedData };
 };
 
 const isQueued = ({ status, recoveryStatus, lastSmsStatus }) =>

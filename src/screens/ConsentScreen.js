@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -12,6 +12,7 @@ import Screen from '../components/Screen.js';
 import ToggleRow from '../components/ToggleRow.js';
 import Warning from '../components/Warning.js';
 import { useCommands } from '../hooks/useCommands.js';
+import { useCycle } from '../hooks/useCycle.js';
 import { useFormSubmit } from '../hooks/useFormSubmit.js';
 import { useConsentQuery } from '../hooks/useQueries.js';
 import DeletionDialog from './settings/DeletionDialog.js';
@@ -35,13 +36,13 @@ const Agreement = ({ control, name, label }) => {
   );
 };
 
-const ConsentForm = ({ version, dataCategories, onAgreed }) => {
+const ConsentForm = ({ version, dataCategories }) => {
   const { giveConsent } = useCommands();
   const form = useForm({
     defaultValues: { processingAgreed: false, smsAgreed: false },
   });
   const submission = useFormSubmit(form, values =>
-    giveConsent({ version, ...values }).then(onAgreed),
+    giveConsent({ version, ...values }),
   );
   return (
     <>
@@ -77,19 +78,21 @@ const ConsentScreen = ({ navigation, route }) => {
   const { signOut } = useCommands();
   const [isDeleting, setIsDeleting] = useState(false);
   const isRenewal = route.name === 'ConsentRenewal';
+  const isOutdated = useCycle().cycle.stopReason === 'consentOutdated';
+
+  useEffect(() => {
+    if (isRenewal && !isOutdated) {
+      navigation.goBack();
+    }
+  }, [isRenewal, isOutdated, navigation]);
+
   return (
     <Screen title="Your consent">
       {isRenewal && (
-        <Warning text="Our privacy terms have changed, so monitoring has stopped. Your contacts and message are kept. Agree to start again." />
+        <Warning text="Our privacy terms have changed, so monitoring has stopped. Your contacts and message are kept. Agreeing checks you in and starts monitoring again." />
       )}
       <QueryStatus query={query} />
-      {query.data && (
-        <ConsentForm
-          key={query.data.version}
-          {...query.data}
-          onAgreed={() => isRenewal && navigation.popToTop()}
-        />
-      )}
+      {query.data && <ConsentForm key={query.data.version} {...query.data} />}
       <ActionButton variant="outline" label="Decline" action={signOut} />
       <AppText variant="caption" color="secondaryText">
         Declining signs you out. If you agree, you can withdraw at any time in

@@ -11,7 +11,11 @@ import { formatTime } from '../wording/times.js';
 const EVENT_APPEARANCES = {
   checkIn: { label: 'Checked in', icon: 'check', color: 'success' },
   snooze: { label: 'Snoozed for 1 hour', icon: 'clock', color: 'warning' },
-  alert: { label: 'Contacts alerted', icon: 'warning', color: 'error' },
+  alert: {
+    label: 'Alert for a missed check-in',
+    icon: 'warning',
+    color: 'error',
+  },
   pause: { label: 'Monitoring paused', icon: 'pause', color: 'link' },
   resume: { label: 'Monitoring resumed', icon: 'rings', color: 'link' },
 };

@@ -22,7 +22,7 @@ const describeVerdict = (problemCount, isVerified) => {
   }
   return isVerified
     ? { color: 'success', children: 'Yes. Everything is ready.' }
-    : { color: 'secondaryText', children: 'Checking…' };
+    : { color: 'secondaryText', children: 'Still checking…' };
 };
 
 const ProtectionScreen = () => {
@@ -31,7 +31,7 @@ const ProtectionScreen = () => {
   const contactsQuery = useContactsQuery();
   const checks = Object.values(useProtectionChecks()).flat();
   const problems = checks.filter(check => check.onFix);
-  const passedChecks = checks.filter(check => !check.onFix);
+  const otherChecks = checks.filter(check => !check.onFix);
 
   useEffect(() => {
     synchronize().then(() => setHasSynchronized(true));
@@ -45,7 +45,9 @@ const ProtectionScreen = () => {
           variant="label"
           {...describeVerdict(
             problems.length,
-            hasSynchronized && contactsQuery.isSuccess,
+            hasSynchronized &&
+              contactsQuery.isSuccess &&
+              !checks.some(check => check.isPending),
           )}
         />
       </Card>
@@ -53,8 +55,12 @@ const ProtectionScreen = () => {
         <Warning key={problem.id} {...problem} />
       ))}
       {problems.length === 0 && <QueryStatus query={contactsQuery} />}
-      {passedChecks.map(({ id, text }) => (
-        <IconRow key={id} icon="check" color="success">
+      {otherChecks.map(({ id, text, isPending }) => (
+        <IconRow
+          key={id}
+          icon={isPending ? 'clock' : 'check'}
+          color={isPending ? 'mutedText' : 'success'}
+        >
           <AppText>{text}</AppText>
         </IconRow>
       ))}

@@ -28,7 +28,7 @@ const MESSAGES = {
   phoneInvalid: 'Enter one phone number, using digits.',
   codeMalformed: `Enter the ${SIGN_IN_CODE_LENGTH} digits from the text.`,
   codeIncorrect: 'That code is not right. Check the latest text and try again.',
-  codeExpired: 'That code has expired. Ask for a new one.',
+  codeExpired: 'That code has expired or was already used. Ask for a new one.',
   contactOwnNumber: "This is your own number. Enter someone else's.",
   contactDuplicate: 'This number is already one of your contacts.',
   contactBlocked:
@@ -37,7 +37,7 @@ const MESSAGES = {
   senderNameRequired: 'Save your sender name first.',
   noContacts: 'Monitoring is off. Add at least one contact.',
   notMonitoring: 'Monitoring is off, so there is nothing to pause.',
-  checkInRequired: 'Your contacts were alerted. Check in first, then pause.',
+  checkInRequired: 'You missed a check-in. Check in first, then pause.',
   snoozeNotAllowed: 'Your snooze could not be applied. It added no time.',
   consentRequired: 'Monitoring is off until you give your consent.',
   consentVersionMismatch:

@@ -18,3 +18,9 @@ export const describeUnsentConsequence = (confirmedCycle, now) => {
 
 export const describeUnsentOperation = ({ kind }) =>
   `Your ${OPERATION_NAMES[kind]} has not reached us yet`;
+
+export const describeUnsentStatus = (
+  { pendingOperation, confirmedCycle },
+  now,
+) =>
+  `${describeUnsentOperation(pendingOperation)}. ${describeUnsentConsequence(confirmedCycle, now)}`;

@@ -1,6 +1,7 @@
-// A check is {id, text}. A failed one also has `fixLabel` and `onFix`.
+// A check is {id, text}. A failed one also has `fixLabel` and `onFix`, and
+// `isAdvisory` if Home leaves it out. An undecided one has `isPending`.
+import { describeUnsentStatus } from './operations.js';
 import { describeSmsStatus } from './statuses.js';
-import { describeUnsentOperation } from './operations.js';
 import { formatTime } from './times.js';
 
 export const checkMonitoring = (cycle, state, now, actions) => {
@@ -32,7 +33,7 @@ export const checkMonitoring = (cycle, state, now, actions) => {
   if (state === 'Alerted') {
     return {
       id,
-      text: 'Your contacts were alerted. Nothing is monitored until you check in.',
+      text: 'You missed a check-in. Nothing is monitored until you check in.',
       fixLabel: "I'm OK",
       onFix: () => actions.recordTap('checkIn'),
     };
@@ -40,19 +41,35 @@ export const checkMonitoring = (cycle, state, now, actions) => {
   return { id, text: 'Monitoring is on.' };
 };
 
-export const checkSync = (pendingOperation, hasSyncFailed, actions) => {
-  const id = 'sync';
-  if (!pendingOperation && !hasSyncFailed) {
-    return { id, text: 'We have your latest check-in.' };
-  }
-  return {
-    id,
-    text: pendingOperation
-      ? `${describeUnsentOperation(pendingOperation)}.`
-      : 'This phone cannot reach Stillwell right now.',
+export const checkSync = (syncStatus, now, actions) => {
+  const { pendingOperation, hasUnconfirmedChange, hasFailed, isOnline } =
+    syncStatus;
+  const check = {
+    id: 'sync',
     fixLabel: 'Try again',
     onFix: actions.synchronizeOrThrow,
   };
+  if (pendingOperation) {
+    return {
+      ...check,
+      text: describeUnsentStatus(syncStatus, now),
+      fixLabel: 'Send it now',
+      isAdvisory: !hasFailed,
+    };
+  }
+  if (!hasFailed) {
+    return { id: check.id, text: 'We have your latest check-in.' };
+  }
+  return hasUnconfirmedChange
+    ? {
+        ...check,
+        text: 'We could not confirm your last change, so the status shown may be wrong.',
+      }
+    : {
+        ...check,
+        text: 'This phone cannot reach Stillwell right now.',
+        isAdvisory: !isOnline,
+      };
 };
 
 const REMINDER_PROBLEMS = [
@@ -108,18 +125,34 @@ export const checkReminders = (status, actions) => {
     : [{ id: 'reminders', text: 'Reminders are allowed and set.' }];
 };
 
-const checkContact = (contact, actions) => ({
-  id: contact.id,
-  ...(contact.lastSmsStatus === 'failed'
-    ? {
-        text: `Our last text to ${contact.name} did not get through.`,
-        fixLabel: 'Check the number',
-        onFix: () => actions.navigate('Contacts'),
-      }
-    : {
-        text: `Our last text to ${contact.name}: ${describeSmsStatus(contact.lastSmsStatus)}.`,
-      }),
-});
+const checkContact = (
+  { id, name, lastSmsStatus, mayNotReceiveTexts },
+  actions,
+) => {
+  const problem = {
+    id,
+    fixLabel: 'Check the number',
+    onFix: () => actions.navigate('Contacts'),
+  };
+  if (lastSmsStatus === 'failed') {
+    return {
+      ...problem,
+      text: `Our last text to ${name} did not get through.`,
+    };
+  }
+  if (mayNotReceiveTexts && lastSmsStatus !== 'delivered') {
+    return {
+      ...problem,
+      text: `The number of ${name} may not receive texts.`,
+      isAdvisory: true,
+    };
+  }
+  return {
+    id,
+    text: `Our last text to ${name}: ${describeSmsStatus(lastSmsStatus)}.`,
+    isPending: lastSmsStatus === 'queued',
+  };
+};
 
 export const checkContacts = (contacts, removals, actions) => [
   ...removals.map(({ id, name }) => ({

@@ -134,13 +134,15 @@ for (const [displayName, { viewport, isTextLarge }] of Object.entries(
       await app.pressButton('Contacts');
       await app.expectNoText('still sending');
       await auditScreen('contacts');
-      await app.root.getByRole('button', { name: 'Tell my contacts' }).click();
+      await app.pressControl(
+        app.root.getByRole('button', { name: 'Tell my contacts' }),
+      );
       await auditScreen('tell-contacts');
       await app.pressButton('Back');
       await app.pressButton('Add a contact');
       await app.pressButton('Choose from address book');
       await auditScreen('address-book');
-      await app.getText('Café').click();
+      await app.pressControl(app.getText('Café'));
       await auditScreen('contact-form');
       await app.pressButton('Back');
       await auditScreen('dialog-unsaved');

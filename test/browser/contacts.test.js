@@ -37,7 +37,7 @@ test('a national number is saved in the chosen country, once on a double tap', a
   await app.getField('Country').selectOption('KR');
   await app.getField('Mobile number').fill('010-2000-0000');
   await app.expectText('+82 10 2000 0000 (South Korea)');
-  await app.getButton('Save').dblclick();
+  await app.pressControl(app.getButton('Save'), { clickCount: 2 });
 
   await app.expectTitle('엄마 ❤️');
   await app.expectText('+82 ••• 0000');
@@ -66,7 +66,7 @@ test('the address book is searched, and one of several numbers is picked', async
   await app.expectText('Café downstairs');
   await app.getField('Search').fill('daugh');
   await app.expectNoText('Neighbour');
-  await app.getText('(work)').click();
+  await app.pressControl(app.getText('(work)'));
   await app.pressButton('Save');
   await app.expectText('+1 ••• 0122');
   expect(await app.fetchResource('/contacts')).toHaveLength(2);
@@ -114,7 +114,7 @@ test('"Tell my contacts" hands the edited note to the share sheet', async ({
   panel,
 }) => {
   await app.pressButton('Contacts');
-  await app.getText('Tell my contacts').click();
+  await app.pressControl(app.getText('Tell my contacts'));
   await expect(app.getField('Your note')).toHaveValue(
     /It starts with \[Grandma\]/,
   );

@@ -39,12 +39,17 @@ test.describe('Home names the cause, and its button clears it', () => {
     await expectProtected(app);
   });
 
-  test('undelivered notice', async ({ app, panel }) => {
+  test('undelivered notice', async ({ app, page, panel }) => {
     await expect(panel.getSms(DAUGHTER_PHONE)).toHaveCount(1);
     await panel.pressForNumber('Fail SMS', DAUGHTER_PHONE);
     await panel.pressButton('Report failed', panel.getSms(DAUGHTER_PHONE));
     await panel.advanceClock('+1 hour');
     await app.expectText('Our last text to Daughter did not get through.');
+
+    await panel.setOption('Offline', true);
+    await page.reload();
+    await app.expectText('Our last text to Daughter did not get through.');
+    await panel.setOption('Offline', false);
 
     await panel.pressForNumber('Restore SMS', DAUGHTER_PHONE);
     await app.pressButton('Check the number');
@@ -131,4 +136,21 @@ test('Home and History say who was told, and "delivered" needs a receipt', async
   await expect(lines).toHaveText(expectedLines);
   await app.pressButton('History');
   await expect(lines).toHaveText(expectedLines);
+});
+
+test('the answer is not yes while a text is being retried or a number is a landline', async ({
+  app,
+  panel,
+}) => {
+  await panel.pressButton('Report failed', panel.getSms(DAUGHTER_PHONE));
+  await app.pressButton('Protection status');
+  await app.expectText('Daughter: still sending');
+  await app.expectText('Still checking');
+
+  await app.pressButton('Back');
+  await app.pressButton('Contacts');
+  await app.addContact('Office', '+44 20 7946 0123');
+  await app.pressButton('Back');
+  await app.pressButton('Protection status');
+  await app.expectText('The number of Office may not receive texts.');
 });

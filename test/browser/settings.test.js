@@ -74,8 +74,8 @@ test('the switches turn off the evening reminder and "all is well"', async ({
   app,
 }) => {
   await app.pressButton('Settings');
-  await app.getField('Evening reminder').click();
-  await app.getField('“All is well” text').click();
+  await app.pressControl(app.getField('Evening reminder'));
+  await app.pressControl(app.getField('“All is well” text'));
   await expect
     .poll(() => app.fetchResource('/settings'))
     .toMatchObject({

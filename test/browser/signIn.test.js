@@ -34,7 +34,7 @@ test('consent needs both boxes, and Decline signs out', async ({
   panel,
 }) => {
   await panel.pressButton('New user');
-  await app.root.getByRole('checkbox').first().click();
+  await app.pressControl(app.root.getByRole('checkbox').first());
   await app.pressButton('Agree');
   await expect(app.root.getByRole('alert')).toHaveText(
     'Tick this box to continue.',
@@ -52,4 +52,11 @@ test('cancelling the setup returns to Consent', async ({
   await app.pressButton('Cancel setup');
   await app.pressDialogButton('Withdraw consent');
   await app.expectTitle('Your consent');
+});
+
+test('a double tap on Next moves one step', async ({ newApp: app, panel }) => {
+  await panel.pressButton('New user');
+  await app.giveConsent();
+  await app.pressControl(app.getButton('Next'), { clickCount: 2 });
+  await app.expectText('Step 2 of 3');
 });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import ActionButton from '../../components/ActionButton.js';
+import AlertedNotice from '../../components/AlertedNotice.js';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
@@ -45,7 +46,8 @@ const ContactCard = ({ contact, isLastContact = false }) => {
           {hasFailed && (
             <>
               <AppText color="warning">
-                Our last text failed. Correct the number, or send it again.
+                Our last text failed. Correct the number, or test it by sending
+                the “You were added” text again.
               </AppText>
               <ActionButton
                 label="Send again"
@@ -83,7 +85,9 @@ const ContactCard = ({ contact, isLastContact = false }) => {
           confirmLabel="Delete contact"
           onConfirm={() => deleteContact(id)}
           onClose={() => setIsDeleting(false)}
-        />
+        >
+          <AlertedNotice />
+        </Dialog>
       )}
     </>
   );

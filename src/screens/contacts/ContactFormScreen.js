@@ -13,6 +13,7 @@ import Warning from '../../components/Warning.js';
 import { getDeviceCountry } from '../../deviceLocale.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
 import { useCommands } from '../../hooks/useCommands.js';
+import { useCycle } from '../../hooks/useCycle.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useUser } from '../../hooks/useStoreState.js';
 
@@ -34,6 +35,7 @@ const ContactFormScreen = ({ navigation, route }) => {
   const [isAddressBookDenied, setIsAddressBookDenied] = useState(false);
   const form = useForm({ defaultValues: getDefaultValues(contact, useUser()) });
   const { control, setValue } = form;
+  const restartsMonitoring = useCycle().cycle.stopReason === 'noContacts';
 
   useEffect(() => {
     for (const [name, value] of Object.entries(addressBookEntry ?? {})) {
@@ -43,7 +45,11 @@ const ContactFormScreen = ({ navigation, route }) => {
 
   const submission = useFormSubmit(form, async values => {
     await saveContact({ id: contact?.id, ...values });
-    setToast({ message: 'Contact saved.' });
+    setToast({
+      message: restartsMonitoring
+        ? 'Contact saved. Monitoring has started again.'
+        : 'Contact saved.',
+    });
   });
   const openAddressBook = async () => {
     const isGranted = await addressBook.requestPermission();
@@ -85,6 +91,8 @@ const ContactFormScreen = ({ navigation, route }) => {
       />
       <AppText variant="caption" color="secondaryText">
         A new number gets one text to say that you added it.
+        {restartsMonitoring &&
+          ' Saving also checks you in and starts monitoring again.'}
       </AppText>
       <UnsavedChangesGuard control={control} closesOnSave />
     </Screen>

@@ -1,15 +1,10 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import Rings from '../../components/Rings.js';
-import {
-  colors,
-  pressedStyle,
-  sizes,
-  spacing,
-  stateColors,
-} from '../../theme.js';
+import Touchable from '../../components/Touchable.js';
+import { colors, sizes, spacing, stateColors } from '../../theme.js';
 import { useHeadlineStyle } from './useHeadlineStyle.js';
 
 const BUTTON_DIAMETER = 212;
@@ -21,11 +16,7 @@ const CheckInButton = ({ state, onPress }) => (
     gap={spacing.medium}
     style={styles.rings}
   >
-    <Pressable
-      role="button"
-      onPress={onPress}
-      style={({ pressed }) => [styles.button, pressed && pressedStyle]}
-    >
+    <Touchable onPress={onPress} style={styles.button}>
       <Icon name="check" size={44} />
       <AppText
         variant="display"
@@ -34,7 +25,7 @@ const CheckInButton = ({ state, onPress }) => (
       >
         {state === 'Paused' ? 'End pause and check in' : "I'm OK"}
       </AppText>
-    </Pressable>
+    </Touchable>
   </Rings>
 );
 

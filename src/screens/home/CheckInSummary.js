@@ -1,54 +1,33 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText.js';
-import Warning from '../../components/Warning.js';
-import { useCommands } from '../../hooks/useCommands.js';
-import { useNow } from '../../hooks/useNow.js';
-import {
-  useConfirmedCycle,
-  useHasSyncFailed,
-  useLastPendingOperation,
-} from '../../hooks/useStoreState.js';
+import { useSyncStatus } from '../../hooks/useStoreState.js';
 import { spacing } from '../../theme.js';
-import {
-  describeUnsentConsequence,
-  describeUnsentOperation,
-} from '../../wording/operations.js';
+import { describeUnsentStatus } from '../../wording/operations.js';
 import { describeNextSteps, formatTime } from '../../wording/times.js';
 
-const Caption = ({ children }) => (
-  <AppText variant="caption" color="secondaryText" isCentered>
-    {children}
-  </AppText>
-);
-
-const UnsentOperation = ({ operation }) => {
-  const { synchronizeOrThrow } = useCommands();
-  const consequence = describeUnsentConsequence(useConfirmedCycle(), useNow());
-  const text = `${describeUnsentOperation(operation)}. ${consequence}`;
-  return useHasSyncFailed() ? (
-    <Warning text={text} fixLabel="Send it now" onFix={synchronizeOrThrow} />
-  ) : (
-    <Caption>{text}</Caption>
-  );
+const describeOutlook = ({ cycle, settings, state, now }, syncStatus) => {
+  if (syncStatus.pendingOperation) {
+    // After a failure, a warning says this.
+    return syncStatus.hasFailed ? null : describeUnsentStatus(syncStatus, now);
+  }
+  return state === 'Alerted'
+    ? 'Nothing is monitored until you check in.'
+    : describeNextSteps(cycle, settings, now);
 };
 
 /** The last check-in, and what happens next as far as the server knows. */
-const CheckInSummary = ({ cycle, settings, state, now }) => {
-  const operation = useLastPendingOperation();
+const CheckInSummary = props => {
+  const outlook = describeOutlook(props, useSyncStatus());
   return (
     <View style={styles.summary}>
       <AppText isCentered>
-        Last check-in: {formatTime(cycle.lastCheckInAt, now)}
+        Last check-in: {formatTime(props.cycle.lastCheckInAt, props.now)}
       </AppText>
-      {operation ? (
-        <UnsentOperation operation={operation} />
-      ) : (
-        <Caption>
-          {state === 'Alerted'
-            ? 'Nothing is monitored until you check in.'
-            : describeNextSteps(cycle, settings, now)}
-        </Caption>
+      {outlook && (
+        <AppText variant="caption" color="secondaryText" isCentered>
+          {outlook}
+        </AppText>
       )}
     </View>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button.js';
 import Screen from '../../components/Screen.js';
-import StatusPill from '../../components/StatusPill.js';
+import Warning from '../../components/Warning.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
 import { useIsAppActive } from '../../hooks/useStoreState.js';
@@ -15,11 +15,13 @@ import CheckInButton from './CheckInButton.js';
 import CheckInSummary from './CheckInSummary.js';
 import Countdown from './Countdown.js';
 import HomeLinks from './HomeLinks.js';
-import HomeWarning from './HomeWarning.js';
+import StatusRow from './StatusRow.js';
+import { useHomeProblems } from './useHomeProblems.js';
 
 const HomeScreen = ({ navigation }) => {
   const { recordTap } = useCommands();
   const { cycle, settings, state, now } = useCycle();
+  const problems = useHomeProblems(state !== null);
   const scrollRef = useRef(null);
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
@@ -38,7 +40,7 @@ const HomeScreen = ({ navigation }) => {
   return (
     <Screen scrollRef={scrollRef}>
       <View style={styles.main}>
-        <StatusPill state={state} />
+        <StatusRow state={state} problemCount={problems.length} />
         {state && (
           <>
             <Countdown cycle={cycle} state={state} />
@@ -58,7 +60,9 @@ const HomeScreen = ({ navigation }) => {
             />
           </>
         )}
-        <HomeWarning isMonitoring={state !== null} />
+        {problems.map(problem => (
+          <Warning key={problem.id} {...problem} />
+        ))}
         {(state === 'Alerted' || cycle.lastAlertAt !== null) && (
           <AlertSummary cycle={cycle} state={state} now={now} />
         )}

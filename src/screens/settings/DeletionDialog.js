@@ -1,3 +1,4 @@
+import AlertedNotice from '../../components/AlertedNotice.js';
 import Dialog from '../../components/Dialog.js';
 import { useCommands } from '../../hooks/useCommands.js';
 
@@ -14,7 +15,9 @@ const DeletionDialog = ({ onClose }) => {
       confirmLabel="Delete my data"
       onConfirm={confirmDeletion}
       onClose={onClose}
-    />
+    >
+      <AlertedNotice />
+    </Dialog>
   );
 };
 

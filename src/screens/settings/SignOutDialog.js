@@ -1,17 +1,14 @@
+import AlertedNotice from '../../components/AlertedNotice.js';
 import Button from '../../components/Button.js';
 import Dialog from '../../components/Dialog.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
 import { formatTime } from '../../wording/times.js';
 
-const describeConsequence = ({ cycle, state, now }) => {
-  if (state === null) {
-    return 'Monitoring is off, so nobody will be texted.';
-  }
-  return state === 'Alerted'
-    ? 'Your contacts were alerted and have not heard that you are OK. Check in before you sign out.'
+const describeConsequence = ({ cycle, state, now }) =>
+  state === null || state === 'Alerted'
+    ? 'Nothing is being monitored at the moment.'
     : `Monitoring continues, but this phone gets no reminders. Unless you sign in and check in, your contacts will be texted at ${formatTime(cycle.graceEndsAt, now)}.`;
-};
 
 const SignOutDialog = ({ openDialog, onClose }) => {
   const { signOut } = useCommands();
@@ -24,6 +21,7 @@ const SignOutDialog = ({ openDialog, onClose }) => {
       onConfirm={signOut}
       onClose={onClose}
     >
+      <AlertedNotice />
       {state && state !== 'Alerted' && (
         <Button
           variant="outline"

@@ -1,3 +1,4 @@
+import AlertedNotice from '../../components/AlertedNotice.js';
 import Dialog from '../../components/Dialog.js';
 import { useCommands } from '../../hooks/useCommands.js';
 
@@ -8,7 +9,9 @@ const WithdrawalDialog = ({ onClose }) => (
     confirmLabel="Withdraw and stop"
     onConfirm={useCommands().withdrawConsent}
     onClose={onClose}
-  />
+  >
+    <AlertedNotice />
+  </Dialog>
 );
 
 export default WithdrawalDialog;

@@ -1,4 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { expect } from '@playwright/test';
+
+import { doubleTap } from '../../../src/theme.js';
 
 const getDeviceState = page =>
   page.evaluate(() =>
@@ -17,7 +21,14 @@ export const createAppDriver = page => {
       .filter({ visible: true });
   const getText = text =>
     root.or(dialog).getByText(text).filter({ visible: true });
-  const pressButton = name => getButton(name).click();
+  // Waits like a person would, so that no two presses count as a double tap.
+  let doubleTapInterval;
+  const pressControl = async (locator, options) => {
+    await doubleTapInterval;
+    await locator.click(options);
+    doubleTapInterval = sleep(doubleTap.intervalMs);
+  };
+  const pressButton = name => pressControl(getButton(name));
   const expectTitle = name =>
     expect(root.getByRole('heading', { name, exact: true })).toBeVisible();
   const submitContact = async (name, phoneInput) => {
@@ -32,18 +43,23 @@ export const createAppDriver = page => {
     getButton,
     getField,
     getText,
+    pressControl,
     pressButton,
     expectTitle,
     submitContact,
     getDeviceState: () => getDeviceState(page),
     pressDialogButton: name =>
-      dialog.getByRole('button', { name, exact: true }).click(),
+      pressControl(dialog.getByRole('button', { name, exact: true })),
     expectText: text => expect(getText(text).first()).toBeVisible(),
     expectNoText: text => expect(getText(text)).toHaveCount(0),
     expectState: label => expect(getField(`Status: ${label}`)).toBeVisible(),
     giveConsent: async () => {
-      await root.getByRole('checkbox', { name: 'store and process' }).click();
-      await root.getByRole('checkbox', { name: 'send text messages' }).click();
+      await pressControl(
+        root.getByRole('checkbox', { name: 'store and process' }),
+      );
+      await pressControl(
+        root.getByRole('checkbox', { name: 'send text messages' }),
+      );
       await pressButton('Agree');
     },
     addContact: async (name, phoneInput) => {

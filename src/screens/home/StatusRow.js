@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText.js';
+import Icon from '../../components/Icon.js';
+import StatusPill from '../../components/StatusPill.js';
+import Touchable from '../../components/Touchable.js';
+import { sizes, spacing } from '../../theme.js';
+import { formatCount } from '../../wording/times.js';
+
+/** The state, and a cue for warnings that a small screen has no room to show. */
+const StatusRow = ({ state, problemCount }) => {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      <StatusPill state={state} />
+      {state && problemCount > 0 && (
+        <Touchable
+          onPress={() => navigation.navigate('Protection')}
+          style={styles.cue}
+        >
+          <Icon name="warning" color="warning" />
+          <AppText variant="label" color="warning">
+            {formatCount(problemCount, 'problem')}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    columnGap: spacing.large,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+  },
+  cue: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.small,
+    minHeight: sizes.touchTarget,
+  },
+});
+
+export default StatusRow;
