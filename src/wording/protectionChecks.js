@@ -17,7 +17,7 @@ export const checkMonitoring = (cycle, state, now, actions) => {
   if (state === null) {
     return {
       id,
-      text: 'Monitoring has stopped because you have no contacts. Add at least one contact to stay protected.',
+      text: 'Monitoring has stopped because you have no contacts.',
       fixLabel: 'Add a contact',
       onFix: () => actions.navigate('ContactForm'),
     };

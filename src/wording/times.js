@@ -32,7 +32,7 @@ export const describeCountdown = remainingMs => {
     text:
       hourCount > 0
         ? `${hourCount}\u00a0h ${minuteCount}\u00a0min`
-        : `${minuteCount}\u00a0min ${remaining.seconds()}\u00a0s`,
+        : `${minuteCount}\u00a0min ${remaining.format('ss')}\u00a0s`,
     spokenText: `${formatCount(hourCount, 'hour')} ${formatCount(minuteCount, 'minute')}`,
     validForMs: Math.max(remainingMs, 0) % stepMs || stepMs,
   };

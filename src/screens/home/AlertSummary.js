@@ -15,7 +15,9 @@ const AlertSummary = ({ cycle, state, now }) => {
   const { alert, endedAt } = useAlertQuery(
     isAlerted ? cycle.graceEndsAt : null,
   );
-  if (!isAlerted && !(alert && now < endedAt + SUMMARY_DURATION_MS)) {
+  const isRecent =
+    alert?.deliveries.length > 0 && now < endedAt + SUMMARY_DURATION_MS;
+  if (!isAlerted && !isRecent) {
     return null;
   }
   return (

@@ -31,6 +31,7 @@ const StatusRow = ({ state, problemCount }) => {
 
 const styles = StyleSheet.create({
   row: {
+    alignContent: 'center',
     columnGap: spacing.large,
     flexDirection: 'row',
     flexWrap: 'wrap',
