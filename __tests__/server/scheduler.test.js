@@ -49,7 +49,7 @@ describe('a row that throws', () => {
     withConstraint(
       server.db,
       'sms_deliveries',
-      `NOT (phone_e_164 = '${phoneE164}' AND ${condition})`,
+      `NOT (phone_e164 = '${phoneE164}' AND ${condition})`,
       work,
     );
 
@@ -244,4 +244,18 @@ describe('running scheduler', () => {
       await server.db.$count(deliveries, eq(deliveries.status, 'sent')),
     ).toBe(3);
   });
+});
+
+test('an alert is claimed ahead of reminders that fell due earlier', async () => {
+  await server.advanceTime(GRACE_END_MS - MINUTE_MS);
+  await seedUsers(server.db, {
+    firstIndex: 3,
+    userCount: 150,
+    getLastCheckInAt: () => START_TIME + HOUR_MS,
+  });
+  server.clock.advanceBy(MINUTE_MS);
+  await advanceDueCycles(server.context, createPushQueue(server.context));
+  expect(await server.db.$count(deliveries, eq(deliveries.kind, 'alert'))).toBe(
+    3,
+  );
 });

@@ -5,6 +5,14 @@ import { collectDefaultMetrics, Counter, Gauge, Registry } from 'prom-client';
 
 import { cycles, deliveries } from './db/schema.js';
 
+const findFirstActionTime = async (db, isAlertNext) => {
+  const [{ actionAt }] = await db
+    .select({ actionAt: min(cycles.nextActionAt) })
+    .from(cycles)
+    .where(eq(cycles.isAlertNext, isAlertNext));
+  return actionAt ?? Infinity;
+};
+
 export const createMetrics = ({ db, clock }) => {
   const registry = new Registry();
   const defineMetric = (Metric, name, help, options) =>
@@ -17,10 +25,11 @@ export const createMetrics = ({ db, clock }) => {
 
   defineMetric(Gauge, 'scheduler_lag_seconds', 'Age of the oldest due cycle', {
     async collect() {
-      const [{ dueAt }] = await db
-        .select({ dueAt: min(cycles.nextActionAt) })
-        .from(cycles);
-      this.set(Math.max(0, clock.now() - (dueAt ?? Infinity)) / SECOND_MS);
+      const dueAt = Math.min(
+        await findFirstActionTime(db, true),
+        await findFirstActionTime(db, false),
+      );
+      this.set(Math.max(0, clock.now() - dueAt) / SECOND_MS);
     },
   });
   defineMetric(Gauge, 'outbox_depth', 'SMS that are due and not yet leased', {

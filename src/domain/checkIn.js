@@ -2,7 +2,7 @@ import { startCycle } from './cycle.js';
 import { estimateTapTime, resolveOperationTime } from './operationTime.js';
 import { SECOND_MS } from './time.js';
 
-export const CHECK_IN_DEBOUNCE_MS = 5 * SECOND_MS;
+const CHECK_IN_DEBOUNCE_MS = 5 * SECOND_MS;
 
 export const isRepeatedCheckIn = (previousAt, at) =>
   previousAt !== null && Math.abs(at - previousAt) < CHECK_IN_DEBOUNCE_MS;

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from './time.js';
 
-export const DUE_DURATION_MS = 15 * MINUTE_MS;
+const DUE_DURATION_MS = 15 * MINUTE_MS;
 
 export const CYCLE_STATES = ['Active', 'Due', 'InGrace', 'Alerted', 'Paused'];
 

@@ -3,7 +3,7 @@
 // those with a recorded result, so a crashed worker uses up no attempt.
 import { MINUTE_MS } from './time.js';
 
-export const MAX_ATTEMPT_COUNT = 4;
+const MAX_ATTEMPT_COUNT = 4;
 export const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 
 // recovery is "all is well"; stopped tells the user that monitoring has stopped.

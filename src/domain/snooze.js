@@ -2,7 +2,7 @@ import { getCycleState } from './cycle.js';
 import { MAX_CLOCK_SKEW_MS, resolveOperationTime } from './operationTime.js';
 import { HOUR_MS, SECOND_MS } from './time.js';
 
-export const MAX_SNOOZE_COUNT = 2;
+const MAX_SNOOZE_COUNT = 2;
 export const SNOOZE_DEBOUNCE_MS = SECOND_MS;
 const SNOOZE_DURATION_MS = HOUR_MS;
 const SNOOZABLE_STATES = ['Due', 'InGrace'];

@@ -91,11 +91,15 @@ export const updateConsentedAccount = (context, userId, work) =>
   });
 
 /** Returns the row that stores `cycle` as the next revision of `account`. */
-export const buildCycleRow = (account, cycle) => ({
-  ...cycle,
-  revision: account.cycle.revision + 1,
-  nextActionAt: getNextActionTime(cycle, account.settings),
-});
+export const buildCycleRow = (account, cycle) => {
+  const nextActionAt = getNextActionTime(cycle, account.settings);
+  return {
+    ...cycle,
+    revision: account.cycle.revision + 1,
+    nextActionAt,
+    isAlertNext: nextActionAt !== null && nextActionAt === cycle.graceEndsAt,
+  };
+};
 
 /** Stores `cycle` and returns the account that holds it. */
 export const saveCycle = async (tx, account, cycle) => {

@@ -13,18 +13,20 @@ import {
 } from 'drizzle-orm/mysql-core';
 
 // Each column names its character set, so the database default has no effect.
-const defineStringType = characterSet => length =>
-  customType({
-    dataType: () =>
-      `varchar(${length}) character set ${characterSet} collate ${characterSet}_bin`,
-  })();
+const defineStringType =
+  characterSet =>
+  (length, columnName = '') =>
+    customType({
+      dataType: () =>
+        `varchar(${length}) character set ${characterSet} collate ${characterSet}_bin`,
+    })(columnName);
 const ascii = defineStringType('ascii');
 const unicode = defineStringType('utf8mb4');
 
 const epochMs = () => bigint({ mode: 'number' });
 const uuid = () => ascii(36);
 const digest = () => ascii(43);
-const phoneNumber = () => ascii(24);
+const phoneNumber = () => ascii(24, 'phone_e164');
 const userReference = () =>
   uuid()
     .notNull()
@@ -91,8 +93,12 @@ export const cycles = mysqlTable(
     checkInCutoffAt: epochMs().notNull(),
     revision: int().notNull(),
     nextActionAt: epochMs(),
+    // Lets the scheduler claim alerts ahead of a burst of reminders.
+    isAlertNext: boolean().notNull().default(false),
   },
-  table => [index('check_cycles_next_action').on(table.nextActionAt)],
+  table => [
+    index('check_cycles_next_action').on(table.isAlertNext, table.nextActionAt),
+  ],
 );
 
 export const contacts = mysqlTable(

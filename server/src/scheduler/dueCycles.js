@@ -1,4 +1,4 @@
-import { and, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
 
 import { lockCycles } from '../application/accounts.js';
 import { advanceAccounts } from '../application/advanceAccounts.js';
@@ -12,15 +12,25 @@ import { consents, cycles } from '../db/schema.js';
 
 const BATCH_SIZE = 100;
 
-const claimDueCycles = prepareQuery(db =>
+const claimBatch = prepareQuery(db =>
   db
     .select({ userId: cycles.userId })
     .from(cycles)
-    .where(lte(cycles.nextActionAt, sql.placeholder('now')))
+    .where(
+      and(
+        eq(cycles.isAlertNext, sql.placeholder('isAlertNext')),
+        lte(cycles.nextActionAt, sql.placeholder('now')),
+      ),
+    )
     .orderBy(cycles.nextActionAt)
     .limit(BATCH_SIZE)
     .for('update', { skipLocked: true }),
 );
+
+const claimDueCycles = async (tx, now) => [
+  ...(await claimBatch(tx, { now, isAlertNext: true })),
+  ...(await claimBatch(tx, { now, isAlertNext: false })),
+];
 
 const advanceOrPostpone = async (context, pushQueue, userIds) => {
   const { db, clock } = context;
@@ -43,7 +53,7 @@ const advanceOrPostpone = async (context, pushQueue, userIds) => {
 export const advanceDueCycles = async (context, pushQueue) => {
   let userIds = [];
   await runTransaction(context.db, async tx => {
-    const rows = await claimDueCycles(tx, { now: context.clock.now() });
+    const rows = await claimDueCycles(tx, context.clock.now());
     userIds = rows.map(({ userId }) => userId);
     return advanceAccounts(context, tx, userIds);
   }).then(pushQueue.enqueuePushes, error =>
@@ -51,7 +61,7 @@ export const advanceDueCycles = async (context, pushQueue) => {
       ? advanceOrPostpone(context, pushQueue, userIds)
       : Promise.reject(error),
   );
-  return userIds.length === BATCH_SIZE;
+  return userIds.length >= BATCH_SIZE;
 };
 
 /** Stops one batch of accounts whose consent is older than the current version. */

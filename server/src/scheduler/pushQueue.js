@@ -7,6 +7,8 @@ import { recordEvent } from '../application/events.js';
 import { devices } from '../db/schema.js';
 
 const MAX_CONCURRENT_PUSHES = 256;
+// Bounds memory while APNs hangs. The devices' own reminders cover the rest.
+const MAX_QUEUED_PUSHES = 100_000;
 // The next reminder can follow 30 minutes after this one.
 const MAX_PUSH_DELAY_MS = 15 * MINUTE_MS;
 
@@ -49,7 +51,8 @@ export const createPushQueue = ({
 
   return {
     enqueuePushes: async pushes => {
-      if (!pushGateway || pushes.length === 0) {
+      const isFull = limitConcurrency.pendingCount >= MAX_QUEUED_PUSHES;
+      if (!pushGateway || isFull || pushes.length === 0) {
         return;
       }
       const pushesByUserId = new Map(

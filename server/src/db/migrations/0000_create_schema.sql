@@ -27,11 +27,11 @@ CREATE TABLE `contacts` (
 	`id` varchar(36) character set ascii collate ascii_bin NOT NULL,
 	`user_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
 	`name` varchar(30) character set utf8mb4 collate utf8mb4_bin NOT NULL,
-	`phone_e_164` varchar(24) character set ascii collate ascii_bin NOT NULL,
+	`phone_e164` varchar(24) character set ascii collate ascii_bin NOT NULL,
 	`notice_sent_at` bigint,
 	`created_at` bigint NOT NULL,
 	CONSTRAINT `contacts_id` PRIMARY KEY(`id`),
-	CONSTRAINT `contacts_phone_user` UNIQUE(`phone_e_164`,`user_id`)
+	CONSTRAINT `contacts_phone_user` UNIQUE(`phone_e164`,`user_id`)
 );
 --> statement-breakpoint
 CREATE TABLE `check_cycles` (
@@ -49,6 +49,7 @@ CREATE TABLE `check_cycles` (
 	`check_in_cutoff_at` bigint NOT NULL,
 	`revision` int NOT NULL,
 	`next_action_at` bigint,
+	`is_alert_next` boolean NOT NULL DEFAULT false,
 	CONSTRAINT `check_cycles_user_id` PRIMARY KEY(`user_id`)
 );
 --> statement-breakpoint
@@ -57,7 +58,7 @@ CREATE TABLE `sms_deliveries` (
 	`user_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
 	`kind` enum('alert','recovery','notice','test','stopped') NOT NULL,
 	`contact_id` varchar(36) character set ascii collate ascii_bin,
-	`phone_e_164` varchar(24) character set ascii collate ascii_bin,
+	`phone_e164` varchar(24) character set ascii collate ascii_bin,
 	`text` varchar(400) character set utf8mb4 collate utf8mb4_bin,
 	`contact_name` varchar(30) character set utf8mb4 collate utf8mb4_bin,
 	`event_id` varchar(36) character set ascii collate ascii_bin,
@@ -126,14 +127,14 @@ CREATE TABLE `sign_in_codes` (
 --> statement-breakpoint
 CREATE TABLE `users` (
 	`id` varchar(36) character set ascii collate ascii_bin NOT NULL,
-	`phone_e_164` varchar(24) character set ascii collate ascii_bin,
+	`phone_e164` varchar(24) character set ascii collate ascii_bin,
 	`timezone` varchar(64) character set ascii collate ascii_bin NOT NULL,
 	`created_at` bigint NOT NULL,
 	`deletion_requested_at` bigint,
 	`erase_at` bigint,
 	`next_purge_at` bigint NOT NULL,
 	CONSTRAINT `users_id` PRIMARY KEY(`id`),
-	CONSTRAINT `users_phone` UNIQUE(`phone_e_164`)
+	CONSTRAINT `users_phone` UNIQUE(`phone_e164`)
 );
 --> statement-breakpoint
 ALTER TABLE `consents` ADD CONSTRAINT `consents_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -146,7 +147,7 @@ ALTER TABLE `events` ADD CONSTRAINT `events_user_id_users_id_fk` FOREIGN KEY (`u
 ALTER TABLE `settings` ADD CONSTRAINT `settings_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX `consents_expiry` ON `consents` (`expired_at`,`version`);--> statement-breakpoint
 CREATE INDEX `contacts_user` ON `contacts` (`user_id`);--> statement-breakpoint
-CREATE INDEX `check_cycles_next_action` ON `check_cycles` (`next_action_at`);--> statement-breakpoint
+CREATE INDEX `check_cycles_next_action` ON `check_cycles` (`is_alert_next`,`next_action_at`);--> statement-breakpoint
 CREATE INDEX `sms_deliveries_user` ON `sms_deliveries` (`user_id`);--> statement-breakpoint
 CREATE INDEX `sms_deliveries_due` ON `sms_deliveries` (`kind`,`next_attempt_at`);--> statement-breakpoint
 CREATE INDEX `devices_user` ON `devices` (`user_id`);--> statement-breakpoint
