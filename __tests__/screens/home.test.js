@@ -38,7 +38,7 @@ const renderHome = async now => {
   await store.dispatch(startApp());
   render(<App store={store} adapters={adapters} />);
   await advanceTime(SECOND_MS);
-  return device;
+  return { device, adapters };
 };
 
 test('a tick renders only the countdown', async () => {
@@ -69,7 +69,7 @@ test('a state change is announced, and the countdown is not', async () => {
 });
 
 test('no timer runs in the background, and Home is current on return', async () => {
-  const device = await renderHome(DEADLINE_AT - 10 * MINUTE_MS);
+  const { device } = await renderHome(DEADLINE_AT - 10 * MINUTE_MS);
   act(() => device.setState({ isAppActive: false }));
   await advanceTime(SECOND_MS);
   expect(jest.getTimerCount()).toBe(0);
@@ -77,4 +77,17 @@ test('no timer runs in the background, and Home is current on return', async () 
   await advanceTime(HOUR_MS);
   await act(async () => device.setState({ isAppActive: true }));
   expect(screen.getByText('In grace')).toBeVisible();
+});
+
+test('reaching the deadline asks the server for the current cycle', async () => {
+  const { adapters } = await renderHome(DEADLINE_AT - 1.5 * SECOND_MS);
+  const sendRequest = jest.spyOn(adapters.apiClient, 'sendRequest');
+  await advanceTime(0.4 * SECOND_MS);
+  expect(sendRequest).not.toHaveBeenCalled();
+
+  await advanceTime(0.2 * SECOND_MS);
+  await advanceTime(0.1 * SECOND_MS);
+  expect(sendRequest).toHaveBeenCalledWith(
+    expect.objectContaining({ path: '/cycle' }),
+  );
 });

@@ -19,7 +19,7 @@ import StatusRow from './StatusRow.js';
 import { useHomeProblems } from './useHomeProblems.js';
 
 const HomeScreen = ({ navigation }) => {
-  const { recordTap } = useCommands();
+  const { recordTap, synchronize } = useCommands();
   const { cycle, settings, state, now } = useCycle();
   const problems = useHomeProblems(state !== null);
   const scrollRef = useRef(null);
@@ -30,6 +30,13 @@ const HomeScreen = ({ navigation }) => {
   useEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
   }, [isFocused, isAppActive]);
+
+  // Another device may have checked in while Home stayed open.
+  useEffect(() => {
+    if (state === 'Due' || state === 'Alerted') {
+      synchronize();
+    }
+  }, [state, synchronize]);
 
   useEffect(() => {
     if (cycle.stopReason === 'consentOutdated') {
