@@ -96,3 +96,12 @@ describe('parseSignInCode', () => {
     );
   });
 });
+
+test.each(['\u3164', '\u200d', '\u2800 \u00ad'])(
+  'the invisible sender name %j is too short',
+  senderName => {
+    expect(() => parseTextField('senderName', senderName)).toThrow(
+      'has 0 characters',
+    );
+  },
+);

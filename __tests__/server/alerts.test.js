@@ -216,6 +216,18 @@ describe('"all is well"', () => {
     );
   });
 
+  test('is not sent for an old tap from a phone whose clock is ahead', async () => {
+    const client = await createMonitoredUser(server);
+    await server.advanceTime(30 * HOUR_MS);
+    const now = server.clock.now();
+    await client.checkIn({
+      at: formatIsoTime(now + 4 * HOUR_MS),
+      deviceTime: formatIsoTime(now + DAY_MS),
+    });
+    await server.runScheduler();
+    expect(listTexts(FIRST_PHONE)).toEqual([ALERT]);
+  });
+
   test('expires unsent if the server is down until the next deadline', async () => {
     const client = await createMonitoredUser(server);
     await server.advanceTime(GRACE_END_MS);

@@ -161,3 +161,10 @@ test('History lists the last 60 events, newest first', async () => {
     ),
   );
 });
+
+test("a check-in that has a snooze's id is not taken for a replay", async () => {
+  const client = await createMonitoredUser(server);
+  await server.advanceTime(12 * HOUR_MS);
+  await client.sendSnooze({ id: '1' });
+  expect((await client.checkIn({ id: '1' })).body.state).toBe('Active');
+});

@@ -37,11 +37,11 @@ const queueOperation =
   (dispatch, getState, { clock }) => {
     const state = getState();
     const at = clock.now();
-    const id = nanoid();
+
     if (!isRepeatedTap(state, kind, at)) {
       dispatch(
         addOperation({
-          id,
+          id: nanoid(),
           kind,
           at,
           source: 'app',
@@ -54,16 +54,7 @@ const queueOperation =
         }),
       );
     }
-    dispatch(
-      setToast(
-        state.runtime.isOnline
-          ? { message: 'Saved. Sending…' }
-          : {
-              message: 'Saved. We will send it when you are online.',
-              operationId: id,
-            },
-      ),
-    );
+    dispatch(setToast({ message: 'Saved. Sending…' }));
   };
 
 /** Syncs, and tells the user whether the tap of `kind` has reached the server. */
@@ -85,22 +76,22 @@ const sendQueue =
       return;
     }
     const title = describeUnsentOperation(operation);
+    const now = clock.now() + selectClockOffset(state);
+    const body = describeUnsentConsequence(selectConfirmedCycle(state), now);
     if (!selectIsAppActive(state)) {
-      const now = clock.now() + selectClockOffset(state);
-      await pushGateway.showNotice({
-        title,
-        body: describeUnsentConsequence(selectConfirmedCycle(state), now),
-      });
-    } else if (state.runtime.isOnline) {
-      dispatch(
-        setToast({
-          message: `${title}.`,
-          isError: true,
-          operationId: operation.id,
-          onRetry: () => dispatch(sendQueue(kind)),
-        }),
-      );
+      await pushGateway.showNotice({ title, body });
+      return;
     }
+    dispatch(
+      setToast({
+        message: `${title}. ${body}`,
+        isError: true,
+        operationId: operation.id,
+        onRetry: state.runtime.isOnline
+          ? () => dispatch(sendQueue(kind))
+          : undefined,
+      }),
+    );
   };
 
 /** Records a tap of `kind`, checkIn or snooze, from a screen or a notification. */

@@ -13,10 +13,8 @@ export const estimateTapTime = ({ at, deviceTime = null }, now) =>
 
 /** Returns the time at which a check-in or a snooze is recorded. */
 export const resolveOperationTime = ({ at, deviceTime = null }, now) => {
-  if (at > now + MAX_CLOCK_SKEW_MS) {
-    return now;
-  }
-  const isClockBehind =
-    deviceTime !== null && deviceTime < now - MAX_CLOCK_SKEW_MS;
-  return isClockBehind ? estimateTapTime({ at, deviceTime }, now) : at;
+  const isClockWrong =
+    at > now + MAX_CLOCK_SKEW_MS ||
+    (deviceTime !== null && Math.abs(deviceTime - now) > MAX_CLOCK_SKEW_MS);
+  return isClockWrong ? estimateTapTime({ at, deviceTime }, now) : at;
 };

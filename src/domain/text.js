@@ -18,10 +18,16 @@ const OUTER_PADDING = new RegExp(
   `^${PADDING}+|(?<!${PADDING})${PADDING}+$`,
   'g',
 );
+// Format characters, the Hangul fillers and the blank Braille cell.
+const INVISIBLE_TEXT = /^[\s\p{Cf}\u115f\u1160\u2800\u3164\uffa0]+$/u;
 const UNSENDABLE_CHARACTER = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
 
 export const normalizeText = text =>
-  text.normalize('NFC').replace(/\r\n?/g, '\n').replace(OUTER_PADDING, '');
+  text
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replace(OUTER_PADDING, '')
+    .replace(INVISIBLE_TEXT, '');
 
 /** Counts the Unicode code points of `text` after normalization. */
 export const countCharacters = text => [...normalizeText(text)].length;

@@ -89,7 +89,7 @@ const ConsentScreen = ({ navigation, route }) => {
   return (
     <Screen title="Your consent">
       {isRenewal && (
-        <Warning text="Our privacy terms have changed, so monitoring has stopped. Your contacts and message are kept. Agreeing checks you in and starts monitoring again." />
+        <Warning text="Our privacy terms have changed, so monitoring has stopped. Your contacts and message are kept. Agreeing checks you in and starts monitoring again, even if it was paused." />
       )}
       <QueryStatus query={query} />
       {query.data && <ConsentForm key={query.data.version} {...query.data} />}

@@ -61,6 +61,7 @@ test('the address book is searched, and one of several numbers is picked', async
 }) => {
   await app.pressButton('Contacts');
   await app.pressButton('Edit Daughter');
+  await app.getField('Country').selectOption('GB');
   await app.pressButton('Choose from address book');
   await app.getField('Search').fill(' CAFE ');
   await app.expectText('Café downstairs');

@@ -53,6 +53,9 @@ test('an unsent check-in does not hide that the grace time has ended', async ({
   await panel.setOption('Offline', true);
   await app.pressButton("I'm OK");
   await expect(app.getButton('1 problem')).toBeVisible();
+  await expect(app.root.getByRole('alert')).toContainText(
+    'would still be texted at',
+  );
   await panel.advanceClock('+1 hour');
   await app.expectState('Alerted');
 

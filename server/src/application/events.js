@@ -40,6 +40,8 @@ export const recordEvent = async (tx, account, event) => {
   return affectedRows > 0;
 };
 
-export const hasEvent = async (tx, userId, id) =>
-  (await tx.$count(events, and(eq(events.userId, userId), eq(events.id, id)))) >
-  0;
+export const hasEvent = async (tx, userId, { id, type }) =>
+  (await tx.$count(
+    events,
+    and(eq(events.userId, userId), eq(events.id, id), eq(events.type, type)),
+  )) > 0;

@@ -12,7 +12,11 @@ export const recordSnooze = (context, userId, operation) =>
     const { id } = operation;
     const { now } = account;
     const { cycle, at, outcome } = applySnooze(account.cycle, operation, now);
-    if (outcome === 'duplicate' || (id && (await hasEvent(tx, userId, id)))) {
+    const event = { type: 'snooze', source: 'app', id, at };
+    if (
+      outcome === 'duplicate' ||
+      (id && (await hasEvent(tx, userId, event)))
+    ) {
       return account;
     }
     if (outcome === 'rejected') {
@@ -21,6 +25,6 @@ export const recordSnooze = (context, userId, operation) =>
         `Cannot snooze: state is ${getCycleState(cycle, now)} and snoozeCount is ${cycle.snoozeCount}`,
       );
     }
-    await recordEvent(tx, account, { type: 'snooze', source: 'app', id, at });
+    await recordEvent(tx, account, event);
     return saveCycle(tx, account, cycle);
   }).then(serializeAccountCycle);

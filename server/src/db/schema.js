@@ -149,7 +149,7 @@ export const events = mysqlTable(
     cycleRevision: int().notNull(),
     createdAt: epochMs().notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.id] })],
+  table => [primaryKey({ columns: [table.userId, table.id, table.type] })],
 );
 
 // The SMS outbox, and the record of each alert delivery.

@@ -17,31 +17,36 @@ import { useCycle } from '../../hooks/useCycle.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useUser } from '../../hooks/useStoreState.js';
 
-const getDefaultValues = (contact, user) => {
-  const { country, formattedNumber } = describePhoneNumber(
-    (contact ?? user).phoneE164,
-  );
-  return {
-    name: contact?.name ?? '',
-    country: country ?? getDeviceCountry(),
-    phoneE164: contact ? formattedNumber : '',
-  };
-};
+const getCountry = ({ phoneE164 }) =>
+  describePhoneNumber(phoneE164).country ?? getDeviceCountry();
+
+const getDefaultValues = (contact, user) => ({
+  name: contact?.name ?? '',
+  country: getCountry(contact ?? user),
+  phoneE164: contact
+    ? describePhoneNumber(contact.phoneE164).formattedNumber
+    : '',
+});
 
 const ContactFormScreen = ({ navigation, route }) => {
   const { contact, addressBookEntry } = route.params ?? {};
   const { addressBook } = useAdapters();
   const { saveContact, setToast } = useCommands();
   const [isAddressBookDenied, setIsAddressBookDenied] = useState(false);
-  const form = useForm({ defaultValues: getDefaultValues(contact, useUser()) });
+  const user = useUser();
+  const form = useForm({ defaultValues: getDefaultValues(contact, user) });
   const { control, setValue } = form;
   const restartsMonitoring = useCycle().cycle.stopReason === 'noContacts';
 
   useEffect(() => {
-    for (const [name, value] of Object.entries(addressBookEntry ?? {})) {
+    // An address-book number without a country code is in the user's own country.
+    const values = addressBookEntry
+      ? { country: getCountry(user), ...addressBookEntry }
+      : {};
+    for (const [name, value] of Object.entries(values)) {
       setValue(name, value, { shouldDirty: true, shouldValidate: true });
     }
-  }, [addressBookEntry, setValue]);
+  }, [addressBookEntry, setValue, user]);
 
   const submission = useFormSubmit(form, async values => {
     await saveContact({ id: contact?.id, ...values });
@@ -92,7 +97,7 @@ const ContactFormScreen = ({ navigation, route }) => {
       <AppText variant="caption" color="secondaryText">
         A new number gets one text to say that you added it.
         {restartsMonitoring &&
-          ' Saving also checks you in and starts monitoring again.'}
+          ' Saving also checks you in and starts monitoring again, even if it was paused.'}
       </AppText>
       <UnsavedChangesGuard control={control} closesOnSave />
     </Screen>

@@ -96,7 +96,7 @@ CREATE TABLE `events` (
 	`at` bigint NOT NULL,
 	`cycle_revision` int NOT NULL,
 	`created_at` bigint NOT NULL,
-	CONSTRAINT `events_user_id_id_pk` PRIMARY KEY(`user_id`,`id`)
+	CONSTRAINT `events_user_id_id_type_pk` PRIMARY KEY(`user_id`,`id`,`type`)
 );
 --> statement-breakpoint
 CREATE TABLE `rate_limits` (
