@@ -4,6 +4,7 @@ import { isRepeatedCheckIn, isRepeatedSnooze } from '@stillwell/domain';
 import {
   describeUnsentConsequence,
   describeUnsentOperation,
+  summarizeUnsentStatus,
 } from '../wording/operations.js';
 import { reportError } from './notices.js';
 import { loadState, saveState } from './persistence.js';
@@ -75,16 +76,18 @@ const sendQueue =
     if (!error || !operation) {
       return;
     }
-    const title = describeUnsentOperation(operation);
     const now = clock.now() + selectClockOffset(state);
-    const body = describeUnsentConsequence(selectConfirmedCycle(state), now);
+    const confirmedCycle = selectConfirmedCycle(state);
     if (!selectIsAppActive(state)) {
-      await pushGateway.showNotice({ title, body });
+      await pushGateway.showNotice({
+        title: describeUnsentOperation(operation),
+        body: describeUnsentConsequence(confirmedCycle, now),
+      });
       return;
     }
     dispatch(
       setToast({
-        message: `${title}. ${body}`,
+        message: summarizeUnsentStatus(confirmedCycle, now),
         isError: true,
         operationId: operation.id,
         onRetry: state.runtime.isOnline

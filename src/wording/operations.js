@@ -24,3 +24,9 @@ export const describeUnsentStatus = (
   now,
 ) =>
   `${describeUnsentOperation(pendingOperation)}. ${describeUnsentConsequence(confirmedCycle, now)}`;
+
+/** The short form for a toast, since Home has the full one. */
+export const summarizeUnsentStatus = (confirmedCycle, now) =>
+  ['Active', 'Due', 'InGrace'].includes(getCycleState(confirmedCycle, now))
+    ? `Not sent yet. It must reach us by ${formatTime(confirmedCycle.graceEndsAt, now)}.`
+    : 'Not sent yet. We will keep trying.';

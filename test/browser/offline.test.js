@@ -54,7 +54,7 @@ test('an unsent check-in does not hide that the grace time has ended', async ({
   await app.pressButton("I'm OK");
   await expect(app.getButton('1 problem')).toBeVisible();
   await expect(app.root.getByRole('alert')).toContainText(
-    'would still be texted at',
+    'It must reach us by',
   );
   await panel.advanceClock('+1 hour');
   await app.expectState('Alerted');
