@@ -34,7 +34,7 @@ export const buildEvent = (
   createdAt: now,
 });
 
-/** Stores an event, and returns false if its `id` is already stored. */
+/** Stores an event, and returns false if its `id` and `type` are already stored. */
 export const recordEvent = async (tx, account, event) => {
   const [{ affectedRows }] = await insertEvent(tx, buildEvent(account, event));
   return affectedRows > 0;
