@@ -1,12 +1,11 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { createApiClient } from '../../src/adapters/apiClient.js';
+import { listenOnLoopback } from '../../test/support/ports.js';
 
 const sendRequestTo = async (handleRequest, timeoutMs) => {
-  const server = createServer(handleRequest).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const apiUrl = `http://127.0.0.1:${server.address().port}`;
+  const server = createServer(handleRequest);
+  const apiUrl = `http://127.0.0.1:${await listenOnLoopback(server)}`;
   return createApiClient({ apiUrl, fetch, timeoutMs })
     .sendRequest({ path: '/cycle' })
     .finally(() => server.close().closeAllConnections());

@@ -1,10 +1,9 @@
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
-import Button from './Button.js';
+import SubmitButton from './SubmitButton.js';
 
 /** A button for an asynchronous `action`, with its busy state and error toast. */
-const ActionButton = ({ action, ...props }) => {
-  const { run, isRunning } = useAsyncAction(action);
-  return <Button onPress={run} isBusy={isRunning} {...props} />;
-};
+const ActionButton = ({ action, ...props }) => (
+  <SubmitButton submission={useAsyncAction(action)} {...props} />
+);
 
 export default ActionButton;

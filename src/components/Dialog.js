@@ -9,6 +9,7 @@ import AppText from './AppText.js';
 import Button from './Button.js';
 import Card from './Card.js';
 import FieldError from './FieldError.js';
+import SubmitButton from './SubmitButton.js';
 
 /** Asks before running `onConfirm`, and stays open to show its error. */
 const Dialog = ({
@@ -41,11 +42,10 @@ const Dialog = ({
             {text && <AppText color="secondaryText">{text}</AppText>}
             {children}
             <FieldError message={errorMessage} />
-            <Button
+            <SubmitButton
               variant={confirmVariant}
               label={confirmLabel}
-              onPress={confirmation.run}
-              isBusy={confirmation.isRunning}
+              submission={confirmation}
             />
             <Button
               variant="outline"

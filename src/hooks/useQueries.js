@@ -3,7 +3,7 @@ import { SECOND_MS } from '@stillwell/domain';
 import { useSelector } from 'react-redux';
 
 import { queryApi } from '../application/queryApi.js';
-import { selectIsAppActive } from '../application/selectors.js';
+import { useIsAppActive } from './useStoreState.js';
 
 const POLLING_INTERVAL_MS = 3 * SECOND_MS;
 
@@ -11,7 +11,7 @@ const { useQuery, useQueryState } = queryApi.endpoints.getResource;
 
 /** Reads `path`, and polls it while it is on screen and `isChanging(data)`. */
 const useResource = (path, isChanging = () => false) => {
-  const isAppActive = useSelector(selectIsAppActive);
+  const isAppActive = useIsAppActive();
   const isFocused = useIsFocused();
   const { data } = useQueryState(path);
   const isPolling = isAppActive && isFocused && data && isChanging(data);

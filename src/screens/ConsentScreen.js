@@ -9,6 +9,7 @@ import Card from '../components/Card.js';
 import FieldError from '../components/FieldError.js';
 import QueryStatus from '../components/QueryStatus.js';
 import Screen from '../components/Screen.js';
+import SubmitButton from '../components/SubmitButton.js';
 import ToggleRow from '../components/ToggleRow.js';
 import Warning from '../components/Warning.js';
 import { useCommands } from '../hooks/useCommands.js';
@@ -64,11 +65,7 @@ const ConsentForm = ({ version, dataCategories }) => {
         name="smsAgreed"
         label="Stillwell may send text messages (SMS) to my contacts."
       />
-      <Button
-        label="Agree"
-        onPress={submission.run}
-        isBusy={submission.isRunning}
-      />
+      <SubmitButton label="Agree" submission={submission} />
     </>
   );
 };

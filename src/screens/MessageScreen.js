@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 
-import Button from '../components/Button.js';
 import MessageFields from '../components/MessageFields.js';
 import Screen from '../components/Screen.js';
+import SubmitButton from '../components/SubmitButton.js';
 import UnsavedChangesGuard from '../components/UnsavedChangesGuard.js';
 import { useCommands } from '../hooks/useCommands.js';
 import { useFormSubmit } from '../hooks/useFormSubmit.js';
@@ -19,13 +19,7 @@ const MessageScreen = () => {
   return (
     <Screen
       title="Message"
-      footer={
-        <Button
-          label="Save"
-          onPress={submission.run}
-          isBusy={submission.isRunning}
-        />
-      }
+      footer={<SubmitButton label="Save" submission={submission} />}
     >
       <MessageFields control={form.control} />
       <UnsavedChangesGuard control={form.control} closesOnSave />

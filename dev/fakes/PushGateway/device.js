@@ -52,7 +52,7 @@ export const createFakePushGateway = ({ getState, setState }, apiClient) => {
       setState({ [STATUS_KEYS_BY_PAGE[page]]: true, isAppActive: true }),
 
     /** Displays the server's `pushes` and the scheduled reminders due by `now`. */
-    deliverReminders: async (now, pushes = []) => {
+    deliverReminders: async (now, pushes) => {
       const { scheduledReminders } = getState();
       const dueReminders = [
         ...pushes,

@@ -21,7 +21,6 @@ const InboxSection = ({ state: { server }, sendCommand }) => (
             </small>
             <p>{text}</p>
             {outcome === 'sent' &&
-              receiptUrl &&
               Object.entries(RECEIPT_LABELS).map(([status, label]) => (
                 <CommandButton
                   key={status}

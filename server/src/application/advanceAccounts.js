@@ -8,7 +8,7 @@ import {
 import { buildCycleRow, listAccounts, saveCycleRows } from './accounts.js';
 import { buildAlerts } from './alerts.js';
 import { listContactRows } from './contactList.js';
-import { buildDelivery, saveDeliveries } from './deliveries.js';
+import { buildStoppedDelivery, saveDeliveries } from './deliveries.js';
 import { buildEvent, saveEvents } from './events.js';
 import { getOffsetLookup } from './timeZones.js';
 
@@ -40,13 +40,7 @@ const buildWrites = ({ account, cycle, resumedAt, isAlertDue }, contacts) => {
     deliveries.push(...buildAlerts(account, ownContacts, event.id));
   }
   if (account.cycle.state !== null && cycle.state === null) {
-    deliveries.push(
-      buildDelivery(account, {
-        kind: 'stopped',
-        phoneE164: account.user.phoneE164,
-        text: CONSENT_OUTDATED_TEXT,
-      }),
-    );
+    deliveries.push(buildStoppedDelivery(account, CONSENT_OUTDATED_TEXT));
   }
   return { cycleRow: buildCycleRow(account, cycle), events, deliveries };
 };

@@ -10,7 +10,7 @@ import { updateAccount } from './accounts.js';
 import { addToBlockList } from './blockList.js';
 import { listContactRows } from './contactList.js';
 import { removeContact } from './contacts.js';
-import { buildDelivery, saveDeliveries } from './deliveries.js';
+import { buildStoppedDelivery, saveDeliveries } from './deliveries.js';
 
 const removeNumber = (context, userId, phoneE164) =>
   updateAccount(context, userId, async (tx, account) => {
@@ -25,11 +25,7 @@ const removeNumber = (context, userId, phoneE164) =>
       .values({ userId, id, name, removedAt: account.now });
     if (await removeContact(tx, account, contact)) {
       await saveDeliveries(tx, [
-        buildDelivery(account, {
-          kind: 'stopped',
-          phoneE164: account.user.phoneE164,
-          text: LAST_CONTACT_REMOVED_TEXT,
-        }),
+        buildStoppedDelivery(account, LAST_CONTACT_REMOVED_TEXT),
       ]);
     }
   });

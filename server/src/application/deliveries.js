@@ -17,6 +17,14 @@ export const buildDelivery = ({ user, now }, fields) => ({
   ...fields,
 });
 
+/** Returns the outbox row that tells the user why monitoring has stopped. */
+export const buildStoppedDelivery = (account, text) =>
+  buildDelivery(account, {
+    kind: 'stopped',
+    phoneE164: account.user.phoneE164,
+    text,
+  });
+
 /** Lists the deliveries of {userId}, oldest first, without number and text. */
 export const queryDeliveryStatuses = prepareQuery(db =>
   db

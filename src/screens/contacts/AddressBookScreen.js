@@ -17,7 +17,7 @@ const AddressBookScreen = ({ navigation }) => {
   const renderEntry = ({ name, label, number }) => (
     <Tile
       icon="person"
-      label={name || number}
+      label={name}
       detail={label ? `${number} (${label})` : number}
       onPress={() =>
         navigation.popTo(

@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 
 import ActionButton from '../../components/ActionButton.js';
 import AppText from '../../components/AppText.js';
-import Button from '../../components/Button.js';
 import PhoneField from '../../components/PhoneField.js';
 import Screen from '../../components/Screen.js';
+import SubmitButton from '../../components/SubmitButton.js';
 import TextField from '../../components/TextField.js';
 import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.js';
 import Warning from '../../components/Warning.js';
@@ -66,13 +66,7 @@ const ContactFormScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={contact ? 'Edit contact' : 'New contact'}
-      footer={
-        <Button
-          label="Save"
-          onPress={submission.run}
-          isBusy={submission.isRunning}
-        />
-      }
+      footer={<SubmitButton label="Save" submission={submission} />}
     >
       <ActionButton
         variant="outline"

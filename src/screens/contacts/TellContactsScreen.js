@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 
-import Button from '../../components/Button.js';
 import Screen from '../../components/Screen.js';
+import SubmitButton from '../../components/SubmitButton.js';
 import TextField from '../../components/TextField.js';
 import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
@@ -22,13 +22,7 @@ const TellContactsScreen = () => {
     <Screen
       title="Tell my contacts"
       introduction="A text from an unknown number is easy to ignore. Send this note yourself, so they know what to expect."
-      footer={
-        <Button
-          label="Share"
-          onPress={submission.run}
-          isBusy={submission.isRunning}
-        />
-      }
+      footer={<SubmitButton label="Share" submission={submission} />}
     >
       <TextField
         control={form.control}

@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 
 import AppText from '../../components/AppText.js';
-import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ScheduleField from '../../components/ScheduleField.js';
+import SubmitButton from '../../components/SubmitButton.js';
 import Timeline from '../../components/Timeline.js';
 import UnsavedChangesGuard from '../../components/UnsavedChangesGuard.js';
 import { useCommands } from '../../hooks/useCommands.js';
@@ -28,11 +28,7 @@ const ScheduleCard = () => {
         A new cycle or grace time applies from your next check-in.
       </AppText>
       {form.formState.isDirty && (
-        <Button
-          label="Save schedule"
-          onPress={submission.run}
-          isBusy={submission.isRunning}
-        />
+        <SubmitButton label="Save schedule" submission={submission} />
       )}
       <Timeline control={form.control} />
       <UnsavedChangesGuard control={form.control} />

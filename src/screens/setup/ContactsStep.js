@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_CONTACT_COUNT } from '@stillwell/domain';
 
-import Button from '../../components/Button.js';
 import Field from '../../components/Field.js';
 import MessageFields from '../../components/MessageFields.js';
 import Page from '../../components/Page.js';
 import QueryStatus from '../../components/QueryStatus.js';
+import SubmitButton from '../../components/SubmitButton.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import ContactCard from '../contacts/ContactCard.js';
@@ -28,11 +28,10 @@ const ContactsStep = ({ form, contactsQuery }) => {
             <ContactCard key={contact.id} contact={contact} />
           ))}
           {contacts.length < MAX_CONTACT_COUNT && (
-            <Button
+            <SubmitButton
               variant="outline"
               label="Add a contact"
-              onPress={addition.run}
-              isBusy={addition.isRunning}
+              submission={addition}
             />
           )}
         </Field>

@@ -6,8 +6,8 @@ import {
 import { useForm } from 'react-hook-form';
 
 import ActionButton from '../../components/ActionButton.js';
-import Button from '../../components/Button.js';
 import Screen from '../../components/Screen.js';
+import SubmitButton from '../../components/SubmitButton.js';
 import TextField from '../../components/TextField.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
@@ -27,13 +27,7 @@ const CodeScreen = ({ route }) => {
     <Screen
       title="Enter your code"
       introduction={`We texted a ${SIGN_IN_CODE_LENGTH}-digit code to ${describePhoneNumber(phoneE164).formattedNumber}.`}
-      footer={
-        <Button
-          label="Sign in"
-          onPress={submission.run}
-          isBusy={submission.isRunning}
-        />
-      }
+      footer={<SubmitButton label="Sign in" submission={submission} />}
     >
       <TextField
         control={form.control}

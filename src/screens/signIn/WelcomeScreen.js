@@ -2,11 +2,11 @@ import { parsePhoneInput } from '@stillwell/domain';
 import { useForm } from 'react-hook-form';
 
 import AppText from '../../components/AppText.js';
-import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import Logo from '../../components/Logo.js';
 import PhoneField from '../../components/PhoneField.js';
 import Screen from '../../components/Screen.js';
+import SubmitButton from '../../components/SubmitButton.js';
 import { getDeviceCountry } from '../../deviceLocale.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
@@ -23,13 +23,7 @@ const WelcomeScreen = ({ navigation }) => {
   });
   return (
     <Screen
-      footer={
-        <Button
-          label="Text me a code"
-          onPress={submission.run}
-          isBusy={submission.isRunning}
-        />
-      }
+      footer={<SubmitButton label="Text me a code" submission={submission} />}
     >
       <Logo />
       <AppText variant="title" isCentered>
