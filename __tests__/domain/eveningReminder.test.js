@@ -7,7 +7,7 @@ import {
 } from '@stillwell/domain';
 import fc from 'fast-check';
 
-import { getOffsetLookup } from '../../server/src/application/timeZones.js';
+import { getOffsetLookup } from '../../server/src/lib/timeZones.js';
 import {
   createActiveCycle,
   PROPERTY_OPTIONS,

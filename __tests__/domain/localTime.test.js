@@ -1,6 +1,6 @@
 import { formatClockTime, formatZonedTime } from '@stillwell/domain';
 
-import { getOffsetLookup } from '../../server/src/application/timeZones.js';
+import { getOffsetLookup } from '../../server/src/lib/timeZones.js';
 
 test.each([
   ['UTC', '2027-01-07T00:00Z', 'Jan 7, 12:00 AM UTC'],

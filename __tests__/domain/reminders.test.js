@@ -6,7 +6,7 @@ import {
   MINUTE_MS,
 } from '@stillwell/domain';
 
-import { getOffsetLookup } from '../../server/src/application/timeZones.js';
+import { getOffsetLookup } from '../../server/src/lib/timeZones.js';
 import {
   ACTIVE_CYCLE,
   ALERTED_CYCLE,

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@stillwell/domain';
 
-import { blockNumber } from '../../server/src/application/contactRemovals.js';
+import { blockNumber } from '../../server/src/application/contacts/contactRemovals.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
 import { DEV_ENVIRONMENT } from '../../dev/environment.js';
-import { blockNumber } from '../../server/src/application/contactRemovals.js';
+import { blockNumber } from '../../server/src/application/contacts/contactRemovals.js';
 import { runProcess } from '../../test/support/childProcess.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import {

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
-import { blockNumber } from '../../server/src/application/contactRemovals.js';
+import { blockNumber } from '../../server/src/application/contacts/contactRemovals.js';
 import { withConstraint } from '../../test/support/constraints.js';
 import { dumpDatabase } from '../../test/support/databaseDump.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';

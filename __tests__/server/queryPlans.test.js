@@ -11,11 +11,11 @@ import {
   listIndexes,
   seedUsers,
 } from '../../bench/seedUsers.js';
-import { blockNumber } from '../../server/src/application/contactRemovals.js';
+import { blockNumber } from '../../server/src/application/contacts/contactRemovals.js';
 import {
   buildDelivery,
   saveDeliveries,
-} from '../../server/src/application/deliveries.js';
+} from '../../server/src/application/sms/deliveries.js';
 import * as tables from '../../server/src/db/schema.js';
 import { createTestClient, signIn } from '../../test/support/testClient.js';
 import { START_TIME, startTestServer } from '../../test/support/testServer.js';

@@ -6,8 +6,8 @@ import {
   getSeededUser,
   seedUsers,
 } from '../../bench/seedUsers.js';
-import { lockCycles } from '../../server/src/application/accounts.js';
-import { leaseDueDeliveries } from '../../server/src/application/outbox.js';
+import { lockCycles } from '../../server/src/application/account/accounts.js';
+import { leaseDueDeliveries } from '../../server/src/application/sms/outbox.js';
 import { runTransaction } from '../../server/src/db/client.js';
 import { deliveries, users } from '../../server/src/db/schema.js';
 import { advanceDueCycles } from '../../server/src/scheduler/dueCycles.js';

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { DAY_MS, formatIsoTime } from '@stillwell/domain';
 
-import { blockNumber } from '../../server/src/application/contactRemovals.js';
-import { NO_TOKEN } from '../../server/src/routes/authentication.js';
+import { blockNumber } from '../../server/src/application/contacts/contactRemovals.js';
+import { NO_TOKEN } from '../../server/src/plugins/authentication.js';
 import { deleteAllRows } from '../database.js';
 import { advanceClock, findNextSmsTime } from './advanceClock.js';
 import { DEFAULT_OVERRIDES } from './overrides.js';

@@ -1,8 +1,11 @@
-import { recordCheckIn } from '../../server/src/application/checkIns.js';
-import { giveConsent } from '../../server/src/application/consent.js';
-import { addContact } from '../../server/src/application/contacts.js';
-import { updateSettings } from '../../server/src/application/settings.js';
-import { createUser, findUser } from '../../server/src/application/users.js';
+import { recordCheckIn } from '../../server/src/application/cycle/checkIns.js';
+import { giveConsent } from '../../server/src/application/account/consent.js';
+import { addContact } from '../../server/src/application/contacts/contacts.js';
+import { updateSettings } from '../../server/src/application/account/settings.js';
+import {
+  createUser,
+  findUser,
+} from '../../server/src/application/account/users.js';
 import {
   SET_UP_USER_CONTACTS,
   SET_UP_USER_PHONE,

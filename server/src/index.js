@@ -4,7 +4,7 @@ import { readConfig } from './config.js';
 import { assertMigrated } from './db/migrator.js';
 import { createLogger } from './logger.js';
 import { buildMetricsApp } from './metrics.js';
-import { runCommand } from './runCommand.js';
+import { runCommand } from './commands/runCommand.js';
 import { createServer } from './server.js';
 
 // The listeners stay: npm forwards a signal that the process group also got, and

@@ -1,6 +1,6 @@
 import { readDatabaseUrl } from './config.js';
 import { applyMigrations } from './db/migrator.js';
-import { runCommand } from './runCommand.js';
+import { runCommand } from './commands/runCommand.js';
 
 runCommand(async () => {
   await applyMigrations(readDatabaseUrl(process.env));

@@ -3,7 +3,7 @@
 import { createHttpSmsSender } from '../../server/src/adapters/httpSmsSender.js';
 import { readConfig } from '../../server/src/config.js';
 import { createLogger } from '../../server/src/logger.js';
-import { runCommand } from '../../server/src/runCommand.js';
+import { runCommand } from '../../server/src/commands/runCommand.js';
 import { createServer } from '../../server/src/server.js';
 
 let time = Number(process.argv[2]);

@@ -1,4 +1,4 @@
-import { requestDeletion } from '../application/users.js';
+import { requestDeletion } from '../application/account/users.js';
 import { EMPTY_RESPONSE } from './schemas.js';
 
 const schema = {

@@ -1,6 +1,12 @@
-import { issueWidgetToken, signOutDevice } from '../application/devices.js';
-import { sendSignInCode, verifySignInCode } from '../application/signIn.js';
-import { NO_TOKEN } from './authentication.js';
+import {
+  issueWidgetToken,
+  signOutDevice,
+} from '../application/auth/devices.js';
+import {
+  sendSignInCode,
+  verifySignInCode,
+} from '../application/auth/signIn.js';
+import { NO_TOKEN } from '../plugins/authentication.js';
 import {
   allowNull,
   COUNTRY,

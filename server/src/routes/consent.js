@@ -2,7 +2,7 @@ import {
   getConsent,
   giveConsent,
   withdrawConsent,
-} from '../application/consent.js';
+} from '../application/account/consent.js';
 import {
   allowNull,
   BOOLEAN,

@@ -1,7 +1,7 @@
 import {
   dismissContactRemoval,
   listContactRemovals,
-} from '../application/contactRemovals.js';
+} from '../application/contacts/contactRemovals.js';
 import {
   createArraySchema,
   createObjectSchema,

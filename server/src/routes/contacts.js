@@ -1,10 +1,10 @@
-import { listContacts } from '../application/contactList.js';
+import { listContacts } from '../application/contacts/contactList.js';
 import {
   addContact,
   deleteContact,
   resendNotice,
   updateContact,
-} from '../application/contacts.js';
+} from '../application/contacts/contacts.js';
 import {
   allowNull,
   BOOLEAN,

@@ -4,11 +4,14 @@ import {
   PAUSE_DAYS_OPTIONS,
 } from '@stillwell/domain';
 
-import { getCycle } from '../application/accounts.js';
-import { recordCheckIn } from '../application/checkIns.js';
-import { pauseMonitoring, resumeMonitoring } from '../application/pause.js';
-import { recordSnooze } from '../application/snoozes.js';
-import { SIGN_IN_OR_WIDGET_TOKEN } from './authentication.js';
+import { getCycle } from '../application/account/accounts.js';
+import { recordCheckIn } from '../application/cycle/checkIns.js';
+import {
+  pauseMonitoring,
+  resumeMonitoring,
+} from '../application/cycle/pause.js';
+import { recordSnooze } from '../application/cycle/snoozes.js';
+import { SIGN_IN_OR_WIDGET_TOKEN } from '../plugins/authentication.js';
 import {
   createEnumSchema,
   createObjectSchema,

@@ -1,4 +1,4 @@
-import { listHistory } from '../application/history.js';
+import { listHistory } from '../application/cycle/history.js';
 import {
   allowNull,
   createArraySchema,

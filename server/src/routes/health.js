@@ -1,5 +1,5 @@
 import { checkHealth } from '../application/health.js';
-import { NO_TOKEN } from './authentication.js';
+import { NO_TOKEN } from '../plugins/authentication.js';
 import { createObjectSchema, STRING } from './schemas.js';
 
 const schema = {

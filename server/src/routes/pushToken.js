@@ -1,4 +1,4 @@
-import { setPushToken } from '../application/devices.js';
+import { setPushToken } from '../application/auth/devices.js';
 import { createObjectSchema, EMPTY_RESPONSE } from './schemas.js';
 
 const registerSchema = {

@@ -1,7 +1,7 @@
 import formBody from '@fastify/formbody';
 
-import { recordReceipt } from '../application/receipts.js';
-import { NO_TOKEN } from './authentication.js';
+import { recordReceipt } from '../application/sms/receipts.js';
+import { NO_TOKEN } from '../plugins/authentication.js';
 import { createObjectSchema, ID } from './schemas.js';
 
 const schema = {

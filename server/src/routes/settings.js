@@ -4,7 +4,10 @@ import {
   REMINDER_LEAD_MIN_OPTIONS,
 } from '@stillwell/domain';
 
-import { getSettings, updateSettings } from '../application/settings.js';
+import {
+  getSettings,
+  updateSettings,
+} from '../application/account/settings.js';
 import {
   allowNull,
   BOOLEAN,

@@ -1,4 +1,4 @@
-import { getDelivery, queueTestSms } from '../application/testSms.js';
+import { getDelivery, queueTestSms } from '../application/sms/testSms.js';
 import {
   allowNull,
   createObjectSchema,

@@ -1,12 +1,12 @@
 import { and, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
 
-import { lockCycles } from '../application/accounts.js';
-import { advanceAccounts } from '../application/advanceAccounts.js';
+import { lockCycles } from '../application/account/accounts.js';
+import { advanceAccounts } from '../application/cycle/advanceAccounts.js';
 import {
   FAILED_ROW_DELAY_MS,
   processBatch,
   processRowByRow,
-} from '../application/batches.js';
+} from '../lib/batches.js';
 import { prepareQuery, runTransaction } from '../db/client.js';
 import { consents, cycles } from '../db/schema.js';
 

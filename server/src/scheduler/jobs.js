@@ -4,7 +4,7 @@ import {
   eraseDueAccounts,
   purgeDueAccounts,
   purgeExpiredRows,
-} from '../application/retention.js';
+} from '../application/account/retention.js';
 import { advanceDueCycles, expireOutdatedConsents } from './dueCycles.js';
 import { createOutboxWorker } from './outboxWorker.js';
 import { createPushQueue } from './pushQueue.js';

@@ -6,8 +6,8 @@ import pLimit from 'p-limit';
 import {
   leaseDueDeliveries,
   recordSendResults,
-} from '../application/outbox.js';
-import { buildReceiptUrl } from '../application/receipts.js';
+} from '../application/sms/outbox.js';
+import { buildReceiptUrl } from '../application/sms/receipts.js';
 
 // Leases per send slot: the second waits, so no slot idles during a query.
 const PREFETCH_FACTOR = 2;

@@ -2,8 +2,8 @@ import { MINUTE_MS } from '@stillwell/domain';
 import { inArray } from 'drizzle-orm';
 import pLimit from 'p-limit';
 
-import { dropPushToken } from '../application/devices.js';
-import { recordEvent } from '../application/events.js';
+import { dropPushToken } from '../application/auth/devices.js';
+import { recordEvent } from '../application/cycle/events.js';
 import { devices } from '../db/schema.js';
 
 const MAX_CONCURRENT_PUSHES = 256;

@@ -1,0 +1,57 @@
+import {
+  assertSenderNameSet,
+  buildTestText,
+  DomainError,
+  formatIsoTime,
+} from '@stillwell/domain';
+import { and, eq } from 'drizzle-orm';
+
+import { deliveries } from '../../db/schema.js';
+import { updateConsentedAccount } from '../account/accounts.js';
+import { buildDelivery, saveDeliveries } from './deliveries.js';
+import {
+  consumeRateLimits,
+  createDailyLimit,
+  listSharedSmsLimits,
+} from '../auth/rateLimits.js';
+import { getOffsetLookup } from '../../lib/timeZones.js';
+
+const MAX_TESTS_PER_DAY = 5;
+
+const serializeDelivery = delivery => ({
+  ...delivery,
+  updatedAt: formatIsoTime(delivery.updatedAt),
+});
+
+export const queueTestSms = (context, userId, ipAddress) =>
+  updateConsentedAccount(context, userId, async (tx, account) => {
+    const { user, settings, cycle, now } = account;
+    assertSenderNameSet(settings);
+    const limits = [
+      createDailyLimit(MAX_TESTS_PER_DAY, 'test', user.phoneE164),
+      ...listSharedSmsLimits(context.config, 'test', ipAddress),
+    ];
+    await consumeRateLimits(tx, context.config, limits, now);
+    const delivery = buildDelivery(account, {
+      kind: 'test',
+      phoneE164: user.phoneE164,
+      text: buildTestText(
+        settings,
+        cycle.lastCheckInAt ?? now,
+        getOffsetLookup(user.timezone),
+      ),
+    });
+    await saveDeliveries(tx, [delivery]);
+    return serializeDelivery(delivery);
+  });
+
+export const getDelivery = async ({ db }, userId, id) => {
+  const [delivery] = await db
+    .select()
+    .from(deliveries)
+    .where(and(eq(deliveries.id, id), eq(deliveries.userId, userId)));
+  if (!delivery) {
+    throw new DomainError('notFound', `No delivery has id ${id}`);
+  }
+  return serializeDelivery(delivery);
+};

@@ -1,0 +1,12 @@
+import { describeError } from '../logger.js';
+
+/** Runs an entry point, and exits with a one-line message if it throws. */
+export const runCommand = async command => {
+  try {
+    await command();
+  } catch (error) {
+    const hint = 'query' in error ? '. Check DATABASE_URL.' : '';
+    console.error(describeError(error).message + hint);
+    process.exit(1);
+  }
+};
