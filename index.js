@@ -22,10 +22,10 @@ import { createShareSheet } from './src/adapters/shareSheet.js';
 import { createStorage } from './src/adapters/storage.js';
 import { createWidget } from './src/adapters/widget.js';
 import App from './src/App.js';
-import { startApp } from './src/application/lifecycle.js';
-import { selectPendingOperations } from './src/application/selectors.js';
-import { createAppStore } from './src/application/store.js';
-import { synchronize } from './src/application/sync.js';
+import { startApp } from './src/application/sync/lifecycle.js';
+import { selectPendingOperations } from './src/application/store/selectors.js';
+import { createAppStore } from './src/application/store/store.js';
+import { synchronize } from './src/application/sync/sync.js';
 
 const apiClient = createApiClient({ apiUrl: getApiUrl(), fetch });
 const adapters = {

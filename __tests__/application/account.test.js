@@ -4,14 +4,14 @@ import {
   deleteAccount,
   signOut,
   withdrawConsent,
-} from '../../src/application/account.js';
+} from '../../src/application/commands/account.js';
 import {
   selectDisplayedCycle,
   selectPendingOperations,
   selectPhase,
-} from '../../src/application/selectors.js';
-import { synchronize } from '../../src/application/sync.js';
-import { recordTap } from '../../src/application/taps.js';
+} from '../../src/application/store/selectors.js';
+import { synchronize } from '../../src/application/sync/sync.js';
+import { recordTap } from '../../src/application/commands/operations.js';
 import {
   createSignedInPhone,
   createTestPhone,

@@ -4,17 +4,17 @@ import fc from 'fast-check';
 import {
   pauseMonitoring,
   saveSettings,
-} from '../../src/application/changes.js';
+} from '../../src/application/commands/mutations.js';
 import {
   selectClockOffset,
   selectConfirmedCycle,
   selectDisplayedCycle,
   selectPendingOperations,
   selectPhase,
-} from '../../src/application/selectors.js';
-import { setCycle } from '../../src/application/storedSlice.js';
-import { synchronize } from '../../src/application/sync.js';
-import { recordTap } from '../../src/application/taps.js';
+} from '../../src/application/store/selectors.js';
+import { setCycle } from '../../src/application/store/storedSlice.js';
+import { synchronize } from '../../src/application/sync/sync.js';
+import { recordTap } from '../../src/application/commands/operations.js';
 import {
   createSignedInPhone,
   NETWORK_FAULTS,

@@ -2,12 +2,12 @@ import { bindActionCreators } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 
-import * as account from '../application/account.js';
-import * as changes from '../application/changes.js';
-import * as devicePreferences from '../application/devicePreferences.js';
-import { setToast } from '../application/runtimeSlice.js';
-import { synchronize, synchronizeOrThrow } from '../application/sync.js';
-import { recordTap } from '../application/taps.js';
+import * as account from '../application/commands/account.js';
+import * as changes from '../application/commands/mutations.js';
+import * as devicePreferences from '../application/commands/devicePreferences.js';
+import { setToast } from '../application/store/runtimeSlice.js';
+import { synchronize, synchronizeOrThrow } from '../application/sync/sync.js';
+import { recordTap } from '../application/commands/operations.js';
 
 const COMMANDS = {
   ...account,

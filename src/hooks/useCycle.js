@@ -6,7 +6,7 @@ import {
 } from '@stillwell/domain';
 import { useSelector } from 'react-redux';
 
-import { selectDisplayedCycle } from '../application/selectors.js';
+import { selectDisplayedCycle } from '../application/store/selectors.js';
 import { getDeviceUtcOffsetMin } from '../deviceLocale.js';
 import { useNow } from './useNow.js';
 import { useSettings, useSyncStatus } from './useStoreState.js';

@@ -1,4 +1,4 @@
-import { describeError } from '../wording/errors.js';
+import { describeError } from '../i18n/messages/errors.js';
 import { useAsyncAction } from './useAsyncAction.js';
 
 /** Validates `form` and submits it; an error that names a field stands beside it. */

@@ -5,7 +5,7 @@ import {
   checkMonitoring,
   checkReminders,
   checkSync,
-} from '../wording/protectionChecks.js';
+} from '../i18n/messages/protectionChecks.js';
 import { useCommands } from './useCommands.js';
 import { useCycle } from './useCycle.js';
 import { useContactRemovalsQuery, useContactsQuery } from './useQueries.js';

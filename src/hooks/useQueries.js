@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { SECOND_MS } from '@stillwell/domain';
 import { useSelector } from 'react-redux';
 
-import { queryApi } from '../application/queryApi.js';
+import { queryApi } from '../application/store/queryApi.js';
 import { useIsAppActive } from './useStoreState.js';
 
 const POLLING_INTERVAL_MS = 3 * SECOND_MS;

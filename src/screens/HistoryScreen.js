@@ -1,12 +1,12 @@
-import AlertDeliveries from '../components/AlertDeliveries.js';
-import AppText from '../components/AppText.js';
-import Card from '../components/Card.js';
-import IconRow from '../components/IconRow.js';
-import ListScreen from '../components/ListScreen.js';
-import QueryStatus from '../components/QueryStatus.js';
+import AlertDeliveries from '../components/cycle/AlertDeliveries.js';
+import AppText from '../components/ui/AppText.js';
+import Card from '../components/ui/Card.js';
+import IconRow from '../components/ui/IconRow.js';
+import ListScreen from '../components/layout/ListScreen.js';
+import QueryStatus from '../components/ui/QueryStatus.js';
 import { useNow } from '../hooks/useNow.js';
 import { useEventsQuery } from '../hooks/useQueries.js';
-import { formatTime } from '../wording/times.js';
+import { formatTime } from '../i18n/messages/times.js';
 
 const EVENT_APPEARANCES = {
   checkIn: { label: 'Checked in', icon: 'check', color: 'success' },

@@ -1,9 +1,9 @@
 import { createFakeAdapters } from '../../dev/fakes/adapters.js';
 import { createDeviceState } from '../../dev/fakes/deviceState.js';
-import { signIn } from '../../src/application/account.js';
-import { startApp } from '../../src/application/lifecycle.js';
-import { createAppStore } from '../../src/application/store.js';
-import { cancelSyncRetry } from '../../src/application/sync.js';
+import { signIn } from '../../src/application/commands/account.js';
+import { startApp } from '../../src/application/sync/lifecycle.js';
+import { createAppStore } from '../../src/application/store/store.js';
+import { cancelSyncRetry } from '../../src/application/sync/sync.js';
 import { requestCode, USER_PHONE } from '../support/testClient.js';
 
 /** Stand-ins for fetch, one for each way a connection fails. */

@@ -1,5 +1,8 @@
-import { requestSignInCode, signIn } from '../../../src/application/account.js';
-import { signOutLocally } from '../../../src/application/localAccount.js';
+import {
+  requestSignInCode,
+  signIn,
+} from '../../../src/application/commands/account.js';
+import { signOutLocally } from '../../../src/application/sync/localAccount.js';
 import { NEW_USER_PHONE, SET_UP_USER_PHONE } from '../../testLogins.js';
 import { CommandButton, Section } from './controls.js';
 

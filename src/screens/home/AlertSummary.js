@@ -1,10 +1,10 @@
 import { HOUR_MS } from '@stillwell/domain';
 
-import AlertDeliveries from '../../components/AlertDeliveries.js';
-import AppText from '../../components/AppText.js';
-import Card from '../../components/Card.js';
+import AlertDeliveries from '../../components/cycle/AlertDeliveries.js';
+import AppText from '../../components/ui/AppText.js';
+import Card from '../../components/ui/Card.js';
 import { useAlertQuery } from '../../hooks/useQueries.js';
-import { formatTime } from '../../wording/times.js';
+import { formatTime } from '../../i18n/messages/times.js';
 
 // How long the summary stays after the check-in that ended the alert.
 const SUMMARY_DURATION_MS = 6 * HOUR_MS;

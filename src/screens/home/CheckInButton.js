@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import AppText from '../../components/AppText.js';
-import Icon from '../../components/Icon.js';
-import Rings from '../../components/Rings.js';
-import Touchable from '../../components/Touchable.js';
+import AppText from '../../components/ui/AppText.js';
+import Icon from '../../components/ui/Icon.js';
+import Rings from '../../components/ui/Rings.js';
+import Touchable from '../../components/ui/Touchable.js';
 import { colors, sizes, spacing, stateColors } from '../../theme.js';
 import { useHeadlineStyle } from './useHeadlineStyle.js';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../components/AppText.js';
+import AppText from '../../components/ui/AppText.js';
 import { useNow } from '../../hooks/useNow.js';
-import { describeCountdown } from '../../wording/times.js';
+import { describeCountdown } from '../../i18n/messages/times.js';
 import { useHeadlineStyle } from './useHeadlineStyle.js';
 
 const GRACE_TARGET = {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import Tile from '../../components/Tile.js';
+import Tile from '../../components/ui/Tile.js';
 import { spacing } from '../../theme.js';
 
 const LINKS = [

@@ -3,9 +3,9 @@ import { isSnoozeAllowed } from '@stillwell/domain';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../components/Button.js';
-import Screen from '../../components/Screen.js';
-import Warning from '../../components/Warning.js';
+import Button from '../../components/ui/Button.js';
+import Screen from '../../components/layout/Screen.js';
+import Warning from '../../components/ui/Warning.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
 import { useIsAppActive } from '../../hooks/useStoreState.js';

@@ -1,9 +1,9 @@
 import { describePhoneNumber } from '@stillwell/domain';
 
-import ActionButton from '../../components/ActionButton.js';
-import AppText from '../../components/AppText.js';
-import Button from '../../components/Button.js';
-import Card from '../../components/Card.js';
+import ActionButton from '../../components/ui/ActionButton.js';
+import AppText from '../../components/ui/AppText.js';
+import Button from '../../components/ui/Button.js';
+import Card from '../../components/ui/Card.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useUser } from '../../hooks/useStoreState.js';
 

@@ -1,11 +1,11 @@
-import ActionButton from '../../components/ActionButton.js';
-import AppText from '../../components/AppText.js';
-import Button from '../../components/Button.js';
-import Card from '../../components/Card.js';
+import ActionButton from '../../components/ui/ActionButton.js';
+import AppText from '../../components/ui/AppText.js';
+import Button from '../../components/ui/Button.js';
+import Card from '../../components/ui/Card.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
-import { describeError } from '../../wording/errors.js';
-import { formatTime } from '../../wording/times.js';
+import { describeError } from '../../i18n/messages/errors.js';
+import { formatTime } from '../../i18n/messages/times.js';
 
 const PauseControls = ({ openDialog }) => {
   const { resumeMonitoring } = useCommands();

@@ -6,9 +6,9 @@ import {
 } from '@stillwell/domain';
 import { useState } from 'react';
 
-import AppText from '../../components/AppText.js';
-import Dialog from '../../components/Dialog.js';
-import SelectField from '../../components/SelectField.js';
+import AppText from '../../components/ui/AppText.js';
+import Dialog from '../../components/ui/Dialog.js';
+import SelectField from '../../components/forms/SelectField.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSettings } from '../../hooks/useStoreState.js';
@@ -16,7 +16,7 @@ import {
   describeNextSteps,
   formatCount,
   formatTime,
-} from '../../wording/times.js';
+} from '../../i18n/messages/times.js';
 
 const PauseDialog = ({ onClose }) => {
   const { pauseMonitoring, setToast } = useCommands();

@@ -1,9 +1,9 @@
-import AppText from '../../components/AppText.js';
-import Button from '../../components/Button.js';
-import Card from '../../components/Card.js';
-import QueryStatus from '../../components/QueryStatus.js';
+import AppText from '../../components/ui/AppText.js';
+import Button from '../../components/ui/Button.js';
+import Card from '../../components/ui/Card.js';
+import QueryStatus from '../../components/ui/QueryStatus.js';
 import { useConsentQuery } from '../../hooks/useQueries.js';
-import { formatDate } from '../../wording/times.js';
+import { formatDate } from '../../i18n/messages/times.js';
 
 const PrivacyCard = ({ openDialog }) => {
   const query = useConsentQuery();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import Screen from '../../components/Screen.js';
+import Screen from '../../components/layout/Screen.js';
 import AccountCard from './AccountCard.js';
 import DeletionDialog from './DeletionDialog.js';
 import OptionsCard from './OptionsCard.js';

@@ -1,9 +1,9 @@
-import AlertedNotice from '../../components/AlertedNotice.js';
-import Button from '../../components/Button.js';
-import Dialog from '../../components/Dialog.js';
+import AlertedNotice from '../../components/cycle/AlertedNotice.js';
+import Button from '../../components/ui/Button.js';
+import Dialog from '../../components/ui/Dialog.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
-import { formatTime } from '../../wording/times.js';
+import { formatTime } from '../../i18n/messages/times.js';
 
 const describeConsequence = ({ cycle, state, now }) =>
   state === null || state === 'Alerted'

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import ActionButton from '../../components/ActionButton.js';
-import AppText from '../../components/AppText.js';
-import Card from '../../components/Card.js';
+import ActionButton from '../../components/ui/ActionButton.js';
+import AppText from '../../components/ui/AppText.js';
+import Card from '../../components/ui/Card.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useDeliveryQuery } from '../../hooks/useQueries.js';
-import { describeSmsStatus } from '../../wording/statuses.js';
+import { describeSmsStatus } from '../../i18n/messages/statuses.js';
 
 const TestStatus = ({ delivery }) => {
   const { status } = useDeliveryQuery(delivery.id).currentData ?? delivery;

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_CONTACT_COUNT } from '@stillwell/domain';
 
-import Field from '../../components/Field.js';
-import MessageFields from '../../components/MessageFields.js';
-import Page from '../../components/Page.js';
-import QueryStatus from '../../components/QueryStatus.js';
-import SubmitButton from '../../components/SubmitButton.js';
+import Field from '../../components/forms/Field.js';
+import MessageFields from '../../components/forms/MessageFields.js';
+import Page from '../../components/ui/Page.js';
+import QueryStatus from '../../components/ui/QueryStatus.js';
+import SubmitButton from '../../components/forms/SubmitButton.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import ContactCard from '../contacts/ContactCard.js';

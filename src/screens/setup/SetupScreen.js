@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import Button from '../../components/Button.js';
-import FieldError from '../../components/FieldError.js';
-import ScreenFrame from '../../components/ScreenFrame.js';
+import Button from '../../components/ui/Button.js';
+import FieldError from '../../components/forms/FieldError.js';
+import ScreenFrame from '../../components/layout/ScreenFrame.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton.js';
 import { useCommands } from '../../hooks/useCommands.js';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../components/AppText.js';
+import AppText from '../../components/ui/AppText.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { colors, sizes, spacing } from '../../theme.js';
 

@@ -5,10 +5,10 @@ import {
 } from '@stillwell/domain';
 import { useForm } from 'react-hook-form';
 
-import ActionButton from '../../components/ActionButton.js';
-import Screen from '../../components/Screen.js';
-import SubmitButton from '../../components/SubmitButton.js';
-import TextField from '../../components/TextField.js';
+import ActionButton from '../../components/ui/ActionButton.js';
+import Screen from '../../components/layout/Screen.js';
+import SubmitButton from '../../components/forms/SubmitButton.js';
+import TextField from '../../components/forms/TextField.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 

@@ -1,12 +1,12 @@
 import { parsePhoneInput } from '@stillwell/domain';
 import { useForm } from 'react-hook-form';
 
-import AppText from '../../components/AppText.js';
-import Card from '../../components/Card.js';
-import Logo from '../../components/Logo.js';
-import PhoneField from '../../components/PhoneField.js';
-import Screen from '../../components/Screen.js';
-import SubmitButton from '../../components/SubmitButton.js';
+import AppText from '../../components/ui/AppText.js';
+import Card from '../../components/ui/Card.js';
+import Logo from '../../components/ui/Logo.js';
+import PhoneField from '../../components/forms/PhoneField.js';
+import Screen from '../../components/layout/Screen.js';
+import SubmitButton from '../../components/forms/SubmitButton.js';
 import { getDeviceCountry } from '../../deviceLocale.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';

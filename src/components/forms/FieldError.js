@@ -1,0 +1,13 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import AppText from '../ui/AppText.js';
+
+const FieldError = ({ message }) => {
+  useAnnouncement(message);
+  return message ? (
+    <AppText role="alert" variant="label" color="error">
+      {message}
+    </AppText>
+  ) : null;
+};
+
+export default FieldError;

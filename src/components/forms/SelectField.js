@@ -1,0 +1,66 @@
+import { Picker } from '@react-native-picker/picker';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  colors,
+  controlStyle,
+  sizes,
+  spacing,
+  typography,
+} from '../../theme.js';
+import Field from './Field.js';
+
+/** A picker over `options`, which `formatOption` puts into words. */
+const SelectField = ({
+  label,
+  hint,
+  options,
+  formatOption,
+  value,
+  onChange,
+}) => (
+  <Field label={label} hint={hint}>
+    <View style={styles.box}>
+      <Picker
+        accessibilityLabel={label}
+        selectedValue={String(value)}
+        onValueChange={(_, index) => onChange(options[index])}
+        prompt={label}
+        dropdownIconColor={colors.text}
+        style={styles.picker}
+        itemStyle={styles.wheel}
+      >
+        {options.map(option => (
+          <Picker.Item
+            key={option}
+            value={String(option)}
+            label={formatOption(option)}
+          />
+        ))}
+      </Picker>
+    </View>
+  </Field>
+);
+
+const styles = StyleSheet.create({
+  box: {
+    ...controlStyle,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.small,
+  },
+  picker: {
+    backgroundColor: colors.background,
+    borderWidth: 0,
+    color: colors.text,
+    fontSize: typography.body.fontSize,
+    minHeight: sizes.control,
+  },
+  // iOS draws a wheel in place of a drop-down.
+  wheel: {
+    color: colors.text,
+    fontSize: typography.heading.fontSize,
+    height: 132,
+  },
+});
+
+export default SelectField;

@@ -1,0 +1,38 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme.js';
+import AppText from '../ui/AppText.js';
+import ScreenFrame from './ScreenFrame.js';
+
+const Separator = () => <View style={styles.separator} />;
+
+/** A screen for a long list of `items`; `children` stand between title and list. */
+const ListScreen = ({ title, items, renderItem, children }) => (
+  <ScreenFrame>
+    <FlashList
+      tabIndex={0}
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => renderItem(item)}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <AppText variant="title">{title}</AppText>
+          {children}
+        </View>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  </ScreenFrame>
+);
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.large },
+  header: { gap: spacing.large, paddingBottom: spacing.large },
+  separator: { height: spacing.small },
+});
+
+export default ListScreen;

@@ -1,0 +1,71 @@
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { usePhase } from '../../hooks/useStoreState.js';
+import { colors, sizes, spacing } from '../../theme.js';
+import AppText from '../ui/AppText.js';
+import CheckInShortcut from '../cycle/CheckInShortcut.js';
+import Icon from '../ui/Icon.js';
+import Touchable from '../ui/Touchable.js';
+
+/** The parts of a screen that never scroll: Back at the top and `footer` below. */
+const ScreenFrame = ({ footer, onBack, children }) => {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const isFirstScreen = useNavigationState(
+    state => state.routes[0].key === key,
+  );
+  const isMainPhase = usePhase() === 'main';
+  const goBack = onBack ?? (isFirstScreen ? null : navigation.goBack);
+  return (
+    <View style={styles.frame}>
+      {goBack && (
+        <View style={styles.header}>
+          <Touchable onPress={goBack} style={styles.back}>
+            <Icon name="back" color="link" />
+            <AppText variant="label" color="link">
+              Back
+            </AppText>
+          </Touchable>
+          {isMainPhase && <CheckInShortcut />}
+        </View>
+      )}
+      {children}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {
+    alignSelf: 'center',
+    flex: 1,
+    maxWidth: sizes.maxContentWidth,
+    width: '100%',
+  },
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingRight: spacing.large,
+  },
+  back: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.small,
+    paddingRight: spacing.huge,
+  },
+  footer: {
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+    gap: spacing.small,
+    paddingHorizontal: spacing.large,
+    paddingVertical: spacing.medium,
+  },
+});
+
+export default ScreenFrame;

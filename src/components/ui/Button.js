@@ -1,0 +1,58 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { colors, sizes, spacing } from '../../theme.js';
+import AppText from './AppText.js';
+import Touchable from './Touchable.js';
+
+/** `variant` is primary, danger, outline or dangerOutline. */
+const Button = ({
+  label,
+  onPress,
+  variant = 'primary',
+  isBusy,
+  style,
+  ...props
+}) => (
+  <Touchable
+    aria-busy={isBusy}
+    onPress={onPress}
+    style={[
+      styles.button,
+      styles[variant],
+      props.disabled && styles.disabled,
+      style,
+    ]}
+    {...props}
+  >
+    {isBusy && <ActivityIndicator aria-hidden color={colors.text} />}
+    <AppText
+      variant="label"
+      color={variant === 'dangerOutline' ? 'error' : 'text'}
+      isCentered
+      style={styles.label}
+    >
+      {label}
+    </AppText>
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    borderRadius: sizes.radius,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: spacing.small,
+    justifyContent: 'center',
+    minHeight: sizes.control,
+    padding: spacing.medium,
+  },
+  label: { flexShrink: 1 },
+  disabled: { opacity: 0.4 },
+  primary: { backgroundColor: colors.primary, borderColor: colors.primary },
+  danger: { backgroundColor: colors.danger, borderColor: colors.danger },
+  outline: { borderColor: colors.controlBorder },
+  dangerOutline: { borderColor: colors.controlBorder },
+});
+
+export default Button;

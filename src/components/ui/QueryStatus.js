@@ -1,0 +1,19 @@
+import { describeError } from '../../i18n/messages/errors.js';
+import Spinner from './Spinner.js';
+import Warning from './Warning.js';
+
+/** Shows the loading or error state of `query`, and nothing once it succeeded. */
+const QueryStatus = ({ query }) => {
+  if (query.error) {
+    return (
+      <Warning
+        text={describeError(query.error)}
+        fixLabel="Try again"
+        onFix={query.refetch}
+      />
+    );
+  }
+  return query.data ? null : <Spinner />;
+};
+
+export default QueryStatus;

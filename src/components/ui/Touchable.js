@@ -1,0 +1,33 @@
+import { Pressable } from 'react-native';
+
+import { doubleTap, pressedStyle } from '../../theme.js';
+
+// Shared by all controls: the second half of a double tap lands on whatever the
+// first half put there, such as a dialog's destructive button.
+let previousPress = {};
+
+const isDoubleTap = ({ time, pageX, pageY }) =>
+  time - previousPress.time < doubleTap.intervalMs &&
+  Math.hypot(pageX - previousPress.pageX, pageY - previousPress.pageY) <
+    doubleTap.distance;
+
+/** The base of every control: shows the press, and takes a double tap as one. */
+const Touchable = ({ onPress, style, ...props }) => {
+  const handlePress = ({ nativeEvent: { pageX, pageY } }) => {
+    const press = { time: globalThis.performance.now(), pageX, pageY };
+    if (!isDoubleTap(press)) {
+      previousPress = press;
+      onPress();
+    }
+  };
+  return (
+    <Pressable
+      role="button"
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && pressedStyle]}
+      {...props}
+    />
+  );
+};
+
+export default Touchable;

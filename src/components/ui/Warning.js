@@ -1,0 +1,19 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import ActionButton from './ActionButton.js';
+import AppText from './AppText.js';
+import Card from './Card.js';
+
+/** Names a problem, with the one button that fixes it where there is one. */
+const Warning = ({ text, fixLabel, onFix }) => {
+  useAnnouncement(text);
+  return (
+    <Card tone="warning">
+      <AppText role="status">{text}</AppText>
+      {onFix && (
+        <ActionButton variant="outline" label={fixLabel} action={onFix} />
+      )}
+    </Card>
+  );
+};
+
+export default Warning;
