@@ -36,7 +36,7 @@ module.exports = {
       transformIgnorePatterns: [`node_modules/(?!${REACT_NATIVE_PACKAGES})`],
     },
     createNodeProject('node', [
-      '<rootDir>/__tests__/{application,dev,domain,server}/**/*.test.js',
+      '<rootDir>/__tests__/{application,dev,domain,i18n,server}/**/*.test.js',
     ]),
     createNodeProject('faults', ['<rootDir>/test/faults/**/*.test.js']),
     createNodeProject('kannel', ['<rootDir>/test/kannel/**/*.test.js']),

@@ -2,7 +2,7 @@ import { verify } from 'node:crypto';
 
 import { DEV_ENVIRONMENT } from '../../dev/environment.js';
 import { createApnsPushGateway } from '../../server/src/adapters/apnsPushGateway.js';
-import { readConfig } from '../../server/src/config.js';
+import { readConfig } from '../../server/src/config/index.js';
 import { startApnsServer } from '../../test/support/apnsServer.js';
 import { respondWith } from '../../test/support/smsGatewayServer.js';
 

@@ -1,5 +1,5 @@
 import { DEV_ENVIRONMENT } from '../../dev/environment.js';
-import { readConfig, readDatabaseUrl } from '../../server/src/config.js';
+import { readConfig, readDatabaseUrl } from '../../server/src/config/index.js';
 
 const DATABASE_URL = 'mysql://stillwell@127.0.0.1/stillwell';
 const REQUIRED_VARIABLES = { ...DEV_ENVIRONMENT, DATABASE_URL };

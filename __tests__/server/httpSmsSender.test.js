@@ -1,6 +1,6 @@
 import { DEV_ENVIRONMENT } from '../../dev/environment.js';
 import { createHttpSmsSender } from '../../server/src/adapters/httpSmsSender.js';
-import { readConfig } from '../../server/src/config.js';
+import { readConfig } from '../../server/src/config/index.js';
 import {
   respondWith,
   startSmsGatewayServer,

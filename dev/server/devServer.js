@@ -1,4 +1,4 @@
-import { readConfig } from '../../server/src/config.js';
+import { readConfig } from '../../server/src/config/index.js';
 import { createLogger } from '../../server/src/logger.js';
 import { createServer } from '../../server/src/server.js';
 import { createFakeSmsSender } from '../../test/fakes/SmsSender.js';

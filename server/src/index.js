@@ -1,6 +1,6 @@
 import { createApnsPushGateway } from './adapters/apnsPushGateway.js';
 import { createHttpSmsSender } from './adapters/httpSmsSender.js';
-import { readConfig } from './config.js';
+import { readConfig } from './config/index.js';
 import { assertMigrated } from './db/migrator.js';
 import { createLogger } from './logger.js';
 import { buildMetricsApp } from './metrics.js';

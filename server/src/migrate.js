@@ -1,4 +1,4 @@
-import { readDatabaseUrl } from './config.js';
+import { readDatabaseUrl } from './config/index.js';
 import { applyMigrations } from './db/migrator.js';
 import { runCommand } from './commands/runCommand.js';
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import ActionButton from '../components/ui/ActionButton.js';
+import ActionButton from '../components/forms/ActionButton.js';
 import AppText from '../components/ui/AppText.js';
 import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';

@@ -7,7 +7,7 @@ import {
 } from '../../dev/database.js';
 import { DEV_ENVIRONMENT } from '../../dev/environment.js';
 import { createFakeServerPushGateway } from '../../dev/fakes/PushGateway/server.js';
-import { readConfig } from '../../server/src/config.js';
+import { readConfig } from '../../server/src/config/index.js';
 import { createLogger } from '../../server/src/logger.js';
 import { createJobs } from '../../server/src/scheduler/jobs.js';
 import { createServer } from '../../server/src/server.js';

@@ -1,5 +1,5 @@
 import { blockNumber } from '../application/contacts/contactRemovals.js';
-import { readConfig } from '../config.js';
+import { readConfig } from '../config/index.js';
 import { closeDatabase, openDatabase } from '../db/client.js';
 import { runCommand } from './runCommand.js';
 

@@ -1,5 +1,5 @@
 import { requestDeletion } from '../application/account/users.js';
-import { EMPTY_RESPONSE } from './schemas.js';
+import { EMPTY_RESPONSE } from '../lib/schemas.js';
 
 const schema = {
   summary: 'Stop monitoring, sign out every device and erase the account',

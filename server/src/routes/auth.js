@@ -15,7 +15,7 @@ import {
   PHONE_INPUT,
   STRING,
   TIME,
-} from './schemas.js';
+} from '../lib/schemas.js';
 
 const codeSchema = {
   summary: 'Send a sign-in code by SMS',

@@ -12,7 +12,7 @@ import {
   EMPTY_RESPONSE,
   STRING,
   TIME,
-} from './schemas.js';
+} from '../lib/schemas.js';
 
 const response = {
   200: createObjectSchema({

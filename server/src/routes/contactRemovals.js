@@ -9,7 +9,7 @@ import {
   ID_PARAMS,
   STRING,
   TIME,
-} from './schemas.js';
+} from '../lib/schemas.js';
 
 const listSchema = {
   summary: 'List the contacts that the operator removed',

@@ -19,7 +19,7 @@ import {
   PHONE_INPUT,
   STRING,
   TIME,
-} from './schemas.js';
+} from '../lib/schemas.js';
 
 const contact = createObjectSchema({
   id: STRING,

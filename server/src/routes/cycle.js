@@ -19,7 +19,7 @@ import {
   ID,
   STRING,
   TIME,
-} from './schemas.js';
+} from '../lib/schemas.js';
 
 const operationFields = {
   id: { ...ID, description: 'Makes a replay of this operation harmless' },

@@ -8,7 +8,7 @@ import {
   INTEGER,
   STRING,
   TIME,
-} from './schemas.js';
+} from '../lib/schemas.js';
 
 const alertDelivery = createObjectSchema({
   id: STRING,

@@ -1,5 +1,5 @@
 import { setPushToken } from '../application/auth/devices.js';
-import { createObjectSchema, EMPTY_RESPONSE } from './schemas.js';
+import { createObjectSchema, EMPTY_RESPONSE } from '../lib/schemas.js';
 
 const registerSchema = {
   summary: "Register this device's push token",

@@ -2,7 +2,7 @@ import formBody from '@fastify/formbody';
 
 import { recordReceipt } from '../application/sms/receipts.js';
 import { NO_TOKEN } from '../plugins/authentication.js';
-import { createObjectSchema, ID } from './schemas.js';
+import { createObjectSchema, ID } from '../lib/schemas.js';
 
 const schema = {
   summary: "Take the SMS gateway's delivery receipt, as query, form or JSON",

@@ -17,7 +17,7 @@ import {
   createTextSchema,
   STRING,
   TIME,
-} from './schemas.js';
+} from '../lib/schemas.js';
 
 const fields = {
   cycleHours: createEnumSchema(CYCLE_HOURS_OPTIONS),

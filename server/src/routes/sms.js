@@ -7,7 +7,7 @@ import {
   INTEGER,
   STRING,
   TIME,
-} from './schemas.js';
+} from '../lib/schemas.js';
 
 const response = {
   200: createObjectSchema({

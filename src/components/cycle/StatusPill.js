@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { colors, sizes, spacing, stateColors } from '../../theme.js';
 import { STATE_LABELS } from '../../i18n/messages/statuses.js';
 import AppText from '../ui/AppText.js';

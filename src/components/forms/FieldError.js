@@ -1,4 +1,4 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import AppText from '../ui/AppText.js';
 
 const FieldError = ({ message }) => {

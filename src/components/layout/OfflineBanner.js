@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useIsOnline, usePhase } from '../../hooks/useStoreState.js';
 import { cardTones, spacing } from '../../theme.js';
 import AppText from '../ui/AppText.js';

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@stillwell/domain';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useIsAppActive, useToast } from '../../hooks/useStoreState.js';
 import { sizes, spacing, stateColors } from '../../theme.js';

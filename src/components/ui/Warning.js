@@ -1,5 +1,5 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import ActionButton from './ActionButton.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
+import ActionButton from '../forms/ActionButton.js';
 import AppText from './AppText.js';
 import Card from './Card.js';
 

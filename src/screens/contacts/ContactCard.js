@@ -3,12 +3,12 @@ import { describePhoneNumber } from '@stillwell/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import ActionButton from '../../components/ui/ActionButton.js';
+import ActionButton from '../../components/forms/ActionButton.js';
 import AlertedNotice from '../../components/cycle/AlertedNotice.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
-import Dialog from '../../components/ui/Dialog.js';
+import Dialog from '../../components/forms/Dialog.js';
 import SwipeToDelete from '../../components/ui/SwipeToDelete.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { spacing } from '../../theme.js';

@@ -2,7 +2,7 @@ import { describePhoneNumber, parseTextField } from '@stillwell/domain';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import ActionButton from '../../components/ui/ActionButton.js';
+import ActionButton from '../../components/forms/ActionButton.js';
 import AppText from '../../components/ui/AppText.js';
 import PhoneField from '../../components/forms/PhoneField.js';
 import Screen from '../../components/layout/Screen.js';

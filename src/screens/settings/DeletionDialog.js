@@ -1,5 +1,5 @@
 import AlertedNotice from '../../components/cycle/AlertedNotice.js';
-import Dialog from '../../components/ui/Dialog.js';
+import Dialog from '../../components/forms/Dialog.js';
 import { useCommands } from '../../hooks/useCommands.js';
 
 const DeletionDialog = ({ onClose }) => {

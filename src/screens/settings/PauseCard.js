@@ -1,4 +1,4 @@
-import ActionButton from '../../components/ui/ActionButton.js';
+import ActionButton from '../../components/forms/ActionButton.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';

@@ -7,7 +7,7 @@ import {
 import { useState } from 'react';
 
 import AppText from '../../components/ui/AppText.js';
-import Dialog from '../../components/ui/Dialog.js';
+import Dialog from '../../components/forms/Dialog.js';
 import SelectField from '../../components/forms/SelectField.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useNow } from '../../hooks/useNow.js';

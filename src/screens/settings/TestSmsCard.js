@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import ActionButton from '../../components/ui/ActionButton.js';
+import ActionButton from '../../components/forms/ActionButton.js';
 import AppText from '../../components/ui/AppText.js';
 import Card from '../../components/ui/Card.js';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useDeliveryQuery } from '../../hooks/useQueries.js';
 import { describeSmsStatus } from '../../i18n/messages/statuses.js';

@@ -5,7 +5,7 @@ import Button from '../../components/ui/Button.js';
 import FieldError from '../../components/forms/FieldError.js';
 import ScreenFrame from '../../components/layout/ScreenFrame.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
-import { useAndroidBackButton } from '../../hooks/useAndroidBackButton.js';
+import { useAndroidBackButton } from '../../hooks/ui/useAndroidBackButton.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useContactsQuery } from '../../hooks/useQueries.js';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/ui/AppText.js';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { colors, sizes, spacing } from '../../theme.js';
 
 const StepIndicator = ({ stepIndex, stepCount }) => {

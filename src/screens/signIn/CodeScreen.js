@@ -5,7 +5,7 @@ import {
 } from '@stillwell/domain';
 import { useForm } from 'react-hook-form';
 
-import ActionButton from '../../components/ui/ActionButton.js';
+import ActionButton from '../../components/forms/ActionButton.js';
 import Screen from '../../components/layout/Screen.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
 import TextField from '../../components/forms/TextField.js';
