@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppRegistry } from 'react-native';
+
 import appConfig from './app.json';
 import { createAddressBook } from './src/adapters/addressBook.js';
 import { createApiClient } from './src/adapters/apiClient.js';
@@ -22,9 +23,9 @@ import { createShareSheet } from './src/adapters/shareSheet.js';
 import { createStorage } from './src/adapters/storage.js';
 import { createWidget } from './src/adapters/widget.js';
 import App from './src/App.js';
-import { startApp } from './src/application/sync/lifecycle.js';
 import { selectPendingOperations } from './src/application/store/selectors.js';
 import { createAppStore } from './src/application/store/store.js';
+import { startApp } from './src/application/sync/lifecycle.js';
 import { synchronize } from './src/application/sync/sync.js';
 
 const apiClient = createApiClient({ apiUrl: getApiUrl(), fetch });

@@ -1,6 +1,7 @@
-const ES_MODULE_PACKAGES = 'is-network-error|p-limit|p-retry|uuid|yocto-queue';
+const ES_MODULE_PACKAGES =
+  '@formatjs|intl-messageformat|is-network-error|p-limit|p-retry|uuid|yocto-queue';
 const REACT_NATIVE_PACKAGES =
-  '@?react-native|@react-navigation|@notifee|@reduxjs|@shopify|immer|react-redux';
+  '@?react-native|@formatjs|intl-messageformat|lucide-react-native|react-error-boundary|@react-navigation|@notifee|@reduxjs|@shopify|immer|react-redux';
 
 const createNodeProject = (displayName, testMatch) => ({
   displayName,

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@stillwell/domain';
+
 import { createApiFetch } from '../test/native/apiFetch.js';
 import {
   APNS_TOKEN,

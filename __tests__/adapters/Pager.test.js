@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import PagerView from 'react-native-pager-view';
+
 import { Pager } from '../../src/adapters/Pager.js';
 
 const buildPager = pageIndex => (

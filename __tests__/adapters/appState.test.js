@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+
 import { createAppState } from '../../src/adapters/appState.js';
 
 test.each([

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
+
 import {
   APNS_TOKEN,
   emitNativeEvent,

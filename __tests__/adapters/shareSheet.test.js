@@ -1,4 +1,5 @@
 import { Share } from 'react-native';
+
 import { createShareSheet } from '../../src/adapters/shareSheet.js';
 
 test('opens the share sheet with the text', async () => {

@@ -1,5 +1,5 @@
-import { installNativeModules } from '../../test/native/nativeModules.js';
 import fixture from '../../test/fixtures/widgetStates.json';
+import { installNativeModules } from '../../test/native/nativeModules.js';
 
 const record = { accountId: 'account-1', cycle: fixture.cycles.active };
 

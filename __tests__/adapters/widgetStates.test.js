@@ -7,6 +7,8 @@ import {
   parseIsoTime,
   serializeCycle,
 } from '@stillwell/domain';
+import { createFormatter } from '@stillwell/i18n';
+
 import fixture from '../../test/fixtures/widgetStates.json';
 
 test.each(Object.entries(fixture.cycles))(
@@ -16,7 +18,7 @@ test.each(Object.entries(fixture.cycles))(
       deserializeCycle(resource),
       DEFAULT_SETTINGS,
       parseIsoTime(resource.serverTime),
-      () => 0,
+      createFormatter({ getUtcOffsetMin: () => 0 }),
     );
     expect(resource).toEqual({
       ...expected,

@@ -5,13 +5,13 @@ import {
   signOut,
   withdrawConsent,
 } from '../../src/application/commands/account.js';
+import { recordTap } from '../../src/application/commands/operations.js';
 import {
   selectDisplayedCycle,
   selectPendingOperations,
   selectPhase,
 } from '../../src/application/store/selectors.js';
 import { synchronize } from '../../src/application/sync/sync.js';
-import { recordTap } from '../../src/application/commands/operations.js';
 import {
   createSignedInPhone,
   createTestPhone,

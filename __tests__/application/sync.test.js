@@ -5,6 +5,7 @@ import {
   pauseMonitoring,
   saveSettings,
 } from '../../src/application/commands/mutations.js';
+import { recordTap } from '../../src/application/commands/operations.js';
 import {
   selectClockOffset,
   selectConfirmedCycle,
@@ -14,7 +15,6 @@ import {
 } from '../../src/application/store/selectors.js';
 import { setCycle } from '../../src/application/store/storedSlice.js';
 import { synchronize } from '../../src/application/sync/sync.js';
-import { recordTap } from '../../src/application/commands/operations.js';
 import {
   createSignedInPhone,
   NETWORK_FAULTS,

@@ -9,17 +9,17 @@ import {
   ALERTED_CYCLE,
   CHECK_IN_AT,
   DEADLINE_AT,
-  getZeroOffset,
   GRACE_ENDS_AT,
   PAUSED_AT,
   PAUSED_CYCLE,
   PAUSED_UNTIL,
   SETTINGS,
   snoozeCycle,
+  UTC_FORMATTER,
 } from './fixtures.js';
 
 const buildResource = (cycle, now) =>
-  serializeCycle(cycle, SETTINGS, now, getZeroOffset);
+  serializeCycle(cycle, SETTINGS, now, UTC_FORMATTER);
 
 test('serializeCycle gives the derived state and ISO 8601 times', () => {
   expect(buildResource(ACTIVE_CYCLE, DEADLINE_AT)).toMatchObject({

@@ -7,7 +7,7 @@ import {
 } from '@stillwell/domain';
 import fc from 'fast-check';
 
-import { getOffsetLookup } from '../../server/src/lib/timeZones.js';
+import { getZoneFormatter } from '../../test/support/formatters.js';
 import {
   createActiveCycle,
   PROPERTY_OPTIONS,
@@ -22,7 +22,7 @@ const listDeadlineReminders = (deadline, timezone = 'UTC', overrides = {}) => {
     createActiveCycle(now, settings),
     settings,
     now,
-    getOffsetLookup(timezone),
+    getZoneFormatter(timezone),
   );
 };
 

@@ -11,6 +11,7 @@ import {
   pauseCycle,
   REMINDER_LEAD_MIN_OPTIONS,
 } from '@stillwell/domain';
+import { createFormatter } from '@stillwell/i18n';
 import fc from 'fast-check';
 
 export const PROPERTY_OPTIONS = { seed: 20270107, numRuns: 300 };
@@ -34,7 +35,7 @@ export const GRACE_ENDS_AT = DEADLINE_AT + HOUR_MS;
 export const PAUSED_AT = CHECK_IN_AT + HOUR_MS;
 export const PAUSED_UNTIL = PAUSED_AT + 2 * DAY_MS;
 
-export const getZeroOffset = () => 0;
+export const UTC_FORMATTER = createFormatter({ getUtcOffsetMin: () => 0 });
 
 export const createActiveCycle = (at, settings = SETTINGS) =>
   applyCheckIn(INITIAL_CYCLE, settings, { at }, at).cycle;

@@ -6,24 +6,24 @@ import {
   MINUTE_MS,
 } from '@stillwell/domain';
 
-import { getOffsetLookup } from '../../server/src/lib/timeZones.js';
+import { getZoneFormatter } from '../../test/support/formatters.js';
 import {
   ACTIVE_CYCLE,
   ALERTED_CYCLE,
   CHECK_IN_AT,
   createActiveCycle,
   DEADLINE_AT,
-  getZeroOffset,
   GRACE_ENDS_AT,
   PAUSED_AT,
   PAUSED_CYCLE,
   PAUSED_UNTIL,
   SETTINGS,
   snoozeCycle,
+  UTC_FORMATTER,
 } from './fixtures.js';
 
 const listUtcReminders = (cycle, now) =>
-  listReminders(cycle, SETTINGS, now, getZeroOffset);
+  listReminders(cycle, SETTINGS, now, UTC_FORMATTER);
 
 const filterByKind = (reminders, kind) =>
   reminders.filter(reminder => reminder.kind === kind);
@@ -116,7 +116,7 @@ describe('from the alert', () => {
       createActiveCycle(now),
       SETTINGS,
       now,
-      getOffsetLookup('America/New_York'),
+      getZoneFormatter('America/New_York'),
     );
     expect(filterByKind(reminders, 'morning').slice(0, 2)).toMatchObject([
       { at: Date.parse('2027-03-13T09:00-05:00') },

@@ -1,13 +1,14 @@
 import {
   buildAlertText,
+  buildConsentOutdatedText,
+  buildLastContactRemovedText,
   buildNoticeText,
   buildRecoveryText,
   buildSignInCodeText,
   buildTestText,
-  CONSENT_OUTDATED_TEXT,
-  LAST_CONTACT_REMOVED_TEXT,
 } from '@stillwell/domain';
 
+import { getZoneFormatter } from '../../test/support/formatters.js';
 import { SETTINGS } from './fixtures.js';
 
 // GSM-7, with its extension table, has all of printable ASCII but the backtick.
@@ -15,16 +16,16 @@ const GSM_7_TEXT = /^[\x20-\x5f\x61-\x7e]+$/;
 const GSM_7_EXTENSION_CHARACTER = /[[\\\]^{|}~]/g;
 
 const CHECK_IN_AT = Date.parse('2027-01-07T21:05+09:00');
-const getSeoulOffset = () => 540;
+const FORMATTER = getZoneFormatter('Asia/Seoul');
 
 const TEXTS = {
-  alert: buildAlertText(SETTINGS, CHECK_IN_AT, getSeoulOffset),
-  test: buildTestText(SETTINGS, CHECK_IN_AT, getSeoulOffset),
-  recovery: buildRecoveryText(SETTINGS, CHECK_IN_AT, getSeoulOffset),
-  notice: buildNoticeText(SETTINGS, 'help@example.com'),
-  signInCode: buildSignInCodeText('012345', 10),
-  consentOutdated: CONSENT_OUTDATED_TEXT,
-  lastContactRemoved: LAST_CONTACT_REMOVED_TEXT,
+  alert: buildAlertText(SETTINGS, CHECK_IN_AT, FORMATTER),
+  test: buildTestText(SETTINGS, CHECK_IN_AT, FORMATTER),
+  recovery: buildRecoveryText(SETTINGS, CHECK_IN_AT, FORMATTER),
+  notice: buildNoticeText(SETTINGS, 'help@example.com', FORMATTER),
+  signInCode: buildSignInCodeText('012345', 10, FORMATTER),
+  consentOutdated: buildConsentOutdatedText(FORMATTER),
+  lastContactRemoved: buildLastContactRemovedText(FORMATTER),
 };
 
 test.each([
@@ -34,7 +35,7 @@ test.each([
   'the alert from %s has the name, the body and the local time',
   (senderName, messageBody) => {
     expect(
-      buildAlertText({ senderName, messageBody }, CHECK_IN_AT, getSeoulOffset),
+      buildAlertText({ senderName, messageBody }, CHECK_IN_AT, FORMATTER),
     ).toBe(
       `[${senderName}] ${messageBody} (Last check-in: Jan 7, 9:05 PM UTC+9)`,
     );
@@ -67,7 +68,7 @@ test('the default alert fits one segment with the longest name and time', () => 
   const text = buildAlertText(
     { ...SETTINGS, senderName: 'x'.repeat(20) },
     Date.parse('2027-12-28T22:45+13:45'),
-    () => 825,
+    getZoneFormatter('Pacific/Chatham'),
   );
   const septetCount =
     text.length + text.match(GSM_7_EXTENSION_CHARACTER).length;

@@ -7,7 +7,7 @@ import {
 } from '@stillwell/domain';
 import fc from 'fast-check';
 
-import { matchError, PROPERTY_OPTIONS } from './fixtures.js';
+import { matchError, PROPERTY_OPTIONS, UTC_FORMATTER } from './fixtures.js';
 
 describe.each([
   ['name', 1, 30],
@@ -85,7 +85,7 @@ describe('parseSignInCode', () => {
     '012-345',
     '０１２３４５',
     '٠١٢٣٤٥',
-    buildSignInCodeText('012345', 10),
+    buildSignInCodeText('012345', 10, UTC_FORMATTER),
   ])('accepts %j', input => {
     expect(parseSignInCode(input)).toBe('012345');
   });

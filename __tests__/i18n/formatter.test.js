@@ -1,6 +1,4 @@
-import { formatClockTime, formatZonedTime } from '@stillwell/domain';
-
-import { getOffsetLookup } from '../../server/src/lib/timeZones.js';
+import { getZoneFormatter } from '../../test/support/formatters.js';
 
 test.each([
   ['UTC', '2027-01-07T00:00Z', 'Jan 7, 12:00 AM UTC'],
@@ -10,7 +8,7 @@ test.each([
   ['America/New_York', '2027-11-07T05:59:59.999Z', 'Nov 7, 1:59 AM UTC-4'],
   ['America/New_York', '2027-11-07T06:00:00.000Z', 'Nov 7, 1:00 AM UTC-5'],
 ])('formatZonedTime in %s formats %s as "%s"', (timezone, time, expected) => {
-  expect(formatZonedTime(Date.parse(time), getOffsetLookup(timezone))).toBe(
+  expect(getZoneFormatter(timezone).formatZonedTime(Date.parse(time))).toBe(
     expected,
   );
 });
@@ -27,6 +25,6 @@ test.each([
 ])('formatClockTime on March 13 formats %s as "%s"', (time, expected) => {
   const now = Date.parse('2027-03-13T20:00-05:00');
   expect(
-    formatClockTime(Date.parse(time), now, getOffsetLookup('America/New_York')),
+    getZoneFormatter('America/New_York').formatClockTime(Date.parse(time), now),
   ).toBe(expected);
 });

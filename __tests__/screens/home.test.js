@@ -7,8 +7,8 @@ import { AccessibilityInfo } from 'react-native';
 import { createFakeAdapters } from '../../dev/fakes/adapters.js';
 import { createDeviceState } from '../../dev/fakes/deviceState.js';
 import App from '../../src/App.js';
-import { startApp } from '../../src/application/sync/lifecycle.js';
 import { createAppStore } from '../../src/application/store/store.js';
+import { startApp } from '../../src/application/sync/lifecycle.js';
 import storedState from '../../test/fixtures/storedStateV1.json';
 
 jest.mock(

@@ -2,8 +2,8 @@ import { SECOND_MS } from '@stillwell/domain';
 
 import { createApiClient } from '../../src/adapters/apiClient.js';
 import { createCoalescingQueue } from '../../src/application/store/coalescingQueue.js';
-import { startApp } from '../../src/application/sync/lifecycle.js';
 import { createAppStore } from '../../src/application/store/store.js';
+import { startApp } from '../../src/application/sync/lifecycle.js';
 import { createFakeAdapters } from '../fakes/adapters.js';
 import { createDeviceState } from '../fakes/deviceState.js';
 import { FakePager } from '../fakes/Pager.js';

@@ -1,11 +1,11 @@
-import { recordCheckIn } from '../../server/src/application/cycle/checkIns.js';
 import { giveConsent } from '../../server/src/application/account/consent.js';
-import { addContact } from '../../server/src/application/contacts/contacts.js';
 import { updateSettings } from '../../server/src/application/account/settings.js';
 import {
   createUser,
   findUser,
 } from '../../server/src/application/account/users.js';
+import { addContact } from '../../server/src/application/contacts/contacts.js';
+import { recordCheckIn } from '../../server/src/application/cycle/checkIns.js';
 import {
   SET_UP_USER_CONTACTS,
   SET_UP_USER_PHONE,

@@ -1,18 +1,18 @@
 import { DomainError, SECOND_MS } from '@stillwell/domain';
 import Fastify, { LogController } from 'fastify';
 
+import { addAuthentication } from './plugins/authentication.js';
+import { handleError } from './plugins/errorHandler.js';
 import { addGracefulClose } from './plugins/gracefulClose.js';
+import { addOpenApi } from './plugins/openApi.js';
 import { registerAccountRoutes } from './routes/account.js';
 import { registerAuthRoutes } from './routes/auth.js';
-import { addAuthentication } from './plugins/authentication.js';
 import { registerConsentRoutes } from './routes/consent.js';
 import { registerContactRemovalRoutes } from './routes/contactRemovals.js';
 import { registerContactRoutes } from './routes/contacts.js';
 import { registerCycleRoutes } from './routes/cycle.js';
-import { handleError } from './plugins/errorHandler.js';
 import { registerEventRoutes } from './routes/events.js';
 import { registerHealthRoutes } from './routes/health.js';
-import { addOpenApi } from './plugins/openApi.js';
 import { registerPushTokenRoutes } from './routes/pushToken.js';
 import { registerReceiptRoutes } from './routes/receipts.js';
 import { registerSettingsRoutes } from './routes/settings.js';

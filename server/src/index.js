@@ -1,10 +1,10 @@
 import { createApnsPushGateway } from './adapters/apnsPushGateway.js';
 import { createHttpSmsSender } from './adapters/httpSmsSender.js';
+import { runCommand } from './commands/runCommand.js';
 import { readConfig } from './config/index.js';
 import { assertMigrated } from './db/migrator.js';
 import { createLogger } from './logger.js';
 import { buildMetricsApp } from './metrics.js';
-import { runCommand } from './commands/runCommand.js';
 import { createServer } from './server.js';
 
 // The listeners stay: npm forwards a signal that the process group also got, and

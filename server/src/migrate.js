@@ -1,6 +1,6 @@
+import { runCommand } from './commands/runCommand.js';
 import { readDatabaseUrl } from './config/index.js';
 import { applyMigrations } from './db/migrator.js';
-import { runCommand } from './commands/runCommand.js';
 
 runCommand(async () => {
   await applyMigrations(readDatabaseUrl(process.env));

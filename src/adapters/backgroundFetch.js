@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
+
 import { requestBackgroundExecution } from './backgroundSync.js';
 
 const FETCH_INTERVAL_MIN = 15;

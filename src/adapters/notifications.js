@@ -9,6 +9,7 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
+
 import { CATEGORIES, CHANNEL_ID } from './notificationContent.js';
 
 // Notifee throws for a timestamp that has passed by the time it is validated.

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+
 import { requestApnsToken } from './apnsToken.js';
 import { buildNoticeNotification } from './notificationContent.js';
 import {

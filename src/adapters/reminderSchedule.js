@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@stillwell/domain';
+
 import {
   buildReminderNotification,
   parseReminderNotification,

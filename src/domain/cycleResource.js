@@ -14,16 +14,14 @@ const convertTimes = (cycle, convertTime) => ({
 
 const serializeEntry = entry => ({ ...entry, at: formatIsoTime(entry.at) });
 
-export const serializeCycle = (cycle, settings, now, getUtcOffsetMin) => ({
+export const serializeCycle = (cycle, settings, now, formatter) => ({
   state: getCycleState(cycle, now),
   stopReason: cycle.stopReason,
   snoozeCount: cycle.snoozeCount,
   revision: cycle.revision,
   serverTime: formatIsoTime(now),
   stateTransitions: listStateTransitions(cycle, now).map(serializeEntry),
-  reminders: listReminders(cycle, settings, now, getUtcOffsetMin).map(
-    serializeEntry,
-  ),
+  reminders: listReminders(cycle, settings, now, formatter).map(serializeEntry),
   ...convertTimes(cycle, formatIsoTime),
 });
 

@@ -1,8 +1,4 @@
-import {
-  formatClockTime,
-  getLocalHour,
-  getTimeAtLocalHour,
-} from './localTime.js';
+import { getLocalHour, getTimeAtLocalHour } from './localTime.js';
 import { isSnoozeAllowed } from './snooze.js';
 import { HOUR_MS, MINUTE_MS } from './time.js';
 
@@ -105,14 +101,10 @@ const listPostAlertReminderTimes = ({ graceEndsAt }, getUtcOffsetMin) => {
  * Adds the notification content to a reminder time. `id` identifies the local
  * notification and is the collapse id of the matching push.
  */
-export const buildReminder = (
-  cycle,
-  { kind, at, id = kind },
-  getUtcOffsetMin,
-) => {
+export const buildReminder = (cycle, { kind, at, id = kind }, formatter) => {
   const alertTime =
     at < cycle.graceEndsAt
-      ? formatClockTime(cycle.graceEndsAt, at, getUtcOffsetMin)
+      ? formatter.formatClockTime(cycle.graceEndsAt, at)
       : null;
   return {
     id,
@@ -124,7 +116,8 @@ export const buildReminder = (
 };
 
 /** Lists, in time order, every reminder after `now` that a device schedules. */
-export const listReminders = (cycle, settings, now, getUtcOffsetMin) => {
+export const listReminders = (cycle, settings, now, formatter) => {
+  const { getUtcOffsetMin } = formatter;
   if (cycle.state === null) {
     return [];
   }
@@ -133,5 +126,5 @@ export const listReminders = (cycle, settings, now, getUtcOffsetMin) => {
     ...listPostAlertReminderTimes(cycle, getUtcOffsetMin),
   ]
     .filter(({ at }) => at > now)
-    .map(reminder => buildReminder(cycle, reminder, getUtcOffsetMin));
+    .map(reminder => buildReminder(cycle, reminder, formatter));
 };

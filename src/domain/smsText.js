@@ -1,29 +1,72 @@
-// The fixed wording stays within GSM-7: any other character would cut an SMS
+// The English wording stays within GSM-7: any other character would cut an SMS
 // segment from 160 characters to 70.
-import { formatZonedTime } from './localTime.js';
+import { defineMessages } from '@formatjs/intl';
+
+const MESSAGES = defineMessages({
+  alert: {
+    id: 'sms.alert',
+    defaultMessage: '[{senderName}] {messageBody} (Last check-in: {time})',
+  },
+  test: {
+    id: 'sms.test',
+    defaultMessage: 'TEST, no action needed. {alertText}',
+  },
+  recovery: {
+    id: 'sms.recovery',
+    defaultMessage: '[{senderName}] All is well. I checked in on {time}.',
+  },
+  notice: {
+    id: 'sms.notice',
+    defaultMessage:
+      '{senderName} added you as an emergency contact on Stillwell. We will text you only if they miss a check-in. Replies are not read. To be removed, ask {senderName} or contact {supportContact}',
+  },
+  signInCode: {
+    id: 'sms.signInCode',
+    defaultMessage:
+      '{code} is your Stillwell sign-in code. It expires in {validityMin, plural, one {# minute} other {# minutes}}. Do not share it.',
+  },
+  consentOutdated: {
+    id: 'sms.consentOutdated',
+    defaultMessage:
+      'Stillwell has stopped monitoring because its privacy terms changed. Your contacts will not be texted. Open the app and give your consent to start again.',
+  },
+  lastContactRemoved: {
+    id: 'sms.lastContactRemoved',
+    defaultMessage:
+      'Stillwell has stopped monitoring because your only contact asked to be removed. Open the app and add a contact to start again.',
+  },
+});
 
 export const buildAlertText = (
   { senderName, messageBody },
   lastCheckInAt,
-  getUtcOffsetMin,
+  formatter,
 ) =>
-  `[${senderName}] ${messageBody} (Last check-in: ${formatZonedTime(lastCheckInAt, getUtcOffsetMin)})`;
+  formatter.formatMessage(MESSAGES.alert, {
+    senderName,
+    messageBody,
+    time: formatter.formatZonedTime(lastCheckInAt),
+  });
 
-export const buildTestText = (settings, lastCheckInAt, getUtcOffsetMin) =>
-  `TEST, no action needed. ${buildAlertText(settings, lastCheckInAt, getUtcOffsetMin)}`;
+export const buildTestText = (settings, lastCheckInAt, formatter) =>
+  formatter.formatMessage(MESSAGES.test, {
+    alertText: buildAlertText(settings, lastCheckInAt, formatter),
+  });
 
-export const buildRecoveryText = ({ senderName }, checkInAt, getUtcOffsetMin) =>
-  `[${senderName}] All is well. I checked in on ${formatZonedTime(checkInAt, getUtcOffsetMin)}.`;
+export const buildRecoveryText = ({ senderName }, checkInAt, formatter) =>
+  formatter.formatMessage(MESSAGES.recovery, {
+    senderName,
+    time: formatter.formatZonedTime(checkInAt),
+  });
 
-export const buildNoticeText = ({ senderName }, supportContact) =>
-  `${senderName} added you as an emergency contact on Stillwell. We will text you only if they miss a check-in. ` +
-  `Replies are not read. To be removed, ask ${senderName} or contact ${supportContact}`;
+export const buildNoticeText = ({ senderName }, supportContact, formatter) =>
+  formatter.formatMessage(MESSAGES.notice, { senderName, supportContact });
 
-export const buildSignInCodeText = (code, validityMin) =>
-  `${code} is your Stillwell sign-in code. It expires in ${validityMin} minutes. Do not share it.`;
+export const buildSignInCodeText = (code, validityMin, formatter) =>
+  formatter.formatMessage(MESSAGES.signInCode, { code, validityMin });
 
-export const CONSENT_OUTDATED_TEXT =
-  'Stillwell has stopped monitoring because its privacy terms changed. Your contacts will not be texted. Open the app and give your consent to start again.';
+export const buildConsentOutdatedText = formatter =>
+  formatter.formatMessage(MESSAGES.consentOutdated);
 
-export const LAST_CONTACT_REMOVED_TEXT =
-  'Stillwell has stopped monitoring because your only contact asked to be removed. Open the app and add a contact to start again.';
+export const buildLastContactRemovedText = formatter =>
+  formatter.formatMessage(MESSAGES.lastContactRemoved);

@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 
 import * as account from '../application/commands/account.js';
-import * as changes from '../application/commands/mutations.js';
 import * as devicePreferences from '../application/commands/devicePreferences.js';
+import * as changes from '../application/commands/mutations.js';
+import { recordTap } from '../application/commands/operations.js';
 import { setToast } from '../application/store/runtimeSlice.js';
 import { synchronize, synchronizeOrThrow } from '../application/sync/sync.js';
-import { recordTap } from '../application/commands/operations.js';
 
 const COMMANDS = {
   ...account,

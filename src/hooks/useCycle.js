@@ -7,7 +7,10 @@ import {
 import { useSelector } from 'react-redux';
 
 import { selectDisplayedCycle } from '../application/store/selectors.js';
-import { getDeviceUtcOffsetMin } from '../deviceLocale.js';
+import {
+  deviceFormatter,
+  getDeviceUtcOffsetMin,
+} from '../i18n/deviceLocale.js';
 import { useNow } from './useNow.js';
 import { useSettings, useSyncStatus } from './useStoreState.js';
 
@@ -17,8 +20,7 @@ const UNMONITORED_STATES = ['Alerted', 'Paused'];
 const getNextChangeTime = (cycle, settings, now) =>
   Math.min(
     listStateTransitions(cycle, now)[0]?.at ?? Infinity,
-    listReminders(cycle, settings, now, getDeviceUtcOffsetMin)[0]?.at ??
-      Infinity,
+    listReminders(cycle, settings, now, deviceFormatter)[0]?.at ?? Infinity,
     getTimeAtLocalHour(now, 1, 0, getDeviceUtcOffsetMin),
   );
 

@@ -1,8 +1,8 @@
 import AlertDeliveries from '../components/cycle/AlertDeliveries.js';
+import ListScreen from '../components/layout/ListScreen.js';
 import AppText from '../components/ui/AppText.js';
 import Card from '../components/ui/Card.js';
 import IconRow from '../components/ui/IconRow.js';
-import ListScreen from '../components/layout/ListScreen.js';
 import QueryStatus from '../components/ui/QueryStatus.js';
 import { useNow } from '../hooks/useNow.js';
 import { useEventsQuery } from '../hooks/useQueries.js';

@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 
 import MessageFields from '../components/forms/MessageFields.js';
-import Screen from '../components/layout/Screen.js';
 import SubmitButton from '../components/forms/SubmitButton.js';
 import UnsavedChangesGuard from '../components/forms/UnsavedChangesGuard.js';
+import Screen from '../components/layout/Screen.js';
 import { useCommands } from '../hooks/useCommands.js';
 import { useFormSubmit } from '../hooks/useFormSubmit.js';
 import { useSettings } from '../hooks/useStoreState.js';

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
+import Warning from '../components/cycle/Warning.js';
+import Screen from '../components/layout/Screen.js';
 import AppText from '../components/ui/AppText.js';
 import Card from '../components/ui/Card.js';
 import IconRow from '../components/ui/IconRow.js';
 import QueryStatus from '../components/ui/QueryStatus.js';
-import Screen from '../components/layout/Screen.js';
-import Warning from '../components/ui/Warning.js';
 import { useCommands } from '../hooks/useCommands.js';
 import { useProtectionChecks } from '../hooks/useProtectionChecks.js';
 import { useContactsQuery } from '../hooks/useQueries.js';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import Warning from '../components/cycle/Warning.js';
 import Logo from '../components/ui/Logo.js';
 import Page from '../components/ui/Page.js';
 import Spinner from '../components/ui/Spinner.js';
-import Warning from '../components/ui/Warning.js';
 import { useCommands } from '../hooks/useCommands.js';
 import { spacing } from '../theme.js';
 

@@ -1,8 +1,8 @@
 import { createFakeAdapters } from '../../dev/fakes/adapters.js';
 import { createDeviceState } from '../../dev/fakes/deviceState.js';
 import { signIn } from '../../src/application/commands/account.js';
-import { startApp } from '../../src/application/sync/lifecycle.js';
 import { createAppStore } from '../../src/application/store/store.js';
+import { startApp } from '../../src/application/sync/lifecycle.js';
 import { cancelSyncRetry } from '../../src/application/sync/sync.js';
 import { requestCode, USER_PHONE } from '../support/testClient.js';
 

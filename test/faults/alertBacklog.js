@@ -1,4 +1,3 @@
-/* eslint-env jest */
 // The workload of the fault tests, and the audit of what became of each alert.
 import { HOUR_MS, isDeliveryAccepted, MINUTE_MS } from '@stillwell/domain';
 import { ne } from 'drizzle-orm';

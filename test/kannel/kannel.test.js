@@ -1,4 +1,5 @@
-import { formatZonedTime, HOUR_MS } from '@stillwell/domain';
+import { HOUR_MS } from '@stillwell/domain';
+import { createFormatter } from '@stillwell/i18n';
 
 import {
   getSeededContact,
@@ -63,7 +64,7 @@ test.each([
     expect(
       await waitForMessage(getSeededContact(0, 0).phoneE164),
     ).toMatchObject({
-      text: `[${senderName}] ${messageBody} (Last check-in: ${formatZonedTime(lastCheckInAt, () => UTC_OFFSET_MIN)})`,
+      text: `[${senderName}] ${messageBody} (Last check-in: ${createFormatter({ getUtcOffsetMin: () => UTC_OFFSET_MIN }).formatZonedTime(lastCheckInAt)})`,
       segmentCount,
     });
     await waitUntil(

@@ -1,10 +1,11 @@
-/* eslint-env jest */
 import {
   applyCheckIn,
   DEFAULT_SETTINGS,
   INITIAL_CYCLE,
   serializeCycle,
 } from '@stillwell/domain';
+import { createFormatter } from '@stillwell/i18n';
+
 import { API_URL } from './nativeModules.js';
 
 const SETTINGS = { ...DEFAULT_SETTINGS, senderName: 'Mina' };
@@ -12,7 +13,13 @@ const SETTINGS = { ...DEFAULT_SETTINGS, senderName: 'Mina' };
 /** Mocks fetch with the API of one monitored account. */
 export const createApiFetch = lastCheckInAt => {
   let cycle = INITIAL_CYCLE;
-  const getCycle = () => serializeCycle(cycle, SETTINGS, Date.now(), () => 0);
+  const getCycle = () =>
+    serializeCycle(
+      cycle,
+      SETTINGS,
+      Date.now(),
+      createFormatter({ getUtcOffsetMin: () => 0 }),
+    );
   const recordCheckIn = at => {
     cycle = {
       ...applyCheckIn(cycle, SETTINGS, { at }, at).cycle,

@@ -1,4 +1,3 @@
-/* eslint-env jest */
 import { createNotifeeModule } from './notifeeModule.js';
 
 export const API_URL = 'https://api.stillwell.test';

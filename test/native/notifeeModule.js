@@ -1,5 +1,3 @@
-/* eslint-env jest */
-
 /** Mocks Notifee's native module, so that its JavaScript validation still runs. */
 export const createNotifeeModule = () => {
   const triggers = new Map();

@@ -1,9 +1,9 @@
 // A server process whose clock starts at the time in the first argument and
 // moves only to the times that its parent process sends.
 import { createHttpSmsSender } from '../../server/src/adapters/httpSmsSender.js';
+import { runCommand } from '../../server/src/commands/runCommand.js';
 import { readConfig } from '../../server/src/config/index.js';
 import { createLogger } from '../../server/src/logger.js';
-import { runCommand } from '../../server/src/commands/runCommand.js';
 import { createServer } from '../../server/src/server.js';
 
 let time = Number(process.argv[2]);

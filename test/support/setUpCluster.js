@@ -1,4 +1,3 @@
-/* eslint-env jest */
 import { once } from 'node:events';
 
 import { createDatabase, dropDatabase } from '../../dev/database.js';

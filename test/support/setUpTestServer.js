@@ -1,4 +1,3 @@
-/* eslint-env jest */
 import { startTestServer } from './testServer.js';
 
 /** Returns a test server that runs for one Jest file and is reset per test. */

@@ -1,7 +1,7 @@
 import { synchronize } from '../../../src/application/sync/sync.js';
-import { stateColors } from '../../../src/theme.js';
 import { STATE_LABELS } from '../../../src/i18n/messages/statuses.js';
 import { describeCountdown } from '../../../src/i18n/messages/times.js';
+import { stateColors } from '../../../src/theme.js';
 import { CommandButton, Section } from './controls.js';
 
 const COLOR_SCHEMES = { system: 'light dark', light: 'light', dark: 'dark' };

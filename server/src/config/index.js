@@ -1,19 +1,23 @@
-import { createPrivateKey } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { validateHeaderName, validateHeaderValue } from 'node:http';
 import { isIP } from 'node:net';
 
 import { CONSENT_VERSION } from '@stillwell/domain';
 import envSchema from 'env-schema';
 import ipaddr from 'ipaddr.js';
 
-const TEXT = { type: 'string' };
-const PORT = { type: 'integer', minimum: 0, maximum: 65535 };
-const createCountSchema = defaultValue => ({
-  type: 'integer',
-  minimum: 1,
-  default: defaultValue,
-});
+import { ACCOUNT_VARIABLES, readAccountConfig } from './accounts.js';
+import { APNS_CREDENTIALS, APNS_VARIABLES, readApns } from './apns.js';
+import {
+  readSmsGateway,
+  REQUIRED_SMS_GATEWAY_VARIABLES,
+  SMS_GATEWAY_VARIABLES,
+} from './smsGateway.js';
+import {
+  createCountSchema,
+  parseHttpUrl,
+  parseList,
+  PORT,
+  TEXT,
+} from './variableTypes.js';
 
 const VARIABLES = {
   DATABASE_URL: { type: 'string', pattern: '^mysql://.+/.+' },
@@ -27,32 +31,10 @@ const VARIABLES = {
   LOG_LEVEL: { enum: ['info', 'warn', 'error', 'silent'], default: 'info' },
   METRICS_HOST: { ...TEXT, default: '127.0.0.1' },
   METRICS_PORT: PORT,
-  SMS_LIMIT_PER_IP_PER_HOUR: createCountSchema(100),
-  SMS_LIMIT_PER_DAY: createCountSchema(10_000),
-  SMS_GATEWAY_URL: TEXT,
-  SMS_GATEWAY_HEADERS: TEXT,
-  SMS_GATEWAY_BODY: TEXT,
-  SMS_GATEWAY_BODY_FORMAT: { enum: ['json', 'form'], default: 'json' },
-  SMS_GATEWAY_UNICODE_QUERY: TEXT,
-  SMS_GATEWAY_MESSAGE_ID_FIELD: TEXT,
-  SMS_GATEWAY_TIMEOUT_MS: createCountSchema(10_000),
-  SMS_GATEWAY_CONCURRENCY: createCountSchema(64),
-  SMS_GATEWAY_RECEIPT_QUERY: TEXT,
-  SMS_GATEWAY_RECEIPT_STATUS_FIELD: { ...TEXT, default: 'status' },
-  SMS_GATEWAY_RECEIPT_DELIVERED: { ...TEXT, default: 'delivered' },
-  SMS_GATEWAY_RECEIPT_FAILED: {
-    ...TEXT,
-    default: 'failed,undelivered,rejected,expired',
-  },
-  APNS_KEY_FILE: TEXT,
-  APNS_KEY_ID: TEXT,
-  APNS_TEAM_ID: TEXT,
-  APNS_TOPIC: { ...TEXT, default: 'app.stillwell' },
-  APNS_HOST: { ...TEXT, default: 'api.push.apple.com' },
-  APNS_PORT: { ...PORT, default: 443 },
+  ...ACCOUNT_VARIABLES,
+  ...SMS_GATEWAY_VARIABLES,
+  ...APNS_VARIABLES,
 };
-
-const APNS_CREDENTIALS = ['APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID'];
 
 const SERVER_SCHEMA = {
   properties: VARIABLES,
@@ -61,7 +43,7 @@ const SERVER_SCHEMA = {
     'AUTH_SECRET',
     'PUBLIC_URL',
     'SUPPORT_CONTACT',
-    'SMS_GATEWAY_URL',
+    ...REQUIRED_SMS_GATEWAY_VARIABLES,
   ],
   dependencies: Object.fromEntries(
     APNS_CREDENTIALS.map(name => [name, APNS_CREDENTIALS]),
@@ -97,37 +79,6 @@ const createReader = (environment, schema) => {
 
 const parseUrl = text => new URL(text).href;
 
-const parseHttpUrl = text => {
-  const { protocol, username } = new URL(text);
-  if (!/^https?:$/.test(protocol) || username) {
-    throw new Error('expected an http(s) URL without user:password@');
-  }
-  return text;
-};
-
-const parseJsonObject = text => {
-  if (!text.trimStart().startsWith('{')) {
-    throw new Error('expected a JSON object');
-  }
-  return JSON.parse(text);
-};
-
-// Unlike Headers, these checks leave the value out of their error message.
-const parseHeaders = text =>
-  Object.fromEntries(
-    Object.entries(parseJsonObject(text)).map(([name, value]) => {
-      validateHeaderName(name);
-      validateHeaderValue(name, value);
-      return [name.toLowerCase(), String(value)];
-    }),
-  );
-
-const parseList = text =>
-  text
-    .toLowerCase()
-    .trim()
-    .split(/\s*,\s*/);
-
 const isNetwork = text =>
   isIP(text) || (isIP(text.split('/')[0]) && ipaddr.isValidCIDR(text));
 
@@ -138,44 +89,6 @@ const parseNetworkList = text => {
   }
   return networks;
 };
-
-const readPrivateKey = path =>
-  createPrivateKey(readFileSync(path)).export({ type: 'pkcs8', format: 'pem' });
-
-const readSmsGateway = read => {
-  const templates = `${read('SMS_GATEWAY_URL')} ${read('SMS_GATEWAY_BODY')}`;
-  if (!/\{to(Digits)?\}/.test(templates) || !templates.includes('{text}')) {
-    throw new Error(
-      'env/SMS_GATEWAY_URL or env/SMS_GATEWAY_BODY must contain {to} and {text}',
-    );
-  }
-  return {
-    url: read('SMS_GATEWAY_URL', parseHttpUrl),
-    headers: read('SMS_GATEWAY_HEADERS', parseHeaders),
-    body: read('SMS_GATEWAY_BODY', parseJsonObject),
-    bodyFormat: read('SMS_GATEWAY_BODY_FORMAT'),
-    unicodeQuery: read('SMS_GATEWAY_UNICODE_QUERY'),
-    messageIdField: read('SMS_GATEWAY_MESSAGE_ID_FIELD'),
-    timeoutMs: read('SMS_GATEWAY_TIMEOUT_MS'),
-    concurrency: read('SMS_GATEWAY_CONCURRENCY'),
-    receiptQuery: read('SMS_GATEWAY_RECEIPT_QUERY'),
-    receiptStatusField: read('SMS_GATEWAY_RECEIPT_STATUS_FIELD'),
-    deliveredStatuses: read('SMS_GATEWAY_RECEIPT_DELIVERED', parseList),
-    failedStatuses: read('SMS_GATEWAY_RECEIPT_FAILED', parseList),
-  };
-};
-
-const readApns = read =>
-  read('APNS_KEY_FILE') && {
-    token: {
-      key: read('APNS_KEY_FILE', readPrivateKey),
-      keyId: read('APNS_KEY_ID'),
-      teamId: read('APNS_TEAM_ID'),
-    },
-    topic: read('APNS_TOPIC'),
-    address: read('APNS_HOST'),
-    port: read('APNS_PORT'),
-  };
 
 export const readDatabaseUrl = environment =>
   createReader(environment, DATABASE_SCHEMA)('DATABASE_URL', parseUrl);
@@ -195,8 +108,7 @@ export const readConfig = environment => {
     logLevel: read('LOG_LEVEL'),
     metricsHost: read('METRICS_HOST'),
     metricsPort: read('METRICS_PORT'),
-    smsLimitPerIpPerHour: read('SMS_LIMIT_PER_IP_PER_HOUR'),
-    smsLimitPerDay: read('SMS_LIMIT_PER_DAY'),
+    ...readAccountConfig(read),
     smsGateway: readSmsGateway(read),
     apns: readApns(read),
     consentVersion: CONSENT_VERSION,

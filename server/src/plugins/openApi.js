@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 
-import { NO_TOKEN, SIGN_IN_TOKEN } from './authentication.js';
 import { ERROR } from '../lib/schemas.js';
+import { NO_TOKEN, SIGN_IN_TOKEN } from './authentication.js';
 
 const BEARER_SCHEME = { type: 'http', scheme: 'bearer' };
 

@@ -6,7 +6,6 @@ import {
   sendSignInCode,
   verifySignInCode,
 } from '../application/auth/signIn.js';
-import { NO_TOKEN } from '../plugins/authentication.js';
 import {
   allowNull,
   COUNTRY,
@@ -16,6 +15,7 @@ import {
   STRING,
   TIME,
 } from '../lib/schemas.js';
+import { NO_TOKEN } from '../plugins/authentication.js';
 
 const codeSchema = {
   summary: 'Send a sign-in code by SMS',

@@ -11,7 +11,6 @@ import {
   resumeMonitoring,
 } from '../application/cycle/pause.js';
 import { recordSnooze } from '../application/cycle/snoozes.js';
-import { SIGN_IN_OR_WIDGET_TOKEN } from '../plugins/authentication.js';
 import {
   createEnumSchema,
   createObjectSchema,
@@ -20,6 +19,7 @@ import {
   STRING,
   TIME,
 } from '../lib/schemas.js';
+import { SIGN_IN_OR_WIDGET_TOKEN } from '../plugins/authentication.js';
 
 const operationFields = {
   id: { ...ID, description: 'Makes a replay of this operation harmless' },

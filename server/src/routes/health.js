@@ -1,6 +1,6 @@
 import { checkHealth } from '../application/health.js';
-import { NO_TOKEN } from '../plugins/authentication.js';
 import { createObjectSchema, STRING } from '../lib/schemas.js';
+import { NO_TOKEN } from '../plugins/authentication.js';
 
 const schema = {
   summary: 'Answer 503 when the database or the scheduler is not working',

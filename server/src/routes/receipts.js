@@ -1,8 +1,8 @@
 import formBody from '@fastify/formbody';
 
 import { recordReceipt } from '../application/sms/receipts.js';
-import { NO_TOKEN } from '../plugins/authentication.js';
 import { createObjectSchema, ID } from '../lib/schemas.js';
+import { NO_TOKEN } from '../plugins/authentication.js';
 
 const schema = {
   summary: "Take the SMS gateway's delivery receipt, as query, form or JSON",

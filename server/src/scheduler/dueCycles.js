@@ -2,13 +2,13 @@ import { and, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
 
 import { lockCycles } from '../application/account/accounts.js';
 import { advanceAccounts } from '../application/cycle/advanceAccounts.js';
+import { prepareQuery, runTransaction } from '../db/client.js';
+import { consents, cycles } from '../db/schema.js';
 import {
   FAILED_ROW_DELAY_MS,
   processBatch,
   processRowByRow,
 } from '../lib/batches.js';
-import { prepareQuery, runTransaction } from '../db/client.js';
-import { consents, cycles } from '../db/schema.js';
 
 const BATCH_SIZE = 100;
 

@@ -1,9 +1,9 @@
-import { getDeviceTimeZone } from '../../deviceLocale.js';
-import { applyChange } from '../sync/runMutation.js';
-import { resetLocalAccount, signOutLocally } from '../sync/localAccount.js';
+import { getDeviceTimeZone } from '../../i18n/deviceLocale.js';
 import { sendRequest } from '../store/requests.js';
 import { selectPendingOperations, selectUser } from '../store/selectors.js';
 import { removeOperations } from '../store/storedSlice.js';
+import { resetLocalAccount, signOutLocally } from '../sync/localAccount.js';
+import { applyChange } from '../sync/runMutation.js';
 import { synchronize, synchronizeOrThrow } from '../sync/sync.js';
 
 export const requestSignInCode =

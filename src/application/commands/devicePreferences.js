@@ -1,6 +1,6 @@
 import { saveState } from '../store/persistence.js';
-import { publishState } from '../sync/publish.js';
 import { setWidgetTheme } from '../store/storedSlice.js';
+import { publishState } from '../sync/publish.js';
 
 export const saveWidgetTheme = theme => async dispatch => {
   dispatch(setWidgetTheme(theme));

@@ -1,9 +1,9 @@
 // Changes that need a connection, unlike the queued check-ins and snoozes.
 import { normalizeText, parsePhoneInput } from '@stillwell/domain';
 
-import { applyChange } from '../sync/runMutation.js';
 import { requestCycle, sendRequest } from '../store/requests.js';
 import { setSettings } from '../store/storedSlice.js';
+import { applyChange } from '../sync/runMutation.js';
 
 const sendChange = (method, path, body) =>
   applyChange(sendRequest({ method, path, body }));

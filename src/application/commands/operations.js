@@ -6,7 +6,6 @@ import {
   describeUnsentOperation,
   summarizeUnsentStatus,
 } from '../../i18n/messages/operations.js';
-import { reportError } from '../sync/errorReporting.js';
 import { loadState, saveState } from '../store/persistence.js';
 import { setToast, updateRuntime } from '../store/runtimeSlice.js';
 import {
@@ -18,6 +17,7 @@ import {
   selectUser,
 } from '../store/selectors.js';
 import { addOperation } from '../store/storedSlice.js';
+import { reportError } from '../sync/errorReporting.js';
 import { synchronize } from '../sync/sync.js';
 
 const CONFIRMATIONS = {

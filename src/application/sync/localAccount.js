@@ -1,8 +1,8 @@
 import { saveState } from '../store/persistence.js';
-import { publishState } from './publish.js';
 import { clearQueries } from '../store/queryApi.js';
 import { updateRuntime } from '../store/runtimeSlice.js';
 import { setUser } from '../store/storedSlice.js';
+import { publishState } from './publish.js';
 
 /** Erases the device's copy of the account, except its queue, and starts again as `user`. */
 export const resetLocalAccount = user => async dispatch => {

@@ -1,10 +1,7 @@
 import { formatIsoTime, SECOND_MS } from '@stillwell/domain';
 
-import { getDeviceTimeZone } from '../../deviceLocale.js';
-import { signOutLocally } from './localAccount.js';
-import { reportError } from './errorReporting.js';
+import { getDeviceTimeZone } from '../../i18n/deviceLocale.js';
 import { loadState, saveState } from '../store/persistence.js';
-import { publishState } from './publish.js';
 import { refreshQueries } from '../store/queryApi.js';
 import { requestCycle, sendRequest } from '../store/requests.js';
 import { updateRuntime } from '../store/runtimeSlice.js';
@@ -19,6 +16,9 @@ import {
   setSettings,
   setUnconfirmedChange,
 } from '../store/storedSlice.js';
+import { reportError } from './errorReporting.js';
+import { signOutLocally } from './localAccount.js';
+import { publishState } from './publish.js';
 import { importWidgetState, provideWidgetToken } from './widgetSync.js';
 
 const OPERATION_PATHS = { checkIn: '/checkins', snooze: '/snoozes' };

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
-import { colors, sizes, spacing, stateColors } from '../../theme.js';
 import { STATE_LABELS } from '../../i18n/messages/statuses.js';
+import { colors, sizes, spacing, stateColors } from '../../theme.js';
 import AppText from '../ui/AppText.js';
 
 const STOPPED_COLORS = { foreground: colors.text, background: colors.border };

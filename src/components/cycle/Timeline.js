@@ -2,13 +2,13 @@ import { INITIAL_CYCLE, listReminders, startCycle } from '@stillwell/domain';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { getDeviceUtcOffsetMin } from '../../deviceLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSettings } from '../../hooks/useStoreState.js';
-import { colors, sizes, spacing } from '../../theme.js';
+import { deviceFormatter } from '../../i18n/deviceLocale.js';
 import { formatTime } from '../../i18n/messages/times.js';
-import AppText from '../ui/AppText.js';
+import { colors, sizes, spacing } from '../../theme.js';
 import Field from '../forms/Field.js';
+import AppText from '../ui/AppText.js';
 
 const STEPS = {
   evening: { label: 'Evening reminder', color: colors.link },
@@ -23,12 +23,9 @@ const Timeline = ({ control }) => {
   const settings = { ...useSettings(), ...useWatch({ control }) };
   const now = useNow();
   const cycle = startCycle(INITIAL_CYCLE, settings, now, now);
-  const steps = listReminders(
-    cycle,
-    settings,
-    now,
-    getDeviceUtcOffsetMin,
-  ).filter(({ kind }) => kind in STEPS);
+  const steps = listReminders(cycle, settings, now, deviceFormatter).filter(
+    ({ kind }) => kind in STEPS,
+  );
   return (
     <Field label="If you check in now and then miss one">
       <View role="list">

@@ -3,8 +3,8 @@ import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { colors, sizes, spacing } from '../../theme.js';
 import { describeError } from '../../i18n/messages/errors.js';
+import { colors, sizes, spacing } from '../../theme.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';

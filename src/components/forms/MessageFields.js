@@ -8,8 +8,8 @@ import {
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { getDeviceUtcOffsetMin } from '../../deviceLocale.js';
 import { useCycle } from '../../hooks/useCycle.js';
+import { deviceFormatter } from '../../i18n/deviceLocale.js';
 import { colors, sizes, spacing } from '../../theme.js';
 import AppText from '../ui/AppText.js';
 import Field from './Field.js';
@@ -44,11 +44,7 @@ const MessageFields = ({ control, children }) => {
       />
       <Field label="What your contacts would read">
         <AppText style={styles.bubble}>
-          {buildAlertText(
-            message,
-            cycle.lastCheckInAt ?? now,
-            getDeviceUtcOffsetMin,
-          )}
+          {buildAlertText(message, cycle.lastCheckInAt ?? now, deviceFormatter)}
         </AppText>
       </Field>
     </>

@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { colors, controlStyle, spacing, typography } from '../../theme.js';
 import { createValidator } from '../../i18n/messages/errors.js';
+import { colors, controlStyle, spacing, typography } from '../../theme.js';
 import Field from './Field.js';
 
 /** The text input `name` of a form; `parse` is the domain function that validates it. */

@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePhase } from '../../hooks/useStoreState.js';
 import { colors, sizes, spacing } from '../../theme.js';
-import AppText from '../ui/AppText.js';
 import CheckInShortcut from '../cycle/CheckInShortcut.js';
+import AppText from '../ui/AppText.js';
 import Icon from '../ui/Icon.js';
 import Touchable from '../ui/Touchable.js';
 

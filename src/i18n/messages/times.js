@@ -1,5 +1,4 @@
 import {
-  formatClockTime,
   HOUR_MS,
   listReminders,
   MINUTE_MS,
@@ -8,7 +7,7 @@ import {
 import dayjs from 'dayjs';
 import duration from 'dayjs/plugin/duration.js';
 
-import { getDeviceUtcOffsetMin } from '../../deviceLocale.js';
+import { deviceFormatter } from '../deviceLocale.js';
 
 dayjs.extend(duration);
 
@@ -16,7 +15,7 @@ export const formatCount = (count, unit) =>
   `${count} ${unit}${count === 1 ? '' : 's'}`;
 
 export const formatTime = (time, now) =>
-  formatClockTime(time, now, getDeviceUtcOffsetMin);
+  deviceFormatter.formatClockTime(time, now);
 
 export const formatDate = time => dayjs(time).format('MMMM D, YYYY');
 
@@ -45,7 +44,7 @@ export const formatWait = waitMs =>
 
 /** Says what happens in `cycle` if the user does nothing. */
 export const describeNextSteps = (cycle, settings, now) => {
-  const [reminder] = listReminders(cycle, settings, now, getDeviceUtcOffsetMin);
+  const [reminder] = listReminders(cycle, settings, now, deviceFormatter);
   const alertSentence = `Contacts texted at ${formatTime(cycle.graceEndsAt, now)} if you don't check in.`;
   return reminder?.at < cycle.graceEndsAt
     ? `Reminder at ${formatTime(reminder.at, now)}. ${alertSentence}`

@@ -1,11 +1,11 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import AppText from '../../components/ui/AppText.js';
-import ListScreen from '../../components/layout/ListScreen.js';
-import Spinner from '../../components/ui/Spinner.js';
+import Warning from '../../components/cycle/Warning.js';
 import TextField from '../../components/forms/TextField.js';
+import ListScreen from '../../components/layout/ListScreen.js';
+import AppText from '../../components/ui/AppText.js';
+import Spinner from '../../components/ui/Spinner.js';
 import Tile from '../../components/ui/Tile.js';
-import Warning from '../../components/ui/Warning.js';
 import { useAddressBookEntries } from '../../hooks/useAddressBookEntries.js';
 
 const AddressBookScreen = ({ navigation }) => {

@@ -3,16 +3,16 @@ import { describePhoneNumber } from '@stillwell/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import ActionButton from '../../components/forms/ActionButton.js';
 import AlertedNotice from '../../components/cycle/AlertedNotice.js';
+import ActionButton from '../../components/forms/ActionButton.js';
+import Dialog from '../../components/forms/Dialog.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
-import Dialog from '../../components/forms/Dialog.js';
 import SwipeToDelete from '../../components/ui/SwipeToDelete.js';
 import { useCommands } from '../../hooks/useCommands.js';
-import { spacing } from '../../theme.js';
 import { describeSmsStatus } from '../../i18n/messages/statuses.js';
+import { spacing } from '../../theme.js';
 
 const ContactCard = ({ contact, isLastContact = false }) => {
   const navigation = useNavigation();

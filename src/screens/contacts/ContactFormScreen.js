@@ -2,20 +2,20 @@ import { describePhoneNumber, parseTextField } from '@stillwell/domain';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import Warning from '../../components/cycle/Warning.js';
 import ActionButton from '../../components/forms/ActionButton.js';
-import AppText from '../../components/ui/AppText.js';
 import PhoneField from '../../components/forms/PhoneField.js';
-import Screen from '../../components/layout/Screen.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
 import TextField from '../../components/forms/TextField.js';
 import UnsavedChangesGuard from '../../components/forms/UnsavedChangesGuard.js';
-import Warning from '../../components/ui/Warning.js';
-import { getDeviceCountry } from '../../deviceLocale.js';
+import Screen from '../../components/layout/Screen.js';
+import AppText from '../../components/ui/AppText.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useUser } from '../../hooks/useStoreState.js';
+import { getDeviceCountry } from '../../i18n/deviceLocale.js';
 
 const getCountry = ({ phoneE164 }) =>
   describePhoneNumber(phoneE164).country ?? getDeviceCountry();

@@ -1,11 +1,11 @@
 import { MAX_CONTACT_COUNT } from '@stillwell/domain';
 
+import Warning from '../../components/cycle/Warning.js';
+import Screen from '../../components/layout/Screen.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import QueryStatus from '../../components/ui/QueryStatus.js';
-import Screen from '../../components/layout/Screen.js';
 import Tile from '../../components/ui/Tile.js';
-import Warning from '../../components/ui/Warning.js';
 import { useContactsQuery } from '../../hooks/useQueries.js';
 import ContactCard from './ContactCard.js';
 

@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 
-import Screen from '../../components/layout/Screen.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
 import TextField from '../../components/forms/TextField.js';
 import UnsavedChangesGuard from '../../components/forms/UnsavedChangesGuard.js';
+import Screen from '../../components/layout/Screen.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useSettings } from '../../hooks/useStoreState.js';

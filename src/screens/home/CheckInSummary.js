@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/ui/AppText.js';
 import { useSyncStatus } from '../../hooks/useStoreState.js';
-import { spacing } from '../../theme.js';
 import { describeUnsentStatus } from '../../i18n/messages/operations.js';
 import { describeNextSteps, formatTime } from '../../i18n/messages/times.js';
+import { spacing } from '../../theme.js';
 
 const describeOutlook = ({ cycle, settings, state, now }, syncStatus) => {
   if (syncStatus.pendingOperation) {

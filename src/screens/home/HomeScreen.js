@@ -3,9 +3,9 @@ import { isSnoozeAllowed } from '@stillwell/domain';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../components/ui/Button.js';
+import Warning from '../../components/cycle/Warning.js';
 import Screen from '../../components/layout/Screen.js';
-import Warning from '../../components/ui/Warning.js';
+import Button from '../../components/ui/Button.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
 import { useIsAppActive } from '../../hooks/useStoreState.js';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import StatusPill from '../../components/cycle/StatusPill.js';
 import AppText from '../../components/ui/AppText.js';
 import Icon from '../../components/ui/Icon.js';
-import StatusPill from '../../components/cycle/StatusPill.js';
 import Touchable from '../../components/ui/Touchable.js';
-import { sizes, spacing } from '../../theme.js';
 import { formatCount } from '../../i18n/messages/times.js';
+import { sizes, spacing } from '../../theme.js';
 
 /** The state, and a cue for warnings that a small screen has no room to show. */
 const StatusRow = ({ state, problemCount }) => {

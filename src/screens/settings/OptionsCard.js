@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import AppText from '../../components/ui/AppText.js';
-import Card from '../../components/ui/Card.js';
 import SelectField from '../../components/forms/SelectField.js';
 import ToggleRow from '../../components/forms/ToggleRow.js';
+import AppText from '../../components/ui/AppText.js';
+import Card from '../../components/ui/Card.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useSettings, useWidgetTheme } from '../../hooks/useStoreState.js';

@@ -6,9 +6,9 @@ import {
 } from '@stillwell/domain';
 import { useState } from 'react';
 
-import AppText from '../../components/ui/AppText.js';
 import Dialog from '../../components/forms/Dialog.js';
 import SelectField from '../../components/forms/SelectField.js';
+import AppText from '../../components/ui/AppText.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSettings } from '../../hooks/useStoreState.js';

@@ -1,11 +1,11 @@
 import { useForm } from 'react-hook-form';
 
-import AppText from '../../components/ui/AppText.js';
-import Card from '../../components/ui/Card.js';
+import Timeline from '../../components/cycle/Timeline.js';
 import ScheduleField from '../../components/forms/ScheduleField.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
-import Timeline from '../../components/cycle/Timeline.js';
 import UnsavedChangesGuard from '../../components/forms/UnsavedChangesGuard.js';
+import AppText from '../../components/ui/AppText.js';
+import Card from '../../components/ui/Card.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useSettings } from '../../hooks/useStoreState.js';

@@ -1,6 +1,6 @@
 import AlertedNotice from '../../components/cycle/AlertedNotice.js';
-import Button from '../../components/ui/Button.js';
 import Dialog from '../../components/forms/Dialog.js';
+import Button from '../../components/ui/Button.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
 import { formatTime } from '../../i18n/messages/times.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import Button from '../../components/ui/Button.js';
 import Dialog from '../../components/forms/Dialog.js';
+import Button from '../../components/ui/Button.js';
 import { useCommands } from '../../hooks/useCommands.js';
 
 const CancelSetupButton = () => {

@@ -1,7 +1,7 @@
+import Timeline from '../../components/cycle/Timeline.js';
+import ScheduleField from '../../components/forms/ScheduleField.js';
 import Card from '../../components/ui/Card.js';
 import Page from '../../components/ui/Page.js';
-import ScheduleField from '../../components/forms/ScheduleField.js';
-import Timeline from '../../components/cycle/Timeline.js';
 
 const ScheduleStep = ({ control, name, children, ...pageProps }) => (
   <Page {...pageProps}>

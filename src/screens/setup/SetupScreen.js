@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import Button from '../../components/ui/Button.js';
 import FieldError from '../../components/forms/FieldError.js';
 import ScreenFrame from '../../components/layout/ScreenFrame.js';
-import { useAdapters } from '../../hooks/useAdapters.js';
+import Button from '../../components/ui/Button.js';
 import { useAndroidBackButton } from '../../hooks/ui/useAndroidBackButton.js';
+import { useAdapters } from '../../hooks/useAdapters.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useContactsQuery } from '../../hooks/useQueries.js';

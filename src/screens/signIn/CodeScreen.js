@@ -6,9 +6,9 @@ import {
 import { useForm } from 'react-hook-form';
 
 import ActionButton from '../../components/forms/ActionButton.js';
-import Screen from '../../components/layout/Screen.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
 import TextField from '../../components/forms/TextField.js';
+import Screen from '../../components/layout/Screen.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 

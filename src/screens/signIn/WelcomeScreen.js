@@ -1,15 +1,15 @@
 import { parsePhoneInput } from '@stillwell/domain';
 import { useForm } from 'react-hook-form';
 
+import PhoneField from '../../components/forms/PhoneField.js';
+import SubmitButton from '../../components/forms/SubmitButton.js';
+import Screen from '../../components/layout/Screen.js';
 import AppText from '../../components/ui/AppText.js';
 import Card from '../../components/ui/Card.js';
 import Logo from '../../components/ui/Logo.js';
-import PhoneField from '../../components/forms/PhoneField.js';
-import Screen from '../../components/layout/Screen.js';
-import SubmitButton from '../../components/forms/SubmitButton.js';
-import { getDeviceCountry } from '../../deviceLocale.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
+import { getDeviceCountry } from '../../i18n/deviceLocale.js';
 
 const WelcomeScreen = ({ navigation }) => {
   const { requestSignInCode } = useCommands();

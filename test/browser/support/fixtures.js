@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { DAY_MS, HOUR_MS } from '@stillwell/domain';
 
 import { SET_UP_USER_CONTACTS } from '../../../dev/testLogins.js';

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
+
 import { XMLValidator } from 'fast-xml-parser';
+
 import { buildNoticeNotification } from '../../../src/adapters/notificationContent.js';
 import { listFiles, listMatches, readText } from './files.js';
 

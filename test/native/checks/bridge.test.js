@@ -1,7 +1,9 @@
 // Names that JavaScript, Kotlin and Swift must spell alike.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { CYCLE_STATES } from '@stillwell/domain';
+
 import { CATEGORIES } from '../../../src/adapters/notificationContent.js';
 import { listFiles, listMatches, readJson, readText } from './files.js';
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
+
 import { readJson } from './files.js';
 
 const SHIPPED_PATH = /^(src\/|node_modules\/|index\.js$|app\.json$)/;

@@ -2,9 +2,11 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+
 import xcode from '@bacons/xcode/json';
 import plist from '@expo/plist';
 import { XMLValidator } from 'fast-xml-parser';
+
 import { listFiles, listMatches, readJson, readText } from './files.js';
 
 const APP_GROUP = 'group.app.stillwell';

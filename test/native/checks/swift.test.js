@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { Language, Parser } from 'web-tree-sitter';
+
 import { listFiles, readText } from './files.js';
 
 const GRAMMAR_FILE =

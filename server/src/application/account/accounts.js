@@ -11,7 +11,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import { prepareQuery, runTransaction } from '../../db/client.js';
 import { consents, cycles, settings, users } from '../../db/schema.js';
 import { prepareUpsert } from '../../db/upsert.js';
-import { getOffsetLookup } from '../../lib/timeZones.js';
+import { getUserFormatter } from '../../lib/formatter.js';
 
 const selectAccounts = (db, condition) =>
   db
@@ -124,7 +124,7 @@ export const serializeAccountCycle = account =>
     account.cycle,
     account.settings,
     account.now,
-    getOffsetLookup(account.user.timezone),
+    getUserFormatter(account.user),
   );
 
 export const getCycle = async (context, userId) =>

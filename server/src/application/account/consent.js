@@ -17,9 +17,9 @@ import {
   users,
 } from '../../db/schema.js';
 import { prepareUpsert } from '../../db/upsert.js';
-import { saveCycle, updateAccount } from './accounts.js';
-import { restartMonitoring } from '../cycle/checkIns.js';
 import { hasContacts } from '../contacts/contactList.js';
+import { restartMonitoring } from '../cycle/checkIns.js';
+import { saveCycle, updateAccount } from './accounts.js';
 
 const saveConsents = prepareUpsert(consents);
 

@@ -11,9 +11,9 @@ import {
   signInCodes,
   users,
 } from '../../db/schema.js';
-import { lockCycles } from './accounts.js';
 import { processBatch } from '../../lib/batches.js';
 import { queryHistoryEvents } from '../cycle/history.js';
+import { lockCycles } from './accounts.js';
 
 export const UNCONSENTED_RETENTION_MS = 7 * DAY_MS;
 export const PURGE_INTERVAL_MS = 7 * DAY_MS;

@@ -7,13 +7,13 @@ import {
 
 import { settings as settingsTable } from '../../db/schema.js';
 import { prepareUpsert } from '../../db/upsert.js';
+import { isKnownTimeZone } from '../../lib/timeZones.js';
 import {
   readAccount,
   saveCycle,
   saveTimeZone,
   updateConsentedAccount,
 } from './accounts.js';
-import { isKnownTimeZone } from '../../lib/timeZones.js';
 
 const TEXT_FIELDS = ['senderName', 'messageBody'];
 

@@ -3,10 +3,10 @@ import { eq } from 'drizzle-orm';
 import { v7 as createId } from 'uuid';
 
 import { cycles, devices, settings, users } from '../../db/schema.js';
+import { isKnownTimeZone } from '../../lib/timeZones.js';
 import { updateAccount } from './accounts.js';
 import { applyWithdrawal } from './consent.js';
 import { PURGE_INTERVAL_MS, UNCONSENTED_RETENTION_MS } from './retention.js';
-import { isKnownTimeZone } from '../../lib/timeZones.js';
 
 export const findUser = async (tx, phoneE164) => {
   const [user] = await tx

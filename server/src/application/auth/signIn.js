@@ -14,8 +14,11 @@ import { eq } from 'drizzle-orm';
 import { runTransaction } from '../../db/client.js';
 import { signInCodes } from '../../db/schema.js';
 import { prepareUpsert } from '../../db/upsert.js';
-import { createDevice } from './devices.js';
+import { getUserFormatter } from '../../lib/formatter.js';
 import { computeKeyedHash, isHashEqual } from '../../lib/hashing.js';
+import { createUser, findUser } from '../account/users.js';
+import { buildReceiptUrl } from '../sms/receipts.js';
+import { createDevice } from './devices.js';
 import {
   consumeRateLimits,
   createDailyLimit,
@@ -23,8 +26,6 @@ import {
   listSharedSmsLimits,
   lockRateLimits,
 } from './rateLimits.js';
-import { buildReceiptUrl } from '../sms/receipts.js';
-import { createUser, findUser } from '../account/users.js';
 
 const CODE_VALIDITY_MIN = 10;
 const MAX_CODES_PER_HOUR = 5;
@@ -69,7 +70,7 @@ export const sendSignInCode = async (context, input, ipAddress) => {
   // Not through the outbox, which would store the code in its text.
   const { outcome, reason } = await smsSender.send({
     to: phoneE164,
-    text: buildSignInCodeText(code, CODE_VALIDITY_MIN),
+    text: buildSignInCodeText(code, CODE_VALIDITY_MIN, getUserFormatter({})),
     // A gateway expects a working URL. This one names no row, so it changes nothing.
     receiptUrl: buildReceiptUrl(config, { id: 'code', leaseCount: 0 }),
   });

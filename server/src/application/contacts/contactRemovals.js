@@ -1,16 +1,17 @@
 import {
+  buildLastContactRemovedText,
   formatIsoTime,
-  LAST_CONTACT_REMOVED_TEXT,
   parsePhoneInput,
 } from '@stillwell/domain';
 import { and, eq } from 'drizzle-orm';
 
 import { contactRemovals, contacts } from '../../db/schema.js';
+import { getUserFormatter } from '../../lib/formatter.js';
 import { updateAccount } from '../account/accounts.js';
+import { buildStoppedDelivery, saveDeliveries } from '../sms/deliveries.js';
 import { addToBlockList } from './blockList.js';
 import { listContactRows } from './contactList.js';
 import { removeContact } from './contacts.js';
-import { buildStoppedDelivery, saveDeliveries } from '../sms/deliveries.js';
 
 const removeNumber = (context, userId, phoneE164) =>
   updateAccount(context, userId, async (tx, account) => {
@@ -25,7 +26,10 @@ const removeNumber = (context, userId, phoneE164) =>
       .values({ userId, id, name, removedAt: account.now });
     if (await removeContact(tx, account, contact)) {
       await saveDeliveries(tx, [
-        buildStoppedDelivery(account, LAST_CONTACT_REMOVED_TEXT),
+        buildStoppedDelivery(
+          account,
+          buildLastContactRemovedText(getUserFormatter(account.user)),
+        ),
       ]);
     }
   });

@@ -15,10 +15,10 @@ import {
   updateAccount,
   updateConsentedAccount,
 } from '../account/accounts.js';
-import { assertNumberNotBlocked } from './blockList.js';
 import { restartMonitoring } from '../cycle/checkIns.js';
-import { hasContacts, listContactRows, listContacts } from './contactList.js';
 import { queueNotice } from '../sms/notices.js';
+import { assertNumberNotBlocked } from './blockList.js';
+import { hasContacts, listContactRows, listContacts } from './contactList.js';
 
 const parseContactNumber = ({ phoneE164, country }, { user }) =>
   parsePhoneInput(

@@ -1,20 +1,20 @@
 import {
   advanceCycle,
+  buildConsentOutdatedText,
   buildReminder,
-  CONSENT_OUTDATED_TEXT,
   enforceConsentVersion,
 } from '@stillwell/domain';
 
+import { getUserFormatter } from '../../lib/formatter.js';
 import {
   buildCycleRow,
   listAccounts,
   saveCycleRows,
 } from '../account/accounts.js';
-import { buildAlerts } from '../sms/alerts.js';
 import { listContactRows } from '../contacts/contactList.js';
+import { buildAlerts } from '../sms/alerts.js';
 import { buildStoppedDelivery, saveDeliveries } from '../sms/deliveries.js';
 import { buildEvent, saveEvents } from './events.js';
-import { getOffsetLookup } from '../../lib/timeZones.js';
 
 const planAdvance = (account, consentVersion) => {
   const { cycle, consent, settings, now } = account;
@@ -44,7 +44,12 @@ const buildWrites = ({ account, cycle, resumedAt, isAlertDue }, contacts) => {
     deliveries.push(...buildAlerts(account, ownContacts, event.id));
   }
   if (account.cycle.state !== null && cycle.state === null) {
-    deliveries.push(buildStoppedDelivery(account, CONSENT_OUTDATED_TEXT));
+    deliveries.push(
+      buildStoppedDelivery(
+        account,
+        buildConsentOutdatedText(getUserFormatter(account.user)),
+      ),
+    );
   }
   return { cycleRow: buildCycleRow(account, cycle), events, deliveries };
 };
@@ -52,7 +57,7 @@ const buildWrites = ({ account, cycle, resumedAt, isAlertDue }, contacts) => {
 // A burst queues many pushes in memory, so `account` keeps only what an event needs.
 const buildPush = ({ account: { user, now }, cycle, reminder }) => ({
   account: { user: { id: user.id }, cycle: { revision: cycle.revision }, now },
-  reminder: buildReminder(cycle, reminder, getOffsetLookup(user.timezone)),
+  reminder: buildReminder(cycle, reminder, getUserFormatter(user)),
 });
 
 /**

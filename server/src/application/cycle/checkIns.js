@@ -1,16 +1,16 @@
 import { applyCheckIn, DomainError } from '@stillwell/domain';
 
+import { isKnownTimeZone } from '../../lib/timeZones.js';
 import {
   saveCycle,
   saveTimeZone,
   serializeAccountCycle,
   updateConsentedAccount,
 } from '../account/accounts.js';
-import { closeAlerts } from '../sms/alerts.js';
-import { hasContacts } from '../contacts/contactList.js';
-import { recordEvent } from './events.js';
 import { consumeRateLimits, createDailyLimit } from '../auth/rateLimits.js';
-import { isKnownTimeZone } from '../../lib/timeZones.js';
+import { hasContacts } from '../contacts/contactList.js';
+import { closeAlerts } from '../sms/alerts.js';
+import { recordEvent } from './events.js';
 
 // Bounds the History rows written by check-ins that move no deadline.
 const MAX_STALE_CHECK_INS_PER_DAY = 1000;

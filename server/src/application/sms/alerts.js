@@ -7,15 +7,15 @@ import {
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import { deliveries } from '../../db/schema.js';
+import { getUserFormatter } from '../../lib/formatter.js';
 import { buildDelivery, saveDeliveries } from './deliveries.js';
-import { getOffsetLookup } from '../../lib/timeZones.js';
 
 /** Returns one outbox row per contact for the alert event `eventId`. */
 export const buildAlerts = (account, contacts, eventId) => {
   const text = buildAlertText(
     account.settings,
     account.cycle.lastCheckInAt,
-    getOffsetLookup(account.user.timezone),
+    getUserFormatter(account.user),
   );
   return contacts.map(({ id, name, phoneE164 }) =>
     buildDelivery(account, {
@@ -37,7 +37,7 @@ const buildRecovery = (account, alert) =>
     text: buildRecoveryText(
       account.settings,
       account.cycle.lastCheckInAt,
-      getOffsetLookup(account.user.timezone),
+      getUserFormatter(account.user),
     ),
     // Held until releaseRecoveries sees the result of the alert.
     nextAttemptAt: isRecoveryDue(alert) ? account.now : null,

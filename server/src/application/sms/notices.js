@@ -1,12 +1,13 @@
 import { assertSenderNameSet, buildNoticeText } from '@stillwell/domain';
 
-import { buildDelivery, saveDeliveries } from './deliveries.js';
+import { getUserFormatter } from '../../lib/formatter.js';
 import {
   consumeRateLimits,
   createDailyLimit,
   listSharedSmsLimits,
   lockRateLimits,
 } from '../auth/rateLimits.js';
+import { buildDelivery, saveDeliveries } from './deliveries.js';
 
 const MAX_NOTICES_PER_PAIR_PER_DAY = 3;
 const MAX_NOTICES_PER_SENDER_PER_DAY = 20;
@@ -59,7 +60,11 @@ export const queueNotice = async (tx, config, account, contact, ipAddress) => {
       kind: 'notice',
       contactId: contact.id,
       phoneE164,
-      text: buildNoticeText(settings, config.supportContact),
+      text: buildNoticeText(
+        settings,
+        config.supportContact,
+        getUserFormatter(user),
+      ),
       ...(error && { status: 'failed', nextAttemptAt: null }),
     }),
   ]);

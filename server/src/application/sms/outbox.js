@@ -8,12 +8,12 @@ import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 
 import { prepareQuery, runTransaction } from '../../db/client.js';
 import { contacts, deliveries } from '../../db/schema.js';
-import { releaseRecoveries } from './alerts.js';
 import {
   FAILED_ROW_DELAY_MS,
   processBatch,
   processRowByRow,
 } from '../../lib/batches.js';
+import { releaseRecoveries } from './alerts.js';
 import { saveDeliveries } from './deliveries.js';
 
 const claimDueDeliveries = prepareQuery(db =>

@@ -7,14 +7,14 @@ import {
 import { and, eq } from 'drizzle-orm';
 
 import { deliveries } from '../../db/schema.js';
+import { getUserFormatter } from '../../lib/formatter.js';
 import { updateConsentedAccount } from '../account/accounts.js';
-import { buildDelivery, saveDeliveries } from './deliveries.js';
 import {
   consumeRateLimits,
   createDailyLimit,
   listSharedSmsLimits,
 } from '../auth/rateLimits.js';
-import { getOffsetLookup } from '../../lib/timeZones.js';
+import { buildDelivery, saveDeliveries } from './deliveries.js';
 
 const MAX_TESTS_PER_DAY = 5;
 
@@ -38,7 +38,7 @@ export const queueTestSms = (context, userId, ipAddress) =>
       text: buildTestText(
         settings,
         cycle.lastCheckInAt ?? now,
-        getOffsetLookup(user.timezone),
+        getUserFormatter(user),
       ),
     });
     await saveDeliveries(tx, [delivery]);

@@ -1,5 +1,7 @@
 import { CALLING_CODES_BY_COUNTRY } from '@stillwell/domain';
 
+import { createFormatter } from './formatter.js';
+
 const DEFAULT_COUNTRY = 'US';
 
 const getLocaleOptions = () => new Intl.DateTimeFormat().resolvedOptions();
@@ -8,6 +10,10 @@ export const getDeviceTimeZone = () => getLocaleOptions().timeZone;
 
 export const getDeviceUtcOffsetMin = time =>
   -new Date(time).getTimezoneOffset();
+
+export const deviceFormatter = createFormatter({
+  getUtcOffsetMin: getDeviceUtcOffsetMin,
+});
 
 export const getDeviceCountry = () =>
   getLocaleOptions()

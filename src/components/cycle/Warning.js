@@ -1,7 +1,7 @@
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import ActionButton from '../forms/ActionButton.js';
-import AppText from './AppText.js';
-import Card from './Card.js';
+import AppText from '../ui/AppText.js';
+import Card from '../ui/Card.js';
 
 /** Names a problem, with the one button that fixes it where there is one. */
 const Warning = ({ text, fixLabel, onFix }) => {

@@ -1,0 +1,118 @@
+import { createIntl, createIntlCache, defineMessages } from '@formatjs/intl';
+import {
+  getLocalDayIndex,
+  HOUR_MS,
+  MINUTE_MS,
+  toWallTime,
+} from '@stillwell/domain';
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+import { DEFAULT_LANGUAGE, LANGUAGES, resolveLanguage } from './languages.js';
+
+dayjs.extend(utc);
+
+const MESSAGES = defineMessages({
+  clockTime: {
+    id: 'time.clockTime',
+    defaultMessage:
+      '{relativeDay, select, today {{time}} yesterday {{time} yesterday} tomorrow {{time} tomorrow} other {{time} on {day}}}',
+    description:
+      'The value of {time} in other messages, where it follows "at", "by", "before" or "until".',
+  },
+  day: {
+    id: 'time.day',
+    defaultMessage:
+      '{relativeDay, select, today {Today} yesterday {Yesterday} tomorrow {Tomorrow} other {{day}}}',
+    description: 'A heading above the events of one day.',
+  },
+});
+
+const RELATIVE_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+const intlCache = createIntlCache();
+
+const formatUtcOffset = utcOffsetMin => {
+  if (utcOffsetMin === 0) {
+    return 'UTC';
+  }
+  const magnitude = dayjs.utc(Math.abs(utcOffsetMin) * MINUTE_MS);
+  const pattern = utcOffsetMin % 60 === 0 ? 'H' : 'H:mm';
+  return `UTC${utcOffsetMin > 0 ? '+' : '-'}${magnitude.format(pattern)}`;
+};
+
+/**
+ * Returns the formatter for one reader.
+ * - `locale` is a BCP 47 tag; an unsupported one gives English.
+ * - `hourCycle` is h12 or h23, and defaults to the language's own.
+ * - `getUtcOffsetMin(time)` is the reader's time zone.
+ * - `isNonBreaking` joins the parts of a time with U+00A0, which GSM-7 lacks.
+ * - `onError` receives a missing or malformed translation, after which
+ *   formatMessage returns the English text. It never throws.
+ */
+export const createFormatter = ({
+  locale,
+  hourCycle,
+  getUtcOffsetMin,
+  isNonBreaking = false,
+  onError = console.error,
+}) => {
+  const language = resolveLanguage([locale ?? DEFAULT_LANGUAGE]);
+  const { getCatalog, dayjsLocale, defaultHourCycle, patterns } =
+    LANGUAGES[language];
+  const { formatMessage } = createIntl(
+    {
+      locale: language,
+      defaultLocale: DEFAULT_LANGUAGE,
+      messages: getCatalog(),
+      onError,
+    },
+    intlCache,
+  );
+  const timePattern = patterns[hourCycle ?? defaultHourCycle].replace(
+    ' ',
+    isNonBreaking ? '\u00a0' : ' ',
+  );
+
+  const formatWallTime = (wallTime, pattern) =>
+    dayjs.utc(wallTime).locale(dayjsLocale).format(pattern);
+  const formatLocalTime = (time, pattern) =>
+    formatWallTime(toWallTime(time, getUtcOffsetMin), pattern);
+  const getRelativeDay = (time, now) =>
+    RELATIVE_DAYS[
+      getLocalDayIndex(time, getUtcOffsetMin) -
+        getLocalDayIndex(now, getUtcOffsetMin)
+    ] ?? 'other';
+
+  return {
+    language,
+    getUtcOffsetMin,
+    formatMessage,
+    /** Returns yesterday, today, tomorrow or other, for an ICU select. */
+    getRelativeDay,
+    /** "9:05 PM" */
+    formatTimeOfDay: time => formatLocalTime(time, timePattern),
+    /** "10:00 PM" for the `hour` 22. */
+    formatHour: hour => formatWallTime(hour * HOUR_MS, timePattern),
+    /** "9:05 PM", "9:05 PM tomorrow" or "9:05 PM on Sat, Jan 9" */
+    formatClockTime: (time, now) =>
+      formatMessage(MESSAGES.clockTime, {
+        relativeDay: getRelativeDay(time, now),
+        time: formatLocalTime(time, timePattern),
+        day: formatLocalTime(time, patterns.shortDay),
+      }),
+    /** "Today", "Yesterday" or "Saturday, January 9" */
+    formatDay: (time, now) =>
+      formatMessage(MESSAGES.day, {
+        relativeDay: getRelativeDay(time, now),
+        day: formatLocalTime(time, patterns.longDay),
+      }),
+    /** "Saturday" */
+    formatWeekday: time => formatLocalTime(time, 'dddd'),
+    /** "January 9, 2027" */
+    formatDate: time => formatLocalTime(time, patterns.date),
+    /** "Jan 7, 9:05 PM UTC+9", for a reader in any zone. */
+    formatZonedTime: time =>
+      `${formatLocalTime(time, patterns.smsDatePrefix + timePattern)} ${formatUtcOffset(getUtcOffsetMin(time))}`,
+  };
+};

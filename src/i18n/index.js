@@ -1,0 +1,3 @@
+// The part of this directory that the server shares with the app.
+export * from './formatter.js';
+export * from './languages.js';
