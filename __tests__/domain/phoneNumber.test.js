@@ -1,6 +1,6 @@
 import {
   CALLING_CODES_BY_COUNTRY,
-  describePhoneNumber,
+  getPhoneNumberDetails,
   parsePhoneInput,
 } from '@stillwell/domain';
 import fc from 'fast-check';
@@ -64,9 +64,9 @@ describe('parsePhoneInput', () => {
   });
 });
 
-describe('describePhoneNumber', () => {
+describe('getPhoneNumberDetails', () => {
   test('formats and masks a number', () => {
-    expect(describePhoneNumber('+447400123456')).toMatchObject({
+    expect(getPhoneNumberDetails('+447400123456')).toMatchObject({
       formattedNumber: '+44 7400 123456',
       maskedNumber: '+44 ••• 3456',
     });
@@ -79,7 +79,7 @@ describe('describePhoneNumber', () => {
     ['an unassigned range', '+15551234567', 'US', true],
     ['a number of no country', '+80012345678', null, true],
   ])('classifies %s', (_, phoneE164, country, mayNotReceiveTexts) => {
-    expect(describePhoneNumber(phoneE164)).toMatchObject({
+    expect(getPhoneNumberDetails(phoneE164)).toMatchObject({
       country,
       mayNotReceiveTexts,
     });

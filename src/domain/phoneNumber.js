@@ -93,7 +93,7 @@ export const parsePhoneInput = (input, defaultCountry) => {
 };
 
 /** Returns the display forms, country and SMS capability of `phoneE164`. */
-export const describePhoneNumber = phoneE164 => {
+export const getPhoneNumberDetails = phoneE164 => {
   const number = parsePhoneNumberFromString(phoneE164);
   const visibleDigits = number.nationalNumber.slice(-VISIBLE_DIGIT_COUNT);
   return {
@@ -103,3 +103,5 @@ export const describePhoneNumber = phoneE164 => {
     mayNotReceiveTexts: !MOBILE_TYPES.includes(number.getType()),
   };
 };
+
+export const describePhoneNumber = getPhoneNumberDetails;

@@ -1,4 +1,10 @@
-import { boolean, index, mysqlTable } from 'drizzle-orm/mysql-core';
+import {
+  boolean,
+  index,
+  mysqlEnum,
+  mysqlTable,
+  smallint,
+} from 'drizzle-orm/mysql-core';
 
 import { ascii, epochMs, phoneNumber, uuid } from './columns.js';
 
@@ -13,9 +19,14 @@ export const users = mysqlTable(
     deletionRequestedAt: epochMs(),
     eraseAt: epochMs(),
     nextPurgeAt: epochMs().notNull(),
+    utcOffsetMin: smallint(),
+    locale: ascii(64),
+    hourCycle: mysqlEnum(['h12', 'h23']),
+    // The latest use by any device, including those signed out since.
+    lastUsedAt: epochMs(),
   },
   table => [
-    index('users_erase').on(table.eraseAt),
+    index('users_erase').on(table.eraseAt, table.lastUsedAt),
     index('users_next_purge').on(table.nextPurgeAt),
   ],
 );
