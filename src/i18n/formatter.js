@@ -86,6 +86,7 @@ export const createFormatter = ({
 
   return {
     language,
+    hourCycle: hourCycle ?? defaultHourCycle,
     getUtcOffsetMin,
     formatMessage,
     /** Returns yesterday, today, tomorrow or other, for an ICU select. */
