@@ -1,3 +1,5 @@
+import './src/adapters/intlPolyfills.js';
+
 import { useEffect } from 'react';
 import { AppRegistry } from 'react-native';
 
@@ -15,7 +17,11 @@ import {
 } from './src/adapters/backgroundSync.js';
 import { getApiUrl } from './src/adapters/buildSettings.js';
 import { createClock } from './src/adapters/clock.js';
+import { createHaptics } from './src/adapters/haptics.js';
 import { createKeychain } from './src/adapters/keychain.js';
+import { createLinking } from './src/adapters/linking.js';
+import { createLocale } from './src/adapters/locale.js';
+import { createLogger } from './src/adapters/logger.js';
 import { createNetwork } from './src/adapters/network.js';
 import { Pager } from './src/adapters/Pager.js';
 import { createPushGateway } from './src/adapters/pushGateway.js';
@@ -35,7 +41,11 @@ const adapters = {
   appState: createAppState(),
   backgroundSync: { requestBackgroundExecution },
   clock: createClock(),
+  haptics: createHaptics(),
   keychain: createKeychain(),
+  linking: createLinking(),
+  locale: createLocale(),
+  logger: createLogger(),
   network: createNetwork(),
   Pager,
   pushGateway: createPushGateway({ apiClient }),
@@ -54,7 +64,9 @@ const isQueueEmpty = () =>
 
 const Root = () => {
   useEffect(() => {
-    scheduleBackgroundFetch(runSync);
+    scheduleBackgroundFetch(runSync).catch(error =>
+      adapters.logger.logError(error, 'scheduleBackgroundFetch'),
+    );
   }, []);
   return <App store={store} adapters={adapters} />;
 };

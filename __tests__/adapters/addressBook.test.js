@@ -34,7 +34,7 @@ test('lists the people who have a number, sorted by the best available name', as
     { recordID: '4', givenName: '', company: 'Care Home', phoneNumbers },
     { recordID: '5', givenName: null, phoneNumbers },
   ]);
-  expect(await loadAddressBook().listPeople()).toEqual([
+  expect(await loadAddressBook().listDeviceContacts()).toEqual([
     { id: '5', name: '010-2345-6789', phoneNumbers },
     { id: '4', name: 'Care Home', phoneNumbers },
     { id: '2', name: 'Dr Lee', phoneNumbers },

@@ -1,5 +1,6 @@
 import { createApiClient } from '../../src/adapters/apiClient.js';
 import { createFakeAddressBook } from './addressBook.js';
+import { createFakeLocale } from './locale.js';
 import { createFakePushGateway } from './PushGateway/device.js';
 import { createFakeWidget } from './widget.js';
 
@@ -8,6 +9,8 @@ export const createFakeAdapters = (device, { clock, fetch, ...apiOptions }) => {
   const { getState, setState, subscribe } = device;
   const subscribeToKey = (key, listener) =>
     subscribe(changes => key in changes && listener(changes[key]));
+  const appendEntry = (key, entry) =>
+    setState({ [key]: [...getState()[key], entry] });
   const apiClient = createApiClient({
     ...apiOptions,
     fetch: (url, options) =>
@@ -20,7 +23,8 @@ export const createFakeAdapters = (device, { clock, fetch, ...apiOptions }) => {
     apiClient,
     clock,
     addressBook: createFakeAddressBook(device),
-    pushGateway: createFakePushGateway(device, apiClient),
+    locale: createFakeLocale(device),
+    pushGateway: createFakePushGateway(device, apiClient, clock),
     widget: createFakeWidget(device, apiClient, clock),
     // The simulated phone never suspends the app.
     backgroundSync: { requestBackgroundExecution: () => {} },
@@ -48,6 +52,18 @@ export const createFakeAdapters = (device, { clock, fetch, ...apiOptions }) => {
       getItem: async key => getState().storedItems[key] ?? null,
       setItem: async (key, value) =>
         setState({ storedItems: { ...getState().storedItems, [key]: value } }),
+    },
+    haptics: {
+      vibrate: () =>
+        setState({ vibrationCount: getState().vibrationCount + 1 }),
+    },
+    linking: {
+      openUrl: async url => appendEntry('openedUrls', url),
+      dialNumber: async phoneE164 => appendEntry('dialedNumbers', phoneE164),
+    },
+    logger: {
+      logError: (error, context) =>
+        appendEntry('loggedErrors', { context, message: error.message }),
     },
     shareSheet: { shareText: async sharedText => setState({ sharedText }) },
   };

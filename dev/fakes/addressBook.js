@@ -9,7 +9,7 @@ const NUMBERS_BY_NAME = {
 
 export const createFakeAddressBook = ({ getState }) => ({
   requestPermission: async () => getState().isContactsPermissionGranted,
-  listPeople: async () =>
+  listDeviceContacts: async () =>
     Object.entries(NUMBERS_BY_NAME).map(([name, numbers]) => ({
       id: name,
       name,

@@ -5,17 +5,28 @@ const INITIAL_STATE = {
   isOnline: true,
   isAppActive: true,
   isTextLarge: false,
+  // These three follow the host while they are null.
+  timeZone: null,
+  locale: null,
+  hourCycle: null,
   isContactsPermissionGranted: true,
   isPermissionGranted: true,
   isChannelEnabled: true,
+  isAudible: true,
   isExactAlarmAllowed: true,
+  isBackgroundAllowed: true,
   isBatteryUnrestricted: true,
+  notificationLabels: null,
   scheduledReminders: [],
   displayedNotifications: [],
   widgetToken: null,
   widgetSnapshot: null,
   widgetOperations: [],
   sharedText: null,
+  dialedNumbers: [],
+  openedUrls: [],
+  vibrationCount: 0,
+  loggedErrors: [],
 };
 
 /** The observable state of the simulated phone, which outlives the app. */

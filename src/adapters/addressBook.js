@@ -31,10 +31,13 @@ const convertContact = contact => ({
   })),
 });
 
-const listPeople = async () =>
+const listDeviceContacts = async () =>
   (await Contacts.getAllWithoutPhotos())
     .filter(({ phoneNumbers }) => phoneNumbers.length > 0)
     .map(convertContact)
     .sort((first, second) => first.name.localeCompare(second.name));
 
-export const createAddressBook = () => ({ requestPermission, listPeople });
+export const createAddressBook = () => ({
+  requestPermission,
+  listDeviceContacts,
+});

@@ -24,25 +24,20 @@ export const registerBackgroundFetchTask = runSync =>
   );
 
 /**
- * Asks the OS to call `runSync` periodically. Must not be called from a headless
- * task: on Android it reschedules the job, which ends the running task.
+ * Asks the OS to call `runSync` periodically. Rejects while iOS has Background App
+ * Refresh off. Must not be called from a headless task: on Android it reschedules
+ * the job, which ends the running task.
  */
-export const scheduleBackgroundFetch = async runSync => {
-  try {
-    await BackgroundFetch.configure(
-      {
-        minimumFetchInterval: FETCH_INTERVAL_MIN,
-        enableHeadless: true,
-        startOnBoot: true,
-        stopOnTerminate: false,
-      },
-      Platform.OS === 'android'
-        ? delegateTaskToWorker
-        : taskId => runTask(taskId, runSync),
-      finishTask,
-    );
-  } catch (error) {
-    // iOS rejects while Background App Refresh is off. No alert depends on it.
-    console.warn('BackgroundFetch.configure failed:', error.message);
-  }
-};
+export const scheduleBackgroundFetch = runSync =>
+  BackgroundFetch.configure(
+    {
+      minimumFetchInterval: FETCH_INTERVAL_MIN,
+      enableHeadless: true,
+      startOnBoot: true,
+      stopOnTerminate: false,
+    },
+    Platform.OS === 'android'
+      ? delegateTaskToWorker
+      : taskId => runTask(taskId, runSync),
+    finishTask,
+  );

@@ -1,4 +1,4 @@
-import { AppRegistry, NativeModules } from 'react-native';
+import { AppRegistry, NativeModules, Platform } from 'react-native';
 
 const SYNC_TASK_NAME = 'StillwellSync';
 
@@ -8,6 +8,11 @@ const SYNC_TASK_NAME = 'StillwellSync';
  */
 export const requestBackgroundExecution = () =>
   NativeModules.StillwellBackgroundSync.requestExecution();
+
+/** Resolves to whether Android's "Restricted" battery use defers alarms and jobs. */
+export const isBackgroundRestricted = async () =>
+  Platform.OS === 'android' &&
+  NativeModules.StillwellBackgroundSync.isRestricted();
 
 /** Registers the headless task that Android's SyncWorker starts. */
 export const registerSyncTask = (runSync, isQueueEmpty) =>

@@ -1,15 +1,11 @@
-// The category and action ids are shared with the server's APNs payload and
-// with the reminders that the iOS widget schedules.
-const CHECK_IN_ACTION = { id: 'checkIn', title: "I'm OK" };
-const SNOOZE_ACTION = { id: 'snooze', title: 'Snooze 1 hour' };
-const CHECK_IN_CATEGORY = { id: 'checkIn', actions: [CHECK_IN_ACTION] };
-const SNOOZE_CATEGORY = {
-  id: 'checkInOrSnooze',
-  actions: [CHECK_IN_ACTION, SNOOZE_ACTION],
-};
-
-export const CATEGORIES = [CHECK_IN_CATEGORY, SNOOZE_CATEGORY];
 export const CHANNEL_ID = 'reminders';
+export const ERROR_NOTIFICATION_ID = 'error';
+
+// The server's APNs payload and the iOS widget's reminders use these category ids.
+export const ACTION_IDS_BY_CATEGORY = {
+  checkIn: ['checkIn'],
+  checkInOrSnooze: ['checkIn', 'snooze'],
+};
 
 const ANDROID_OPTIONS = {
   channelId: CHANNEL_ID,
@@ -18,29 +14,46 @@ const ANDROID_OPTIONS = {
 };
 const IOS_OPTIONS = { sound: 'default', interruptionLevel: 'timeSensitive' };
 
-export const buildReminderNotification = reminder => {
-  const category = reminder.snoozeAllowed ? SNOOZE_CATEGORY : CHECK_IN_CATEGORY;
-  return {
-    id: reminder.id,
-    title: reminder.title,
-    body: reminder.body,
-    data: { kind: reminder.kind, reminder: JSON.stringify(reminder) },
-    android: {
-      ...ANDROID_OPTIONS,
-      actions: category.actions.map(({ id, title }) => ({
-        title,
-        pressAction: { id },
-      })),
-    },
-    ios: { ...IOS_OPTIONS, categoryId: category.id },
-  };
-};
+export const getCategoryId = ({ snoozeAllowed }) =>
+  snoozeAllowed ? 'checkInOrSnooze' : 'checkIn';
+
+export const buildCategories = labels =>
+  Object.entries(ACTION_IDS_BY_CATEGORY).map(([categoryId, actionIds]) => ({
+    id: categoryId,
+    actions: actionIds.map(id => ({ id, title: labels[id] })),
+  }));
+
+export const buildReminderNotification = (reminder, labels) => ({
+  id: reminder.id,
+  title: reminder.title,
+  body: reminder.body,
+  data: { kind: reminder.kind, reminder: JSON.stringify(reminder) },
+  android: {
+    ...ANDROID_OPTIONS,
+    // By default an action removes the reminder before JavaScript has started.
+    autoCancel: false,
+    actions: ACTION_IDS_BY_CATEGORY[getCategoryId(reminder)].map(id => ({
+      title: labels[id],
+      pressAction: { id },
+    })),
+  },
+  ios: { ...IOS_OPTIONS, categoryId: getCategoryId(reminder) },
+});
 
 export const parseReminderNotification = ({ data }) =>
   JSON.parse(data.reminder);
 
-export const buildNoticeNotification = ({ title, body }) => ({
-  id: 'notice',
+/** Copies an iOS notification for display with no sound or banner. */
+export const buildPassiveNotification = ({ id, title, body, data, ios }) => ({
+  id,
+  title,
+  body,
+  data,
+  ios: { categoryId: ios.categoryId, interruptionLevel: 'passive' },
+});
+
+export const buildErrorNotification = ({ title, body }) => ({
+  id: ERROR_NOTIFICATION_ID,
   title,
   body,
   android: ANDROID_OPTIONS,

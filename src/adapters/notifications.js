@@ -1,16 +1,12 @@
-// The only file that imports Notifee.
 import notifee, {
   AlarmType,
   AndroidImportance,
-  AndroidNotificationSetting,
   AndroidStyle,
-  AuthorizationStatus,
   EventType,
   TriggerType,
 } from '@notifee/react-native';
-import { Linking, Platform } from 'react-native';
 
-import { CATEGORIES, CHANNEL_ID } from './notificationContent.js';
+import { buildCategories, CHANNEL_ID } from './notificationContent.js';
 
 // Notifee throws for a timestamp that has passed by the time it is validated.
 const MIN_TRIGGER_DELAY_MS = 2000;
@@ -21,19 +17,6 @@ const REMINDER_EVENT_TYPES = [
   EventType.ACTION_PRESS,
 ];
 
-const SETTINGS_OPENERS = {
-  permission: () =>
-    Platform.OS === 'ios'
-      ? Linking.openSettings()
-      : notifee.openNotificationSettings(),
-  channel: () => notifee.openNotificationSettings(CHANNEL_ID),
-  exactAlarm: () => notifee.openAlarmPermissionSettings(),
-  battery: () => notifee.openBatteryOptimizationSettings(),
-};
-
-const isAuthorized = ({ authorizationStatus }) =>
-  authorizationStatus === AuthorizationStatus.AUTHORIZED;
-
 // Without this style, Android truncates the body, which ends with the alert time.
 const addBigTextStyle = notification => ({
   ...notification,
@@ -43,23 +26,35 @@ const addBigTextStyle = notification => ({
   },
 });
 
-/** Creates the Android channel and the iOS categories. Idempotent. */
-export const registerNotificationTypes = () =>
+/** Creates or relabels the Android channel and the iOS categories. */
+export const registerNotificationTypes = labels =>
   Promise.all([
     notifee.createChannel({
       id: CHANNEL_ID,
-      name: 'Check-in reminders',
+      name: labels.channelName,
       importance: AndroidImportance.HIGH,
       sound: 'default',
     }),
-    notifee.setNotificationCategories(CATEGORIES),
+    notifee.setNotificationCategories(buildCategories(labels)),
   ]);
 
 export const displayNotification = notification =>
   notifee.displayNotification(addBigTextStyle(notification));
 
-export const dismissNotifications = () =>
-  notifee.cancelDisplayedNotifications();
+export const listDisplayedNotifications = async () =>
+  (await notifee.getDisplayedNotifications())
+    // Android also lists its own group summary, which has no title.
+    .filter(({ notification }) => notification.title)
+    .map(({ id, notification: { title, body, data } }) => ({
+      id,
+      kind: data?.kind ?? null,
+      title,
+      body,
+    }));
+
+/** Removes the displayed notifications with `ids`, or all if it is undefined. */
+export const dismissNotifications = ids =>
+  notifee.cancelDisplayedNotifications(ids);
 
 /** Creates a trigger, or replaces the one with the same `notification.id`. */
 export const createTrigger = (notification, at, isExact) =>
@@ -83,34 +78,19 @@ export const listTriggerNotifications = async () =>
 
 export const cancelTriggers = ids => notifee.cancelTriggerNotifications(ids);
 
+/** Calls `handler` with the notification and the pressed action's id, or null. */
 export const subscribeToReminders = handler => {
-  const handleEvent = async ({ type, detail }) => {
-    const kind = detail.notification?.data?.kind;
-    if (kind && REMINDER_EVENT_TYPES.includes(type)) {
-      const isAction = type === EventType.ACTION_PRESS;
-      await handler({ kind, action: isAction ? detail.pressAction.id : null });
+  const handleEvent = async ({
+    type,
+    detail: { notification, pressAction },
+  }) => {
+    if (notification?.data?.kind && REMINDER_EVENT_TYPES.includes(type)) {
+      await handler(
+        notification,
+        type === EventType.ACTION_PRESS ? pressAction.id : null,
+      );
     }
   };
   notifee.onBackgroundEvent(handleEvent);
   return notifee.onForegroundEvent(handleEvent);
 };
-
-export const getPermissions = async () => {
-  const [settings, isChannelBlocked, isBatteryOptimized] = await Promise.all([
-    notifee.getNotificationSettings(),
-    notifee.isChannelBlocked(CHANNEL_ID),
-    notifee.isBatteryOptimizationEnabled(),
-  ]);
-  return {
-    isPermissionGranted: isAuthorized(settings),
-    isChannelEnabled: !isChannelBlocked,
-    isExactAlarmAllowed:
-      settings.android.alarm !== AndroidNotificationSetting.DISABLED,
-    isBatteryUnrestricted: !isBatteryOptimized,
-  };
-};
-
-export const requestPermission = async () =>
-  isAuthorized(await notifee.requestPermission());
-
-export const openSettings = settingName => SETTINGS_OPENERS[settingName]();

@@ -8,11 +8,10 @@ import {
   cancelTriggers,
   createTrigger,
   displayNotification,
-  getPermissions,
   listTriggerIds,
   listTriggerNotifications,
-  registerNotificationTypes,
 } from './notifications.js';
+import { getNotificationSettings } from './notificationSettings.js';
 
 // `at` includes the server's clock offset, which varies from sync to sync.
 const TIME_TOLERANCE_MS = MINUTE_MS;
@@ -43,21 +42,21 @@ const findOverdueReminder = async futureReminders => {
 };
 
 /** Replaces all scheduled reminders. Calls must not overlap. */
-export const replaceReminders = async reminders => {
+export const replaceReminders = async (reminders, labels) => {
   const futureReminders = reminders.filter(({ at }) => at > Date.now());
-  await registerNotificationTypes();
-
   const overdueReminder = await findOverdueReminder(futureReminders);
   if (overdueReminder) {
-    await displayNotification(buildReminderNotification(overdueReminder));
+    await displayNotification(
+      buildReminderNotification(overdueReminder, labels),
+    );
   }
 
   // Notifee drops an exact alarm without an error when the permission is missing,
   // and can list a trigger that has no alarm, so each trigger is always recreated.
-  const { isExactAlarmAllowed } = await getPermissions();
+  const { isExactAlarmAllowed } = await getNotificationSettings();
   for (const reminder of futureReminders) {
     await createTrigger(
-      buildReminderNotification(reminder),
+      buildReminderNotification(reminder, labels),
       reminder.at,
       isExactAlarmAllowed,
     );

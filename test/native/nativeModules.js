@@ -83,11 +83,19 @@ const createNativeModules = platform => ({
     }),
   },
   RNKeychainManager: createKeychainModule(),
+  RNLocalize: {
+    getCountry: jest.fn(() => 'US'),
+    getLocales: jest.fn(() => [{ languageTag: 'en-US' }]),
+    getTimeZone: jest.fn(() => 'UTC'),
+    uses24HourClock: jest.fn(() => false),
+  },
   StillwellBackgroundSync: {
+    isRestricted: jest.fn().mockResolvedValue(false),
     requestExecution: jest.fn(),
     reportQueueState: jest.fn().mockResolvedValue(null),
   },
   StillwellBuildSettings: { getConstants: () => ({ apiUrl: API_URL }) },
+  StillwellTimeZone: { getUtcOffsetMin: jest.fn(() => 0) },
   StillwellWidget: createWidgetModule(),
 });
 

@@ -1,18 +1,28 @@
+const DISPLAYED_TYPE = 1;
+
 /** Mocks Notifee's native module, so that its JavaScript validation still runs. */
 export const createNotifeeModule = () => {
   const triggers = new Map();
   const displayed = new Map();
   const settings = { authorizationStatus: 1, android: { alarm: 1 }, ios: {} };
-  const cancelTriggers = async ids => ids.forEach(id => triggers.delete(id));
+  const channel = {
+    blocked: false,
+    importance: 4,
+    soundURI: 'content://sound',
+  };
+  const deleteEntries = async (map, ids) => ids.forEach(id => map.delete(id));
 
   return {
     triggers,
     displayed,
     settings,
+    channel,
     ANDROID_API_LEVEL: 36,
-    cancelAllNotificationsWithIds: cancelTriggers,
+    cancelAllNotificationsWithIds: (ids, type) =>
+      deleteEntries(type === DISPLAYED_TYPE ? displayed : triggers, ids),
     cancelDisplayedNotifications: async () => displayed.clear(),
-    cancelTriggerNotificationsWithIds: cancelTriggers,
+    cancelDisplayedNotificationsWithIds: ids => deleteEntries(displayed, ids),
+    cancelTriggerNotificationsWithIds: ids => deleteEntries(triggers, ids),
     createChannel: jest.fn().mockResolvedValue(),
     createTriggerNotification: jest.fn(async (notification, trigger) => {
       triggers.set(notification.id, { notification, trigger });
@@ -20,11 +30,13 @@ export const createNotifeeModule = () => {
     displayNotification: async notification => {
       displayed.set(notification.id, notification);
     },
+    getChannel: async () => channel,
+    getDisplayedNotifications: async () =>
+      [...displayed].map(([id, notification]) => ({ id, notification })),
     getNotificationSettings: async () => settings,
     getTriggerNotificationIds: async () => [...triggers.keys()],
     getTriggerNotifications: async () => [...triggers.values()],
     isBatteryOptimizationEnabled: jest.fn().mockResolvedValue(false),
-    isChannelBlocked: jest.fn().mockResolvedValue(false),
     openAlarmPermissionSettings: jest.fn(),
     openBatteryOptimizationSettings: jest.fn(),
     openNotificationSettings: jest.fn(),

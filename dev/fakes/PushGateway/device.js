@@ -1,59 +1,105 @@
+import { ERROR_NOTIFICATION_ID } from '../../../src/adapters/notificationContent.js';
+
 export const FAKE_DEVICE_TOKEN = 'preview-device';
 
-const STATUS_KEYS_BY_PAGE = {
+const STATUS_KEYS_BY_SETTING = {
   permission: 'isPermissionGranted',
   channel: 'isChannelEnabled',
+  sound: 'isAudible',
   exactAlarm: 'isExactAlarmAllowed',
+  background: 'isBackgroundAllowed',
   battery: 'isBatteryUnrestricted',
 };
 
 /** The app's PushGateway: keeps a queue of reminders and fires them on demand. */
-export const createFakePushGateway = ({ getState, setState }, apiClient) => {
-  let handleReminder = null;
+export const createFakePushGateway = (
+  { getState, setState },
+  apiClient,
+  clock,
+) => {
+  let reminderHandler = null;
+
+  const emitEvent = ({ id, kind }, action) =>
+    reminderHandler({ id, kind, action });
+
+  const canDisplay = () =>
+    getState().isPermissionGranted && getState().isChannelEnabled;
+
+  const listDisplayedExcept = ids =>
+    getState().displayedNotifications.filter(({ id }) => !ids.includes(id));
 
   const displayNotification = notification => {
-    const { displayedNotifications, isPermissionGranted, isChannelEnabled } =
-      getState();
-    if (isPermissionGranted && isChannelEnabled) {
-      const others = displayedNotifications.filter(
-        ({ id }) => id !== notification.id,
-      );
-      setState({ displayedNotifications: [notification, ...others] });
+    if (canDisplay()) {
+      setState({
+        displayedNotifications: [
+          notification,
+          ...listDisplayedExcept([notification.id]),
+        ],
+      });
     }
   };
 
   return {
-    registerDevice: token =>
-      apiClient.sendRequest({
-        method: 'PUT',
-        path: '/push-token',
-        token,
-        body: { deviceToken: FAKE_DEVICE_TOKEN },
-      }),
+    registerDevice: async signInToken => {
+      if (getState().isPermissionGranted) {
+        await apiClient.sendRequest({
+          method: 'PUT',
+          path: '/push-token',
+          token: signInToken,
+          body: { deviceToken: FAKE_DEVICE_TOKEN },
+        });
+      }
+    },
     unregister: async () =>
       setState({ scheduledReminders: [], displayedNotifications: [] }),
     onReminder: handler => {
-      handleReminder = handler;
+      reminderHandler = handler;
     },
-    scheduleReminders: async scheduledReminders =>
-      setState({ scheduledReminders }),
+    scheduleReminders: async (reminders, notificationLabels) =>
+      setState({
+        notificationLabels,
+        scheduledReminders: reminders.filter(({ at }) => at > clock.now()),
+      }),
+    showErrorNotification: async ({ title, body }) =>
+      displayNotification({
+        id: ERROR_NOTIFICATION_ID,
+        kind: null,
+        title,
+        body,
+      }),
+    listDisplayedNotifications: async () =>
+      getState().displayedNotifications.map(({ id, kind, title, body }) => ({
+        id,
+        kind,
+        title,
+        body,
+      })),
+    dismissNotifications: async ids =>
+      setState({ displayedNotifications: listDisplayedExcept(ids) }),
     dismissReminders: async () => setState({ displayedNotifications: [] }),
     showNotice: async notice =>
       displayNotification({ id: 'notice', ...notice }),
     getStatus: async () => ({
       ...Object.fromEntries(
-        Object.values(STATUS_KEYS_BY_PAGE).map(key => [key, getState()[key]]),
+        Object.values(STATUS_KEYS_BY_SETTING).map(key => [
+          key,
+          getState()[key],
+        ]),
       ),
+      isAudible: canDisplay() && getState().isAudible,
       scheduledIds: getState().scheduledReminders.map(({ id }) => id),
     }),
     requestPermission: async () => getState().isPermissionGranted,
-    // Acts as a user who switches the setting on and returns to the app.
-    openSettings: async page =>
-      setState({ [STATUS_KEYS_BY_PAGE[page]]: true, isAppActive: true }),
+    // Simulates a user who enables the setting and returns to the app.
+    openSettings: async settingName =>
+      setState({
+        [STATUS_KEYS_BY_SETTING[settingName]]: true,
+        isAppActive: true,
+      }),
 
     /** Displays the server's `pushes` and the scheduled reminders due by `now`. */
     deliverReminders: async (now, pushes) => {
-      const { scheduledReminders } = getState();
+      const { scheduledReminders, isAppActive } = getState();
       const dueReminders = [
         ...pushes,
         ...scheduledReminders.filter(({ at }) => at <= now),
@@ -65,15 +111,11 @@ export const createFakePushGateway = ({ getState, setState }, apiClient) => {
         scheduledReminders: scheduledReminders.filter(({ at }) => at > now),
       });
       dueReminders.forEach(displayNotification);
-      await handleReminder({ kind: dueReminders.at(-1).kind, action: null });
+      // iOS reports a delivery only to an app in the foreground.
+      if (isAppActive && canDisplay()) {
+        await emitEvent(dueReminders.at(-1), null);
+      }
     },
-    pressAction: (notification, action) => {
-      setState({
-        displayedNotifications: getState().displayedNotifications.filter(
-          ({ id }) => id !== notification.id,
-        ),
-      });
-      return handleReminder({ kind: notification.kind, action });
-    },
+    pressAction: emitEvent,
   };
 };

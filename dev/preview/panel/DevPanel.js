@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
+import ActivitySection from './ActivitySection.js';
 import ClockSection from './ClockSection.js';
 import DeviceSection from './DeviceSection.js';
 import InboxSection from './InboxSection.js';
@@ -15,6 +16,7 @@ const SECTIONS = [
   ServerSection,
   WidgetSection,
   NotificationSection,
+  ActivitySection,
   InboxSection,
 ];
 

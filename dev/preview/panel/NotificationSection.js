@@ -1,3 +1,7 @@
+import {
+  ACTION_IDS_BY_CATEGORY,
+  getCategoryId,
+} from '../../../src/adapters/notificationContent.js';
 import { CommandButton, Section } from './controls.js';
 
 const NotificationSection = ({ adapters: { pushGateway }, state }) => (
@@ -8,18 +12,17 @@ const NotificationSection = ({ adapters: { pushGateway }, state }) => (
         <li key={notification.id}>
           <strong>{notification.title}</strong>
           <p>{notification.body}</p>
-          {notification.kind && (
-            <CommandButton
-              label="I'm OK"
-              action={() => pushGateway.pressAction(notification, 'checkIn')}
-            />
-          )}
-          {notification.snoozeAllowed && (
-            <CommandButton
-              label="Snooze 1 hour"
-              action={() => pushGateway.pressAction(notification, 'snooze')}
-            />
-          )}
+          {notification.kind &&
+            state.notificationLabels &&
+            ACTION_IDS_BY_CATEGORY[getCategoryId(notification)].map(
+              actionId => (
+                <CommandButton
+                  key={actionId}
+                  label={state.notificationLabels[actionId]}
+                  action={() => pushGateway.pressAction(notification, actionId)}
+                />
+              ),
+            )}
         </li>
       ))}
     </ul>

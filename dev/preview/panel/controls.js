@@ -37,3 +37,20 @@ export const Checkbox = ({ label, isChecked, onChange }) => (
     {label}
   </label>
 );
+
+/** A choice among `options`, or null for the browser's own setting. */
+export const OverrideSelect = ({ label, options, value, onChange }) => (
+  <label>
+    {label}{' '}
+    <select
+      aria-label={label}
+      value={value ?? ''}
+      onChange={event => onChange(event.target.value || null)}
+    >
+      <option value="">As the browser</option>
+      {options.map(option => (
+        <option key={option}>{option}</option>
+      ))}
+    </select>
+  </label>
+);
