@@ -17,14 +17,19 @@ const getDatabaseUrl = databaseName => {
   return url.href;
 };
 
-const executeOnServer = async statement => {
-  const connection = await createConnection(getDatabaseUrl(''));
+export const executeStatements = async (databaseUrl, statements) => {
+  const connection = await createConnection(databaseUrl);
   try {
-    await connection.query(statement);
+    for (const statement of statements) {
+      await connection.query(statement);
+    }
   } finally {
     await connection.end();
   }
 };
+
+const executeOnServer = statement =>
+  executeStatements(getDatabaseUrl(''), [statement]);
 
 /** Creates and migrates `databaseName` if needed, and returns its URL. */
 export const createDatabase = async databaseName => {

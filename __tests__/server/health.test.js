@@ -46,13 +46,13 @@ test('/health fails after 30 seconds without a scheduler pass, until the next', 
 
 test('/health fails while the database is unreachable', async () => {
   await client.get('/health');
-  proxy.isRefusing = true;
-  proxy.cutConnections();
+  proxy.isRejecting = true;
+  proxy.destroyConnections();
   expect(await client.get('/health')).toMatchObject({
     status: 503,
     body: { message: 'The database is unreachable' },
   });
 
-  proxy.isRefusing = false;
+  proxy.isRejecting = false;
   expect((await client.get('/health')).status).toBe(200);
 });

@@ -1,5 +1,5 @@
 import { buildApp } from './app.js';
-import { closeDatabase, openDatabase } from './db/client.js';
+import { closeDatabase, openBoundedDatabase } from './db/client.js';
 import { createMetrics } from './metrics.js';
 import { createScheduler } from './scheduler/scheduler.js';
 
@@ -11,14 +11,17 @@ const SCHEDULER_POOL_SIZE = 8;
  */
 export const createServer = async dependencies => {
   const { config, clock } = dependencies;
-  const db = openDatabase(config.databaseUrl, config.databasePoolSize);
+  const db = openBoundedDatabase(config.databaseUrl, config.databasePoolSize);
   const context = {
     ...dependencies,
     db,
     metrics: createMetrics({ db, clock }),
   };
-  // With its own pool, the scheduler never queues behind a flood of requests.
-  const schedulerDb = openDatabase(config.databaseUrl, SCHEDULER_POOL_SIZE);
+  // With its own pool, the scheduler never waits behind queued requests.
+  const schedulerDb = openBoundedDatabase(
+    config.databaseUrl,
+    SCHEDULER_POOL_SIZE,
+  );
   const scheduler = createScheduler({ ...context, db: schedulerDb });
   const app = await buildApp({ ...context, scheduler });
   return {

@@ -1,8 +1,11 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 
+import { executeStatements } from '../../dev/database.js';
+import { applyMigrations } from '../../server/src/db/migrator.js';
 import { startProcess } from './childProcess.js';
 import { findFreePorts } from './ports.js';
 
@@ -10,23 +13,29 @@ const MYSQLD = process.env.MYSQLD || 'mysqld';
 // Not UTC, so that a time taken from SQL would fail a test.
 const TIME_ZONE = '+09:00';
 
-const initializeDataDirectory = options => {
-  const isMariaDb = execFileSync(MYSQLD, ['--version']).includes('MariaDB');
-  const [command, option] = isMariaDb
+const executeFile = promisify(execFile);
+
+const initializeDataDirectory = async options => {
+  const { stdout: version } = await executeFile(MYSQLD, ['--version']);
+  const [command, option] = version.includes('MariaDB')
     ? ['mariadb-install-db', '--auth-root-authentication-method=normal']
     : [MYSQLD, '--initialize-insecure'];
-  execFileSync(command, [...options, option], { stdio: 'pipe' });
+  await executeFile(command, [...options, option]);
 };
 
-/** Starts a temporary MySQL or MariaDB server: the program MYSQLD, or mysqld on PATH. */
-export const startDatabaseServer = async () => {
+/**
+ * Starts a temporary MySQL or MariaDB server with the command-line
+ * `extraOptions`: the program MYSQLD, or mysqld on PATH.
+ */
+export const startDatabaseServer = async (extraOptions = []) => {
   const directory = await mkdtemp(join(tmpdir(), 'stillwell-mysqld-'));
   const options = [
     '--no-defaults',
     `--user=${userInfo().username}`,
     `--datadir=${join(directory, 'data')}`,
+    ...extraOptions,
   ];
-  initializeDataDirectory(options);
+  await initializeDataDirectory(options);
   const [port] = await findFreePorts(1);
 
   let serverProcess;
@@ -43,8 +52,20 @@ export const startDatabaseServer = async () => {
     return serverProcess.waitForOutput(/ready for connections/);
   };
   await start();
+  const url = `mysql://root@127.0.0.1:${port}`;
   return {
-    url: `mysql://root@127.0.0.1:${port}`,
+    url,
+    /** Creates and migrates `databaseName`, and returns the URL of a login limited to it. */
+    createDatabase: async databaseName => {
+      const user = `${databaseName}@'127.0.0.1'`;
+      await executeStatements(url, [
+        `CREATE DATABASE ${databaseName}`,
+        `CREATE USER ${user} IDENTIFIED BY 'password'`,
+        `GRANT ALL ON ${databaseName}.* TO ${user}`,
+      ]);
+      await applyMigrations(`${url}/${databaseName}`);
+      return `mysql://${databaseName}:password@127.0.0.1:${port}/${databaseName}`;
+    },
     restart: async signal => {
       await serverProcess.stop(signal);
       await start();

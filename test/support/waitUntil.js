@@ -17,3 +17,10 @@ export const waitUntil = async (getValue, timeoutMs = DEFAULT_TIMEOUT_MS) => {
     `Condition is still false after ${timeoutMs} ms: ${getValue}`,
   );
 };
+
+/** Polls `path` on the server at `url` until the response has `expectedStatus`. */
+export const waitForStatus = ({ url }, path, expectedStatus) =>
+  waitUntil(
+    async () =>
+      (await fetch(url + path, { method: 'HEAD' })).status === expectedStatus,
+  );

@@ -1,4 +1,4 @@
-import { describeError } from '../logger.js';
+import { serializeError } from '../logger.js';
 
 /** Runs an entry point, and exits with a one-line message if it throws. */
 export const runCommand = async command => {
@@ -6,7 +6,7 @@ export const runCommand = async command => {
     await command();
   } catch (error) {
     const hint = 'query' in error ? '. Check DATABASE_URL.' : '';
-    console.error(describeError(error).message + hint);
+    console.error(serializeError(error).message + hint);
     process.exit(1);
   }
 };

@@ -6,6 +6,7 @@ import ipaddr from 'ipaddr.js';
 
 import { ACCOUNT_VARIABLES, readAccountConfig } from './accounts.js';
 import { APNS_CREDENTIALS, APNS_VARIABLES, readApns } from './apns.js';
+import { parseDatabaseUrl } from './databaseUrl.js';
 import {
   readSmsGateway,
   REQUIRED_SMS_GATEWAY_VARIABLES,
@@ -77,8 +78,6 @@ const createReader = (environment, schema) => {
   };
 };
 
-const parseUrl = text => new URL(text).href;
-
 const isNetwork = text =>
   isIP(text) || (isIP(text.split('/')[0]) && ipaddr.isValidCIDR(text));
 
@@ -91,13 +90,13 @@ const parseNetworkList = text => {
 };
 
 export const readDatabaseUrl = environment =>
-  createReader(environment, DATABASE_SCHEMA)('DATABASE_URL', parseUrl);
+  createReader(environment, DATABASE_SCHEMA)('DATABASE_URL', parseDatabaseUrl);
 
 /** Returns the configuration, or throws an error that names the bad variable. */
 export const readConfig = environment => {
   const read = createReader(environment, SERVER_SCHEMA);
   return {
-    databaseUrl: read('DATABASE_URL', parseUrl),
+    databaseUrl: read('DATABASE_URL', parseDatabaseUrl),
     databasePoolSize: read('DATABASE_POOL_SIZE'),
     host: read('HOST'),
     port: read('PORT'),

@@ -1,27 +1,39 @@
+import { connect } from 'node:net';
+
+import { SECOND_MS } from '@stillwell/domain';
 import { drizzle } from 'drizzle-orm/mysql2';
 import { createPool } from 'mysql2/promise';
 import pRetry from 'p-retry';
 
+import { hasErrorCode, isReadOnlyError } from './errors.js';
+
 const DRIZZLE_OPTIONS = { casing: 'snake_case' };
 
-// The database closes a session that is silent for this long, which frees the
-// row locks of a frozen or disconnected instance. Its default is 8 hours.
+// In ascending order, so that the socket timeout means a stalled connection.
+const IDLE_CONNECTION_TIMEOUT_MS = 6 * SECOND_MS;
+const LOCK_WAIT_TIMEOUT_SEC = 8;
+const SOCKET_TIMEOUT_MS = 10 * SECOND_MS;
+// The database closes a session that is idle for this long, which releases the
+// row locks of a suspended or disconnected instance. Its default is 8 hours.
 const SESSION_TIMEOUT_SEC = 20;
-const IDLE_CONNECTION_TIMEOUT_MS = 10_000;
+
+// Bounds the memory of waiting requests, at a few seconds of throughput.
+export const MAX_QUEUED_QUERIES = 5000;
 
 const SESSION_STATEMENTS = [
   'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
-  `SET SESSION wait_timeout = ${SESSION_TIMEOUT_SEC}`,
+  `SET SESSION wait_timeout = ${SESSION_TIMEOUT_SEC}, innodb_lock_wait_timeout = ${LOCK_WAIT_TIMEOUT_SEC}`,
 ];
 
-const DEADLOCK_RETRY_OPTIONS = {
+const TRANSACTION_RETRY_OPTIONS = {
   retries: 8,
   minTimeout: 5,
   randomize: true,
-  shouldRetry: ({ error }) => error.cause?.code === 'ER_LOCK_DEADLOCK',
+  shouldRetry: ({ error }) =>
+    hasErrorCode(error, 'ER_LOCK_DEADLOCK') || isReadOnlyError(error),
 };
 
-export const openDatabase = (databaseUrl, connectionLimit = 1) => {
+export const openDatabase = (databaseUrl, connectionLimit = 1, poolOptions) => {
   const pool = createPool({
     uri: databaseUrl,
     connectionLimit,
@@ -30,22 +42,44 @@ export const openDatabase = (databaseUrl, connectionLimit = 1) => {
     idleTimeout: IDLE_CONNECTION_TIMEOUT_MS,
     gracefulEnd: true,
     charset: 'utf8mb4',
-    // Detects a database host that vanished without closing its connections.
-    keepAliveInitialDelay: 10_000,
+    // Without TLS, MySQL 8 needs this for the first login after each restart.
+    allowPublicKeyRetrieval: true,
     // Drizzle's own error carries the stack; capturing one per query is costly.
     trace: false,
+    ...poolOptions,
   });
-  pool.on('connection', connection =>
+  pool.on('connection', connection => {
+    // mysql2 handles only a connection's first error event, by discarding it.
+    connection.on('error', () => {});
     SESSION_STATEMENTS.forEach(statement =>
       connection.query(statement, error => error && connection.destroy()),
-    ),
-  );
+    );
+  });
   return drizzle(pool, DRIZZLE_OPTIONS);
 };
 
+// TCP retransmits an unacknowledged query for about 15 minutes before it fails.
+const connectWithTimeout = ({ config: { host, port, socketPath } }) => {
+  const socket = connect({ host, port, path: socketPath, noDelay: true });
+  return socket.setTimeout(SOCKET_TIMEOUT_MS, () => {
+    const message = `No response from the database in ${SOCKET_TIMEOUT_MS} ms`;
+    socket.destroy(Object.assign(new Error(message), { code: 'ETIMEDOUT' }));
+  });
+};
+
+/**
+ * Like openDatabase, with a timeout per statement and a bounded queue. It does
+ * not suit migrations or operator commands, whose statements can take minutes.
+ */
+export const openBoundedDatabase = (databaseUrl, connectionLimit) =>
+  openDatabase(databaseUrl, connectionLimit, {
+    stream: connectWithTimeout,
+    queueLimit: MAX_QUEUED_QUERIES,
+  });
+
 export const closeDatabase = db => db.$client.end();
 
-export const isConnectionError = error => Boolean((error.cause ?? error).fatal);
+export { isDatabaseUnavailableError as isConnectionError } from './errors.js';
 
 const memoizeByObject = createValue => {
   const values = new WeakMap();
@@ -63,22 +97,27 @@ const getConnectionDatabase = memoizeByObject(connection =>
   drizzle(connection.promise(), DRIZZLE_OPTIONS),
 );
 
-/** Runs `work(tx)` in a transaction, and again after a deadlock. */
-export const runTransaction = (db, work) =>
+/** Runs `callback(tx)` in a transaction, and again after a deadlock or a failover. */
+export const runTransaction = (db, callback) =>
   pRetry(async () => {
     const client = await db.$client.getConnection();
     try {
       await client.beginTransaction();
-      const result = await work(getConnectionDatabase(client.connection));
+      const result = await callback(getConnectionDatabase(client.connection));
       await client.commit();
       return result;
     } catch (error) {
-      await client.rollback().catch(() => client.destroy());
+      if (isReadOnlyError(error)) {
+        // After a failover, only a new connection reaches the new primary.
+        client.destroy();
+      } else {
+        await client.rollback().catch(() => client.destroy());
+      }
       throw error;
     } finally {
       client.release();
     }
-  }, DEADLOCK_RETRY_OPTIONS);
+  }, TRANSACTION_RETRY_OPTIONS);
 
 /**
  * Returns `(db, placeholderValues) => result` for a frequent query, whose SQL

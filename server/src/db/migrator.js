@@ -5,6 +5,7 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/mysql2/migrator';
 
 import { closeDatabase, openDatabase } from './client.js';
+import { hasErrorCode } from './errors.js';
 
 const MIGRATION_OPTIONS = {
   migrationsFolder: fileURLToPath(new URL('migrations', import.meta.url)),
@@ -24,7 +25,7 @@ export const assertMigrated = async db => {
   const appliedCount = await db
     .$count(sql`${sql.identifier(MIGRATION_OPTIONS.migrationsTable)}`)
     .catch(error =>
-      error.cause?.code === 'ER_NO_SUCH_TABLE' ? 0 : Promise.reject(error),
+      hasErrorCode(error, 'ER_NO_SUCH_TABLE') ? 0 : Promise.reject(error),
     );
   if (appliedCount < readMigrationFiles(MIGRATION_OPTIONS).length) {
     throw new Error(
