@@ -13,7 +13,7 @@ test('closing does not wait for a connection that never sent a request', async (
   expect(socket.destroyed).toBe(true);
 });
 
-test('closing answers a request in flight and does not wait for its keep-alive connection', async () => {
+test('closing completes a request in flight and does not wait for its keep-alive connection', async () => {
   const server = await startTestServer();
   const client = createTestClient(server);
   let finishSend;

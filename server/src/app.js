@@ -3,8 +3,12 @@ import Fastify, { LogController } from 'fastify';
 
 import { addAuthentication } from './plugins/authentication.js';
 import { handleError } from './plugins/errorHandler.js';
-import { addGracefulClose } from './plugins/gracefulClose.js';
 import { addOpenApi } from './plugins/openApi.js';
+import {
+  addGracefulClose,
+  addPipelineLimit,
+  trackPendingResponses,
+} from './plugins/pendingRequests.js';
 import { registerAccountRoutes } from './routes/account.js';
 import { registerAuthRoutes } from './routes/auth.js';
 import { registerConsentRoutes } from './routes/consent.js';
@@ -66,7 +70,9 @@ export const buildApp = async context => {
   app.setNotFoundHandler(() => {
     throw new DomainError('notFound', 'No route has this method and path');
   });
-  addGracefulClose(app);
+  const responsesBySocket = trackPendingResponses(app);
+  addPipelineLimit(app, responsesBySocket);
+  addGracefulClose(app, responsesBySocket);
   allowEmptyJsonBody(app);
   addAuthentication(app, context);
   await addOpenApi(app);
