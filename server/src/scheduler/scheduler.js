@@ -11,7 +11,7 @@ export const createScheduler = context => {
   const { clock, logger, metrics } = context;
   const jobs = createJobs(context);
   const lastSuccessTimes = new Map(jobs.map(job => [job, clock.now()]));
-  const stopController = new AbortController();
+  let stopController;
   let loops = [];
 
   const reportError = (job, error) => {
@@ -20,6 +20,7 @@ export const createScheduler = context => {
   };
 
   const runLoop = async job => {
+    // One signal per loop stays within Node's listener limit.
     const signal = AbortSignal.any([stopController.signal]);
     while (!signal.aborted) {
       let delayMs;
@@ -38,11 +39,12 @@ export const createScheduler = context => {
 
   return {
     start: () => {
+      stopController = new AbortController();
       loops = jobs.map(runLoop);
     },
     /** Resolves when the sends in flight have finished and are recorded. */
     stop: async () => {
-      stopController.abort();
+      stopController?.abort();
       await Promise.all(loops);
     },
     listStalledJobs: () =>
