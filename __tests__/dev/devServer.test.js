@@ -10,7 +10,7 @@ import { generateDatabaseName } from '../../test/support/testServer.js';
 const databaseName = generateDatabaseName();
 afterAll(() => dropDatabase(databaseName));
 
-test('the clock offset survives a restart', async () => {
+test('the clock offset persists across a restart', async () => {
   const options = {
     databaseUrl: await createDatabase(databaseName),
     port: 0,

@@ -23,7 +23,7 @@ const OTHER_USER = getSeededUser(0);
 const OTHER_CONTACT = getSeededContact(0, 0);
 const OTHER_MESSAGE = 'Private message of the other user';
 
-const HOSTILE_TEXT = fc.oneof(
+const MALFORMED_TEXT_ARBITRARY = fc.oneof(
   fc.string({ unit: 'binary', maxLength: 40 }),
   fc.stringMatching(/^\+?[\d ()x;,#-]{0,30}$/),
   fc
@@ -47,9 +47,12 @@ const HOSTILE_TEXT = fc.oneof(
   ),
 );
 
-const HOSTILE_VALUE = fc.oneof(HOSTILE_TEXT, fc.jsonValue({ maxDepth: 2 }));
+const MALFORMED_VALUE_ARBITRARY = fc.oneof(
+  MALFORMED_TEXT_ARBITRARY,
+  fc.jsonValue({ maxDepth: 2 }),
+);
 
-const TIME = fc.oneof(
+const TIME_ARBITRARY = fc.oneof(
   fc.integer({ min: -30 * HOUR_MS, max: 30 * HOUR_MS }).map(formatElapsedTime),
   fc.constantFrom(
     '0000-01-01T00:00:00+23:59',
@@ -60,13 +63,13 @@ const TIME = fc.oneof(
   ),
 );
 
-const VALID_TEXTS = {
+const VALID_TEXT_ARBITRARIES = {
   phoneE164: fc.stringMatching(/^\+1201555\d{4}$/),
   code: fc.stringMatching(/^\d{6}$/),
   timezone: fc.constantFrom('Asia/Seoul', 'africa/monrovia'),
 };
 
-const createValidValue = (name, schema) => {
+const createValidArbitrary = (name, schema) => {
   if (schema.enum) {
     return fc.constantFrom(...schema.enum);
   }
@@ -74,26 +77,29 @@ const createValidValue = (name, schema) => {
     return fc.boolean();
   }
   return schema.format === 'date-time'
-    ? TIME
-    : (VALID_TEXTS[name] ?? fc.stringMatching(/^\w{10,20}$/));
+    ? TIME_ARBITRARY
+    : (VALID_TEXT_ARBITRARIES[name] ?? fc.stringMatching(/^\w{10,20}$/));
 };
 
-// Most of each request is valid, so that its faulty part reaches the handler.
-const preferValid = (valid, invalid, weight = 3) =>
-  fc.oneof({ arbitrary: valid, weight }, { arbitrary: invalid, weight: 1 });
+// Most of each request is valid, so that its invalid part reaches the handler.
+const mixArbitraries = (valid, invalid, validWeight = 3) =>
+  fc.oneof(
+    { arbitrary: valid, weight: validWeight },
+    { arbitrary: invalid, weight: 1 },
+  );
 
-const createRequest = (fields, ownContactId) =>
+const createRequestArbitrary = (fields, ownContactId) =>
   fc.record({
-    pathSegment: preferValid(
+    pathSegment: mixArbitraries(
       fc.constantFrom(ownContactId, ownContactId, OTHER_CONTACT.id),
       fc.oneof(
         fc.constantFrom('%', '%ff', '%00'),
-        HOSTILE_TEXT.map(text =>
+        MALFORMED_TEXT_ARBITRARY.map(text =>
           encodeURIComponent(text.slice(0, 200).toWellFormed()),
         ),
       ),
     ),
-    contentType: preferValid(
+    contentType: mixArbitraries(
       fc.constant('application/json'),
       fc.constantFrom(
         'text/plain',
@@ -103,15 +109,15 @@ const createRequest = (fields, ownContactId) =>
       ),
       9,
     ),
-    body: preferValid(
+    body: mixArbitraries(
       fc
         .record(
           Object.fromEntries(
             fields.map(([name, schema]) => [
               name,
-              preferValid(
-                createValidValue(name, schema),
-                HOSTILE_VALUE,
+              mixArbitraries(
+                createValidArbitrary(name, schema),
+                MALFORMED_VALUE_ARBITRARY,
                 fields.length,
               ),
             ]),
@@ -119,7 +125,7 @@ const createRequest = (fields, ownContactId) =>
         )
         .map(value => JSON.stringify(value)),
       fc.oneof(
-        HOSTILE_TEXT,
+        MALFORMED_TEXT_ARBITRARY,
         fc.json({ maxDepth: 2 }),
         fc.constantFrom(
           '{"__proto__":{"a":1}}',
@@ -133,9 +139,12 @@ const fuzzOperation = ({ method, path, requestBody }, userIndex) => {
   const fields = Object.entries(
     requestBody?.content['application/json'].schema.properties ?? {},
   );
-  const request = createRequest(fields, getSeededContact(userIndex, 0).id);
+  const requestArbitrary = createRequestArbitrary(
+    fields,
+    getSeededContact(userIndex, 0).id,
+  );
   const property = fc.asyncProperty(
-    request,
+    requestArbitrary,
     async ({ pathSegment, contentType, body }) => {
       const url = `${server.url}${path.replace(/\{\w+\}/g, pathSegment)}?userId=${OTHER_USER.id}&${pathSegment}`;
       const response = await fetch(url, {
@@ -167,7 +176,7 @@ const fuzzOperation = ({ method, path, requestBody }, userIndex) => {
   });
 };
 
-test("no route answers malformed input with a 500 or touches another user's data", async () => {
+test("no route returns 500 for malformed input, or accesses another user's data", async () => {
   const operations = await listApiOperations(server);
   const getLastCheckInAt = () => START_TIME - 12 * HOUR_MS;
   await seedUsers(server.db, {

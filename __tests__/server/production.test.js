@@ -71,7 +71,7 @@ afterEach(async () => {
 
 afterAll(() => dropDatabase(databaseName));
 
-test('npm start refuses an empty database, which npm run migrate sets up', async () => {
+test('npm start rejects an empty database, which npm run migrate sets up', async () => {
   await dropDatabase(databaseName);
   const serverDb = openDatabase(
     environment.DATABASE_URL.replace(databaseName, ''),

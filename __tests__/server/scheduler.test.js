@@ -45,19 +45,19 @@ beforeEach(() =>
 );
 
 describe('a row that throws', () => {
-  const withFailingRow = (phoneE164, condition, work) =>
+  const withFailingRow = (phoneE164, condition, callback) =>
     withConstraint(
       server.db,
       'sms_deliveries',
       `NOT (phone_e164 = '${phoneE164}' AND ${condition})`,
-      work,
+      callback,
     );
 
   test.each([
     ['queued', 'attempts = 0'],
     ['leased', 'lease_count = 1'],
   ])(
-    'when %s blocks no other alert, and is sent once it works',
+    'when %s blocks no other alert, and is sent once it succeeds',
     async (_, condition) => {
       await withFailingRow(FIRST_PHONE, condition, () =>
         server.advanceTime(GRACE_END_MS),
@@ -77,7 +77,7 @@ describe('a row that throws', () => {
     expect(countTexts()).toEqual([2, 1, 1]);
   });
 
-  test('at a consent change does not keep the other users from being told', async () => {
+  test('at a consent change does not block the SMS to the other users', async () => {
     server.config.consentVersion = '2099-01-01';
     await withFailingRow(
       getSeededUser(0).phoneE164,
@@ -147,7 +147,7 @@ describe('a crashed worker', () => {
     expect(countTexts()).toEqual([1, 1, 1]);
   });
 
-  test('uses up no attempt', async () => {
+  test('consumes no attempt', async () => {
     for (let crashCount = 0; crashCount < 5; crashCount += 1) {
       await abandonLeases();
       server.clock.advanceBy(MINUTE_MS);
@@ -158,7 +158,7 @@ describe('a crashed worker', () => {
     ]);
   });
 
-  test('does not let "all is well" overtake the alert', async () => {
+  test('has its alert sent before the recovery SMS', async () => {
     await abandonLeases();
     await firstClient.checkIn();
     await server.runScheduler();

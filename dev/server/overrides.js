@@ -6,7 +6,7 @@ export const DEFAULT_OVERRIDES = {
   consentVersion: CONSENT_VERSION,
 };
 
-// Stored beside the data that depends on them, so both survive a restart.
+// Stored in the database, because its rows depend on them after a restart.
 export const loadOverrides = async db => {
   await db.execute(
     sql`create table if not exists dev_overrides (id int primary key, document text)`,
