@@ -2,6 +2,7 @@ import {
   CALLING_CODES_BY_COUNTRY,
   getPhoneNumberDetails,
   parsePhoneInput,
+  parsePossibleNumber,
 } from '@stillwell/domain';
 import fc from 'fast-check';
 
@@ -19,7 +20,7 @@ describe('parsePhoneInput', () => {
   );
 
   test.each(PHONE_CASES.filter(({ expected }) => !expected))(
-    'refuses: $case',
+    'rejects: $case',
     ({ input, country, errorCode }) => {
       expect(() => parsePhoneInput(input, country)).toThrow(
         matchError(errorCode, 'phoneE164'),
@@ -27,7 +28,7 @@ describe('parsePhoneInput', () => {
     },
   );
 
-  test('refuses a national number without defaultCountry', () => {
+  test('rejects a national number without defaultCountry', () => {
     expect(() => parsePhoneInput('201 555 0123')).toThrow(
       matchError('phoneCountryUnknown', 'phoneE164'),
     );
@@ -62,6 +63,10 @@ describe('parsePhoneInput', () => {
       { ...PROPERTY_OPTIONS, numRuns: 5000 },
     );
   });
+});
+
+test('parsePossibleNumber accepts a destination that parsePhoneInput rejects', () => {
+  expect(parsePossibleNumber('+870 773 111 632')).toBe('+870773111632');
 });
 
 describe('getPhoneNumberDetails', () => {

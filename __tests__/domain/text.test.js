@@ -1,13 +1,12 @@
 import {
-  buildSignInCodeText,
   countCharacters,
+  isolateText,
   normalizeText,
-  parseSignInCode,
   parseTextField,
 } from '@stillwell/domain';
 import fc from 'fast-check';
 
-import { matchError, PROPERTY_OPTIONS, UTC_FORMATTER } from './fixtures.js';
+import { matchError, PROPERTY_OPTIONS } from './fixtures.js';
 
 describe.each([
   ['name', 1, 30],
@@ -37,6 +36,12 @@ describe('normalizeText', () => {
     ['composes accents', 'Zoe\u0308', 'Zo\u00eb', 3],
     ['trims whitespace', '\u00a0\t Mina\u3000\r\n', 'Mina', 4],
     ['trims invisible marks', '\ufeff\u202aMina\u202c\u200b', 'Mina', 4],
+    [
+      'removes direction controls',
+      'Mi\u202ena\u2067 P\u202aark',
+      'Mina Park',
+      9,
+    ],
     ['unifies line breaks', 'a\r\nb\rc', 'a\nb\nc', 5],
   ])('%s', (_, text, expected, length) => {
     expect(normalizeText(text)).toBe(expected);
@@ -71,28 +76,9 @@ describe('parseTextField', () => {
     ['a NUL character', 'Mi\u0000na'],
     ['an escape character', 'Mi\u001bna'],
     ['an unpaired surrogate', 'Mina\ud83d'],
-  ])('refuses %s', (_, text) => {
+  ])('rejects %s', (_, text) => {
     expect(() => parseTextField('name', text)).toThrow(
       matchError('textInvalidCharacter', 'name'),
-    );
-  });
-});
-
-describe('parseSignInCode', () => {
-  test.each([
-    '012345',
-    ' 012 345\n',
-    '012-345',
-    '０１２３４５',
-    '٠١٢٣٤٥',
-    buildSignInCodeText('012345', 10, UTC_FORMATTER),
-  ])('accepts %j', input => {
-    expect(parseSignInCode(input)).toBe('012345');
-  });
-
-  test.each(['', '01234', '0123456', 'O12345'])('refuses %j', input => {
-    expect(() => parseSignInCode(input)).toThrow(
-      matchError('codeMalformed', 'code'),
     );
   });
 });
@@ -105,3 +91,49 @@ test.each(['\u3164', '\u200d', '\u2800 \u00ad'])(
     );
   },
 );
+
+describe('a link', () => {
+  test.each([
+    'example.com',
+    'Mina (bit.ly/x)',
+    'WWW.example',
+    'app://pay',
+    'a@example.org',
+    '192.0.2.1',
+    'ｅｘａｍｐｌｅ．ｃｏｍ',
+    'example.\u200bcom',
+    'пример.рф',
+  ])('is rejected in the sender name %j', senderName => {
+    expect(() => parseTextField('senderName', senderName)).toThrow(
+      matchError('textHasLink', 'senderName'),
+    );
+  });
+
+  test.each(['Dr. Kim', 'J.R.Smith', 'St.John', 'A.B.', 'Mum: Ann'])(
+    'is not found in the sender name %j',
+    senderName => {
+      expect(parseTextField('senderName', senderName)).toBe(senderName);
+    },
+  );
+
+  test('is allowed in the message', () => {
+    expect(parseTextField('messageBody', 'See example.com')).toBe(
+      'See example.com',
+    );
+  });
+});
+
+describe('isolateText', () => {
+  test.each([
+    ['Latin text', 'Zoë', 'Zoë'],
+    ['Korean text', '어머니', '어머니'],
+    ['Arabic text', 'أمي', '\u2068أمي\u2069'],
+    ['Hebrew within Latin text', 'Ima אמא', '\u2068Ima אמא\u2069'],
+    ['a right-to-left mark', 'A\u200f1', '\u2068A\u200f1\u2069'],
+    ['a stored override', 'Mi\u202ena', 'Mina'],
+    ['a stored end of isolate', 'א\u2069ב', '\u2068אב\u2069'],
+    ['several lines', 'א\nב\nג', '\u2068א\u2069\nב\n\u2068ג\u2069'],
+  ])('handles %s', (_, text, expected) => {
+    expect(isolateText(text)).toBe(expected);
+  });
+});

@@ -1,12 +1,12 @@
 import {
   getCountries,
   getCountryCallingCode,
-  isPossiblePhoneNumber,
   isValidPhoneNumber,
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
 } from 'libphonenumber-js/max';
 
+import { canonicalizeCharacters } from './characters.js';
 import { DomainError } from './errors.js';
 
 export const CALLING_CODES_BY_COUNTRY = Object.fromEntries(
@@ -28,19 +28,22 @@ const LENGTH_ERROR_CODES = {
 // number to a stranger's wherever a country allows several lengths.
 const LETTER_BESIDE_DIGIT = /\d[\p{Lu}\p{Ll}]|[\p{Lu}\p{Ll}]\d/u;
 
+// Abolished in 2019, and still common in address books and messengers.
+const FORMER_MEXICAN_MOBILE_PREFIX = /^\+52(?:1|04[45])(?=\d{10}$)/;
+
 const createPhoneError = (code, cause) =>
   new DomainError(code, `phoneE164 ${cause}`, { field: 'phoneE164' });
 
+const hasFormerPrefix = number =>
+  FORMER_MEXICAN_MOBILE_PREFIX.test(number?.number ?? '');
+
 const normalizePhoneInput = (input, defaultCountry) => {
-  const text = input
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+  const text = canonicalizeCharacters(input).replace(/\s+/g, ' ').trim();
   // "00" is written for "+" also where the international prefix is another.
   const internationalText = text.replace(/^00/, '+');
+  const internationalNumber = parsePhoneNumberFromString(internationalText);
   return !isValidPhoneNumber(text, defaultCountry) &&
-    isPossiblePhoneNumber(internationalText)
+    (internationalNumber?.isPossible() || hasFormerPrefix(internationalNumber))
     ? internationalText
     : text;
 };
@@ -60,17 +63,13 @@ const assertPossibleNumber = (text, defaultCountry) => {
 
 // Some numbers are possible only in national form, such as a Canadian one
 // without its area code. The server parses phoneE164 again, so it must be stable.
-const assertSendableNumber = phoneE164 => {
+const assertCanonicalNumber = phoneE164 => {
   assertPossibleNumber(phoneE164);
-  const number = parsePhoneNumberFromString(phoneE164);
   if (phoneE164.length > MAX_E164_LENGTH) {
     throw createPhoneError('phoneTooLong', 'has more than 15 digits');
   }
-  if (number.number !== phoneE164) {
+  if (parsePhoneNumberFromString(phoneE164).number !== phoneE164) {
     throw createPhoneError('phoneInvalid', 'repeats its trunk prefix');
-  }
-  if (number.getType() === 'PREMIUM_RATE') {
-    throw createPhoneError('phonePremiumRate', 'is a premium-rate number');
   }
 };
 
@@ -78,7 +77,7 @@ const assertSendableNumber = phoneE164 => {
  * Returns the E.164 form of a typed, pasted or address-book number, or throws.
  * `defaultCountry` (ISO 3166-1) applies when `input` has no country code.
  */
-export const parsePhoneInput = (input, defaultCountry) => {
+export const parsePossibleNumber = (input, defaultCountry) => {
   const text = normalizePhoneInput(input, defaultCountry);
   const number = parsePhoneNumberFromString(text, defaultCountry);
   if (number?.ext) {
@@ -87,9 +86,27 @@ export const parsePhoneInput = (input, defaultCountry) => {
   if (LETTER_BESIDE_DIGIT.test(text)) {
     throw createPhoneError('phoneHasLetters', 'has a letter among its digits');
   }
+  if (hasFormerPrefix(number)) {
+    return parsePossibleNumber(
+      number.number.replace(FORMER_MEXICAN_MOBILE_PREFIX, '+52'),
+    );
+  }
   assertPossibleNumber(text, defaultCountry);
-  assertSendableNumber(number.number);
+  assertCanonicalNumber(number.number);
   return number.number;
+};
+
+/** Like parsePossibleNumber, and throws for a destination that is never texted. */
+export const parsePhoneInput = (input, defaultCountry) => {
+  const phoneE164 = parsePossibleNumber(input, defaultCountry);
+  const number = parsePhoneNumberFromString(phoneE164);
+  if (number.getType() === 'PREMIUM_RATE') {
+    throw createPhoneError('phonePremiumRate', 'is a premium-rate number');
+  }
+  if (number.isNonGeographic()) {
+    throw createPhoneError('phoneNonGeographic', 'belongs to no country');
+  }
+  return phoneE164;
 };
 
 /** Returns the display forms, country and SMS capability of `phoneE164`. */

@@ -1,5 +1,6 @@
-import { parseDigits } from 'libphonenumber-js/max';
+import { find as findLinks } from 'linkifyjs';
 
+import { canonicalizeCharacters } from './characters.js';
 import { DomainError } from './errors.js';
 
 export const TEXT_LIMITS = {
@@ -7,8 +8,6 @@ export const TEXT_LIMITS = {
   senderName: { minLength: 1, maxLength: 20 },
   messageBody: { minLength: 10, maxLength: 200 },
 };
-
-export const SIGN_IN_CODE_LENGTH = 6;
 
 // Whitespace plus the zero-width and direction marks that surround pasted text.
 // \p{Cf} is too wide: it includes the tag characters that end some flag emoji.
@@ -26,6 +25,8 @@ const RIGHT_TO_LEFT_CHARACTER =
   /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 // An isolate ends with its line, and inner lines adjoin no other text.
 const OUTER_LINES = /^[^\n\u2029]+|[^\n\u2029]+$/g;
+// Forms that phones open and linkifyjs skips: any scheme, "www." and IPv4.
+const LINK_MARKER = /:\/\/|\bwww\.\S|\d+(\.\d+){3}/i;
 
 /**
  * Returns a user's `text` in a form that cannot reorder the text around it. Adds
@@ -49,6 +50,9 @@ export const normalizeText = text =>
 /** Counts the Unicode code points of `text` after normalization. */
 export const countCharacters = text => [...normalizeText(text)].length;
 
+const containsLink = text =>
+  LINK_MARKER.test(text) || findLinks(text).length > 0;
+
 /** Returns the normalized `text` of a TEXT_LIMITS `field`, or throws. */
 export const parseTextField = (field, text) => {
   const { minLength, maxLength } = TEXT_LIMITS[field];
@@ -68,20 +72,12 @@ export const parseTextField = (field, text) => {
       { field },
     );
   }
-  return normalizedText;
-};
-
-const EMBEDDED_CODE = new RegExp(`(?<!\\d)\\d{${SIGN_IN_CODE_LENGTH}}(?!\\d)`);
-
-/** Returns the code in `input`: digits with any separators, or the whole SMS. */
-export const parseSignInCode = input => {
-  const code = input.match(EMBEDDED_CODE)?.[0] ?? parseDigits(input);
-  if (code.length !== SIGN_IN_CODE_LENGTH) {
-    throw new DomainError(
-      'codeMalformed',
-      `code has ${code.length} digits; expected ${SIGN_IN_CODE_LENGTH}`,
-      { field: 'code' },
-    );
+  // The notice carries the sender name to people who have not agreed to anything.
+  if (
+    field === 'senderName' &&
+    containsLink(canonicalizeCharacters(normalizedText))
+  ) {
+    throw new DomainError('textHasLink', `${field} contains a link`, { field });
   }
-  return code;
+  return normalizedText;
 };
