@@ -2,7 +2,7 @@ import { createApiClient } from '../../src/adapters/apiClient.js';
 import { createFakeAddressBook } from './addressBook.js';
 import { createFakeLocale } from './locale.js';
 import { createFakePushGateway } from './PushGateway/device.js';
-import { createFakeWidget } from './widget.js';
+import { createFakeWidget } from './widget/index.js';
 
 /** Returns the app's adapters for the simulated phone `device`, with the real API client. */
 export const createFakeAdapters = (device, { clock, fetch, ...apiOptions }) => {
@@ -18,14 +18,15 @@ export const createFakeAdapters = (device, { clock, fetch, ...apiOptions }) => {
         ? fetch(url, options)
         : Promise.reject(new Error('The device is offline')),
   });
+  const locale = createFakeLocale(device);
 
   return {
     apiClient,
     clock,
+    locale,
     addressBook: createFakeAddressBook(device),
-    locale: createFakeLocale(device),
     pushGateway: createFakePushGateway(device, apiClient, clock),
-    widget: createFakeWidget(device, apiClient, clock),
+    widget: createFakeWidget(device, { apiClient, clock, locale }),
     // The simulated phone never suspends the app.
     backgroundSync: { requestBackgroundExecution: () => {} },
     appState: {

@@ -21,6 +21,7 @@ const INITIAL_STATE = {
   displayedNotifications: [],
   widgetToken: null,
   widgetSnapshot: null,
+  widgetResponse: null,
   widgetOperations: [],
   sharedText: null,
   dialedNumbers: [],

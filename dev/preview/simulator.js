@@ -47,6 +47,7 @@ export const startSimulator = async () => {
     enqueueRefresh(async () => {
       const pushes = await postToServer('/dev/drain-pushes');
       device.setState({ server: await fetchServerState() });
+      adapters.widget.retryIfDue();
       adapters.pushGateway.deliverReminders(
         clock.now(),
         device.getState().isOnline ? pushes : [],
@@ -54,16 +55,23 @@ export const startSimulator = async () => {
     });
   setInterval(() => refreshServerState().catch(console.warn), SECOND_MS);
 
+  /** Sends an open app the event for a return to the foreground. A closed app gets none. */
+  const resumeApp = () => {
+    if (device.getState().isAppActive) {
+      device.setState({ isAppActive: true });
+    }
+  };
+
   return {
     adapters,
     device,
     store,
     refreshServerState,
-    /** Posts to the server, then lets the app see the result as it would on reopening. */
+    resumeApp,
     sendCommand: async (path, body) => {
       await postToServer(path, body);
       await refreshServerState();
-      device.setState({ isAppActive: device.getState().isAppActive });
+      resumeApp();
     },
     resetAll: async () => {
       await postToServer('/dev/reset');

@@ -5,6 +5,7 @@ export const ERROR_NOTIFICATION_ID = 'error';
 export const ACTION_IDS_BY_CATEGORY = {
   checkIn: ['checkIn'],
   checkInOrSnooze: ['checkIn', 'snooze'],
+  noActions: [],
 };
 
 const ANDROID_OPTIONS = {
@@ -14,8 +15,16 @@ const ANDROID_OPTIONS = {
 };
 const IOS_OPTIONS = { sound: 'default', interruptionLevel: 'timeSensitive' };
 
-export const getCategoryId = ({ snoozeAllowed }) =>
-  snoozeAllowed ? 'checkInOrSnooze' : 'checkIn';
+const getCategoryId = ({ kind, snoozeAllowed }) => {
+  // This reminder is displayed during a pause, which a check-in would end.
+  if (kind === 'pauseEnding') {
+    return 'noActions';
+  }
+  return snoozeAllowed ? 'checkInOrSnooze' : 'checkIn';
+};
+
+export const listActionIds = reminder =>
+  ACTION_IDS_BY_CATEGORY[getCategoryId(reminder)];
 
 export const buildCategories = labels =>
   Object.entries(ACTION_IDS_BY_CATEGORY).map(([categoryId, actionIds]) => ({
@@ -32,7 +41,7 @@ export const buildReminderNotification = (reminder, labels) => ({
     ...ANDROID_OPTIONS,
     // By default an action removes the reminder before JavaScript has started.
     autoCancel: false,
-    actions: ACTION_IDS_BY_CATEGORY[getCategoryId(reminder)].map(id => ({
+    actions: listActionIds(reminder).map(id => ({
       title: labels[id],
       pressAction: { id },
     })),
@@ -49,6 +58,7 @@ export const buildPassiveNotification = ({ id, title, body, data, ios }) => ({
   title,
   body,
   data,
+  android: ANDROID_OPTIONS,
   ios: { categoryId: ios.categoryId, interruptionLevel: 'passive' },
 });
 

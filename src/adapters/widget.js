@@ -5,7 +5,7 @@ export const createWidget = () => {
   return {
     saveToken: widgetToken => StillwellWidget.saveToken(widgetToken),
     hasToken: () => StillwellWidget.hasToken(),
-    // A check-in that the widget sends after writtenAt overrides hasUnsentCheckIn.
+    // A widget check-in after writtenAt overrides hasUnsentCheckIn and hasUnconfirmedChange.
     writeSnapshot: snapshot =>
       StillwellWidget.writeSnapshot(
         JSON.stringify({ ...snapshot, writtenAt: Date.now() }),

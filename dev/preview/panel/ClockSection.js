@@ -10,12 +10,12 @@ const DURATIONS_MS = {
   '+24 hours': 24 * HOUR_MS,
 };
 
-const ClockSection = ({ adapters: { clock }, state, sendCommand }) => {
+const ClockSection = ({ adapters: { clock, widget }, state, sendCommand }) => {
   const advanceClock = durationMs =>
     sendCommand('/dev/advance-clock', { durationMs });
 
   const advanceToNextEvent = async () => {
-    const transitions = state.widgetSnapshot?.cycle?.stateTransitions ?? [];
+    const transitions = widget.readSnapshot()?.cycle?.stateTransitions ?? [];
     const eventTimes = [
       state.server.nextSmsAt,
       ...state.scheduledReminders.map(({ at }) => at),

@@ -1,7 +1,4 @@
-import {
-  ACTION_IDS_BY_CATEGORY,
-  getCategoryId,
-} from '../../../src/adapters/notificationContent.js';
+import { listActionIds } from '../../../src/adapters/notificationContent.js';
 import { CommandButton, Section } from './controls.js';
 
 const NotificationSection = ({ adapters: { pushGateway }, state }) => (
@@ -14,15 +11,13 @@ const NotificationSection = ({ adapters: { pushGateway }, state }) => (
           <p>{notification.body}</p>
           {notification.kind &&
             state.notificationLabels &&
-            ACTION_IDS_BY_CATEGORY[getCategoryId(notification)].map(
-              actionId => (
-                <CommandButton
-                  key={actionId}
-                  label={state.notificationLabels[actionId]}
-                  action={() => pushGateway.pressAction(notification, actionId)}
-                />
-              ),
-            )}
+            listActionIds(notification).map(actionId => (
+              <CommandButton
+                key={actionId}
+                label={state.notificationLabels[actionId]}
+                action={() => pushGateway.pressAction(notification, actionId)}
+              />
+            ))}
         </li>
       ))}
     </ul>

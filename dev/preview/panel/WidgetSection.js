@@ -1,61 +1,55 @@
-import { synchronize } from '../../../src/application/sync/sync.js';
-import { STATE_LABELS } from '../../../src/i18n/messages/statuses.js';
-import { describeCountdown } from '../../../src/i18n/messages/times.js';
+import dayjs from 'dayjs';
+import duration from 'dayjs/plugin/duration.js';
+
 import { stateColors } from '../../../src/theme.js';
 import { CommandButton, Section } from './controls.js';
 
-const COLOR_SCHEMES = { system: 'light dark', light: 'light', dark: 'dark' };
+dayjs.extend(duration);
 
-const WidgetFace = ({ adapters: { clock, widget }, state, store }) => {
-  const { widgetToken, widgetSnapshot: snapshot, widgetOperations } = state;
-  if (!widgetToken || !snapshot?.cycle?.state) {
-    return (
-      <p>
-        {widgetToken
-          ? 'Not monitoring. Open Stillwell.'
-          : 'Open Stillwell to sign in.'}
-      </p>
-    );
-  }
-  const now = clock.now() + snapshot.clockOffsetMs;
-  const transitions = snapshot.cycle.stateTransitions.map(transition => ({
-    ...transition,
-    at: Date.parse(transition.at),
-  }));
-  const cycleState =
-    transitions.findLast(({ at }) => at <= now)?.state ?? snapshot.cycle.state;
-  const target = transitions.find(
-    transition => transition.at > now && transition.state !== 'InGrace',
-  );
-  const { foreground, background } = stateColors[cycleState];
-  return (
-    <>
-      <strong style={{ color: foreground, background }}>
-        {STATE_LABELS[cycleState]}
-      </strong>
-      <time>{target && describeCountdown(target.at - now).text}</time>
-      {(widgetOperations.length > 0 || snapshot.hasUnsentCheckIn) && (
-        <p>Check-in not sent yet</p>
-      )}
-      <CommandButton
-        label="I'm OK"
-        action={() =>
-          widget.pressCheckIn().then(() => store.dispatch(synchronize()))
-        }
-      />
-    </>
-  );
+const COLOR_SCHEMES = { system: 'light dark', light: 'light', dark: 'dark' };
+const NEUTRAL_COLORS = { foreground: '#f8fafc', background: '#475569' };
+const PILL_COLORS = {
+  ...stateColors,
+  SignedOut: NEUTRAL_COLORS,
+  NotMonitoring: NEUTRAL_COLORS,
+  Unsent: stateColors.Due,
+  Unconfirmed: stateColors.Due,
 };
 
-const WidgetSection = props => (
-  <Section title="Widget">
-    <div
-      className="widget"
-      style={{ colorScheme: COLOR_SCHEMES[props.state.widgetSnapshot?.theme] }}
-    >
-      <WidgetFace {...props} />
-    </div>
-  </Section>
-);
+const formatTimer = remainingMs => {
+  const remaining = dayjs.duration(remainingMs);
+  return `${Math.floor(remaining.asHours())}:${remaining.format('mm:ss')}`;
+};
+
+const WidgetSection = ({ adapters: { clock, widget }, device, resumeApp }) => {
+  const content = widget.getContent();
+  const { foreground, background } = PILL_COLORS[content.status];
+  const pressButton = async () => {
+    if (!content.canCheckIn) {
+      device.setState({ isAppActive: true });
+      return;
+    }
+    await widget.pressCheckIn();
+    // On a phone the user leaves an open app to reach the widget, and then returns.
+    resumeApp();
+  };
+  return (
+    <Section title="Widget">
+      <div
+        className="widget"
+        style={{ colorScheme: COLOR_SCHEMES[content.theme] }}
+      >
+        <strong style={{ color: foreground, background }}>
+          {content.label}
+        </strong>
+        {content.countdownEndsAt && (
+          <time>{formatTimer(content.countdownEndsAt - clock.now())}</time>
+        )}
+        <p>{content.caption}</p>
+        <CommandButton label={content.buttonLabel} action={pressButton} />
+      </div>
+    </Section>
+  );
+};
 
 export default WidgetSection;

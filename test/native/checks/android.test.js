@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { XMLValidator } from 'fast-xml-parser';
 
-import { buildNoticeNotification } from '../../../src/adapters/notificationContent.js';
+import { buildErrorNotification } from '../../../src/adapters/notificationContent.js';
 import { listFiles, listMatches, readText } from './files.js';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
@@ -37,7 +37,7 @@ test('the XML files are well-formed', () => {
 
 test('each referenced resource is defined, and each defined one is used', () => {
   const referenced = [
-    `drawable/${buildNoticeNotification({}).android.smallIcon}`,
+    `drawable/${buildErrorNotification({}).android.smallIcon}`,
     ...xmlFiles.flatMap(file => listResourceNames(file, /@(\w+)\/(\w+)/g)),
     ...kotlinFiles.flatMap(file =>
       listResourceNames(file, /(?<![\w.])R\.(\w+)\.(\w+)/g),
@@ -65,7 +65,7 @@ test('Gradle and the Kotlin packages agree on the identifier', () => {
     ['app.stillwell', 'app.stillwell'],
   );
   for (const file of kotlinFiles) {
-    const [packageName] = listMatches(readText(file), /^package (.+)/g);
+    const [packageName] = listMatches(readText(file), /^package (.+)/gm);
     assert.equal(
       path.join(SOURCE_DIRECTORY, ...packageName.split('.')),
       path.dirname(file),
@@ -85,6 +85,7 @@ test('the manifest disables backup and asks for no other permission', () => {
       'POST_NOTIFICATIONS',
       'READ_CONTACTS',
       'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
       'SCHEDULE_EXACT_ALARM',
     ],
   );

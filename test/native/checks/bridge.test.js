@@ -3,8 +3,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { CYCLE_STATES } from '@stillwell/domain';
+import { createFormatter } from '@stillwell/i18n';
 
-import { CATEGORIES } from '../../../src/adapters/notificationContent.js';
+import { ACTION_IDS_BY_CATEGORY } from '../../../src/adapters/notificationContent.js';
+import { formatWidgetTexts } from '../../../src/i18n/messages/widget.js';
 import { listFiles, listMatches, readJson, readText } from './files.js';
 
 const readSources = (directories, pattern) =>
@@ -24,9 +26,10 @@ const objectiveC = readText('ios/Stillwell/NativeModules.m');
 const MODULE_NAMES = [
   'StillwellBackgroundSync',
   'StillwellBuildSettings',
+  'StillwellTimeZone',
   'StillwellWidget',
 ];
-const ANDROID_ONLY_METHODS = ['reportQueueState'];
+const ANDROID_ONLY_METHODS = ['isRestricted', 'reportQueueState'];
 
 test('both platforms export the modules that JavaScript uses', () => {
   for (const [source, pattern] of [
@@ -46,10 +49,13 @@ test('both platforms export the methods that JavaScript calls', () => {
   const expected = listMatches(
     javascript,
     /Stillwell\w+\.(?!getConstants)(\w+)\(/g,
-  );
-  assert.deepEqual(listMatches(kotlin, /@ReactMethod\s+fun (\w+)/g), expected);
+  ).sort();
   assert.deepEqual(
-    listMatches(objectiveC, /_METHOD\((\w+)/g),
+    listMatches(kotlin, /@ReactMethod.*\s+fun (\w+)/g).sort(),
+    expected,
+  );
+  assert.deepEqual(
+    listMatches(objectiveC, /_METHOD\((\w+)/g).sort(),
     expected.filter(name => !ANDROID_ONLY_METHODS.includes(name)),
   );
 });
@@ -83,14 +89,33 @@ test('Kotlin starts the registered headless task', () => {
 });
 
 test('the iOS widget uses the registered notification categories', () => {
-  const [expression] = listMatches(swift, /categoryIdentifier = (.+)/g);
+  const [body] = listMatches(swift, /func getCategoryId([\s\S]+?)\n}/g);
+  const returnedIds = listMatches(body, /return (.+)/g).flatMap(expression =>
+    listMatches(expression, /"(\w+)"/g),
+  );
+  assert.deepEqual(returnedIds.sort(), Object.keys(ACTION_IDS_BY_CATEGORY));
+});
+
+test('both widgets have the same statuses, and a text for each key they use', () => {
+  const texts = formatWidgetTexts(createFormatter({}));
+  const statuses = listMatches(swift, /case \w+ = "(\w+)"/g);
+  const [kotlinStatuses] = listMatches(kotlin, /class WidgetStatus { (.+) }/g);
+  assert.deepEqual(kotlinStatuses.split(', '), statuses);
+  assert.deepEqual(statuses.slice(0, CYCLE_STATES.length), CYCLE_STATES);
+  const keys = [
+    ...statuses.flatMap(status => [`label${status}`, `caption${status}`]),
+    ...listMatches(
+      swift,
+      /(?:texts\[|self\[|buttonKey = |DisplayName\(|description\()"(\w+)"/g,
+    ),
+  ];
   assert.deepEqual(
-    listMatches(expression, /"(\w+)"/g).sort(),
-    CATEGORIES.map(({ id }) => id),
+    keys.filter(key => !(key in texts)),
+    [],
   );
 });
 
-test('Swift decodes only states and fields that the API sends', () => {
+test('Swift decodes only fields that the API sends', () => {
   const model = readText('ios/Shared/Snapshot.swift');
   const cycle = readJson('test/fixtures/widgetStates.json').cycles.active;
   const samples = {
@@ -98,11 +123,6 @@ test('Swift decodes only states and fields that the API sends', () => {
     Reminder: cycle.reminders[0],
     StateTransition: cycle.stateTransitions[0],
   };
-  assert.deepEqual(listMatches(model, /case \w+ = "(\w+)"/g), [
-    'SignedOut',
-    'NotMonitoring',
-    ...CYCLE_STATES,
-  ]);
   for (const [name, sample] of Object.entries(samples)) {
     const [body] = listMatches(
       model,

@@ -5,6 +5,7 @@ import { test } from 'node:test';
 
 import xcode from '@bacons/xcode/json';
 import plist from '@expo/plist';
+import { LANGUAGES } from '@stillwell/i18n';
 import { XMLValidator } from 'fast-xml-parser';
 
 import { listFiles, listMatches, readJson, readText } from './files.js';
@@ -27,12 +28,17 @@ const listObjects = isa =>
 const getTarget = name =>
   listObjects('PBXNativeTarget').find(target => target.name === name);
 
+// A localized resource is a group with one file per language.
+const listVariantIds = id => objects[id].children ?? [id];
+
 // The files of the Pods group exist only after pod install.
 const pathsById = new Map(
   listObjects('PBXGroup')
     .filter(group => group.path && group.path !== 'Pods')
     .flatMap(group =>
-      group.children.map(id => [id, `ios/${group.path}/${objects[id].path}`]),
+      group.children
+        .flatMap(listVariantIds)
+        .map(id => [id, `ios/${group.path}/${objects[id].path}`]),
     ),
 );
 
@@ -40,7 +46,7 @@ const listPhaseFiles = (target, isa) =>
   target.buildPhases
     .map(id => objects[id])
     .find(phase => phase.isa === isa)
-    .files.map(id => objects[id].fileRef)
+    .files.flatMap(id => listVariantIds(objects[id].fileRef))
     .map(id => pathsById.get(id) ?? objects[id].path)
     .sort();
 
@@ -72,6 +78,15 @@ for (const [name, bundleId] of Object.entries(BUNDLE_IDS)) {
     );
   });
 
+  test(`${name} bundles its strings in each language`, () => {
+    assert.deepEqual(
+      listPhaseFiles(target, 'PBXResourcesBuildPhase').filter(file =>
+        file.endsWith('.strings'),
+      ),
+      listFiles(`ios/${name}`, /\.strings$/),
+    );
+  });
+
   for (const id of objects[target.buildConfigurationList].buildConfigurations) {
     test(`${name} ${objects[id].name} has the shared identifiers and settings`, () => {
       const settings = objects[id].buildSettings;
@@ -88,6 +103,13 @@ for (const [name, bundleId] of Object.entries(BUNDLE_IDS)) {
     });
   }
 }
+
+test('the project declares each language', () => {
+  assert.deepEqual(
+    new Set(listObjects('PBXProject')[0].knownRegions),
+    new Set(['Base', ...Object.keys(LANGUAGES)]),
+  );
+});
 
 test('Swift uses the same App Group and Info.plist key', () => {
   assert.deepEqual(
@@ -131,7 +153,9 @@ test('the app bundles its images, launch screen and privacy manifest', () => {
   const storyboardFile = `ios/Stillwell/${UILaunchStoryboardName}.storyboard`;
   const catalog = 'ios/Stillwell/Images.xcassets';
   assert.deepEqual(
-    listPhaseFiles(getTarget('Stillwell'), 'PBXResourcesBuildPhase'),
+    listPhaseFiles(getTarget('Stillwell'), 'PBXResourcesBuildPhase').filter(
+      file => !file.endsWith('.strings'),
+    ),
     [catalog, storyboardFile, 'ios/Stillwell/PrivacyInfo.xcprivacy'],
   );
   assert.equal(XMLValidator.validate(readText(storyboardFile)), true);
@@ -145,11 +169,11 @@ test('the app bundles its images, launch screen and privacy manifest', () => {
   }
 });
 
-test('the app asks only for contacts and declares no tracking', () => {
+test('the app has only the usage descriptions of react-native-contacts, and no tracking', () => {
   const keys = Object.keys(readPlist('Stillwell/Info.plist'));
   assert.deepEqual(
     keys.filter(key => key.endsWith('UsageDescription')),
-    ['NSContactsUsageDescription'],
+    ['NSContactsUsageDescription', 'NSPhotoLibraryUsageDescription'],
   );
   assert.equal(
     readPlist('Stillwell/PrivacyInfo.xcprivacy').NSPrivacyTracking,

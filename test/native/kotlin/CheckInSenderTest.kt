@@ -71,30 +71,36 @@ fun testCheckInSender() {
                 "deviceTime" to "2027-01-07T09:01:00.000Z",
                 "source" to "widget",
                 "timezone" to "Asia/Seoul",
+                "utcOffsetMin" to 540L,
             )
         val result = sendOperations(store, buildCycleResponse("active"), now = checkInAt + 60_000)
-        assertEquals(listOf(Request("POST /checkins", "Bearer $TOKEN", expectedBody)), result.requests)
+        assertEquals(listOf(Request("POST /checkins", "Bearer $WIDGET_TOKEN", expectedBody)), result.requests)
     }
 
-    val inconclusiveResponses =
-        listOf(200, 302, 400, 401, 409).map { it to "<html>Wi-Fi login</html>" } + listOf(200, 429, 500, 503).map(::buildErrorResponse)
-    for (response in inconclusiveResponses) {
+    for (case in fixture.getObjects("inconclusiveResponses")) {
+        val response = case.getLong("status").toInt() to (case["body"] as? String ?: TestJsonCodec.stringify(case["body"] as JsonObject))
         test("keeps the operation and the token after $response") {
             val store = createStoreWithOperation()
             assertFalse(sendOperations(store, response).isComplete)
             assertEquals(1, store.listOperations().size)
-            assertEquals(TOKEN, store.readToken())
+            assertEquals(WIDGET_TOKEN, store.readToken())
         }
     }
 
     for (status in listOf(400, 409)) {
-        test("removes the operation and fetches the cycle after a $status refusal") {
+        test("removes the operation and fetches the cycle after a $status rejection") {
             val store = createStoreWithOperation()
             val result = sendOperations(store, buildErrorResponse(status), buildCycleResponse("stopped"))
             assertEquals(listOf("POST /checkins", "GET /cycle"), result.requests.map { it.target })
             assertEquals(emptyList(), store.listOperations())
-            assertEquals(WidgetStatus.NotMonitoring, readContent(store, checkInAt).status)
+            assertEquals(WidgetStatus.NotMonitoring, readEnglishContent(store).status)
         }
+    }
+
+    test("keeps a rejected operation until the cycle is fetched") {
+        val store = createStoreWithOperation()
+        assertFalse(sendOperations(store, buildErrorResponse(409), buildErrorResponse(503)).isComplete)
+        assertEquals(WidgetStatus.Unsent, readEnglishContent(store).status)
     }
 
     test("drops a revoked token and leaves the operation for the app") {
@@ -104,7 +110,7 @@ fun testCheckInSender() {
         assertEquals(1, store.listOperations().size)
     }
 
-    test("sends in tap order and stops at the first failure") {
+    test("sends in time order and stops at the first failure") {
         val store = createStore().apply { listOf(3L, 1L, 2L).forEach(::addOperation) }
         assertEquals(2, sendOperations(store, buildCycleResponse("active"), buildErrorResponse(503)).requests.size)
         assertEquals(listOf(2L, 3L), store.listOperations().map { it.at })
@@ -115,6 +121,6 @@ fun testCheckInSender() {
         store.writeSnapshot(buildSnapshot("accountId" to "account-2"))
         store.saveToken("other-token")
         assertEquals(emptyList(), sendOperations(store).requests)
-        assertFalse(readContent(store, checkInAt).hasUnsentCheckIn)
+        assertEquals(WidgetStatus.Active, readEnglishContent(store).status)
     }
 }

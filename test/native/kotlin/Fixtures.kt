@@ -5,13 +5,25 @@ import java.time.Instant
 import kotlin.io.path.createTempDirectory
 
 const val ACCOUNT_ID = "account-1"
-const val TOKEN = "widget-token"
+const val WIDGET_TOKEN = "widget-token"
 
 val fixture = checkNotNull(TestJsonCodec.parse(File("test/fixtures/widgetStates.json").readText()))
 val checkInAt = Instant.parse(getCycle("active")["lastCheckInAt"] as String).toEpochMilli()
 
+/** Reads the generated string resources in [valuesDirectory], as Android does. */
+fun readDefaultTexts(valuesDirectory: String): Map<String, String> =
+    Regex("name=\"widget_(\\w+)\">(.*)<")
+        .findAll(File("android/app/src/main/res/$valuesDirectory/widget_strings.xml").readText())
+        .associate { it.groupValues[1] to it.groupValues[2].replace("\\u00a0", "\u00a0").replace("\\'", "'") }
+
+fun readEnglishContent(
+    store: WidgetStore,
+    now: Long = checkInAt,
+) = readContent(store, readDefaultTexts("values"), now)
+
 fun getCycle(name: String): JsonObject = checkNotNull(fixture.getObject("cycles")?.getObject(name))
 
+/** Without [overrides], has only the fields that the first release wrote. */
 fun buildSnapshot(vararg overrides: Pair<String, Any?>): String =
     TestJsonCodec.stringify(
         mapOf(
@@ -28,5 +40,5 @@ fun buildSnapshot(vararg overrides: Pair<String, Any?>): String =
 fun createStore(directory: File = createTempDirectory().toFile()) =
     WidgetStore(directory, TestJsonCodec).apply {
         writeSnapshot(buildSnapshot())
-        saveToken(TOKEN)
+        saveToken(WIDGET_TOKEN)
     }

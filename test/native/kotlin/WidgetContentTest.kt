@@ -1,59 +1,56 @@
 package app.stillwell.widget.core
 
+import java.util.TimeZone
 import kotlin.test.assertEquals
-import kotlin.test.assertFalse
-import kotlin.test.assertTrue
+
+private fun buildExpectedContent(expected: JsonObject) =
+    WidgetContent(
+        status = WidgetStatus.valueOf(expected["status"] as String),
+        theme = "dark",
+        label = expected["label"] as String,
+        caption = expected["caption"] as String,
+        buttonLabel = expected["buttonLabel"] as String,
+        canCheckIn = expected["status"] != "NotMonitoring",
+        countdownEndsAt = expected.getIsoTime("countdownEndsAt"),
+        nextChangeAt = expected.getIsoTime("nextChangeAt"),
+    )
 
 fun testWidgetContent() {
-    for (case in fixture.getObjects("cases")) {
-        test("shows the state and countdown: ${case["name"]}") {
-            val store = createStore()
-            store.writeSnapshot(buildSnapshot("cycle" to getCycle(case["cycle"] as String), "clockOffsetMs" to case["clockOffsetMs"]))
-            val expected = checkNotNull(case.getObject("expected"))
-            assertEquals(
-                WidgetContent(
-                    status = WidgetStatus.valueOf(expected["state"] as String? ?: "NotMonitoring"),
-                    theme = "dark",
-                    countdownEndsAt = expected.getIsoTime("countdownEndsAt"),
-                    nextChangeAt = expected.getIsoTime("nextChangeAt"),
-                ),
-                readContent(store, checkNotNull(case.getIsoTime("deviceTime"))),
-            )
+    TimeZone.setDefault(TimeZone.getTimeZone("UTC"))
+
+    for (case in fixture.getObjects("stateCases") + fixture.getObjects("displayCases")) {
+        test("shows the expected content: ${case["name"]}") {
+            val overrides = (case["snapshot"] as JsonObject).map { it.key as String to it.value }.toTypedArray()
+            val store = createStore().apply { writeSnapshot(buildSnapshot("cycle" to getCycle(case["cycle"] as String), *overrides)) }
+            val content = readEnglishContent(store, checkNotNull(case.getIsoTime("deviceTime")))
+            assertEquals(buildExpectedContent(case["expected"] as JsonObject), content)
         }
     }
 
-    test("is signed out without a token") {
-        val store = createStore().apply { removeToken(TOKEN) }
-        assertEquals(WidgetStatus.SignedOut, readContent(store, checkInAt).status)
+    for ((language, expected) in fixture["pausedCycleTimes"] as JsonObject) {
+        test("formats the day and time as the app does in $language") {
+            val valuesDirectory = if (language == "en") "values" else "values-${"$language".take(2)}"
+            val texts = WidgetTexts(mapOf("captionPaused" to "{day} / {time}"), readDefaultTexts(valuesDirectory))
+            assertEquals(expected, texts.formatCaption(WidgetStatus.Paused, getCycle("paused")))
+        }
+    }
+
+    test("is signed out without a widget token") {
+        val store = createStore().apply { removeToken(WIDGET_TOKEN) }
+        assertEquals(WidgetStatus.SignedOut, readEnglishContent(store).status)
     }
 
     test("is signed out for an unknown format version") {
         val store = createStore().apply { writeSnapshot(buildSnapshot("formatVersion" to 2)) }
-        assertEquals(WidgetStatus.SignedOut, readContent(store, checkInAt).status)
+        assertEquals(WidgetStatus.SignedOut, readEnglishContent(store).status)
     }
 
     test("is not monitoring without a cycle") {
         val store = createStore().apply { writeSnapshot(buildSnapshot("cycle" to null)) }
-        assertEquals(WidgetStatus.NotMonitoring, readContent(store, checkInAt).status)
+        assertEquals(WidgetStatus.NotMonitoring, readEnglishContent(store).status)
     }
 
-    test("keeps the server's state while a check-in is unsent") {
-        val deadlineAt = checkNotNull(getCycle("active").getIsoTime("deadlineAt"))
-        val content = readContent(createStore().apply { addOperation(deadlineAt) }, deadlineAt)
-        assertEquals(WidgetStatus.Due, content.status)
-        assertTrue(content.hasUnsentCheckIn)
-    }
-
-    test("confirms a check-in for one minute") {
-        val store = createStore()
-        assertTrue(readContent(store, checkInAt).isRecentlyConfirmed)
-        assertEquals(checkInAt + 60_000, readContent(store, checkInAt).nextChangeAt)
-        assertFalse(readContent(store, checkInAt + 60_000).isRecentlyConfirmed)
-    }
-
-    test("shows the app's unsent check-in and no confirmation") {
-        val content = readContent(createStore().apply { writeSnapshot(buildSnapshot("hasUnsentCheckIn" to true)) }, checkInAt)
-        assertTrue(content.hasUnsentCheckIn)
-        assertFalse(content.isRecentlyConfirmed)
+    test("shows its own queued operation as unsent") {
+        assertEquals(WidgetStatus.Unsent, readEnglishContent(createStore().apply { addOperation(checkInAt) }).status)
     }
 }

@@ -6,7 +6,6 @@ import kotlin.io.path.createTempDirectory
 import kotlin.test.assertEquals
 import kotlin.test.assertFalse
 import kotlin.test.assertNull
-import kotlin.test.assertTrue
 
 fun testWidgetStore() {
     test("loses no operation while the app and the widget write concurrently") {
@@ -14,14 +13,14 @@ fun testWidgetStore() {
         val appStore = createStore(directory)
         repeat(50) { appStore.addOperation(0) }
         val importedOperations = appStore.listOperations()
-        val tapTimes = (1L..50L).toList()
-        val threads = tapTimes.map { at -> thread { WidgetStore(directory, TestJsonCodec).addOperation(at) } }
+        val operationTimes = (1L..50L).toList()
+        val threads = operationTimes.map { at -> thread { WidgetStore(directory, TestJsonCodec).addOperation(at) } }
         for (operation in importedOperations) {
             appStore.removeOperation(operation.id)
             appStore.writeSnapshot(buildSnapshot())
         }
         threads.forEach(Thread::join)
-        assertEquals(tapTimes, appStore.listOperations().map { it.at })
+        assertEquals(operationTimes, appStore.listOperations().map { it.at })
     }
 
     test("skips a corrupt operation file") {
@@ -47,12 +46,12 @@ fun testWidgetStore() {
         assertEquals(expected, store.readResponseJson()?.let(TestJsonCodec::parse))
     }
 
-    test("overrides the app's hasUnsentCheckIn only with a later response") {
+    test("overrides the app's pending flags only with a later response") {
         val store = createStore().apply { saveCycle(ACCOUNT_ID, getCycle("snoozed"), checkInAt + 1) }
-        store.writeSnapshot(buildSnapshot("hasUnsentCheckIn" to true))
-        assertFalse(readContent(store, checkInAt).hasUnsentCheckIn)
+        store.writeSnapshot(buildSnapshot("hasUnsentCheckIn" to true, "hasUnconfirmedChange" to true))
+        assertEquals(WidgetStatus.InGrace, readEnglishContent(store).status)
         store.writeSnapshot(buildSnapshot("hasUnsentCheckIn" to true, "writtenAt" to checkInAt + 2))
-        assertTrue(readContent(store, checkInAt).hasUnsentCheckIn)
+        assertEquals(WidgetStatus.Unsent, readEnglishContent(store).status)
     }
 
     test("drops the token and cycle of the previous account") {
@@ -64,7 +63,7 @@ fun testWidgetStore() {
     }
 
     test("keeps a token that replaced the rejected one") {
-        assertEquals(TOKEN, createStore().apply { removeToken("previous-token") }.readToken())
+        assertEquals(WIDGET_TOKEN, createStore().apply { removeToken("previous-token") }.readToken())
     }
 
     test("stores nothing after clear") {
@@ -74,6 +73,6 @@ fun testWidgetStore() {
         store.addOperation(checkInAt)
         store.saveCycle(ACCOUNT_ID, getCycle("paused"), checkInAt)
         assertFalse(directory.exists())
-        assertEquals(WidgetContent(WidgetStatus.SignedOut), readContent(store, checkInAt))
+        assertEquals(WidgetStatus.SignedOut, readEnglishContent(store).status)
     }
 }

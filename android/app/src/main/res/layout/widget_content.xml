@@ -47,20 +47,6 @@
             android:gravity="center"
             android:textColor="?android:attr/textColorPrimary"
             android:textSize="14sp" />
-
-        <TextView
-            android:id="@+id/unsent"
-            android:layout_width="wrap_content"
-            android:layout_height="wrap_content"
-            android:background="@drawable/pill_due"
-            android:gravity="center"
-            android:paddingEnd="8dp"
-            android:paddingStart="8dp"
-            android:text="@string/unsent"
-            android:textColor="@color/due"
-            android:textSize="14sp"
-            android:textStyle="bold"
-            android:visibility="gone" />
     </LinearLayout>
 
     <Button
@@ -69,7 +55,7 @@
         android:layout_height="wrap_content"
         android:background="@drawable/widget_button"
         android:minHeight="56dp"
-        android:text="@string/check_in"
+        android:text="@string/widget_checkIn"
         android:textAllCaps="false"
         android:textColor="@android:color/white"
         android:textSize="20sp"

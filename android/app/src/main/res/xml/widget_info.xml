@@ -1,9 +1,9 @@
 <?xml version="1.0" encoding="utf-8"?>
 <!-- The periodic update re-arms the refresh alarm, which Android cancels when exact alarms are revoked. -->
 <appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
-    android:description="@string/widget_description"
+    android:description="@string/widget_pickerDescription"
     android:initialLayout="@layout/widget_system"
-    android:minHeight="160dp"
+    android:minHeight="180dp"
     android:minWidth="180dp"
     android:previewLayout="@layout/widget_system"
     android:resizeMode="horizontal|vertical"
