@@ -2,21 +2,25 @@ import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import PagerView from 'react-native-pager-view';
 
+import { FakePager } from '../../dev/fakes/Pager.js';
 import { Pager } from '../../src/adapters/Pager.js';
 
-const buildPager = pageIndex => (
-  <Pager pageIndex={pageIndex}>
+const buildPager = (pageIndex, Component = Pager) => (
+  <Component pageIndex={pageIndex}>
     <Text>Cycle</Text>
     <Text>Grace time</Text>
-  </Pager>
+  </Component>
 );
 
 const getPagerProps = () => screen.UNSAFE_getByType(PagerView).props;
 
-test('exposes only the current page to screen readers', () => {
-  render(buildPager(0));
+test.each([
+  ['the adapter', Pager],
+  ['the stand-in', FakePager],
+])('%s exposes only the current page to screen readers', (_, Component) => {
+  render(buildPager(0, Component));
   expect(screen.queryByText('Grace time')).toBeNull();
-  screen.rerender(buildPager(1));
+  screen.rerender(buildPager(1, Component));
   expect(screen.queryByText('Cycle')).toBeNull();
   expect(screen.getByText('Grace time')).toBeOnTheScreen();
 });

@@ -25,7 +25,7 @@ test.each([
   expect(await loadAddressBook().requestPermission()).toBe(expected);
 });
 
-test('lists the people who have a number, sorted by the best available name', async () => {
+test('lists the contacts that have a number, sorted by the best available name', async () => {
   const phoneNumbers = [{ label: 'mobile', number: '010-2345-6789' }];
   installNativeModules('ios').Contacts.getAllWithoutPhotos.mockResolvedValue([
     { recordID: '1', givenName: 'Mina', familyName: 'Park', phoneNumbers },

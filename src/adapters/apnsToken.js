@@ -9,11 +9,11 @@ const REGISTRATION_TIMEOUT_MS = 3000;
  */
 export const requestApnsToken = () =>
   new Promise(resolve => {
-    const settleRequest = deviceToken => {
+    const settleRequest = pushToken => {
       clearTimeout(timeoutId);
       PushNotificationIOS.removeEventListener('register');
       PushNotificationIOS.removeEventListener('registrationError');
-      resolve(deviceToken);
+      resolve(pushToken);
     };
     const failRequest = () => settleRequest(null);
     const timeoutId = setTimeout(failRequest, REGISTRATION_TIMEOUT_MS);

@@ -14,9 +14,9 @@ export const createKeychain = () => ({
     const credentials = await getGenericPassword({ service: SERVICE });
     return credentials ? credentials.password : null;
   },
-  saveToken: async token => {
+  saveToken: async signInToken => {
     // Notification actions and background syncs read the token on a locked phone.
-    await setGenericPassword(ACCOUNT, token, {
+    await setGenericPassword(ACCOUNT, signInToken, {
       service: SERVICE,
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,

@@ -4,7 +4,7 @@ export const createNetwork = () => {
   // The default reachability test polls a Google URL.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    // isConnected is null while unknown, which must not hold back a request.
+    // isConnected is null while unknown, which must not block a request.
     subscribe: listener =>
       NetInfo.addEventListener(({ isConnected }) =>
         listener(isConnected !== false),

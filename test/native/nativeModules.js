@@ -1,9 +1,16 @@
 import { createNotifeeModule } from './notifeeModule.js';
+import { createWidgetModule } from './widgetModule.js';
 
 export const API_URL = 'https://api.stillwell.test';
 export const APNS_TOKEN = 'a1b2c3';
+export const NOTIFICATION_EVENT = 'app.notifee.notification-event';
 
 const EVENT_EMITTER = { addListener: () => {}, removeListeners: () => {} };
+const DEVICE_CONTACT = {
+  recordID: '1',
+  givenName: 'Mina',
+  phoneNumbers: [{ label: 'mobile', number: '010-2345-6789' }],
+};
 
 const createStorageModule = () => {
   const values = new Map();
@@ -35,16 +42,6 @@ const createKeychainModule = () => {
   };
 };
 
-const createWidgetModule = () => ({
-  saveToken: jest.fn().mockResolvedValue(null),
-  hasToken: jest.fn().mockResolvedValue(false),
-  writeSnapshot: jest.fn().mockResolvedValue(null),
-  readResponse: jest.fn().mockResolvedValue(null),
-  listOperations: jest.fn().mockResolvedValue([]),
-  removeOperation: jest.fn().mockResolvedValue(null),
-  clear: jest.fn().mockResolvedValue(null),
-});
-
 export const emitNativeEvent = (name, event) =>
   require('react-native').DeviceEventEmitter.emit(name, event);
 
@@ -58,10 +55,15 @@ const createPushModule = () => ({
 });
 
 const createNativeModules = platform => ({
-  Contacts: { getAllWithoutPhotos: jest.fn(), requestPermission: jest.fn() },
+  Contacts: {
+    getAllWithoutPhotos: jest.fn().mockResolvedValue([DEVICE_CONTACT]),
+    requestPermission: jest.fn().mockResolvedValue('authorized'),
+  },
   HeadlessJsTaskSupport: { notifyTaskFinished: jest.fn() },
   NotifeeApiModule: { ...EVENT_EMITTER, ...createNotifeeModule() },
-  PermissionsAndroid: { requestPermission: jest.fn() },
+  PermissionsAndroid: {
+    requestPermission: jest.fn().mockResolvedValue('granted'),
+  },
   RNAsyncStorage: createStorageModule(),
   RNBackgroundFetch: {
     ...EVENT_EMITTER,
@@ -126,3 +128,20 @@ export const runHeadlessTask = (name, data = {}) =>
   });
 
 export const flushPromises = () => new Promise(resolve => setTimeout(resolve));
+
+/** Presses an action of the displayed notification `id`, with the app in the background. */
+export const pressNotificationAction = async (id, actionId) => {
+  const { NativeModules, Platform } = require('react-native');
+  const { displayed } = NativeModules.NotifeeApiModule;
+  const notification = displayed.get(id);
+  const event = {
+    type: require('@notifee/react-native').EventType.ACTION_PRESS,
+    detail: { notification, pressAction: { id: actionId } },
+  };
+  if (Platform.OS === 'ios' || notification.android.autoCancel) {
+    displayed.delete(id);
+  }
+  await (Platform.OS === 'ios'
+    ? emitNativeEvent(`${NOTIFICATION_EVENT}-background`, event)
+    : runHeadlessTask(NOTIFICATION_EVENT, event));
+};

@@ -1,0 +1,21 @@
+import { createDeviceState } from '../../dev/fakes/deviceState.js';
+import { createWidgetStore } from '../../dev/fakes/widget/store.js';
+
+/** Mocks the StillwellWidget module. Tests act as the widget through its `store`. */
+export const createWidgetModule = () => {
+  const device = createDeviceState();
+  const store = createWidgetStore(device, { now: () => Date.now() });
+  return {
+    store,
+    saveToken: async widgetToken => store.saveToken(widgetToken),
+    hasToken: async () => store.readToken() !== null,
+    writeSnapshot: async json => store.writeSnapshot(JSON.parse(json)),
+    readResponse: async () => {
+      const { widgetResponse } = device.getState();
+      return widgetResponse && JSON.stringify(widgetResponse);
+    },
+    listOperations: async () => device.getState().widgetOperations,
+    removeOperation: async id => store.removeOperation(id),
+    clear: async () => store.clear(),
+  };
+};
