@@ -4,4 +4,5 @@ export const DEV_ENVIRONMENT = {
   PUBLIC_URL: 'http://127.0.0.1',
   SUPPORT_CONTACT: 'support@example.com',
   SMS_GATEWAY_URL: 'http://sms-gateway.invalid/?to={to}&text={text}',
+  SMS_GATEWAY_SUCCESS_PATTERN: '^',
 };

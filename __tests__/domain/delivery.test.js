@@ -19,7 +19,7 @@ const leaseWhenDue = delivery =>
 const recordResult = (delivery, outcome, leaseCount = delivery.leaseCount) =>
   applySendResult(
     delivery,
-    { leaseCount, outcome, messageId: 'id-1' },
+    { leaseCount, outcome, rejectionCause: 'number', messageId: 'id-1' },
     delivery.updatedAt + SECOND_MS,
   );
 
@@ -56,27 +56,35 @@ describe('sending', () => {
   });
 
   test.each([
-    ['a rejection', delivery => attemptSend(delivery, 'rejected')],
-    ['a timeout', delivery => attemptSend(delivery, 'unknown')],
+    ['a rejection', delivery => attemptSend(delivery, 'rejected'), null],
+    [
+      'a timeout',
+      delivery => attemptSend(delivery, 'unknown'),
+      NOW + 135 * MINUTE_MS,
+    ],
     [
       'a failure receipt',
       delivery => recordReceipt(attemptSend(delivery, 'sent'), false),
+      null,
     ],
-  ])('%s gives attempts at 0, 5, 10 and 15 minutes', (_, failAttempt) => {
-    let delivery = QUEUED;
-    for (const minuteCount of [0, 5, 10, 15]) {
+  ])(
+    '%s gives attempts at 0, 5, 10 and 15 minutes',
+    (_, failAttempt, nextAttemptAt) => {
+      let delivery = QUEUED;
+      for (const minuteCount of [0, 5, 10, 15]) {
+        expect(delivery).toMatchObject({
+          status: 'queued',
+          nextAttemptAt: NOW + minuteCount * MINUTE_MS,
+        });
+        delivery = failAttempt(delivery);
+      }
       expect(delivery).toMatchObject({
-        status: 'queued',
-        nextAttemptAt: NOW + minuteCount * MINUTE_MS,
+        status: 'failed',
+        attempts: 4,
+        nextAttemptAt,
       });
-      delivery = failAttempt(delivery);
-    }
-    expect(delivery).toMatchObject({
-      status: 'failed',
-      attempts: 4,
-      nextAttemptAt: null,
-    });
-  });
+    },
+  );
 
   test('a crashed send is due when its lease expires and uses no attempt', () => {
     expect(LEASED.nextAttemptAt).toBe(NOW + LEASE_DURATION_MS);
@@ -124,6 +132,23 @@ describe('receipts', () => {
     });
   });
 
+  test('a failure receipt for an earlier send does not fail the current one', () => {
+    expect(
+      recordReceipt(attemptSend(TIMED_OUT, 'sent'), false, 1),
+    ).toMatchObject({
+      status: 'sent',
+      attempts: 2,
+    });
+  });
+
+  test('a late success receipt for a segment of a failed send keeps the retry', () => {
+    const retry = leaseWhenDue(recordReceipt(SENT, false));
+    expect(recordReceipt(retry, true, 1)).toMatchObject({
+      status: 'queued',
+      isLeased: true,
+    });
+  });
+
   test('a failure receipt ahead of the result counts as one failed attempt', () => {
     expect(recordResult(recordReceipt(LEASED, false), 'sent')).toMatchObject({
       status: 'queued',
@@ -134,8 +159,10 @@ describe('receipts', () => {
 
   test.each([
     ['is repeated', recordReceipt(SENT, false)],
-    ['follows a success receipt', DELIVERED],
-    ['belongs to an earlier attempt', attemptSend(TIMED_OUT, 'sent')],
+    [
+      'precedes a delivered send',
+      recordReceipt(attemptSend(TIMED_OUT, 'sent'), true),
+    ],
   ])('a failure receipt that %s is ignored', (_, delivery) => {
     expect(recordReceipt(delivery, false, 1)).toBe(delivery);
   });
@@ -169,6 +196,16 @@ test.each([
   [false, 'was rejected', FAILED],
   [true, 'was sent', SENT],
   [true, 'was delivered', DELIVERED],
+  [
+    true,
+    'lost its last segment',
+    stopRetries(recordReceipt(DELIVERED, false), NOW),
+  ],
+  [
+    true,
+    'lost its first segment',
+    recordReceipt(stopRetries(recordReceipt(SENT, false), NOW), true),
+  ],
   [true, 'timed out', stopRetries(TIMED_OUT, NOW)],
   [
     true,

@@ -1,5 +1,6 @@
 import { DAY_MS, formatIsoTime, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
+import { settings } from '../../server/src/db/schema.js';
 import { advanceDueCycles } from '../../server/src/scheduler/dueCycles.js';
 import { createPushQueue } from '../../server/src/scheduler/pushQueue.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
@@ -67,7 +68,6 @@ describe('alert', () => {
     ['김미나', '전화해 주세요. 문을 두드려 주세요.'],
     ['👵🏽'.repeat(10), '🏠'.repeat(200)],
     ['O\'Neil "Gran"', 'A&B=100% {text} {to} $& ? \\ <b>\nsecond line'],
-    ['مريم', 'اتصل بي من فضلك الآن'],
   ])(
     'carries the sender %s and the message intact',
     async (senderName, messageBody) => {
@@ -78,6 +78,17 @@ describe('alert', () => {
       ]);
     },
   );
+
+  test('isolates right-to-left text and drops a stored direction override', async () => {
+    await createMonitoredUser(server, { senderName: 'مريم' });
+    await server.db
+      .update(settings)
+      .set({ messageBody: 'Please \u202ecall me.' });
+    await server.advanceTime(GRACE_END_MS);
+    expect(listTexts(FIRST_PHONE)).toEqual([
+      '[\u2068مريم\u2069] Please call me. (Last check-in: Jan 7, 12:00 PM UTC)',
+    ]);
+  });
 
   test('is attempted at 0, 5, 10 and 15 minutes, then marked failed', async () => {
     const client = await createMonitoredUser(server);

@@ -102,7 +102,7 @@ describe('notice', () => {
     await server.runScheduler();
     expect(server.smsSender.listTexts(FIRST_PHONE)).toEqual([
       expect.stringMatching(
-        /^Mina added you.*Replies are not read.*ask Mina or contact support@example\.com$/,
+        /^Mina \(\+12015550100\) added you.*Replies are not read.*ask Mina or contact support@example\.com$/,
       ),
     ]);
     expect(await client.getBody('/contacts')).toMatchObject([

@@ -79,6 +79,8 @@ describe('request', () => {
 
   test.each([
     ['[Mina] Call me!\n', undefined],
+    ['Jürgen, ça va? 5€', '2'],
+    ['Jürgen, où es-tu? 5€', undefined],
     ['It’s Mina', '2'],
     ['`Mina`', '2'],
     ['🏠', '2'],
@@ -88,6 +90,17 @@ describe('request', () => {
       { ...MESSAGE, text },
     );
     expect(query.coding).toBe(coding);
+  });
+
+  test.each([
+    ['+821012345678', '01012345678'],
+    ['+12015550111', '+12015550111'],
+  ])('to %s has the national number %s', async (to, expected) => {
+    const { query } = await captureRequest(
+      { SMS_GATEWAY_URL: `${gateway.url}/?to={toNational:KR}&text={text}` },
+      { ...MESSAGE, to },
+    );
+    expect(query.to).toBe(expected);
   });
 
   test('adds the configured query to the receipt URL', async () => {
@@ -100,23 +113,77 @@ describe('request', () => {
 
 describe('outcome', () => {
   test.each([
-    ['200', 'sent', respondWith(200)],
-    ['204', 'sent', respondWith(204)],
-    ['302', 'rejected', respondWith(302)],
-    ['429', 'rejected', respondWith(429)],
-    ['500', 'rejected', respondWith(500)],
-    ['504', 'unknown', respondWith(504)],
-    ['a reset', 'unknown', response => response.socket.resetAndDestroy()],
+    [200, 'sent', undefined],
+    [204, 'sent', undefined],
+    [302, 'rejected', 'gateway'],
+    [400, 'rejected', 'number'],
+    [401, 'rejected', 'gateway'],
+    [402, 'rejected', 'gateway'],
+    [404, 'rejected', 'number'],
+    [412, 'rejected', 'number'],
+    [422, 'rejected', 'number'],
+    [429, 'rejected', 'throttling'],
+    [502, 'unknown', undefined],
+    [503, 'rejected', 'gateway'],
+    [504, 'unknown', undefined],
+  ])(
+    'of status %i is %s with cause %s',
+    async (status, outcome, rejectionCause) => {
+      gateway.respond = respondWith(status);
+      const result = await createSender().send(MESSAGE);
+      expect([result.outcome, result.rejectionCause]).toEqual([
+        outcome,
+        rejectionCause,
+      ]);
+      expect(gateway.requests).toHaveLength(1);
+    },
+  );
+
+  test.each([
+    ['a reset', response => response.socket.resetAndDestroy()],
     [
-      '200 with a cut body',
-      'sent',
+      'a truncated body',
       response => response.write('{', () => response.socket.end()),
     ],
-  ])('of %s is %s, after one request', async (_, outcome, respond) => {
+  ])('of %s is unknown, after one request', async (_, respond) => {
     gateway.respond = respond;
-    expect(await createSender().send(MESSAGE)).toMatchObject({ outcome });
+    expect(await createSender().send(MESSAGE)).toMatchObject({
+      outcome: 'unknown',
+    });
     expect(gateway.requests).toHaveLength(1);
   });
+
+  test.each([
+    [200, 'OK 17', { outcome: 'sent' }],
+    [200, 'quota exceeded', { outcome: 'rejected', rejectionCause: 'gateway' }],
+    [500, 'OK', { outcome: 'rejected', rejectionCause: 'gateway' }],
+    [200, 'too fast', { outcome: 'rejected', rejectionCause: 'throttling' }],
+    [400, 'too fast', { outcome: 'rejected', rejectionCause: 'throttling' }],
+  ])(
+    'of status %i with the body "%s" follows the patterns',
+    async (status, body, expected) => {
+      gateway.respond = respondWith(status, body);
+      const sender = createSender({
+        SMS_GATEWAY_SUCCESS_PATTERN: '^OK',
+        SMS_GATEWAY_THROTTLE_PATTERN: 'too fast',
+      });
+      expect(await sender.send(MESSAGE)).toMatchObject(expected);
+    },
+  );
+
+  test.each([
+    ['7', 7000],
+    ['soon', 0],
+  ])(
+    'of a 429 with Retry-After %s has retryAfterMs %i',
+    async (header, retryAfterMs) => {
+      gateway.respond = response =>
+        response.writeHead(429, { 'retry-after': header }).end();
+      expect(await createSender().send(MESSAGE)).toMatchObject({
+        retryAfterMs,
+      });
+    },
+  );
 
   test('of a timeout is unknown', async () => {
     gateway.respond = () => {};
@@ -125,10 +192,11 @@ describe('outcome', () => {
     ).toMatchObject({ outcome: 'unknown' });
   });
 
-  test('of a refused connection is rejected, with no URL in the reason', async () => {
+  test('of ECONNREFUSED is rejected, with no URL in the reason', async () => {
     await gateway.close();
     expect(await createSender().send(MESSAGE)).toEqual({
       outcome: 'rejected',
+      rejectionCause: 'gateway',
       reason: 'Error ECONNREFUSED',
     });
   });
@@ -159,7 +227,7 @@ describe('receipt', () => {
     [undefined, null],
     [{ toString: 1 }, null],
   ])('with the status %j means %s by default', (status, expected) => {
-    expect(createSender().parseReceipt({ status })).toBe(expected);
+    expect(createSender().parseReceipt({ status }).status).toBe(expected);
   });
 
   test('follows the configured field and values', () => {
@@ -169,7 +237,26 @@ describe('receipt', () => {
       SMS_GATEWAY_RECEIPT_FAILED: '2, 16',
     });
     expect(
-      [1, 8, 16].map(code => sender.parseReceipt({ report: { code } })),
+      [1, 8, 16].map(code => sender.parseReceipt({ report: { code } }).status),
     ).toEqual(['delivered', null, 'failed']);
   });
+});
+
+test.each([
+  ['SMS_GATEWAY_SUCCESS_PATTERN', '(', /SUCCESS_PATTERN.*regular expression/],
+  [
+    'SMS_GATEWAY_URL',
+    'http://127.0.0.1/{toNational}/{text}',
+    '{toNational:COUNTRY}',
+  ],
+  ['SMS_GATEWAY_URL', 'http://127.0.0.1/{toNational:UK}/{text}', 'names UK'],
+  ['SMS_GATEWAY_RECEIPT_SECRET', 'short', 'SMS_GATEWAY_RECEIPT_SECRET'],
+  [
+    'SMS_GATEWAY_RECEIPT_SECRET',
+    'x'.repeat(32),
+    'RECEIPT_ID_FIELD is required',
+  ],
+  ['SMS_GATEWAY_RECEIPT_ID_FIELD', 'id', 'RECEIPT_SECRET is required'],
+])('%s=%s stops start-up with the cause', (name, value, expected) => {
+  expect(() => createSender({ [name]: value })).toThrow(expected);
 });

@@ -17,6 +17,7 @@ import {
   saveDeliveries,
 } from '../../server/src/application/sms/deliveries.js';
 import * as tables from '../../server/src/db/schema.js';
+import { ACCOUNT_RECEIPT_ENVIRONMENT } from '../../test/support/smsGatewayServer.js';
 import { createTestClient, signIn } from '../../test/support/testClient.js';
 import { START_TIME, startTestServer } from '../../test/support/testServer.js';
 
@@ -108,7 +109,7 @@ const waitForSms = async phoneE164 => {
 };
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer(ACCOUNT_RECEIPT_ENVIRONMENT);
   await fillTables(server.db);
 });
 afterAll(() => server.close());

@@ -56,7 +56,7 @@ test.each([
   ['signature', url => `${url}x`],
   ['send number', url => url.replace('/1/', '/2/')],
   ['delivery id', url => url.replace('/receipts/', '/receipts/0')],
-])('a receipt with a changed %s is refused', async (_, changeUrl) => {
+])('a receipt with a changed %s is rejected', async (_, changeUrl) => {
   await server.advanceTime(GRACE_END_MS);
   const receiptUrl = changeUrl(listAttempts()[0].receiptUrl);
   expect((await sendReceipt('delivered', { receiptUrl })).status).toBe(403);
@@ -80,17 +80,22 @@ test('"not delivered" receipts, each sent twice, fail the delivery after 4 attem
   ]);
 });
 
-test('"delivered" is final', async () => {
-  await server.advanceTime(GRACE_END_MS);
-  for (const status of ['delivered', 'delivered', 'failed']) {
-    await sendReceipt(status);
-  }
-  await server.advanceTime(RETRY_INTERVAL_MS);
-  expect(await getAlertDelivery()).toMatchObject({
-    status: 'delivered',
-    attempts: 1,
-  });
-});
+test.each([
+  [['delivered', 'delivered', 'delivered'], 'delivered', 1],
+  [['delivered', 'delivered', 'failed'], 'sent', 2],
+  [['delivered', 'failed', 'delivered'], 'sent', 2],
+  [['failed', 'delivered', 'delivered'], 'sent', 2],
+])(
+  'the segment receipts %j lead to status %s after %i attempts',
+  async (receiptStatuses, status, attempts) => {
+    await server.advanceTime(GRACE_END_MS);
+    for (const receiptStatus of receiptStatuses) {
+      await sendReceipt(receiptStatus);
+    }
+    await server.advanceTime(RETRY_INTERVAL_MS);
+    expect(await getAlertDelivery()).toMatchObject({ status, attempts });
+  },
+);
 
 test('a late "not delivered" receipt does not fail a later attempt', async () => {
   await server.advanceTime(GRACE_END_MS);

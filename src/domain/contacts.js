@@ -2,6 +2,9 @@ import { DomainError } from './errors.js';
 
 export const MAX_CONTACT_COUNT = 5;
 
+/** What happened to a contact after an SMS to it was queued. */
+export const CONTACT_CHANGES = ['deleted', 'numberChanged'];
+
 /** Throws unless `phoneE164` may join a list that holds `otherContacts`. */
 export const assertContactAllowed = (
   phoneE164,

@@ -1,26 +1,50 @@
-// The life of one SMS in the outbox. A worker leases a delivery, sends it and
-// records the result. `leaseCount` numbers the sends, and `attempts` counts only
-// those with a recorded result, so a crashed worker uses up no attempt.
-import { MINUTE_MS } from './time.js';
+// The state machine of one SMS in the outbox. A worker leases a delivery, sends
+// it and records the result. `leaseCount` numbers the sends, and `attempts`
+// excludes those that were throttled or whose worker crashed.
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from './time.js';
 
 const MAX_ATTEMPT_COUNT = 4;
 export const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
+const MIN_THROTTLING_DELAY_MS = SECOND_MS;
+const MAX_RETRY_AGE_MS = 72 * HOUR_MS;
+// In the past on any clock.
+const CANCELLED_EXPIRY_TIME = 0;
+// By failureCause. After an unknown outcome, every retry may be a duplicate.
+const EXTENDED_RETRY_INTERVALS_MS = {
+  gateway: 15 * MINUTE_MS,
+  unknown: 2 * HOUR_MS,
+};
 
-// recovery is "all is well"; stopped tells the user that monitoring has stopped.
-export const SMS_KINDS = ['alert', 'recovery', 'notice', 'test', 'stopped'];
+// recovery is "all is well". The kinds from test on go to the user's own number.
+export const SMS_KINDS = [
+  'alert',
+  'recovery',
+  'notice',
+  'test',
+  'stopped',
+  'reminder',
+  'stillAlerted',
+];
 export const DELIVERY_STATUSES = ['queued', 'sent', 'delivered', 'failed'];
+export const GATEWAY_FAILURE_CAUSES = Object.keys(EXTENDED_RETRY_INTERVALS_MS);
+export const FAILURE_CAUSES = ['number', ...GATEWAY_FAILURE_CAUSES];
 
 export const createDelivery = now => ({
   status: 'queued',
   attempts: 0,
   messageId: null,
+  failureCause: null,
   nextAttemptAt: now,
   lastAttemptAt: null,
+  acceptedAt: null,
   expiresAt: null,
   leaseCount: 0,
+  // The latest send that has a receipt.
+  receiptLeaseCount: 0,
   isLeased: false,
   isRetryEnabled: true,
   hasUnknownOutcome: false,
+  createdAt: now,
   updatedAt: now,
 });
 
@@ -31,41 +55,72 @@ export const isDeliveryAccepted = ({ status }) =>
 export const isDeliveryHeld = ({ status, nextAttemptAt }) =>
   status === 'queued' && nextAttemptAt === null;
 
-/** "All is well" follows an alert that is over and did or may have arrived. */
+/** A delayed delivery is a notice whose first attempt waits for a rate limit. */
+export const isDeliveryDelayed = ({ leaseCount, nextAttemptAt, createdAt }) =>
+  leaseCount === 0 && nextAttemptAt > createdAt;
+
+/** An extended retry follows the fourth attempt, and the status stays failed. */
+export const hasExtendedRetry = ({ status, nextAttemptAt }) =>
+  status === 'failed' && nextAttemptAt !== null;
+
+/** "All is well" follows an alert that is finished and did or may have arrived. */
 export const isRecoveryDue = alert =>
   isDeliveryAccepted(alert) ||
-  (alert.status === 'failed' && alert.hasUnknownOutcome);
+  (alert.nextAttemptAt === null && alert.hasUnknownOutcome);
 
-const finishDelivery = (delivery, status, now) => ({
+const isExpiredAt = ({ expiresAt }, time) =>
+  expiresAt !== null && expiresAt <= time;
+
+const isWithinRetryAge = ({ createdAt }, time) =>
+  time <= createdAt + MAX_RETRY_AGE_MS;
+
+const isAttemptAllowed = (delivery, time) =>
+  (delivery.isRetryEnabled || delivery.attempts === 0) &&
+  !isExpiredAt(delivery, time);
+
+const setStatus = (delivery, status, now, nextAttemptAt = null) => ({
   ...delivery,
   status,
   isLeased: false,
-  nextAttemptAt: null,
+  nextAttemptAt,
   updatedAt: now,
 });
 
-const scheduleRetry = (delivery, now) => {
-  if (!delivery.isRetryEnabled || delivery.attempts >= MAX_ATTEMPT_COUNT) {
-    return finishDelivery(delivery, 'failed', now);
+const getExtendedRetryTime = delivery => {
+  const intervalMs = EXTENDED_RETRY_INTERVALS_MS[delivery.failureCause];
+  if (!intervalMs) {
+    return null;
   }
-  return {
-    ...delivery,
-    status: 'queued',
-    isLeased: false,
-    nextAttemptAt: delivery.lastAttemptAt + RETRY_INTERVAL_MS,
-    updatedAt: now,
-  };
+  const time = delivery.lastAttemptAt + intervalMs;
+  return isAttemptAllowed(delivery, time) && isWithinRetryAge(delivery, time)
+    ? time
+    : null;
 };
+
+const requeueDelivery = (delivery, time, now) =>
+  isAttemptAllowed(delivery, time)
+    ? setStatus(delivery, 'queued', now, time)
+    : setStatus(delivery, 'failed', now);
+
+const scheduleRetry = (delivery, now) =>
+  delivery.attempts < MAX_ATTEMPT_COUNT
+    ? requeueDelivery(delivery, delivery.lastAttemptAt + RETRY_INTERVAL_MS, now)
+    : setStatus(delivery, 'failed', now, getExtendedRetryTime(delivery));
+
+const getThrottlingDelay = ({ retryAfterMs = 0 }) =>
+  Math.min(Math.max(retryAfterMs, MIN_THROTTLING_DELAY_MS), RETRY_INTERVAL_MS);
 
 /** Leases a due delivery, or fails it when it has expired. */
 export const leaseDelivery = (delivery, leaseDurationMs, now) => {
-  if (delivery.expiresAt !== null && delivery.expiresAt <= now) {
-    return finishDelivery(delivery, 'failed', now);
+  if (isExpiredAt(delivery, now)) {
+    return setStatus(delivery, 'failed', now);
   }
   return {
     ...delivery,
     isLeased: true,
     leaseCount: delivery.leaseCount + 1,
+    // A receipt that names the previous send's id must not match this send.
+    messageId: null,
     // An expired lease means that a worker may have sent the SMS and crashed.
     hasUnknownOutcome: delivery.hasUnknownOutcome || delivery.isLeased,
     lastAttemptAt: now,
@@ -75,53 +130,90 @@ export const leaseDelivery = (delivery, leaseDurationMs, now) => {
 };
 
 /**
- * Records the result of send number `leaseCount`; `outcome` is sent, rejected
- * or unknown. Returns `delivery` itself when that send is no longer current.
+ * Records the SmsSender's `result` for send number `result.leaseCount`. Returns
+ * `delivery` itself when that send is no longer current.
  */
-export const applySendResult = (
-  delivery,
-  { leaseCount, outcome, messageId = null },
-  now,
-) => {
+export const applySendResult = (delivery, result, now) => {
+  const { leaseCount, outcome, rejectionCause, messageId = null } = result;
   if (!delivery.isLeased || delivery.leaseCount !== leaseCount) {
     return delivery;
   }
-  const attempted = {
-    ...delivery,
-    messageId,
-    attempts: delivery.attempts + 1,
-    hasUnknownOutcome: delivery.hasUnknownOutcome || outcome === 'unknown',
-  };
-  return outcome === 'sent'
-    ? finishDelivery(attempted, 'sent', now)
-    : scheduleRetry(attempted, now);
+  if (rejectionCause === 'throttling' && isWithinRetryAge(delivery, now)) {
+    return requeueDelivery(delivery, now + getThrottlingDelay(result), now);
+  }
+  const attempted = { ...delivery, attempts: delivery.attempts + 1 };
+  if (outcome === 'sent') {
+    const accepted = { messageId, failureCause: null, acceptedAt: now };
+    return setStatus({ ...attempted, ...accepted }, 'sent', now);
+  }
+  const failure =
+    outcome === 'unknown'
+      ? { failureCause: 'unknown', hasUnknownOutcome: true }
+      : { failureCause: rejectionCause === 'number' ? 'number' : 'gateway' };
+  return scheduleRetry({ ...attempted, ...failure }, now);
 };
 
 /**
  * Records the receipt for send number `leaseCount`, which may be repeated, late
- * or ahead of the send's result. Returns `delivery` itself if it adds nothing.
+ * or ahead of the send's result. A gateway can send one per segment, so within
+ * a send "failed" outweighs "delivered". Returns `delivery` itself if unchanged.
  */
 export const applyReceipt = (delivery, { leaseCount, isDelivered }, now) => {
-  if (delivery.status === 'delivered') {
-    return delivery;
-  }
-  const attempted = {
+  const { status, isLeased, receiptLeaseCount, hasUnknownOutcome } = delivery;
+  const reported = {
     ...delivery,
-    attempts: delivery.attempts + (delivery.isLeased ? 1 : 0),
+    attempts: delivery.attempts + (isLeased ? 1 : 0),
+    failureCause: isDelivered ? null : 'number',
+    receiptLeaseCount: leaseCount,
   };
-  if (isDelivered) {
-    return finishDelivery(attempted, 'delivered', now);
+  // An SMS that lost only some segments may have been read: hasUnknownOutcome.
+  if (status === 'delivered') {
+    return !isDelivered && leaseCount === receiptLeaseCount
+      ? scheduleRetry({ ...reported, hasUnknownOutcome: true }, now)
+      : delivery;
   }
-  const isAwaitingReceipt = delivery.isLeased || delivery.status === 'sent';
-  return isAwaitingReceipt && delivery.leaseCount === leaseCount
-    ? scheduleRetry(attempted, now)
-    : delivery;
+  if (leaseCount <= receiptLeaseCount) {
+    return isDelivered && !hasUnknownOutcome
+      ? { ...delivery, hasUnknownOutcome: true }
+      : delivery;
+  }
+  if (isDelivered) {
+    return setStatus(reported, 'delivered', now);
+  }
+  return leaseCount === delivery.leaseCount && (isLeased || status === 'sent')
+    ? scheduleRetry(reported, now)
+    : { ...delivery, receiptLeaseCount: leaseCount };
 };
 
+const dropDisallowedAttempt = (delivery, now) =>
+  delivery.isLeased ||
+  isDeliveryAccepted(delivery) ||
+  isAttemptAllowed(delivery, now)
+    ? delivery
+    : setStatus(delivery, 'failed', now);
+
 /** Lets a first attempt or a send in flight finish, and allows no other. */
-export const stopRetries = (delivery, now) => {
-  const stopped = { ...delivery, isRetryEnabled: false };
-  const isAwaitingRetry =
-    delivery.status === 'queued' && delivery.attempts > 0 && !delivery.isLeased;
-  return isAwaitingRetry ? finishDelivery(stopped, 'failed', now) : stopped;
+export const stopRetries = (delivery, now) =>
+  dropDisallowedAttempt({ ...delivery, isRetryEnabled: false }, now);
+
+/** Lets a send in flight finish, and allows no other. */
+export const cancelDelivery = (delivery, now) =>
+  stopRetries({ ...delivery, expiresAt: CANCELLED_EXPIRY_TIME }, now);
+
+/**
+ * An alert has extended retries only while it has reached no contact. `alerts`
+ * are the deliveries of one alert event, of which `failedIds` have just failed.
+ * Returns those whose `nextAttemptAt` changes. A retry that was scheduled
+ * earlier is kept, so that every contact gets the alert once a gateway recovers.
+ */
+export const reconcileExtendedRetries = (alerts, failedIds) => {
+  if (alerts.some(alert => alert.contactId && isDeliveryAccepted(alert))) {
+    return alerts
+      .filter(alert => failedIds.includes(alert.id) && hasExtendedRetry(alert))
+      .map(alert => ({ ...alert, nextAttemptAt: null }));
+  }
+  return alerts
+    .filter(alert => alert.status === 'failed' && !hasExtendedRetry(alert))
+    .map(alert => ({ ...alert, nextAttemptAt: getExtendedRetryTime(alert) }))
+    .filter(hasExtendedRetry);
 };

@@ -14,6 +14,8 @@ export * from './retention.js';
 export * from './schedule.js';
 export * from './settings.js';
 export * from './signInCode.js';
+export * from './smsEncoding.js';
+export * from './smsNumbers.js';
 export * from './smsText.js';
 export * from './snooze.js';
 export * from './text.js';

@@ -2,10 +2,23 @@
 // segment from 160 characters to 70.
 import { defineMessages } from '@formatjs/intl';
 
+import { isolateText } from './text.js';
+
+/** In code points: about three times the longest English text. */
+export const MAX_SMS_TEXT_LENGTH = 1000;
+
 const MESSAGES = defineMessages({
+  defaultMessageBody: {
+    id: 'sms.defaultMessageBody',
+    defaultMessage:
+      'I missed my Stillwell check-in. Call me at {phoneNumber}. If no answer, have someone check on me.',
+    description:
+      "The user's words to a contact. At most 180 characters, and as short as possible: each SMS segment is billed.",
+  },
   alert: {
     id: 'sms.alert',
     defaultMessage: '[{senderName}] {messageBody} (Last check-in: {time})',
+    description: 'Keep the square brackets and the order of the values.',
   },
   test: {
     id: 'sms.test',
@@ -18,7 +31,9 @@ const MESSAGES = defineMessages({
   notice: {
     id: 'sms.notice',
     defaultMessage:
-      '{senderName} added you as an emergency contact on Stillwell. We will text you only if they miss a check-in. Replies are not read. To be removed, ask {senderName} or contact {supportContact}',
+      '{senderName} ({phoneNumber}) added you as an emergency contact on Stillwell. We will text you only if they miss a check-in. Replies are not read. To be removed, ask {senderName} or contact {supportContact}',
+    description:
+      'supportContact is an address or a number, so no punctuation may touch it.',
   },
   signInCode: {
     id: 'sms.signInCode',
@@ -37,14 +52,19 @@ const MESSAGES = defineMessages({
   },
 });
 
+export const buildDefaultMessage = (phoneE164, formatter) =>
+  formatter.formatMessage(MESSAGES.defaultMessageBody, {
+    phoneNumber: phoneE164,
+  });
+
 export const buildAlertText = (
   { senderName, messageBody },
   lastCheckInAt,
   formatter,
 ) =>
   formatter.formatMessage(MESSAGES.alert, {
-    senderName,
-    messageBody,
+    senderName: isolateText(senderName),
+    messageBody: isolateText(messageBody),
     time: formatter.formatZonedTime(lastCheckInAt),
   });
 
@@ -55,12 +75,20 @@ export const buildTestText = (settings, lastCheckInAt, formatter) =>
 
 export const buildRecoveryText = ({ senderName }, checkInAt, formatter) =>
   formatter.formatMessage(MESSAGES.recovery, {
-    senderName,
+    senderName: isolateText(senderName),
     time: formatter.formatZonedTime(checkInAt),
   });
 
-export const buildNoticeText = ({ senderName }, supportContact, formatter) =>
-  formatter.formatMessage(MESSAGES.notice, { senderName, supportContact });
+export const buildNoticeText = (
+  { senderName, phoneE164 },
+  supportContact,
+  formatter,
+) =>
+  formatter.formatMessage(MESSAGES.notice, {
+    senderName: isolateText(senderName),
+    phoneNumber: phoneE164,
+    supportContact,
+  });
 
 export const buildSignInCodeText = (code, validityMin, formatter) =>
   formatter.formatMessage(MESSAGES.signInCode, { code, validityMin });

@@ -1,21 +1,45 @@
-/** An SmsSender that records messages in memory and can fail per number. */
+const NUMBER_FAILURES = {
+  rejected: { outcome: 'rejected', rejectionCause: 'number' },
+  unknown: { outcome: 'unknown' },
+};
+
+const GATEWAY_FAILURES = {
+  rejected: { outcome: 'rejected', rejectionCause: 'gateway' },
+  throttled: { outcome: 'rejected', rejectionCause: 'throttling' },
+  unknown: { outcome: 'unknown' },
+};
+
+/** An SmsSender that records messages in memory and can fail per number or as a whole. */
 export const createFakeSmsSender = clock => {
   const attempts = [];
   const failuresByNumber = new Map();
+  let gatewayFailure = null;
   return {
     send: async message => {
-      const outcome = failuresByNumber.get(message.to) ?? 'sent';
       const messageId = `fake-${attempts.length + 1}`;
-      attempts.push({ ...message, outcome, messageId, at: clock.now() });
-      return outcome === 'sent' ? { outcome, messageId } : { outcome };
+      const failure =
+        GATEWAY_FAILURES[gatewayFailure] ??
+        NUMBER_FAILURES[failuresByNumber.get(message.to)];
+      const result = failure ?? { outcome: 'sent', messageId };
+      attempts.push({ ...message, ...result, messageId, at: clock.now() });
+      return result;
     },
-    parseReceipt: ({ status }) => status ?? null,
+    parseReceipt: ({ status = null, messageId = null }) => ({
+      status,
+      gatewayStatus: status,
+      messageId,
+    }),
 
     /** `outcome` is rejected, unknown, or null to let sends succeed again. */
     setFailure: (phoneE164, outcome) =>
       outcome
         ? failuresByNumber.set(phoneE164, outcome)
         : failuresByNumber.delete(phoneE164),
+    /** Fails every send; `failure` is rejected, throttled, unknown or null. */
+    setGatewayFailure: failure => {
+      gatewayFailure = failure;
+    },
+    getGatewayFailure: () => gatewayFailure,
     listFailingNumbers: () => [...failuresByNumber.keys()],
     listAttempts: phoneE164 =>
       attempts.filter(({ to }) => !phoneE164 || to === phoneE164),
@@ -27,6 +51,7 @@ export const createFakeSmsSender = clock => {
     reset: () => {
       attempts.length = 0;
       failuresByNumber.clear();
+      gatewayFailure = null;
     },
   };
 };

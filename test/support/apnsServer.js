@@ -5,23 +5,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { json as readJson } from 'node:stream/consumers';
 
-import selfsigned from 'selfsigned';
-
+import { generateCertificate } from './certificate.js';
 import { listenOnLoopback } from './ports.js';
-
-const IP_ADDRESS_NAME_TYPE = 7;
-
-const generateCertificate = () =>
-  selfsigned.generate([{ name: 'commonName', value: '127.0.0.1' }], {
-    keyType: 'ec',
-    algorithm: 'sha256',
-    extensions: [
-      {
-        name: 'subjectAltName',
-        altNames: [{ type: IP_ADDRESS_NAME_TYPE, ip: '127.0.0.1' }],
-      },
-    ],
-  });
 
 /**
  * Starts an HTTP/2 server on loopback in place of APNs. It appends each request
@@ -29,7 +14,7 @@ const generateCertificate = () =>
  * replace. `environment` makes a server process use and trust it.
  */
 export const startApnsServer = async () => {
-  const { private: key, cert } = await generateCertificate();
+  const { key, cert } = await generateCertificate('127.0.0.1');
   const { publicKey, privateKey } = generateKeyPairSync('ec', {
     namedCurve: 'P-256',
   });

@@ -1,8 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
 import { listenOnLoopback } from './ports.js';
+
+/** Turns on the receipt URL for a whole gateway account. */
+export const ACCOUNT_RECEIPT_ENVIRONMENT = {
+  SMS_GATEWAY_MESSAGE_ID_FIELD: 'messageId',
+  SMS_GATEWAY_RECEIPT_ID_FIELD: 'messageId',
+  SMS_GATEWAY_RECEIPT_SECRET: 'receipt-secret-that-protects-nothing',
+};
 
 export const respondWith = (status, body) => response =>
   response.writeHead(status).end(body);
@@ -18,7 +26,8 @@ export const startSmsGatewayServer = async () => {
     url,
     urlTemplate: `${url}/send?to={to}&text={text}&receiptUrl={receiptUrl}`,
     requests: [],
-    respond: respondWith(202),
+    respond: (response, { messageId }) =>
+      response.writeHead(202).end(JSON.stringify({ messageId })),
     listTexts: phoneE164 =>
       gateway.requests
         .filter(({ query }) => query.to === phoneE164)
@@ -30,6 +39,7 @@ export const startSmsGatewayServer = async () => {
   };
   server.on('request', async (message, response) => {
     const request = {
+      messageId: randomUUID(),
       method: message.method,
       headers: message.headers,
       query: Object.fromEntries(new URL(message.url, url).searchParams),

@@ -3,10 +3,18 @@ import { SECOND_MS } from '@stillwell/domain';
 
 /** The server's push gateway; the parameter is config.apns. */
 export const createApnsPushGateway = ({ topic, ...providerOptions }) => {
-  const provider = new apn.Provider({
-    ...providerOptions,
-    connectionRetryLimit: 0,
-  });
+  const createProvider = () =>
+    new apn.Provider({ ...providerOptions, connectionRetryLimit: 0 });
+  let currentProvider = createProvider();
+
+  // A provider keeps using a connection on which every request times out.
+  const replaceProvider = provider => {
+    if (provider === currentProvider) {
+      currentProvider = createProvider();
+      provider.shutdown();
+    }
+  };
+
   return {
     send: async (deviceToken, reminder) => {
       const { id, kind, title, body, snoozeAllowed, expiresAt } = reminder;
@@ -22,14 +30,18 @@ export const createApnsPushGateway = ({ topic, ...providerOptions }) => {
         interruptionLevel: 'time-sensitive',
         payload: { kind },
       });
+      const provider = currentProvider;
       const { failed } = await provider.send(notification, deviceToken);
       if (failed.length > 0) {
-        const [{ response, error }] = failed;
+        const [{ status, response, error }] = failed;
+        if (!Number.isInteger(status)) {
+          replaceProvider(provider);
+        }
         throw new Error(
           `APNs request failed: ${response?.reason ?? error?.message}`,
         );
       }
     },
-    close: () => provider.shutdown(),
+    close: () => currentProvider.shutdown(),
   };
 };

@@ -1,9 +1,11 @@
+import { SECOND_MS } from '@stillwell/domain';
 import { request } from 'undici';
 
-const MAX_MESSAGE_ID_LENGTH = 128;
-const PLACEHOLDER = /\{(to|toDigits|text|receiptUrl)\}/g;
-// GSM-7 has every printable ASCII character but the backtick.
-const GSM_7_TEXT = /^[\n\x20-\x5f\x61-\x7e]*$/;
+import { buildGatewayRequest } from './smsGatewayRequest.js';
+
+const MAX_FIELD_LENGTH = 128;
+const THROTTLING_STATUS = 429;
+const INVALID_NUMBER_STATUSES = [400, 404, 412, 422];
 // A proxy answers these without knowing what the gateway behind it did.
 const UNKNOWN_OUTCOME_STATUSES = [502, 504];
 const CONNECT_ERROR_CODES = [
@@ -14,76 +16,84 @@ const CONNECT_ERROR_CODES = [
   'ENOTFOUND',
   'UND_ERR_CONNECT_TIMEOUT',
 ];
+// A certificate is verified before the request is written.
+const CERTIFICATE_ERROR_CODE = /CERT|^UNABLE_TO_VERIFY_/;
 const TIMEOUT_ERROR = new DOMException(
   'The SMS gateway did not respond',
   'TimeoutError',
 );
 
-// One pass, so a placeholder inside a user's text stays text.
-const fillTemplate = (template, values, escape = String) =>
-  template.replace(PLACEHOLDER, (_, name) => escape(values[name]));
-
-const BODY_FORMATS = {
-  json: {
-    contentType: 'application/json',
-    encodeBody: (template, values) =>
-      JSON.stringify(template, (_, value) =>
-        typeof value === 'string' ? fillTemplate(value, values) : value,
-      ),
-  },
-  form: {
-    contentType: 'application/x-www-form-urlencoded',
-    encodeBody: (template, values) =>
-      new URLSearchParams(
-        Object.entries(template).map(([name, value]) => [
-          name,
-          fillTemplate(String(value), values),
-        ]),
-      ).toString(),
-  },
+/** Returns the scalar at the dotted `path` of `object` as a string, or null. */
+const readField = (object, path) => {
+  const value = path?.split('.').reduce((parent, key) => parent?.[key], object);
+  return value === undefined || typeof value === 'object'
+    ? null
+    : String(value).slice(0, MAX_FIELD_LENGTH);
 };
 
-const appendQuery = (url, query) =>
-  query ? `${url}${url.includes('?') ? '&' : '?'}${query}` : url;
-
-const getFieldValue = (object, path) =>
-  path.split('.').reduce((value, key) => value?.[key], object);
-
-const buildRequest = (gateway, { to, text, receiptUrl }) => {
-  const values = {
-    to,
-    toDigits: to.slice(1),
-    text,
-    receiptUrl: appendQuery(receiptUrl, gateway.receiptQuery),
-  };
-  const url = appendQuery(
-    fillTemplate(gateway.url, values, encodeURIComponent),
-    GSM_7_TEXT.test(text) ? '' : gateway.unicodeQuery,
-  );
-  if (!gateway.body) {
-    return { url, method: 'GET', headers: gateway.headers };
-  }
-  const { contentType, encodeBody } = BODY_FORMATS[gateway.bodyFormat];
-  return {
-    url,
-    method: 'POST',
-    headers: { 'content-type': contentType, ...gateway.headers },
-    body: encodeBody(gateway.body, values),
-  };
-};
-
-const readMessageId = async (body, messageIdField) => {
-  if (!messageIdField) {
-    await body.dump();
+const readMessageId = (text, messageIdField) => {
+  try {
+    return messageIdField ? readField(JSON.parse(text), messageIdField) : null;
+  } catch {
+    // The success pattern has matched, so the SMS is sent even without an id.
     return null;
   }
-  const messageId = getFieldValue(await body.json(), messageIdField);
-  return messageId?.toString().slice(0, MAX_MESSAGE_ID_LENGTH) ?? null;
+};
+
+const isSuccessStatus = statusCode => statusCode >= 200 && statusCode < 300;
+
+const createRejection = (rejectionCause, reason) => ({
+  outcome: 'rejected',
+  rejectionCause,
+  reason,
+});
+
+const classifyResponse = (gateway, { statusCode, headers }, text) => {
+  if (isSuccessStatus(statusCode) && gateway.successPattern.test(text)) {
+    return {
+      outcome: 'sent',
+      messageId: readMessageId(text, gateway.messageIdField),
+    };
+  }
+  const reason = isSuccessStatus(statusCode)
+    ? `HTTP ${statusCode} without a match for SMS_GATEWAY_SUCCESS_PATTERN`
+    : `HTTP ${statusCode}`;
+  if (statusCode === THROTTLING_STATUS || gateway.throttlePattern?.test(text)) {
+    return {
+      ...createRejection('throttling', reason),
+      retryAfterMs: Math.ceil(Number(headers['retry-after']) * SECOND_MS) || 0,
+    };
+  }
+  if (UNKNOWN_OUTCOME_STATUSES.includes(statusCode)) {
+    return { outcome: 'unknown', reason };
+  }
+  const isNumberInvalid = INVALID_NUMBER_STATUSES.includes(statusCode);
+  return createRejection(isNumberInvalid ? 'number' : 'gateway', reason);
+};
+
+const classifyError = ({ code, name }) => {
+  const reason = `${name} ${code}`;
+  return CONNECT_ERROR_CODES.includes(code) || CERTIFICATE_ERROR_CODE.test(code)
+    ? createRejection('gateway', reason)
+    : { outcome: 'unknown', reason };
+};
+
+const mapReceiptStatus = (gateway, gatewayStatus) => {
+  if (gateway.deliveredStatuses.includes(gatewayStatus)) {
+    return 'delivered';
+  }
+  return gateway.failedStatuses.includes(gatewayStatus) ? 'failed' : null;
 };
 
 /** The SmsSender for an HTTP gateway; `gateway` is config.smsGateway. */
 export const createHttpSmsSender = gateway => ({
-  /** Resolves to {outcome, messageId, reason}; outcome is sent, rejected or unknown. */
+  /**
+   * Resolves to a result whose `outcome` is one of:
+   * - sent, with `messageId`;
+   * - rejected, with `reason` and a `rejectionCause` of number, gateway or
+   *   throttling, the last with `retryAfterMs`;
+   * - unknown, with `reason`.
+   */
   send: async message => {
     // AbortSignal.timeout() would hold each finished send's timer until it fires.
     const controller = new AbortController();
@@ -92,44 +102,32 @@ export const createHttpSmsSender = gateway => ({
       gateway.timeoutMs,
     );
     try {
-      const { url, ...options } = buildRequest(gateway, message);
-      const { statusCode, body } = await request(url, {
+      const { url, ...options } = buildGatewayRequest(gateway, message);
+      const response = await request(url, {
         // A GET sends an SMS here, so it must never be repeated silently.
         idempotent: false,
         signal: controller.signal,
         ...options,
       });
-      // The status alone decides the outcome, whatever the body holds.
-      const messageId = await readMessageId(body, gateway.messageIdField).catch(
-        () => null,
-      );
-      if (statusCode >= 200 && statusCode < 300) {
-        return { outcome: 'sent', messageId };
-      }
-      return {
-        outcome: UNKNOWN_OUTCOME_STATUSES.includes(statusCode)
-          ? 'unknown'
-          : 'rejected',
-        reason: `HTTP ${statusCode}`,
-      };
-    } catch ({ code, name }) {
-      return {
-        outcome: CONNECT_ERROR_CODES.includes(code) ? 'rejected' : 'unknown',
-        reason: `${name} ${code}`,
-      };
+      return classifyResponse(gateway, response, await response.body.text());
+    } catch (error) {
+      return classifyError(error);
     } finally {
       clearTimeout(timer);
     }
   },
 
-  /** Returns delivered, failed, or null for an intermediate status. */
+  /**
+   * Returns {status, gatewayStatus, messageId}. `status` is delivered, failed or
+   * null, and each of the others is null where `fields` lacks it.
+   */
   parseReceipt: fields => {
-    const value = getFieldValue(fields, gateway.receiptStatusField);
-    const status =
-      typeof value === 'object' ? null : String(value).toLowerCase();
-    if (gateway.deliveredStatuses.includes(status)) {
-      return 'delivered';
-    }
-    return gateway.failedStatuses.includes(status) ? 'failed' : null;
+    const gatewayStatus =
+      readField(fields, gateway.receiptStatusField)?.toLowerCase() ?? null;
+    return {
+      status: mapReceiptStatus(gateway, gatewayStatus),
+      gatewayStatus,
+      messageId: readField(fields, gateway.receiptIdField),
+    };
   },
 });

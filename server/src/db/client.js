@@ -79,8 +79,6 @@ export const openBoundedDatabase = (databaseUrl, connectionLimit) =>
 
 export const closeDatabase = db => db.$client.end();
 
-export { isDatabaseUnavailableError as isConnectionError } from './errors.js';
-
 const memoizeByObject = createValue => {
   const values = new WeakMap();
   return key => {

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@stillwell/domain';
 
-import { isConnectionError } from '../db/client.js';
+import { runTransaction } from '../db/client.js';
+import { isDatabaseUnavailableError } from '../db/errors.js';
 
 export const FAILED_ROW_DELAY_MS = 10 * SECOND_MS;
 
@@ -14,7 +15,7 @@ export const processRowByRow = async (context, task, ids, processIds) => {
     try {
       await processIds([id]);
     } catch (error) {
-      if (isConnectionError(error)) {
+      if (isDatabaseUnavailableError(error)) {
         throw error;
       }
       failedIds.push(id);
@@ -36,4 +37,46 @@ export const processBatch = async (context, task, ids, processIds) => {
   } catch {
     return processRowByRow(context, task, ids, processIds);
   }
+};
+
+/**
+ * Runs `selectIds(tx)` and `processIds(tx, ids)` in one transaction. If that
+ * throws, each id is processed in a transaction of its own, so that a failing
+ * row blocks no other; `processIds` must therefore lock its rows. `onCommit`
+ * receives the result of each committed `processIds`.
+ */
+export const runBatch = async (
+  { db, logger, metrics },
+  jobName,
+  { selectIds, processIds, onCommit },
+) => {
+  let ids = [];
+  const failedIds = [];
+
+  const recordRowError = (id, error) => {
+    if (isDatabaseUnavailableError(error)) {
+      throw error;
+    }
+    failedIds.push(id);
+    logger.error({ err: error, job: jobName, id }, 'Row failed');
+    metrics.jobErrors.inc({ task: jobName });
+  };
+
+  const processEachId = async batchError => {
+    if (ids.length === 0) {
+      throw batchError;
+    }
+    for (const id of ids) {
+      await runTransaction(db, tx => processIds(tx, [id])).then(
+        onCommit,
+        error => recordRowError(id, error),
+      );
+    }
+  };
+
+  await runTransaction(db, async tx => {
+    ids = await selectIds(tx);
+    return ids.length > 0 && processIds(tx, ids);
+  }).then(result => ids.length > 0 && onCommit?.(result), processEachId);
+  return { selectedCount: ids.length, failedIds };
 };

@@ -28,11 +28,22 @@ const contact = createObjectSchema({
   noticeSentAt: allowNull(TIME),
   createdAt: TIME,
   noticeStatus: DELIVERY_STATUS,
+  noticeDelayedUntil: allowNull(TIME),
   lastSmsStatus: DELIVERY_STATUS,
+  reachable: BOOLEAN,
+  retryPending: BOOLEAN,
   mayNotReceiveTexts: BOOLEAN,
+  numberConfirmed: BOOLEAN,
 });
 
 const fields = { name: createTextSchema('name'), phoneE164: PHONE_INPUT };
+const optionalFields = { country: COUNTRY, numberConfirmed: BOOLEAN };
+
+const CONTACT_ID = {
+  type: 'string',
+  pattern: '^[A-Za-z0-9_-]{1,36}$',
+  description: 'A random id for the contact; a repeated one marks a retry',
+};
 
 const listSchema = {
   summary: 'List the contacts, oldest first',
@@ -41,14 +52,14 @@ const listSchema = {
 
 const addSchema = {
   summary: "Add a contact and send the notice; country defaults to the user's",
-  body: createObjectSchema(fields, { country: COUNTRY }),
+  body: createObjectSchema(fields, { ...optionalFields, id: CONTACT_ID }),
   response: { 200: contact },
 };
 
 const updateSchema = {
-  summary: 'Change a contact; a new number gets the notice',
+  summary: 'Change a contact; a new number gets the notice and any open alert',
   params: ID_PARAMS,
-  body: createPatchSchema({ ...fields, country: COUNTRY }),
+  body: createPatchSchema({ ...fields, ...optionalFields }),
   response: { 200: contact },
 };
 
@@ -59,7 +70,7 @@ const deleteSchema = {
 };
 
 const noticeSchema = {
-  summary: 'Send the notice again',
+  summary: 'Send the notice again, unless one is queued',
   params: ID_PARAMS,
   response: { 200: contact },
 };

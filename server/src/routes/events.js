@@ -1,6 +1,9 @@
+import { CONTACT_CHANGES } from '@stillwell/domain';
+
 import { listHistory } from '../application/cycle/history.js';
 import {
   allowNull,
+  BOOLEAN,
   createArraySchema,
   createEnumSchema,
   createObjectSchema,
@@ -14,8 +17,10 @@ const alertDelivery = createObjectSchema({
   id: STRING,
   contactId: allowNull(STRING),
   contactName: STRING,
+  contactChange: allowNull(createEnumSchema(CONTACT_CHANGES)),
   status: DELIVERY_STATUS,
   attempts: INTEGER,
+  retryPending: BOOLEAN,
   recoveryStatus: allowNull(DELIVERY_STATUS),
 });
 

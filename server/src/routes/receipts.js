@@ -1,26 +1,57 @@
 import formBody from '@fastify/formbody';
 
-import { recordReceipt } from '../application/sms/receipts.js';
-import { createObjectSchema, ID } from '../lib/schemas.js';
+import {
+  handleAccountReceipt,
+  handleMessageReceipt,
+  logUnreadableReceipt,
+} from '../application/sms/receipts.js';
+import {
+  verifyAccountReceiptUrl,
+  verifyMessageReceiptUrl,
+} from '../application/sms/receiptUrls.js';
+import { createObjectSchema, ID, STRING } from '../lib/schemas.js';
 import { NO_TOKEN } from '../plugins/authentication.js';
 
-const schema = {
-  summary: "Take the SMS gateway's delivery receipt, as query, form or JSON",
-  security: NO_TOKEN,
-  params: createObjectSchema({ id: ID, leaseCount: ID, signature: ID }),
-  // Kannel takes a 204 for a failure and sends the receipt again.
-  response: { 200: createObjectSchema({}) },
-};
+const RECEIPT_ROUTES = [
+  {
+    url: '/sms/receipts/:id/:leaseCount/:signature',
+    summary:
+      "Take the SMS gateway's receipt for one send, as query, form or JSON",
+    params: createObjectSchema({ id: ID, leaseCount: ID, signature: ID }),
+    verifyUrl: verifyMessageReceiptUrl,
+    handleReceipt: handleMessageReceipt,
+  },
+  {
+    url: '/sms/receipts/:secret',
+    summary: "Take the SMS gateway's receipt for the message id that it names",
+    params: createObjectSchema({ secret: STRING }),
+    verifyUrl: verifyAccountReceiptUrl,
+    handleReceipt: handleAccountReceipt,
+  },
+];
+
+// Kannel treats a 204 as a failure and sends the receipt again.
+const response = { 200: createObjectSchema({}) };
 
 export const registerReceiptRoutes = async (app, { context }) => {
   await app.register(formBody);
-  app.route({
-    method: ['GET', 'POST'],
-    url: '/sms/receipts/:id/:leaseCount/:signature',
-    schema,
-    handler: async ({ params, query, body }) => {
-      await recordReceipt(context, params, { ...query, ...body });
-      return {};
-    },
+  // The message of a parser's error can quote the body, so only its code is logged.
+  app.addHook('onError', async (request, reply, error) => {
+    if (error.statusCode < 500) {
+      logUnreadableReceipt(context, error.code);
+    }
   });
+  for (const { url, verifyUrl, handleReceipt, ...schema } of RECEIPT_ROUTES) {
+    app.route({
+      method: ['GET', 'POST'],
+      url,
+      schema: { ...schema, security: NO_TOKEN, response },
+      // Before the body is parsed, so that only the gateway can cause a log line.
+      onRequest: async ({ params }) => verifyUrl(context.config, params),
+      handler: async ({ params, query, body }) => {
+        await handleReceipt(context, { ...query, ...body }, params);
+        return context.config.smsGateway.receiptResponse ?? {};
+      },
+    });
+  }
 };

@@ -1,6 +1,7 @@
 import { getDelivery, queueTestSms } from '../application/sms/testSms.js';
 import {
   allowNull,
+  BOOLEAN,
   createObjectSchema,
   DELIVERY_STATUS,
   ID_PARAMS,
@@ -15,6 +16,7 @@ const response = {
     messageId: allowNull(STRING),
     status: DELIVERY_STATUS,
     attempts: INTEGER,
+    retryPending: BOOLEAN,
     updatedAt: TIME,
   }),
 };

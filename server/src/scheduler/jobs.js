@@ -1,4 +1,4 @@
-import { SECOND_MS, SMS_KINDS } from '@stillwell/domain';
+import { SECOND_MS } from '@stillwell/domain';
 
 import {
   eraseDueAccounts,
@@ -6,25 +6,11 @@ import {
   purgeExpiredRows,
 } from '../application/account/retention.js';
 import { advanceDueCycles, expireOutdatedConsents } from './dueCycles.js';
-import { createOutboxWorker } from './outboxWorker.js';
+import { createOutboxJobs } from './outboxJobs.js';
 import { createPushQueue } from './pushQueue.js';
 
 const ALERT_INTERVAL_MS = 200;
-const ROUTINE_SMS_INTERVAL_MS = 500;
 const MAINTENANCE_INTERVAL_MS = 5 * SECOND_MS;
-const ROUTINE_SMS_CONCURRENCY_SHARE = 1 / 8;
-
-// Each kind has its own send slots, so no other SMS can occupy an alert's.
-const createOutboxJob = (context, kind) => {
-  const isAlert = kind === 'alert';
-  const share = isAlert ? 1 : ROUTINE_SMS_CONCURRENCY_SHARE;
-  const concurrency = Math.ceil(context.config.smsGateway.concurrency * share);
-  return {
-    name: `${kind}Outbox`,
-    intervalMs: isAlert ? ALERT_INTERVAL_MS : ROUTINE_SMS_INTERVAL_MS,
-    ...createOutboxWorker(context, kind, concurrency),
-  };
-};
 
 const MAINTENANCE_PASSES = {
   consentExpiry: expireOutdatedConsents,
@@ -48,6 +34,6 @@ export const createJobs = context => {
       intervalMs: MAINTENANCE_INTERVAL_MS,
       runPass: () => runPass(context),
     })),
-    ...SMS_KINDS.map(kind => createOutboxJob(context, kind)),
+    ...createOutboxJobs(context),
   ];
 };

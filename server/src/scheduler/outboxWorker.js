@@ -7,19 +7,24 @@ import {
   leaseDueDeliveries,
   recordSendResults,
 } from '../application/sms/outbox.js';
-import { buildReceiptUrl } from '../application/sms/receipts.js';
+import { sendSms } from '../application/sms/sendSms.js';
+import { createSendWindow, isThrottled } from './sendWindow.js';
 
 // Leases per send slot: the second waits, so no slot idles during a query.
 const PREFETCH_FACTOR = 2;
 const LEASE_MARGIN_MS = 5 * SECOND_MS;
 const BUSY_INTERVAL_MS = 20;
 
-/** Sends the outbox rows of one `kind`, at most `concurrency` at a time. */
-export const createOutboxWorker = (context, kind, concurrency) => {
-  const { clock, config, smsSender, logger, metrics } = context;
+/**
+ * Sends the outbox rows of one `kind`, at most `concurrency` at a time. It
+ * leases none while `shouldYield()` returns true.
+ */
+export const createOutboxWorker = (context, kind, concurrency, shouldYield) => {
+  const { clock, config } = context;
   const leaseDurationMs =
     PREFETCH_FACTOR * config.smsGateway.timeoutMs + LEASE_MARGIN_MS;
   const limitConcurrency = pLimit(concurrency);
+  const sendWindow = createSendWindow(clock, PREFETCH_FACTOR * concurrency);
   const pendingSends = new Set();
   const unrecordedResults = [];
 
@@ -28,30 +33,20 @@ export const createOutboxWorker = (context, kind, concurrency) => {
     if (clock.now() >= delivery.nextAttemptAt) {
       return;
     }
-    const { outcome, messageId, reason } = await smsSender
-      .send({
-        to: delivery.phoneE164,
-        text: delivery.text,
-        receiptUrl: buildReceiptUrl(config, delivery),
-      })
-      .catch(error => ({ outcome: 'unknown', reason: error.name }));
-    metrics.smsAttempts.inc({ kind, outcome });
-    if (outcome !== 'sent') {
-      logger.warn(
-        { deliveryId: delivery.id, kind, outcome, reason },
-        'SMS attempt failed',
-      );
-    }
-    unrecordedResults.push({ outcome, ...delivery, messageId });
+    const result = await sendSms(context, delivery);
+    sendWindow.recordResult(result);
+    const { id, contactId, leaseCount } = delivery;
+    unrecordedResults.push({ id, kind, contactId, leaseCount, ...result });
   };
 
-  // Results stay in the list until stored, so they outlast a database outage.
+  // Results stay in the list until stored, so they persist across a database outage.
   const recordResults = async () => {
     const results = [...unrecordedResults];
     if (results.length > 0) {
       await recordSendResults(context, kind, results);
       unrecordedResults.splice(0, results.length);
     }
+    return results;
   };
 
   const startSend = delivery => {
@@ -62,8 +57,8 @@ export const createOutboxWorker = (context, kind, concurrency) => {
   };
 
   const startDueSends = async () => {
-    const maxCount = PREFETCH_FACTOR * concurrency - pendingSends.size;
-    if (maxCount > 0) {
+    const maxCount = sendWindow.getSize() - pendingSends.size;
+    if (maxCount > 0 && !shouldYield?.()) {
       const lease = { kind, maxCount, leaseDurationMs };
       await leaseDueDeliveries(context, lease, startSend);
     }
@@ -72,7 +67,11 @@ export const createOutboxWorker = (context, kind, concurrency) => {
   return {
     runPass: async () => {
       const minimumDuration = sleep(BUSY_INTERVAL_MS);
-      await recordResults();
+      const results = await recordResults();
+      // The job's interval is the backoff.
+      if (results.length > 0 && results.every(isThrottled)) {
+        return false;
+      }
       await startDueSends();
       const isBusy = pendingSends.size + unrecordedResults.length > 0;
       if (isBusy) {
@@ -84,5 +83,6 @@ export const createOutboxWorker = (context, kind, concurrency) => {
       await Promise.all(pendingSends);
       await recordResults();
     },
+    isRateLimited: sendWindow.isRateLimited,
   };
 };

@@ -1,6 +1,8 @@
 import {
-  describePhoneNumber,
   formatIsoTime,
+  getPhoneNumberDetails,
+  hasExtendedRetry,
+  isDeliveryDelayed,
   isDeliveryHeld,
 } from '@stillwell/domain';
 import { sql } from 'drizzle-orm';
@@ -23,22 +25,33 @@ export const listContactRows = async (db, userIds) =>
 export const hasContacts = async (db, userId) =>
   (await listContactRows(db, [userId])).length > 0;
 
+const hasFinalResult = ({ status, attempts }) =>
+  status !== 'queued' && attempts > 0;
+
 const serializeContact = (contact, deliveries) => {
   const ownDeliveries = deliveries.filter(
     delivery => delivery.contactId === contact.id && !isDeliveryHeld(delivery),
   );
+  const notice = ownDeliveries.findLast(({ kind }) => kind === 'notice');
   // noticeSentAt still tells the result after retention has purged the row.
   const noticeStatus =
-    ownDeliveries.findLast(({ kind }) => kind === 'notice')?.status ??
-    (contact.noticeSentAt === null ? 'failed' : 'sent');
+    notice?.status ?? (contact.noticeSentAt === null ? 'failed' : 'sent');
+  const lastResult = ownDeliveries.findLast(hasFinalResult);
   return {
     ...contact,
     createdAt: formatIsoTime(contact.createdAt),
     noticeSentAt: formatIsoTime(contact.noticeSentAt),
     noticeStatus,
+    noticeDelayedUntil:
+      notice && isDeliveryDelayed(notice)
+        ? formatIsoTime(notice.nextAttemptAt)
+        : null,
     lastSmsStatus: ownDeliveries.at(-1)?.status ?? noticeStatus,
-    mayNotReceiveTexts: describePhoneNumber(contact.phoneE164)
+    reachable: (lastResult?.status ?? noticeStatus) !== 'failed',
+    retryPending: lastResult !== undefined && hasExtendedRetry(lastResult),
+    mayNotReceiveTexts: getPhoneNumberDetails(contact.phoneE164)
       .mayNotReceiveTexts,
+    numberConfirmed: contact.numberConfirmedAt !== null,
   };
 };
 

@@ -1,17 +1,21 @@
 import {
   buildLastContactRemovedText,
   formatIsoTime,
-  parsePhoneInput,
+  parsePossibleNumber,
 } from '@stillwell/domain';
 import { and, eq } from 'drizzle-orm';
 
 import { contactRemovals, contacts } from '../../db/schema.js';
+import { prepareUpsert } from '../../db/upsert.js';
 import { getUserFormatter } from '../../lib/formatter.js';
 import { updateAccount } from '../account/accounts.js';
 import { buildStoppedDelivery, saveDeliveries } from '../sms/deliveries.js';
 import { addToBlockList } from './blockList.js';
 import { listContactRows } from './contactList.js';
 import { removeContact } from './contacts.js';
+
+// An upsert, because a client can reuse the id of a removed contact.
+const saveRemovals = prepareUpsert(contactRemovals);
 
 const removeNumber = (context, userId, phoneE164) =>
   updateAccount(context, userId, async (tx, account) => {
@@ -21,9 +25,7 @@ const removeNumber = (context, userId, phoneE164) =>
       return;
     }
     const { id, name } = contact;
-    await tx
-      .insert(contactRemovals)
-      .values({ userId, id, name, removedAt: account.now });
+    await saveRemovals(tx, [{ userId, id, name, removedAt: account.now }]);
     if (await removeContact(tx, account, contact)) {
       await saveDeliveries(tx, [
         buildStoppedDelivery(
@@ -36,7 +38,7 @@ const removeNumber = (context, userId, phoneE164) =>
 
 /** Blocks a number, removes it from every list and returns how many held it. */
 export const blockNumber = async (context, phoneInput) => {
-  const phoneE164 = parsePhoneInput(phoneInput);
+  const phoneE164 = parsePossibleNumber(phoneInput);
   await addToBlockList(context, phoneE164);
   const owners = await context.db
     .select({ userId: contacts.userId })

@@ -1,29 +1,35 @@
 import {
   assertContactAllowed,
-  describePhoneNumber,
   DomainError,
+  getPhoneNumberDetails,
   parsePhoneInput,
   parseTextField,
   stopMonitoring,
 } from '@stillwell/domain';
-import { and, eq, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { v7 as createId } from 'uuid';
 
-import { contacts, deliveries } from '../../db/schema.js';
+import { contacts } from '../../db/schema.js';
 import {
   saveCycle,
   updateAccount,
   updateConsentedAccount,
 } from '../account/accounts.js';
+import { consumeRateLimits, createDailyLimit } from '../auth/rateLimits.js';
 import { restartMonitoring } from '../cycle/checkIns.js';
+import { detachDeliveries, redirectDeliveries } from '../sms/contactChanges.js';
+import { cancelUnsentSms } from '../sms/deliveries.js';
 import { queueNotice } from '../sms/notices.js';
 import { assertNumberNotBlocked } from './blockList.js';
 import { hasContacts, listContactRows, listContacts } from './contactList.js';
 
+// Bounds the rows that a loop of additions and deletions can write.
+const MAX_NEW_NUMBERS_PER_DAY = 100;
+
 const parseContactNumber = ({ phoneE164, country }, { user }) =>
   parsePhoneInput(
     phoneE164,
-    country ?? describePhoneNumber(user.phoneE164).country,
+    country ?? getPhoneNumberDetails(user.phoneE164).country,
   );
 
 const findContact = (contactList, contactId) => {
@@ -34,98 +40,106 @@ const findContact = (contactList, contactId) => {
   return contact;
 };
 
-/** Runs `work(tx, account, rows)` and returns the resulting contact `id`. */
-const changeContact = (context, userId, id, work) =>
+/** Runs `callback(tx, account)` with `account.contacts` set, and returns contact `id`. */
+const changeContact = (context, userId, id, callback) =>
   updateConsentedAccount(context, userId, async (tx, account) => {
-    await work(tx, account, await listContactRows(tx, [userId]));
+    const rows = await listContactRows(tx, [userId]);
+    await callback(tx, { ...account, contacts: rows });
     return findContact(await listContacts({ db: tx }, userId), id);
   });
 
-/** Cancels the unsent SMS to `contact`, and keeps only what History shows. */
-const detachDeliveries = async (tx, contact) => {
-  const isAddressedToContact = and(
-    eq(deliveries.userId, contact.userId),
-    eq(deliveries.contactId, contact.id),
+/** Checks the newly stored number of `contact` and queues its notice. */
+const registerNumber = async ({ config }, tx, account, contact, ipAddress) => {
+  const { user, now } = account;
+  await assertNumberNotBlocked(tx, config, contact.phoneE164);
+  const limit = createDailyLimit(
+    MAX_NEW_NUMBERS_PER_DAY,
+    'contactNumber',
+    user.id,
   );
-  await tx
-    .delete(deliveries)
-    .where(
-      and(
-        isAddressedToContact,
-        or(eq(deliveries.kind, 'notice'), eq(deliveries.status, 'queued')),
-      ),
-    );
-  await tx
-    .update(deliveries)
-    .set({
-      contactId: null,
-      phoneE164: null,
-      text: null,
-      isRetryEnabled: false,
-    })
-    .where(isAddressedToContact);
+  await consumeRateLimits(tx, config, [limit], now);
+  await queueNotice(tx, config, account, contact, ipAddress);
 };
 
+const insertContactRow = async (context, tx, account, input, ipAddress) => {
+  const { user, cycle, now } = account;
+  const contact = {
+    id: input.id,
+    userId: user.id,
+    name: parseTextField('name', input.name),
+    phoneE164: parseContactNumber(input, account),
+    numberConfirmedAt: input.numberConfirmed ? now : null,
+    createdAt: now,
+  };
+  assertContactAllowed(contact.phoneE164, account.contacts, user.phoneE164);
+  if (await tx.$count(contacts, eq(contacts.id, contact.id))) {
+    throw new DomainError('requestInvalid', 'id is already in use', {
+      field: 'id',
+    });
+  }
+  await tx.insert(contacts).values(contact);
+  await registerNumber(context, tx, account, contact, ipAddress);
+  if (cycle.stopReason === 'noContacts') {
+    await restartMonitoring(context, tx, account);
+  }
+};
+
+const updateContactRow = async (context, tx, account, input, ipAddress) => {
+  const previous = findContact(account.contacts, input.id);
+  const phoneE164 =
+    'phoneE164' in input
+      ? parseContactNumber(input, account)
+      : previous.phoneE164;
+  const isNewNumber = phoneE164 !== previous.phoneE164;
+  const confirmedAt = isNewNumber ? null : previous.numberConfirmedAt;
+  const isConfirmed = input.numberConfirmed ?? confirmedAt !== null;
+  const changes = {
+    name: parseTextField('name', input.name ?? previous.name),
+    phoneE164,
+    ...(isNewNumber && { noticeSentAt: null }),
+    numberConfirmedAt: isConfirmed ? (confirmedAt ?? account.now) : null,
+  };
+  const otherContacts = account.contacts.filter(row => row !== previous);
+  assertContactAllowed(phoneE164, otherContacts, account.user.phoneE164);
+  await tx.update(contacts).set(changes).where(eq(contacts.id, previous.id));
+  if (isNewNumber) {
+    const contact = { ...previous, ...changes };
+    await redirectDeliveries(context, tx, account, contact);
+    await registerNumber(context, tx, account, contact, ipAddress);
+  }
+};
+
+/** A known `input.id` is a retry, which may hold a later edit of the same form. */
 export const addContact = (context, userId, input, ipAddress) => {
-  const { config } = context;
-  const id = createId();
-  const name = parseTextField('name', input.name);
-  return changeContact(context, userId, id, async (tx, account, rows) => {
-    const phoneE164 = parseContactNumber(input, account);
-    assertContactAllowed(phoneE164, rows, account.user.phoneE164);
-    const contact = { id, userId, name, phoneE164, createdAt: account.now };
-    await tx.insert(contacts).values(contact);
-    await assertNumberNotBlocked(tx, config, phoneE164);
-    await queueNotice(tx, config, account, contact, ipAddress);
-    if (account.cycle.stopReason === 'noContacts') {
-      await restartMonitoring(context, tx, account);
-    }
+  const id = input.id ?? createId();
+  return changeContact(context, userId, id, (tx, account) => {
+    const isRetry = account.contacts.some(contact => contact.id === id);
+    const saveRow = isRetry ? updateContactRow : insertContactRow;
+    return saveRow(context, tx, account, { ...input, id }, ipAddress);
   });
 };
 
 export const updateContact = (context, userId, id, input, ipAddress) =>
-  changeContact(context, userId, id, async (tx, account, rows) => {
-    const contact = findContact(rows, id);
-    const name = parseTextField('name', input.name ?? contact.name);
-    const phoneE164 =
-      'phoneE164' in input
-        ? parseContactNumber(input, account)
-        : contact.phoneE164;
-    if (phoneE164 === contact.phoneE164) {
-      await tx.update(contacts).set({ name }).where(eq(contacts.id, id));
-      return;
-    }
-    const otherContacts = rows.filter(row => row !== contact);
-    assertContactAllowed(phoneE164, otherContacts, account.user.phoneE164);
-    await tx
-      .update(contacts)
-      .set({ name, phoneE164, noticeSentAt: null })
-      .where(eq(contacts.id, id));
-    await assertNumberNotBlocked(tx, context.config, phoneE164);
-    await detachDeliveries(tx, contact);
-    await queueNotice(
-      tx,
-      context.config,
-      account,
-      { id, phoneE164 },
-      ipAddress,
-    );
-  });
+  changeContact(context, userId, id, (tx, account) =>
+    updateContactRow(context, tx, account, { ...input, id }, ipAddress),
+  );
 
 export const resendNotice = (context, userId, id, ipAddress) =>
-  changeContact(context, userId, id, (tx, account, rows) =>
-    queueNotice(tx, context.config, account, findContact(rows, id), ipAddress),
-  );
+  changeContact(context, userId, id, (tx, account) => {
+    const contact = findContact(account.contacts, id);
+    return queueNotice(tx, context.config, account, contact, ipAddress);
+  });
 
 /** Deletes `contact`, and returns true if that stopped monitoring. */
 export const removeContact = async (tx, account, contact) => {
   const { cycle, now } = account;
   await tx.delete(contacts).where(eq(contacts.id, contact.id));
-  await detachDeliveries(tx, contact);
+  await detachDeliveries(tx, account, contact, 'deleted');
   if (cycle.state === null || (await hasContacts(tx, contact.userId))) {
     return false;
   }
   await saveCycle(tx, account, stopMonitoring(cycle, 'noContacts', now));
+  await cancelUnsentSms(tx, [contact.userId], ['reminder', 'stillAlerted']);
   return true;
 };
 

@@ -1,4 +1,8 @@
-import { formatIsoTime, isDeliveryHeld } from '@stillwell/domain';
+import {
+  formatIsoTime,
+  hasExtendedRetry,
+  isRecoveryDue,
+} from '@stillwell/domain';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import { prepareQuery } from '../../db/client.js';
@@ -29,7 +33,11 @@ export const queryHistoryEvents = prepareQuery(db =>
 const getRecoveryStatus = (alert, deliveries) => {
   const recovery = deliveries.find(({ id }) => id === alert.recoveryId);
   const isUnneeded =
-    !recovery || (alert.status === 'failed' && isDeliveryHeld(recovery));
+    !recovery ||
+    (alert.status === 'failed' &&
+      !isRecoveryDue(alert) &&
+      recovery.attempts === 0 &&
+      recovery.nextAttemptAt === null);
   return isUnneeded ? null : recovery.status;
 };
 
@@ -45,6 +53,7 @@ export const listHistory = async ({ db }, userId) => {
       .filter(({ eventId }) => eventId === event.id)
       .map(alert => ({
         ...alert,
+        retryPending: hasExtendedRetry(alert),
         recoveryStatus: getRecoveryStatus(alert, deliveries),
       })),
   }));

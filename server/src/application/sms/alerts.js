@@ -2,21 +2,36 @@ import {
   buildAlertText,
   buildRecoveryText,
   isRecoveryDue,
+  reconcileExtendedRetries,
   stopRetries,
 } from '@stillwell/domain';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import { deliveries } from '../../db/schema.js';
 import { getUserFormatter } from '../../lib/formatter.js';
-import { buildDelivery, saveDeliveries } from './deliveries.js';
+import {
+  buildDelivery,
+  lockUserDeliveries,
+  saveDeliveries,
+} from './deliveries.js';
+
+const formatAlertText = ({ user, settings, cycle }, logger) => {
+  const formatForReader = reader =>
+    buildAlertText(settings, cycle.lastCheckInAt, getUserFormatter(reader));
+  try {
+    return formatForReader(user);
+  } catch (error) {
+    logger.error(
+      { err: error, userId: user.id },
+      'Formatting an alert failed; using English and UTC',
+    );
+    return formatForReader({ timezone: 'UTC' });
+  }
+};
 
 /** Returns one outbox row per contact for the alert event `eventId`. */
-export const buildAlerts = (account, contacts, eventId) => {
-  const text = buildAlertText(
-    account.settings,
-    account.cycle.lastCheckInAt,
-    getUserFormatter(account.user),
-  );
+export const buildAlerts = (account, contacts, eventId, logger) => {
+  const text = formatAlertText(account, logger);
   return contacts.map(({ id, name, phoneE164 }) =>
     buildDelivery(account, {
       kind: 'alert',
@@ -47,17 +62,11 @@ const buildRecovery = (account, alert) =>
 
 /** After a check-in: stops the alerts' retries and queues "all is well". */
 export const closeAlerts = async (tx, account) => {
-  const openAlerts = await tx
-    .select()
-    .from(deliveries, { forceIndex: 'sms_deliveries_user' })
-    .where(
-      and(
-        eq(deliveries.userId, account.user.id),
-        eq(deliveries.kind, 'alert'),
-        eq(deliveries.isRetryEnabled, true),
-      ),
-    )
-    .for('update');
+  const openAlerts = await lockUserDeliveries(
+    tx,
+    [account.user.id],
+    and(eq(deliveries.kind, 'alert'), eq(deliveries.isRetryEnabled, true)),
+  );
   const rows = openAlerts.flatMap(openAlert => {
     const alert = stopRetries(openAlert, account.now);
     if (!account.settings.recoverySmsEnabled) {
@@ -69,7 +78,7 @@ export const closeAlerts = async (tx, account) => {
   await saveDeliveries(tx, rows);
 };
 
-/** Makes due each held "all is well" whose alert is now over. */
+/** Makes due each held "all is well" whose alert has finished. */
 export const releaseRecoveries = async (tx, changedDeliveries, now) => {
   const recoveryIds = changedDeliveries
     .filter(delivery => delivery.recoveryId && isRecoveryDue(delivery))
@@ -87,4 +96,32 @@ export const releaseRecoveries = async (tx, changedDeliveries, now) => {
         isNull(deliveries.nextAttemptAt),
       ),
     );
+};
+
+/** Ends or resumes the extended retries of each alert event with a new failure. */
+export const reconcileAlerts = async (tx, changedDeliveries) => {
+  const failedAlerts = changedDeliveries.filter(
+    ({ kind, status, isLeased }) =>
+      kind === 'alert' && status === 'failed' && !isLeased,
+  );
+  if (failedAlerts.length === 0) {
+    return;
+  }
+  const listValues = key => [...new Set(failedAlerts.map(alert => alert[key]))];
+  const eventIds = listValues('eventId');
+  const failedIds = listValues('id');
+  const alerts = await lockUserDeliveries(
+    tx,
+    listValues('userId'),
+    inArray(deliveries.eventId, eventIds),
+  );
+  await saveDeliveries(
+    tx,
+    eventIds.flatMap(eventId =>
+      reconcileExtendedRetries(
+        alerts.filter(alert => alert.eventId === eventId),
+        failedIds,
+      ),
+    ),
+  );
 };

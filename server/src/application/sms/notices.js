@@ -1,71 +1,119 @@
-import { assertSenderNameSet, buildNoticeText } from '@stillwell/domain';
+import {
+  assertSenderNameSet,
+  buildNoticeText,
+  cancelDelivery,
+  isDeliveryDelayed,
+} from '@stillwell/domain';
+import { and, eq, inArray } from 'drizzle-orm';
 
+import { deliveries, users } from '../../db/schema.js';
 import { getUserFormatter } from '../../lib/formatter.js';
 import {
-  consumeRateLimits,
   createDailyLimit,
-  listSharedSmsLimits,
-  lockRateLimits,
+  createSmsLimitPerDay,
+  createSmsLimitPerIp,
+  tryConsumeRateLimits,
 } from '../auth/rateLimits.js';
-import { buildDelivery, saveDeliveries } from './deliveries.js';
+import {
+  buildDelivery,
+  lockDeliveries,
+  lockUserDeliveries,
+  saveDeliveries,
+} from './deliveries.js';
 
 const MAX_NOTICES_PER_PAIR_PER_DAY = 3;
 const MAX_NOTICES_PER_SENDER_PER_DAY = 20;
 const MAX_NOTICES_PER_RECIPIENT_PER_DAY = 10;
 
+// Keyed by the user's number, so that recreating the account resets nothing.
+const listNoticeLimits = (config, senderPhoneE164, recipientPhoneE164) => [
+  createDailyLimit(
+    MAX_NOTICES_PER_PAIR_PER_DAY,
+    'noticePair',
+    senderPhoneE164,
+    recipientPhoneE164,
+  ),
+  createDailyLimit(
+    MAX_NOTICES_PER_SENDER_PER_DAY,
+    'noticeSender',
+    senderPhoneE164,
+  ),
+  createDailyLimit(
+    MAX_NOTICES_PER_RECIPIENT_PER_DAY,
+    'noticeRecipient',
+    recipientPhoneE164,
+  ),
+  createSmsLimitPerDay(config, 'notice'),
+];
+
 /**
- * Queues the "you were added" SMS for `contact`. The user's own limits throw.
- * Limits that strangers can use up only fail the notice, so that nobody can
- * keep another user from adding a contact.
+ * Queues the "you were added" SMS for `contact`, unless one is queued already.
+ * Over a rate limit it is delayed, so that no limit keeps a user unmonitored.
  */
 export const queueNotice = async (tx, config, account, contact, ipAddress) => {
   const { user, settings, now } = account;
-  const { phoneE164 } = contact;
   assertSenderNameSet(settings);
-  // Keyed by the user's number, which outlasts a deleted account.
-  const ownLimits = [
-    createDailyLimit(
-      MAX_NOTICES_PER_PAIR_PER_DAY,
-      'noticePair',
-      user.phoneE164,
-      phoneE164,
-    ),
-    createDailyLimit(
-      MAX_NOTICES_PER_SENDER_PER_DAY,
-      'noticeSender',
-      user.phoneE164,
-    ),
-  ];
-  await consumeRateLimits(tx, config, ownLimits, now);
-
-  const sharedLimits = [
-    createDailyLimit(
-      MAX_NOTICES_PER_RECIPIENT_PER_DAY,
-      'noticeRecipient',
-      phoneE164,
-    ),
-    ...listSharedSmsLimits(config, 'notice', ipAddress),
-  ];
-  const { error, recordHit } = await lockRateLimits(
+  const earlierNotices = await lockUserDeliveries(
     tx,
-    config,
-    sharedLimits,
-    now,
+    [user.id],
+    and(eq(deliveries.kind, 'notice'), eq(deliveries.contactId, contact.id)),
   );
-  if (!error) {
-    await recordHit();
+  if (earlierNotices.some(({ status }) => status === 'queued')) {
+    return;
   }
+  const limits = [
+    ...listNoticeLimits(config, user.phoneE164, contact.phoneE164),
+    createSmsLimitPerIp(config, 'notice', ipAddress),
+  ];
+  const delayMs = await tryConsumeRateLimits(tx, config, limits, now);
   await saveDeliveries(tx, [
+    ...earlierNotices.map(notice => cancelDelivery(notice, now)),
     buildDelivery(account, {
       kind: 'notice',
       contactId: contact.id,
-      phoneE164,
+      phoneE164: contact.phoneE164,
       text: buildNoticeText(
-        settings,
+        { senderName: settings.senderName, phoneE164: user.phoneE164 },
         config.supportContact,
         getUserFormatter(user),
       ),
-      ...(error && { status: 'failed', nextAttemptAt: null }),
+      nextAttemptAt: now + delayMs,
     }),
   ]);
+};
+
+/**
+ * Counts each delayed notice among the due rows `ids` in the current windows,
+ * or delays it again. The per-IP limit is skipped, since no address is stored.
+ */
+export const limitDelayedNotices = async ({ clock, config }, tx, ids) => {
+  const rows = await lockDeliveries(tx, { ids });
+  const now = clock.now();
+  const notices = rows.filter(
+    row => isDeliveryDelayed(row) && row.nextAttemptAt <= now,
+  );
+  if (notices.length === 0) {
+    return;
+  }
+  const senders = await tx
+    .select()
+    .from(users)
+    .where(
+      inArray(
+        users.id,
+        notices.map(({ userId }) => userId),
+      ),
+    );
+  const updatedNotices = [];
+  for (const notice of notices) {
+    const sender = senders.find(({ id }) => id === notice.userId);
+    const limits = listNoticeLimits(config, sender.phoneE164, notice.phoneE164);
+    const delayMs = await tryConsumeRateLimits(tx, config, limits, now);
+    updatedNotices.push({
+      ...notice,
+      nextAttemptAt: now + delayMs,
+      updatedAt: now,
+    });
+  }
+  await saveDeliveries(tx, updatedNotices);
 };

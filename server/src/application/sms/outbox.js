@@ -1,4 +1,5 @@
 import {
+  applyReceipt,
   applySendResult,
   isDeliveryAccepted,
   leaseDelivery,
@@ -8,17 +9,14 @@ import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 
 import { prepareQuery, runTransaction } from '../../db/client.js';
 import { contacts, deliveries } from '../../db/schema.js';
-import {
-  FAILED_ROW_DELAY_MS,
-  processBatch,
-  processRowByRow,
-} from '../../lib/batches.js';
-import { releaseRecoveries } from './alerts.js';
-import { saveDeliveries } from './deliveries.js';
+import { FAILED_ROW_DELAY_MS, runBatch } from '../../lib/batches.js';
+import { reconcileAlerts, releaseRecoveries } from './alerts.js';
+import { lockDeliveries, saveDeliveries } from './deliveries.js';
+import { limitDelayedNotices } from './notices.js';
 
 const claimDueDeliveries = prepareQuery(db =>
   db
-    .select()
+    .select({ id: deliveries.id })
     .from(deliveries, { forceIndex: 'sms_deliveries_due' })
     .where(
       and(
@@ -31,18 +29,29 @@ const claimDueDeliveries = prepareQuery(db =>
     .for('update', { skipLocked: true }),
 );
 
-const lockDeliveries = prepareQuery(db =>
-  db
-    .select()
-    .from(deliveries, { forceIndex: 'PRIMARY' })
-    .where(sql`${deliveries.id} in (${sql.placeholder('ids')})`)
-    .for('update'),
-);
+const listIds = rows => rows.map(({ id }) => id);
 
-const countFailures = ({ metrics }, changedDeliveries) =>
-  changedDeliveries
-    .filter(({ status }) => status === 'failed')
-    .forEach(({ kind }) => metrics.failedDeliveries.inc({ kind }));
+/**
+ * Replaces each row of `ids` by `getNextRow(row, now)`, and returns the changed
+ * and the newly failed rows. A row that was erased meanwhile stays erased.
+ */
+const transformRows = async ({ clock }, tx, ids, getNextRow) => {
+  const rows = await lockDeliveries(tx, { ids });
+  const now = clock.now();
+  const nextRows = rows.map(row => getNextRow(row, now));
+  const changedRows = nextRows.filter((row, index) => row !== rows[index]);
+  await saveDeliveries(tx, changedRows);
+  return {
+    changedRows,
+    failedRows: nextRows.filter(
+      ({ status }, index) =>
+        status === 'failed' && rows[index].status !== status,
+    ),
+  };
+};
+
+const countFailures = ({ metrics }, { failedRows }) =>
+  failedRows.forEach(({ kind }) => metrics.failedDeliveries.inc({ kind }));
 
 const postponeDeliveries = async ({ db, clock }, ids, delayMs) => {
   if (ids.length > 0) {
@@ -61,39 +70,27 @@ export const leaseDueDeliveries = async (
   { kind, maxCount, leaseDurationMs },
   startSend,
 ) => {
-  const leaseRows = async lockRows => {
-    const changed = await runTransaction(context.db, async tx => {
-      const rows = await lockRows(tx);
-      const now = context.clock.now();
-      const changedRows = rows
-        .filter(({ nextAttemptAt }) => (nextAttemptAt ?? Infinity) <= now)
-        .map(row => leaseDelivery(row, leaseDurationMs, now));
-      await saveDeliveries(tx, changedRows);
-      return changedRows;
-    });
-    countFailures(context, changed);
-    changed.filter(({ isLeased }) => isLeased).forEach(startSend);
-  };
-
-  let claimed = [];
-  try {
-    await leaseRows(async tx => {
-      const now = context.clock.now();
-      claimed = await claimDueDeliveries(tx, { kind, now, maxCount });
-      return claimed;
-    });
-  } catch (error) {
-    if (claimed.length === 0) {
-      throw error;
-    }
-    const failedIds = await processRowByRow(
-      context,
-      `${kind}Outbox`,
-      claimed.map(({ id }) => id),
-      ids => leaseRows(tx => lockDeliveries(tx, { ids })),
-    );
-    await postponeDeliveries(context, failedIds, FAILED_ROW_DELAY_MS);
-  }
+  const leaseIfDue = (row, now) =>
+    (row.nextAttemptAt ?? Infinity) <= now
+      ? leaseDelivery(row, leaseDurationMs, now)
+      : row;
+  const { failedIds } = await runBatch(context, `${kind}Outbox`, {
+    selectIds: tx =>
+      claimDueDeliveries(tx, { kind, now: context.clock.now(), maxCount }).then(
+        listIds,
+      ),
+    processIds: async (tx, ids) => {
+      if (kind === 'notice') {
+        await limitDelayedNotices(context, tx, ids);
+      }
+      return transformRows(context, tx, ids, leaseIfDue);
+    },
+    onCommit: result => {
+      countFailures(context, result);
+      result.changedRows.filter(({ isLeased }) => isLeased).forEach(startSend);
+    },
+  });
+  await postponeDeliveries(context, failedIds, FAILED_ROW_DELAY_MS);
 };
 
 const listNotices = rows => rows.filter(({ kind }) => kind === 'notice');
@@ -121,40 +118,40 @@ const saveNoticeTimes = async (tx, changedDeliveries) => {
   }
 };
 
-/**
- * Replaces the current row of each of `targets` by `getNextRow(row, now)`. A
- * row that was erased meanwhile stays erased.
- */
-export const updateDeliveries = async (context, targets, getNextRow) => {
-  const changed = await runTransaction(context.db, async tx => {
-    await lockNoticeContacts(tx, targets);
-    const rows = await lockDeliveries(tx, { ids: targets.map(({ id }) => id) });
-    const now = context.clock.now();
-    const changedRows = rows
-      .map(row => getNextRow(row, now))
-      .filter((row, index) => row !== rows[index]);
-    await saveDeliveries(tx, changedRows);
-    await saveNoticeTimes(tx, changedRows);
-    await releaseRecoveries(tx, changedRows, now);
-    return changedRows;
-  });
-  countFailures(context, changed);
+/** Transforms the rows of `targets`, then updates the rows that depend on them. */
+const applyReports = async (context, tx, targets, getNextRow) => {
+  await lockNoticeContacts(tx, targets);
+  const result = await transformRows(context, tx, listIds(targets), getNextRow);
+  await saveNoticeTimes(tx, result.changedRows);
+  await reconcileAlerts(tx, result.changedRows);
+  await releaseRecoveries(tx, result.changedRows, context.clock.now());
+  return result;
 };
 
-/** Records `results`: leased deliveries with `outcome` and `messageId` added. */
+/** Records `receipt` ({leaseCount, isDelivered}) on the current row of `delivery`. */
+export const recordReceipt = async (context, delivery, receipt) => {
+  const result = await runTransaction(context.db, tx =>
+    applyReports(context, tx, [delivery], (row, now) =>
+      applyReceipt(row, receipt, now),
+    ),
+  );
+  countFailures(context, result);
+};
+
+/** Records SmsSender `results`, each with its {id, kind, contactId, leaseCount}. */
 export const recordSendResults = async (context, kind, results) => {
   const resultsById = new Map(results.map(result => [result.id, result]));
-  const failedIds = await processBatch(
-    context,
-    `${kind}Outbox`,
-    [...resultsById.keys()],
-    ids =>
-      updateDeliveries(
+  const { failedIds } = await runBatch(context, `${kind}Outbox`, {
+    selectIds: () => [...resultsById.keys()],
+    processIds: (tx, ids) =>
+      applyReports(
         context,
+        tx,
         ids.map(id => resultsById.get(id)),
         (row, now) => applySendResult(row, resultsById.get(row.id), now),
       ),
-  );
+    onCommit: result => countFailures(context, result),
+  });
   // Without a result they are sent again, but no more often than a retry.
   await postponeDeliveries(context, failedIds, RETRY_INTERVAL_MS);
 };

@@ -3,6 +3,7 @@ import {
   buildTestText,
   DomainError,
   formatIsoTime,
+  hasExtendedRetry,
 } from '@stillwell/domain';
 import { and, eq } from 'drizzle-orm';
 
@@ -14,12 +15,13 @@ import {
   createDailyLimit,
   listSharedSmsLimits,
 } from '../auth/rateLimits.js';
-import { buildDelivery, saveDeliveries } from './deliveries.js';
+import { buildUserDelivery, saveDeliveries } from './deliveries.js';
 
 const MAX_TESTS_PER_DAY = 5;
 
 const serializeDelivery = delivery => ({
   ...delivery,
+  retryPending: hasExtendedRetry(delivery),
   updatedAt: formatIsoTime(delivery.updatedAt),
 });
 
@@ -32,9 +34,8 @@ export const queueTestSms = (context, userId, ipAddress) =>
       ...listSharedSmsLimits(context.config, 'test', ipAddress),
     ];
     await consumeRateLimits(tx, context.config, limits, now);
-    const delivery = buildDelivery(account, {
+    const delivery = buildUserDelivery(account, {
       kind: 'test',
-      phoneE164: user.phoneE164,
       text: buildTestText(
         settings,
         cycle.lastCheckInAt ?? now,

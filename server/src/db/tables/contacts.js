@@ -12,6 +12,8 @@ export const contacts = mysqlTable(
     phoneE164: phoneNumber().notNull(),
     noticeSentAt: epochMs(),
     createdAt: epochMs().notNull(),
+    // When the user confirmed the warning that the number may not receive texts.
+    numberConfirmedAt: epochMs(),
   },
   table => [
     index('contacts_user').on(table.userId),

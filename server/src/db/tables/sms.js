@@ -1,11 +1,17 @@
-import { DELIVERY_STATUSES, SMS_KINDS } from '@stillwell/domain';
+import {
+  CONTACT_CHANGES,
+  DELIVERY_STATUSES,
+  FAILURE_CAUSES,
+  MAX_SMS_TEXT_LENGTH,
+  SMS_KINDS,
+} from '@stillwell/domain';
 import {
   boolean,
   index,
   int,
   mysqlEnum,
   mysqlTable,
-  tinyint,
+  smallint,
 } from 'drizzle-orm/mysql-core';
 
 import { userReference } from './account.js';
@@ -21,13 +27,13 @@ export const deliveries = mysqlTable(
     // These three are cleared when the contact is deleted or renumbered.
     contactId: uuid(),
     phoneE164: phoneNumber(),
-    text: unicode(400),
+    text: unicode(MAX_SMS_TEXT_LENGTH),
     // These three are set on alerts only.
     contactName: unicode(30),
     eventId: uuid(),
     recoveryId: uuid(),
     status: mysqlEnum(DELIVERY_STATUSES).notNull(),
-    attempts: tinyint().notNull(),
+    attempts: smallint().notNull(),
     messageId: unicode(128),
     nextAttemptAt: epochMs(),
     lastAttemptAt: epochMs(),
@@ -38,9 +44,15 @@ export const deliveries = mysqlTable(
     hasUnknownOutcome: boolean().notNull(),
     createdAt: epochMs().notNull(),
     updatedAt: epochMs().notNull(),
+    acceptedAt: epochMs(),
+    failureCause: mysqlEnum(FAILURE_CAUSES),
+    receiptLeaseCount: int().notNull().default(0),
+    contactChange: mysqlEnum(CONTACT_CHANGES),
   },
   table => [
     index('sms_deliveries_user').on(table.userId),
     index('sms_deliveries_due').on(table.kind, table.nextAttemptAt),
+    index('sms_deliveries_accepted').on(table.acceptedAt),
+    index('sms_deliveries_message').on(table.messageId),
   ],
 );

@@ -1,0 +1,29 @@
+import { SMS_KINDS } from '@stillwell/domain';
+
+import { createOutboxWorker } from './outboxWorker.js';
+
+const ALERT_INTERVAL_MS = 200;
+const ROUTINE_INTERVAL_MS = 500;
+const ROUTINE_CONCURRENCY_SHARE = 1 / 8;
+
+/**
+ * Returns one job per SMS kind. Each has its own send slots, and the routine
+ * kinds wait while the alerts use up the gateway's rate limit.
+ */
+export const createOutboxJobs = context => {
+  const { concurrency } = context.config.smsGateway;
+  const routineConcurrency = Math.ceil(concurrency * ROUTINE_CONCURRENCY_SHARE);
+  const { isRateLimited, ...alertWorker } = createOutboxWorker(
+    context,
+    'alert',
+    concurrency,
+  );
+  return [
+    { name: 'alertOutbox', intervalMs: ALERT_INTERVAL_MS, ...alertWorker },
+    ...SMS_KINDS.filter(kind => kind !== 'alert').map(kind => ({
+      name: `${kind}Outbox`,
+      intervalMs: ROUTINE_INTERVAL_MS,
+      ...createOutboxWorker(context, kind, routineConcurrency, isRateLimited),
+    })),
+  ];
+};
