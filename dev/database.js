@@ -3,6 +3,7 @@ import { createConnection, escapeId } from 'mysql2/promise';
 import { applyMigrations } from '../server/src/db/migrator.js';
 import {
   blockedNumbers,
+  heartbeats,
   rateLimits,
   signInCodes,
   users,
@@ -45,7 +46,13 @@ export const dropDatabase = databaseName =>
   executeOnServer(`DROP DATABASE IF EXISTS ${escapeId(databaseName)}`);
 
 export const deleteAllRows = async db => {
-  for (const table of [users, signInCodes, rateLimits, blockedNumbers]) {
+  for (const table of [
+    users,
+    signInCodes,
+    rateLimits,
+    blockedNumbers,
+    heartbeats,
+  ]) {
     await db.delete(table);
   }
 };

@@ -2,6 +2,8 @@ import {
   advanceCycle,
   applyCheckIn,
   DAY_MS,
+  getCheckInOutcome,
+  hasOpenAlert,
   HOUR_MS,
   INITIAL_CYCLE,
   MINUTE_MS,
@@ -22,7 +24,7 @@ import {
   snoozeCycle,
 } from './fixtures.js';
 
-const applyTap = (cycle, at, now = at) =>
+const applyCheckInAt = (cycle, at, now = at) =>
   applyCheckIn(cycle, SETTINGS, { at }, now);
 
 describe('a check-in made now', () => {
@@ -51,8 +53,8 @@ describe('a check-in made now', () => {
     ['Alerted', ALERTED_CYCLE, GRACE_ENDS_AT + 30 * DAY_MS],
     ['Paused', PAUSED_CYCLE, PAUSED_AT + DAY_MS],
   ])('restarts a cycle that is %s', (_, cycle, at) => {
-    expect(applyTap(cycle, at)).toMatchObject({
-      outcome: 'started',
+    expect(applyCheckInAt(cycle, at)).toMatchObject({
+      effect: 'started',
       cycle: {
         state: 'Active',
         stopReason: null,
@@ -77,7 +79,7 @@ describe('a check-in made now', () => {
           DEADLINE_AT,
         ),
       ).toMatchObject({
-        outcome: 'started',
+        effect: 'started',
         at: DEADLINE_AT,
         cycle: { lastCheckInAt: DEADLINE_AT },
       });
@@ -88,17 +90,17 @@ describe('a check-in made now', () => {
     [4999, 'duplicate', DEADLINE_AT],
     [5000, 'started', DEADLINE_AT + 5000],
     [5001, 'started', DEADLINE_AT + 5001],
-  ])('%i ms after the previous one is %s', (delayMs, outcome, deadlineAt) => {
-    expect(applyTap(ACTIVE_CYCLE, CHECK_IN_AT + delayMs)).toMatchObject({
-      outcome,
+  ])('%i ms after the previous one is %s', (delayMs, effect, deadlineAt) => {
+    expect(applyCheckInAt(ACTIVE_CYCLE, CHECK_IN_AT + delayMs)).toMatchObject({
+      effect,
       cycle: { deadlineAt },
     });
   });
 });
 
 describe('a check-in synced late', () => {
-  test('counts from the tap', () => {
-    const { cycle } = applyTap(
+  test('counts from its own time', () => {
+    const { cycle } = applyCheckInAt(
       ACTIVE_CYCLE,
       CHECK_IN_AT + HOUR_MS,
       DEADLINE_AT,
@@ -108,8 +110,8 @@ describe('a check-in synced late', () => {
 
   test('is only recorded when it precedes the last check-in', () => {
     const at = CHECK_IN_AT - 5 * SECOND_MS;
-    expect(applyTap(ACTIVE_CYCLE, at, CHECK_IN_AT + HOUR_MS)).toEqual({
-      outcome: 'recorded',
+    expect(applyCheckInAt(ACTIVE_CYCLE, at, CHECK_IN_AT + HOUR_MS)).toEqual({
+      effect: 'recorded',
       at,
       cycle: ACTIVE_CYCLE,
     });
@@ -121,10 +123,10 @@ describe('a check-in synced late', () => {
     [1, 'recorded', ALERTED_CYCLE],
   ])(
     'while Alerted, %i ms from its own deadline, is %s',
-    (offsetMs, outcome, cycle) => {
+    (offsetMs, effect, cycle) => {
       const now = DEADLINE_AT + 12 * HOUR_MS + offsetMs;
-      expect(applyTap(ALERTED_CYCLE, DEADLINE_AT, now)).toMatchObject({
-        outcome,
+      expect(applyCheckInAt(ALERTED_CYCLE, DEADLINE_AT, now)).toMatchObject({
+        effect,
         cycle,
       });
     },
@@ -132,7 +134,7 @@ describe('a check-in synced late', () => {
 
   test('leaves the alert to the scheduler when its own grace time is over', () => {
     const now = DEADLINE_AT + DAY_MS;
-    const { cycle } = applyTap(ACTIVE_CYCLE, DEADLINE_AT, now);
+    const { cycle } = applyCheckInAt(ACTIVE_CYCLE, DEADLINE_AT, now);
     expect(cycle).toMatchObject({
       state: 'Active',
       graceEndsAt: DEADLINE_AT + 13 * HOUR_MS,
@@ -146,43 +148,122 @@ describe('a check-in synced late', () => {
       cycleHours: 48,
     });
     const at = CHECK_IN_AT + HOUR_MS;
-    expect(applyTap(cycle, at, at + DAY_MS)).toEqual({
-      outcome: 'recorded',
+    expect(applyCheckInAt(cycle, at, at + DAY_MS)).toEqual({
+      effect: 'recorded',
       at,
       cycle: { ...cycle, lastCheckInAt: at },
     });
   });
 
   test('does not end a second alert when it precedes the first', () => {
-    const restarted = applyTap(
+    const restarted = applyCheckInAt(
       ALERTED_CYCLE,
       CHECK_IN_AT + 2 * HOUR_MS,
       GRACE_ENDS_AT,
     ).cycle;
     const now = restarted.graceEndsAt;
     const { cycle } = advanceCycle(restarted, SETTINGS, now);
-    expect(applyTap(cycle, GRACE_ENDS_AT - 1, now).outcome).toBe('recorded');
-    expect(applyTap(cycle, GRACE_ENDS_AT, now).outcome).toBe('started');
+    expect(applyCheckInAt(cycle, GRACE_ENDS_AT - 1, now).effect).toBe(
+      'recorded',
+    );
+    expect(applyCheckInAt(cycle, GRACE_ENDS_AT, now).effect).toBe('started');
   });
 
-  describe.each([
-    ['a pause', PAUSED_CYCLE],
-    ['a stop', stopMonitoring(ACTIVE_CYCLE, 'noContacts', PAUSED_AT)],
-  ])('around the start of %s', (_, cycle) => {
-    const now = PAUSED_AT + HOUR_MS;
+  test.each([0, -5 * MINUTE_MS, 5 * MINUTE_MS, -DAY_MS, DAY_MS])(
+    'ends a pause unless made before it, with a clock skew of %i ms',
+    skewMs => {
+      const now = PAUSED_AT + HOUR_MS;
+      const results = [-1, 0, 1].map(offsetMs => {
+        const operation = {
+          at: PAUSED_AT + offsetMs + skewMs,
+          deviceTime: now + skewMs,
+        };
+        const { cycle, at } = applyCheckIn(
+          PAUSED_CYCLE,
+          SETTINGS,
+          operation,
+          now,
+        );
+        return [cycle.state, getCheckInOutcome(cycle, SETTINGS, at, now)];
+      });
+      expect(results).toEqual([
+        ['Paused', 'superseded'],
+        ['Active', 'counted'],
+        ['Active', 'counted'],
+      ]);
+    },
+  );
 
-    test.each([0, -5 * MINUTE_MS, 5 * MINUTE_MS, -DAY_MS, DAY_MS])(
-      'ends it unless tapped before it, with a clock skew of %i ms',
-      skewMs => {
-        const states = [-1, 0, 1].map(offsetMs => {
-          const operation = {
-            at: PAUSED_AT + offsetMs + skewMs,
-            deviceTime: now + skewMs,
-          };
-          return applyCheckIn(cycle, SETTINGS, operation, now).cycle.state;
-        });
-        expect(states).toEqual([cycle.state, 'Active', 'Active']);
-      },
-    );
+  test.each([
+    ['starts', INITIAL_CYCLE],
+    ['restarts', stopMonitoring(PAUSED_CYCLE, 'setupIncomplete')],
+  ])('%s monitoring at server time', (_, cycle) => {
+    const now = CHECK_IN_AT + 14 * HOUR_MS;
+    expect(applyCheckInAt(cycle, CHECK_IN_AT, now)).toMatchObject({
+      effect: 'started',
+      at: now,
+      cycle: { lastCheckInAt: now, deadlineAt: now + 12 * HOUR_MS },
+    });
   });
 });
+
+describe('alertEndedAt', () => {
+  const now = GRACE_ENDS_AT + 10 * HOUR_MS;
+
+  test.each([
+    ['Alerted', ALERTED_CYCLE],
+    [
+      'stopped after an alert',
+      stopMonitoring(ALERTED_CYCLE, 'consentOutdated'),
+    ],
+  ])(
+    'is the server time of the check-in that arrives while %s',
+    (_, previous) => {
+      const { cycle } = applyCheckInAt(previous, DEADLINE_AT, now);
+      expect(cycle.alertEndedAt).toBe(now);
+      expect(applyCheckInAt(cycle, now + HOUR_MS).cycle.alertEndedAt).toBe(now);
+    },
+  );
+
+  test('closes an alert from an instance with a faster clock', () => {
+    expect(
+      hasOpenAlert(
+        applyCheckInAt(ALERTED_CYCLE, GRACE_ENDS_AT - SECOND_MS).cycle,
+      ),
+    ).toBe(false);
+  });
+
+  test('stays null without an alert', () => {
+    expect(
+      applyCheckInAt(ACTIVE_CYCLE, DEADLINE_AT).cycle.alertEndedAt,
+    ).toBeNull();
+  });
+});
+
+test.each([
+  ['made now', 'counted', ACTIVE_CYCLE, 5, 5],
+  ['that repeats the last one', 'counted', ACTIVE_CYCLE, 0, 1],
+  ['that ends an alert', 'counted', ALERTED_CYCLE, 12, 23],
+  ['before the last one', 'superseded', ACTIVE_CYCLE, -1, 1],
+  ['before a pause that is over', 'superseded', PAUSED_CYCLE, 0.5, 50],
+  ['a cycle old while Alerted', 'tooOld', ALERTED_CYCLE, 12, 24],
+  ['a cycle old while InGrace', 'tooOld', ACTIVE_CYCLE, 0.25, 12.5],
+  [
+    'a shortened cycle old',
+    'tooOld',
+    createActiveCycle(CHECK_IN_AT, { ...SETTINGS, cycleHours: 48 }),
+    1,
+    20,
+  ],
+])(
+  'the outcome of a check-in %s is %s',
+  (_, expected, previous, atHours, nowHours) => {
+    const now = CHECK_IN_AT + nowHours * HOUR_MS;
+    const { cycle, at } = applyCheckInAt(
+      previous,
+      CHECK_IN_AT + atHours * HOUR_MS,
+      now,
+    );
+    expect(getCheckInOutcome(cycle, SETTINGS, at, now)).toBe(expected);
+  },
+);

@@ -74,7 +74,7 @@ describe('stopMonitoring', () => {
   test.each([ACTIVE_CYCLE, ALERTED_CYCLE, PAUSED_CYCLE])(
     'clears the schedule in state $state',
     cycle => {
-      expect(stopMonitoring(cycle, 'noContacts', GRACE_ENDS_AT)).toMatchObject({
+      expect(stopMonitoring(cycle, 'noContacts')).toMatchObject({
         state: null,
         stopReason: 'noContacts',
         lastCheckInAt: CHECK_IN_AT,
@@ -86,9 +86,7 @@ describe('stopMonitoring', () => {
   );
 
   test('changes only stopReason when monitoring has already stopped', () => {
-    expect(
-      stopMonitoring(INITIAL_CYCLE, 'setupIncomplete', CHECK_IN_AT),
-    ).toEqual({
+    expect(stopMonitoring(INITIAL_CYCLE, 'setupIncomplete')).toEqual({
       ...INITIAL_CYCLE,
       stopReason: 'setupIncomplete',
     });

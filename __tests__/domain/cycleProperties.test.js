@@ -84,7 +84,7 @@ const COMMANDS = {
   sendOfflineCheckIn: (state, ageMs) => {
     const { now, settings, model } = state;
     const operation = { at: now - ageMs, deviceTime: now };
-    const { cycle, outcome } = applyCheckIn(
+    const { cycle, effect } = applyCheckIn(
       state.cycle,
       settings,
       operation,
@@ -94,7 +94,7 @@ const COMMANDS = {
       state.cycle.lastCheckInAt,
     );
     state.cycle = cycle;
-    if (outcome !== 'started') {
+    if (effect !== 'started') {
       return;
     }
     state.model = createModel(operation.at, settings);
@@ -110,8 +110,8 @@ const COMMANDS = {
   sendSnooze: state => {
     const { now, model } = state;
     const isInGraceTime = now >= model.deadlineAt && now < model.alertAt;
-    const isDoubleTap = model.snoozeTimes.some(at => now - at < SECOND_MS);
-    if (isInGraceTime && !isDoubleTap && model.snoozeTimes.length < 2) {
+    const isDuplicate = model.snoozeTimes.some(at => now - at < SECOND_MS);
+    if (isInGraceTime && !isDuplicate && model.snoozeTimes.length < 2) {
       model.alertAt += HOUR_MS;
       model.snoozeTimes.push(now);
     }

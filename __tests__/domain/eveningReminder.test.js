@@ -90,12 +90,40 @@ test('is omitted when switched off', () => {
   ).toEqual([]);
 });
 
-test('is omitted when another reminder is at 9 PM', () => {
-  const reminders = listDeadlineReminders('2027-01-07T21:30Z');
-  expect(reminders.filter(({ at }) => at === EVENING_AT)).toMatchObject([
-    { kind: 'lead' },
-  ]);
-});
+test.each([
+  ['2027-01-07T21:19:59.999Z', [EVENING_AT]],
+  ['2027-01-07T21:20:00.000Z', []],
+  ['2027-01-07T21:30:00.000Z', []],
+  ['2027-01-07T21:40:00.000Z', []],
+  ['2027-01-07T21:40:00.001Z', [EVENING_AT]],
+])(
+  'merges into a lead reminder within 10 minutes of it (deadline %s)',
+  (deadline, expected) => {
+    expect(listEveningTimes(deadline)).toEqual(expected);
+    expect(listDeadlineReminders(deadline).map(({ kind }) => kind)).toContain(
+      'lead',
+    );
+  },
+);
+
+test.each([
+  [20, 5, '2027-01-08T04:59Z', ['2027-01-07T19:00Z']],
+  [20, 5, '2027-01-08T05:00Z', []],
+  [2, 11, '2027-01-08T10:59Z', ['2027-01-08T01:00Z']],
+  [2, 11, '2027-01-07T23:00Z', []],
+  [0, 8, '2027-01-08T03:00Z', ['2027-01-07T23:00Z']],
+  [16, 0, '2027-01-07T23:59Z', ['2027-01-07T15:00Z']],
+  [8, 16, '2027-01-08T12:00Z', ['2027-01-08T07:00Z']],
+  [8, 16, '2027-01-08T03:00Z', []],
+  [3, 3, '2027-01-08T03:00Z', []],
+])(
+  'with sleep hours %i to %i, the deadline %s has it at %j',
+  (sleepStartHour, sleepEndHour, deadline, expected) => {
+    expect(
+      listEveningTimes(deadline, 'UTC', { sleepStartHour, sleepEndHour }),
+    ).toEqual(expected.map(Date.parse));
+  },
+);
 
 test('gives the local time of the alert', () => {
   expect(

@@ -43,10 +43,10 @@ describe('resolveOperationTime', () => {
       { at: NOW - DAY_MS - HOUR_MS, deviceTime: NOW - DAY_MS },
     ],
     [
-      'a clock set back after the tap',
+      'a clock set back after the operation',
       { at: NOW - HOUR_MS, deviceTime: NOW - HOUR_MS - 1 },
     ],
-  ])('keeps the age of an old tap with %s', (_, operation) => {
+  ])('keeps the age of an old operation with %s', (_, operation) => {
     expect(resolveOperationTime(operation, NOW)).toBe(NOW - HOUR_MS);
   });
 });

@@ -28,6 +28,7 @@ describe('pauseCycle', () => {
     ['InGrace', 7, ACTIVE_CYCLE, GRACE_ENDS_AT - 1],
     ['snoozed', 3, snoozeCycle(ACTIVE_CYCLE, DEADLINE_AT), GRACE_ENDS_AT],
     ['Paused', 1, PAUSED_CYCLE, DEADLINE_AT],
+    ['Paused', 7, PAUSED_CYCLE, PAUSED_UNTIL - 1],
   ])('pauses a cycle that is %s for %i days', (_, durationDays, cycle, now) => {
     const pausedUntil = now + durationDays * DAY_MS;
     expect(pauseCycle(cycle, SETTINGS, durationDays, now)).toMatchObject({

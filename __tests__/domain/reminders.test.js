@@ -4,6 +4,7 @@ import {
   INITIAL_CYCLE,
   listReminders,
   MINUTE_MS,
+  pauseCycle,
 } from '@stillwell/domain';
 
 import { getZoneFormatter } from '../../test/support/formatters.js';
@@ -22,8 +23,8 @@ import {
   UTC_FORMATTER,
 } from './fixtures.js';
 
-const listUtcReminders = (cycle, now) =>
-  listReminders(cycle, SETTINGS, now, UTC_FORMATTER);
+const listUtcReminders = (cycle, now, overrides) =>
+  listReminders(cycle, { ...SETTINGS, ...overrides }, now, UTC_FORMATTER);
 
 const filterByKind = (reminders, kind) =>
   reminders.filter(reminder => reminder.kind === kind);
@@ -40,7 +41,13 @@ describe('before the alert', () => {
         body,
         snoozeAllowed: false,
       },
-      { kind: 'deadline', at: DEADLINE_AT, body, snoozeAllowed: true },
+      {
+        kind: 'deadline',
+        at: DEADLINE_AT,
+        expiresAt: GRACE_ENDS_AT,
+        body,
+        snoozeAllowed: true,
+      },
       {
         kind: 'final',
         at: GRACE_ENDS_AT - 30 * MINUTE_MS,
@@ -74,10 +81,49 @@ describe('before the alert', () => {
   });
 
   test('a paused cycle lists the reminders that follow the pause', () => {
-    expect(listUtcReminders(PAUSED_CYCLE, PAUSED_AT)[0]).toMatchObject({
+    expect(listUtcReminders(PAUSED_CYCLE, PAUSED_AT)[1]).toMatchObject({
       kind: 'lead',
       at: PAUSED_UNTIL + 11.5 * HOUR_MS,
     });
+  });
+});
+
+describe('the end of a pause', () => {
+  const listPauseReminders = (pauseEnd, overrides) => {
+    const now = Date.parse(pauseEnd) - DAY_MS;
+    return listUtcReminders(
+      pauseCycle(createActiveCycle(now), SETTINGS, 1, now),
+      now,
+      overrides,
+    );
+  };
+
+  test.each([
+    ['2027-01-09T15:00Z', '2027-01-09T13:00Z', 'at 3:00 PM.'],
+    ['2027-01-09T23:59Z', '2027-01-09T21:59Z', 'at 11:59 PM.'],
+    ['2027-01-09T03:00Z', '2027-01-08T21:00Z', 'at 3:00 AM tomorrow.'],
+    ['2027-01-09T09:59Z', '2027-01-08T21:00Z', 'at 9:59 AM tomorrow.'],
+  ])(
+    'at %s is announced outside the sleep hours, at %s',
+    (pauseEnd, expected, text) => {
+      expect(listPauseReminders(pauseEnd)[0]).toMatchObject({
+        kind: 'pauseEnding',
+        at: Date.parse(expected),
+        expiresAt: Date.parse(pauseEnd),
+        body: expect.stringContaining(text),
+        snoozeAllowed: false,
+      });
+    },
+  );
+
+  test('precedes every request to check in, also with long sleep hours', () => {
+    const reminders = listPauseReminders('2027-01-09T21:30Z', {
+      sleepEndHour: 12,
+    });
+    expect(reminders.slice(0, 2)).toMatchObject([
+      { kind: 'pauseEnding' },
+      { kind: 'lead' },
+    ]);
   });
 });
 
@@ -108,6 +154,28 @@ describe('from the alert', () => {
       'morning',
     );
     expect(first.at).toBe(Date.parse(expected));
+  });
+
+  test.each([
+    [5, '2027-01-08T06:00Z'],
+    [15, '2027-01-07T16:00Z'],
+    [23, '2027-01-08T00:00Z'],
+  ])(
+    'with sleepEndHour %i the first morning reminder is at %s',
+    (sleepEndHour, expected) => {
+      expect(
+        listUtcReminders(ALERTED_CYCLE, GRACE_ENDS_AT, { sleepEndHour })[0].at,
+      ).toBe(Date.parse(expected));
+    },
+  );
+
+  test('each reminder expires at the next one', () => {
+    const reminders = listUtcReminders(ALERTED_CYCLE, -Infinity);
+    expect(reminders[0].kind).toBe('alerted');
+    expect(reminders.map(({ expiresAt }) => expiresAt)).toEqual([
+      ...reminders.slice(1).map(({ at }) => at),
+      null,
+    ]);
   });
 
   test('morning reminders stay at 9 AM across a daylight-saving change', () => {

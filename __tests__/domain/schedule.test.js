@@ -98,13 +98,18 @@ describe('a pause', () => {
   });
 });
 
-describe('after an outage', () => {
+describe('30 days late', () => {
   const now = PAUSED_UNTIL + 30 * DAY_MS;
 
   test('an overdue cycle has one alert and no reminder', () => {
     expect(advanceCycle(ACTIVE_CYCLE, SETTINGS, now)).toEqual({
       isAlertDue: true,
-      cycle: { ...ACTIVE_CYCLE, state: 'Alerted', lastAlertAt: now },
+      cycle: {
+        ...ACTIVE_CYCLE,
+        state: 'Alerted',
+        lastAlertAt: now,
+        isStillAlertedSmsPending: true,
+      },
     });
   });
 

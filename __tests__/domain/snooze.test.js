@@ -80,7 +80,7 @@ describe('applySnooze', () => {
     [1000, 'applied', 2],
     [1001, 'applied', 2],
   ])(
-    'a tap %i ms after the previous one is %s',
+    'a snooze %i ms after the previous one is %s',
     (delayMs, outcome, snoozeCount) => {
       const at = DEADLINE_AT + delayMs;
       expect(applySnooze(SNOOZED_ONCE, { at }, at)).toMatchObject({
@@ -95,7 +95,7 @@ describe('applySnooze', () => {
     [0, 'applied'],
     [1, 'applied'],
   ])(
-    'a tap %i ms from the 10-minute clock tolerance is %s',
+    'a snooze %i ms from the 10-minute clock tolerance is %s',
     (offsetMs, outcome) => {
       const at = DEADLINE_AT - 10 * MINUTE_MS + offsetMs;
       expect(
@@ -104,14 +104,14 @@ describe('applySnooze', () => {
     },
   );
 
-  test('accepts a tap whose fast clock is past the grace end', () => {
+  test('accepts a snooze whose fast clock is past the grace end', () => {
     const at = GRACE_ENDS_AT + 5 * MINUTE_MS;
     expect(applySnooze(ACTIVE_CYCLE, { at }, GRACE_ENDS_AT - 1).outcome).toBe(
       'applied',
     );
   });
 
-  test('accepts a tap synced after the grace end while no alert is queued', () => {
+  test('accepts a snooze synced after the grace end while no alert is queued', () => {
     const { outcome } = applySnooze(
       ACTIVE_CYCLE,
       { at: GRACE_ENDS_AT - 1 },
@@ -131,7 +131,7 @@ describe('applySnooze', () => {
     ['paused', pauseCycle(ACTIVE_CYCLE, SETTINGS, 1, changedAt)],
     ['snoozed twice', SNOOZED_TWICE],
     ['stopped', INITIAL_CYCLE],
-  ])('rejects a late tap when the cycle has been %s', (_, cycle) => {
+  ])('rejects a late snooze when the cycle has been %s', (_, cycle) => {
     const at = DEADLINE_AT + 30 * MINUTE_MS;
     expect(applySnooze(cycle, { at }, GRACE_ENDS_AT)).toEqual({
       outcome: 'rejected',
@@ -140,7 +140,7 @@ describe('applySnooze', () => {
     });
   });
 
-  test('rejects a tap from the previous cycle during this grace time', () => {
+  test('rejects a snooze from the previous cycle during this grace time', () => {
     const at = CHECK_IN_AT - MINUTE_MS;
     expect(applySnooze(ACTIVE_CYCLE, { at }, DEADLINE_AT).outcome).toBe(
       'rejected',

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
+import { Connection } from 'mysql2';
 
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import {
@@ -37,6 +38,85 @@ test('the first check-in starts monitoring', async () => {
       { state: 'Alerted', at: formatElapsedTime(27 * HOUR_MS) },
     ],
   });
+});
+
+test('a first check-in that arrives 14 hours late starts monitoring on arrival', async () => {
+  const client = await createConsentedUser(server);
+  await client.addContact(CONTACT_PHONES[0]);
+  const operation = { id: 'start', at: formatElapsedTime(0) };
+  await server.advanceTime(14 * HOUR_MS);
+  server.smsSender.reset();
+  const expected = {
+    outcome: 'counted',
+    deadlineAt: formatElapsedTime(26 * HOUR_MS),
+  };
+  expect((await client.checkIn(operation)).body).toMatchObject(expected);
+  await server.advanceTime(MINUTE_MS);
+  expect((await client.checkIn(operation)).body).toMatchObject(expected);
+  expect(server.smsSender.listAttempts()).toEqual([]);
+});
+
+test.each([
+  [
+    23,
+    {
+      outcome: 'counted',
+      state: 'Active',
+      alertEndedAt: formatElapsedTime(23 * HOUR_MS),
+    },
+  ],
+  [25, { outcome: 'tooOld', state: 'Alerted', alertEndedAt: null }],
+])(
+  'a check-in from hour 12 that arrives at hour %i gives %j, also on a replay',
+  async (arrivalHour, expected) => {
+    const client = await createMonitoredUser(server);
+    const operation = { id: 'offline', at: formatElapsedTime(12 * HOUR_MS) };
+    await server.advanceTime(arrivalHour * HOUR_MS);
+    expect((await client.checkIn(operation)).body).toMatchObject(expected);
+    server.clock.advanceBy(MINUTE_MS);
+    expect((await client.checkIn(operation)).body).toMatchObject(expected);
+  },
+);
+
+test.each([
+  ['its deadline', 'tooOld', () => server.advanceTime(12 * HOUR_MS)],
+  [
+    'a pause',
+    'superseded',
+    client => client.post('/pause', { durationDays: 1 }),
+  ],
+  ['another check-in', 'superseded', client => client.checkIn()],
+])(
+  'a counted check-in that is replayed after %s is %s',
+  async (_, expected, changeCycle) => {
+    const client = await createMonitoredUser(server);
+    const operation = { id: 'operation-1', at: formatElapsedTime(HOUR_MS) };
+    server.clock.advanceBy(2 * HOUR_MS);
+    await client.checkIn(operation);
+    await changeCycle(client);
+    expect((await client.checkIn(operation)).body.outcome).toBe(expected);
+  },
+);
+
+test('an ordinary check-in sends 6 statements', async () => {
+  const client = await createMonitoredUser(server, {
+    reminderSmsEnabled: true,
+  });
+  await server.advanceTime(MINUTE_MS);
+  const querySpy = jest.spyOn(Connection.prototype, 'query');
+  await client.checkIn({ id: 'operation-1', timezone: 'UTC', utcOffsetMin: 0 });
+  const verbs = querySpy.mock.results
+    .map(({ value }) => value.sql.split(' ')[0].toUpperCase())
+    // A new connection sets its session variables.
+    .filter(verb => verb !== 'SET');
+  expect(verbs).toEqual([
+    'SELECT',
+    'START',
+    'SELECT',
+    'INSERT',
+    'INSERT',
+    'COMMIT',
+  ]);
 });
 
 test.each([
@@ -106,7 +186,7 @@ test.each([
   [4999, 1],
   [5000, 2],
 ])(
-  'two taps %i ms apart give an event count of %i',
+  'two check-ins %i ms apart give an event count of %i',
   async (intervalMs, eventCount) => {
     const client = await createMonitoredUser(server);
     server.clock.advanceBy(intervalMs);
@@ -114,15 +194,6 @@ test.each([
     expect(await client.getBody('/events')).toHaveLength(eventCount);
   },
 );
-
-test('a check-in with an unknown time zone counts and keeps the stored zone', async () => {
-  const client = await createMonitoredUser(server, { timezone: 'Asia/Seoul' });
-  server.clock.advanceBy(12 * HOUR_MS);
-  expect(
-    (await client.checkIn({ timezone: 'Mars/Olympus_Mons' })).body.state,
-  ).toBe('Active');
-  expect((await client.getBody('/settings')).timezone).toBe('Asia/Seoul');
-});
 
 test('a cycle is elapsed hours across a daylight-saving change', async () => {
   server.clock.setTime(Date.parse('2027-03-13T17:00:00Z'));
@@ -141,7 +212,7 @@ test.each([
   '2016-12-31T23:59:60Z',
   '2027-01-07T12:00:00',
   1799323200000,
-])('the time %j is refused', async at => {
+])('the time %j is rejected', async at => {
   const client = await createConsentedUser(server);
   expect(await client.checkIn({ at })).toMatchObject({
     status: 400,

@@ -38,7 +38,7 @@ test('a paused cycle lists the reminders that follow the pause', async () => {
   );
 });
 
-test('a pause that ended while the server was down resumes from its scheduled end', async () => {
+test('a pause that the scheduler reaches late resumes from its scheduled end', async () => {
   const client = await createPausedUser();
   await server.advanceTime(53 * HOUR_MS);
   expect(await client.getBody('/cycle')).toMatchObject({
@@ -51,6 +51,28 @@ test('a pause that ended while the server was down resumes from its scheduled en
     source: 'server',
     at: formatElapsedTime(2 * DAY_MS),
   });
+});
+
+test('a paused cycle lists a notification before the end of the pause', async () => {
+  const { reminders } = await (await createPausedUser()).getBody('/cycle');
+  expect(reminders[0]).toMatchObject({
+    kind: 'pauseEnding',
+    at: formatElapsedTime(46 * HOUR_MS),
+  });
+});
+
+test('a renewed pause covers 12 days without an SMS', async () => {
+  const client = await createMonitoredUser(server, {
+    reminderSmsEnabled: true,
+  });
+  await startPause(client, 7);
+  await server.advanceTime(6 * DAY_MS);
+  expect((await startPause(client, 7)).body.pausedUntil).toBe(
+    formatElapsedTime(13 * DAY_MS),
+  );
+  await server.advanceTime(6 * DAY_MS);
+  expect((await client.getBody('/cycle')).state).toBe('Paused');
+  expect(server.smsSender.listAttempts()).toEqual([]);
 });
 
 test('a cycle missed after a pause is alerted', async () => {
@@ -76,7 +98,7 @@ test.each([
   ]);
 });
 
-test('a check-in tapped before the pause does not end it', async () => {
+test('a check-in made before the pause does not end it', async () => {
   const client = await createMonitoredUser(server);
   server.clock.advanceBy(2 * HOUR_MS);
   await startPause(client);

@@ -75,7 +75,7 @@ test.each([
   [45, ['final']],
   [60, []],
 ])(
-  'after downtime until %i minutes past the deadline, the pushes are %j',
+  'when the scheduler first runs %i minutes past the deadline, the pushes are %j',
   async (minute, kinds) => {
     await createUserWithPushToken();
     const pushes = await runSchedulerAt(DEADLINE_TIME + minute * MINUTE_MS);
@@ -92,12 +92,12 @@ test('each device of the user gets the push', async () => {
   ]);
 });
 
-test('a removed token gets no push', async () => {
+test('a removed push token gets no push', async () => {
   await (await createUserWithPushToken()).delete('/push-token');
   expect(await listPushedTokens(DEADLINE_TIME)).toEqual([]);
 });
 
-test("a token registered by another account stops getting the first one's pushes", async () => {
+test("a push token registered by another account stops getting the first one's pushes", async () => {
   await createUserWithPushToken();
   await (
     await signIn(server, OTHER_USER_PHONE)
@@ -105,7 +105,7 @@ test("a token registered by another account stops getting the first one's pushes
   expect(await listPushedTokens(DEADLINE_TIME)).toEqual([]);
 });
 
-describe('a refused token', () => {
+describe('a rejected push token', () => {
   let client;
 
   beforeEach(async () => {

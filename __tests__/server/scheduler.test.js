@@ -40,6 +40,7 @@ beforeEach(() =>
   seedUsers(server.db, {
     userCount: 3,
     contactCount: 1,
+    settings: { reminderSmsEnabled: false },
     getLastCheckInAt: () => START_TIME,
   }),
 );

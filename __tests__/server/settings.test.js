@@ -21,7 +21,14 @@ test('a new user has the default settings', async () => {
       "I missed my check-in. Please call me. If I don't answer, send someone to check on me.",
     recoverySmsEnabled: true,
     eveningReminderEnabled: true,
+    reminderSmsEnabled: true,
+    sleepStartHour: 22,
+    sleepEndHour: 8,
+    sleepHoursConfirmed: false,
     timezone: 'UTC',
+    utcOffsetMin: 0,
+    locale: null,
+    hourCycle: null,
     pausedUntil: null,
   });
 });
@@ -32,10 +39,23 @@ test('a change keeps the other settings', async () => {
     reminderLeadMin: 0,
     recoverySmsEnabled: false,
     timezone: 'Asia/Kolkata',
+    utcOffsetMin: 330,
   };
   const expected = { ...(await client.getBody('/settings')), ...changes };
-  expect((await client.patch('/settings', changes)).body).toEqual(expected);
+  expect((await client.patch('/settings', changes)).body).toEqual({
+    ...expected,
+    cycle: await client.getBody('/cycle'),
+  });
   expect(await client.getBody('/settings')).toEqual(expected);
+});
+
+test('sleepHoursConfirmed is true from the first change that includes a sleep hour', async () => {
+  const client = await createConsentedUser(server);
+  const isConfirmedAfter = async changes =>
+    (await client.patch('/settings', changes)).body.sleepHoursConfirmed;
+  expect(await isConfirmedAfter({ graceHours: 6 })).toBe(false);
+  expect(await isConfirmedAfter({ sleepEndHour: 8 })).toBe(true);
+  expect(await isConfirmedAfter({ graceHours: 3 })).toBe(true);
 });
 
 test('text is trimmed and NFC-normalized before it is counted', async () => {
@@ -54,6 +74,12 @@ test.each([
   ['graceHours', 0, 'requestInvalid'],
   ['reminderLeadMin', null, 'requestInvalid'],
   ['cycleHour', 12, 'requestInvalid'],
+  ['sleepStartHour', 24, 'requestInvalid'],
+  ['sleepEndHour', 7.5, 'requestInvalid'],
+  ['sleepHoursConfirmed', true, 'requestInvalid'],
+  ['utcOffsetMin', 32400, 'requestInvalid'],
+  ['locale', '한국어', 'requestInvalid'],
+  ['hourCycle', 'h24', 'requestInvalid'],
   ['senderName', '   ', 'textTooShort'],
   ['senderName', 'x'.repeat(21), 'textTooLong'],
   ['senderName', 'Mi\u0000na', 'textInvalidCharacter'],

@@ -6,7 +6,7 @@ import { formatElapsedTime } from '../../test/support/testServer.js';
 
 const server = setUpTestServer();
 const DEADLINE_AT = formatElapsedTime(12 * HOUR_MS);
-const REFUSAL = { status: 409, body: { code: 'snoozeNotAllowed' } };
+const REJECTION = { status: 409, body: { code: 'snoozeNotAllowed' } };
 let client;
 
 beforeEach(async () => {
@@ -36,12 +36,12 @@ test('a snooze delays the alert by an hour', async () => {
   expect(server.smsSender.listAttempts()).toHaveLength(2);
 });
 
-test('a third snooze is refused', async () => {
+test('a third snooze is rejected', async () => {
   for (const snoozeCount of [1, 2]) {
     expect((await client.sendSnooze()).body.snoozeCount).toBe(snoozeCount);
     server.clock.advanceBy(SECOND_MS);
   }
-  expect(await client.sendSnooze()).toMatchObject(REFUSAL);
+  expect(await client.sendSnooze()).toMatchObject(REJECTION);
 });
 
 test('a check-in resets the snooze count', async () => {
@@ -49,7 +49,7 @@ test('a check-in resets the snooze count', async () => {
   expect((await client.checkIn()).body.snoozeCount).toBe(0);
 });
 
-test('a double tap is one snooze', async () => {
+test('two snoozes within 1 second count as one', async () => {
   await client.sendSnooze();
   server.clock.advanceBy(SECOND_MS - 1);
   expect((await client.sendSnooze()).body.snoozeCount).toBe(1);
@@ -58,13 +58,14 @@ test('a double tap is one snooze', async () => {
 test('a replayed id succeeds and changes nothing, also after a check-in', async () => {
   const operation = { id: 'operation-1', at: DEADLINE_AT };
   await client.sendSnooze(operation);
-  const { body: cycle } = await client.checkIn();
+  await client.checkIn();
+  const cycle = await client.getBody('/cycle');
   expect((await client.sendSnooze(operation)).body).toEqual(cycle);
 });
 
-test('a snooze 1 ms before the deadline is refused', async () => {
+test('a snooze 1 ms before the deadline is rejected', async () => {
   server.clock.advanceBy(-1);
-  expect(await client.sendSnooze()).toMatchObject(REFUSAL);
+  expect(await client.sendSnooze()).toMatchObject(REJECTION);
 });
 
 test.each([
@@ -75,7 +76,7 @@ test.each([
     'the next deadline',
     () => client.checkIn().then(() => server.advanceTime(12 * HOUR_MS)),
   ],
-])('a snooze that arrives after %s is refused', async (_, changeCycle) => {
+])('a snooze that arrives after %s is rejected', async (_, changeCycle) => {
   await changeCycle();
-  expect(await client.sendSnooze({ at: DEADLINE_AT })).toMatchObject(REFUSAL);
+  expect(await client.sendSnooze({ at: DEADLINE_AT })).toMatchObject(REJECTION);
 });

@@ -14,13 +14,22 @@ export const STOP_REASONS = [
 const NO_SCHEDULE = {
   // Stored as Active, Alerted, Paused or null; getCycleState derives the rest.
   state: null,
+  // The server time at which the deadline was last computed.
+  scheduledAt: null,
   deadlineAt: null,
   graceEndsAt: null,
   pausedUntil: null,
+  // The former `pausedUntil` of a pause that has reached its scheduled end.
+  resumedAt: null,
   snoozeCount: 0,
   lastSnoozeAt: null,
   // Reminders up to this time have been pushed or skipped.
   remindedThroughAt: null,
+  isReminderSmsQueued: false,
+  isStillAlertedSmsPending: false,
+  // When an outage moved `graceEndsAt`, and by how much.
+  heldAt: null,
+  holdDurationMs: 0,
 };
 
 export const INITIAL_CYCLE = {
@@ -28,10 +37,15 @@ export const INITIAL_CYCLE = {
   stopReason: 'consentRequired',
   lastCheckInAt: null,
   lastAlertAt: null,
-  // A check-in tapped before this time never starts a cycle.
+  alertEndedAt: null,
+  // A check-in made before this time ends no pause and no alert.
   checkInCutoffAt: 0,
   revision: 0,
 };
+
+/** Returns true if `cycle` leads to an alert that is not yet queued. */
+export const isCycleRunning = ({ state }) =>
+  state !== null && state !== 'Alerted';
 
 export const getCycleTimes = (startAt, { cycleHours, graceHours }) => ({
   deadlineAt: startAt + cycleHours * HOUR_MS,
@@ -45,18 +59,18 @@ export const startCycle = (cycle, settings, startAt, now) => ({
   ...getCycleTimes(startAt, settings),
   state: 'Active',
   stopReason: null,
+  scheduledAt: now,
   remindedThroughAt: now,
 });
 
-export const stopMonitoring = (cycle, stopReason, now) => ({
+export const stopMonitoring = (cycle, stopReason) => ({
   ...cycle,
   ...NO_SCHEDULE,
   stopReason,
-  checkInCutoffAt: cycle.state === null ? cycle.checkInCutoffAt : now,
 });
 
 const listAllTransitions = cycle => {
-  if (cycle.state === null || cycle.state === 'Alerted') {
+  if (!isCycleRunning(cycle)) {
     return [];
   }
   return [
@@ -76,3 +90,11 @@ export const listStateTransitions = (cycle, now) =>
 export const getCycleState = (cycle, now) =>
   listAllTransitions(cycle).findLast(({ at }) => at <= now)?.state ??
   cycle.state;
+
+/** Gives a running cycle its whole length from `now`, and never shortens one. */
+export const restartCycle = (cycle, settings, now) => {
+  const restartedCycle = startCycle(cycle, settings, now, now);
+  return isCycleRunning(cycle) && restartedCycle.graceEndsAt > cycle.graceEndsAt
+    ? restartedCycle
+    : cycle;
+};

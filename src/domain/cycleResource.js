@@ -9,10 +9,23 @@ const convertTimes = (cycle, convertTime) => ({
   graceEndsAt: convertTime(cycle.graceEndsAt),
   pausedUntil: convertTime(cycle.pausedUntil),
   lastAlertAt: convertTime(cycle.lastAlertAt),
+  alertEndedAt: convertTime(cycle.alertEndedAt),
   checkInCutoffAt: convertTime(cycle.checkInCutoffAt),
 });
 
-const serializeEntry = entry => ({ ...entry, at: formatIsoTime(entry.at) });
+const serializeTransition = ({ at, state }) => ({
+  at: formatIsoTime(at),
+  state,
+});
+
+const serializeReminder = ({ id, at, kind, title, body, snoozeAllowed }) => ({
+  id,
+  at: formatIsoTime(at),
+  kind,
+  title,
+  body,
+  snoozeAllowed,
+});
 
 export const serializeCycle = (cycle, settings, now, formatter) => ({
   state: getCycleState(cycle, now),
@@ -20,8 +33,10 @@ export const serializeCycle = (cycle, settings, now, formatter) => ({
   snoozeCount: cycle.snoozeCount,
   revision: cycle.revision,
   serverTime: formatIsoTime(now),
-  stateTransitions: listStateTransitions(cycle, now).map(serializeEntry),
-  reminders: listReminders(cycle, settings, now, formatter).map(serializeEntry),
+  stateTransitions: listStateTransitions(cycle, now).map(serializeTransition),
+  reminders: listReminders(cycle, settings, now, formatter).map(
+    serializeReminder,
+  ),
   ...convertTimes(cycle, formatIsoTime),
 });
 
@@ -32,4 +47,6 @@ export const deserializeCycle = resource => ({
   stopReason: resource.stopReason,
   snoozeCount: resource.snoozeCount,
   revision: resource.revision,
+  // Added by the server: it depends on fields that the API does not carry.
+  reminderSmsAt: parseIsoTime(resource.reminderSmsAt),
 });

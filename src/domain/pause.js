@@ -2,7 +2,10 @@ import { getCycleState, getCycleTimes, startCycle } from './cycle.js';
 import { DomainError } from './errors.js';
 import { DAY_MS } from './time.js';
 
-/** A paused cycle already holds the deadline that follows its scheduled end. */
+/**
+ * Starts or renews a pause that ends `durationDays` after `now`. The paused
+ * cycle already has the deadline that follows that end.
+ */
 export const pauseCycle = (cycle, settings, durationDays, now) => {
   const state = getCycleState(cycle, now);
   if (state === null) {
@@ -27,9 +30,14 @@ export const getResumeTime = (cycle, now) => Math.min(cycle.pausedUntil, now);
 export const resumeCycle = (cycle, settings, now) =>
   now < cycle.pausedUntil
     ? startCycle(cycle, settings, now, now)
-    : { ...cycle, state: 'Active', pausedUntil: null };
+    : {
+        ...cycle,
+        state: 'Active',
+        pausedUntil: null,
+        resumedAt: cycle.pausedUntil,
+      };
 
-/** New settings leave a running cycle alone and shape the one after a pause. */
+/** Recomputes `deadlineAt` and `graceEndsAt` from `settings`, in state Paused only. */
 export const applySettingsChange = (cycle, settings, now) =>
   getCycleState(cycle, now) === 'Paused'
     ? { ...cycle, ...getCycleTimes(cycle.pausedUntil, settings) }

@@ -1,12 +1,12 @@
 import { resumeCycle } from './pause.js';
-import { listPushReminderTimes } from './reminders.js';
+import { listPushReminderTimes } from './reminderTimes.js';
 
 const listUnsentReminders = (cycle, settings) =>
   listPushReminderTimes(cycle, settings).filter(
     ({ at }) => at > cycle.remindedThroughAt,
   );
 
-/** Returns when advanceCycle next has work to do, or null for never. */
+/** Returns when advanceCycle next changes `cycle`, or null for never. */
 export const getNextActionTime = (cycle, settings) => {
   if (cycle.state === 'Paused') {
     return cycle.pausedUntil;
@@ -38,6 +38,7 @@ export const advanceCycle = (cycle, settings, now) => {
         ...cycle,
         state: 'Alerted',
         lastAlertAt: now,
+        isStillAlertedSmsPending: true,
         // Without this cutoff, backdated check-ins could force an alert per hour.
         checkInCutoffAt: Math.max(
           cycle.checkInCutoffAt,

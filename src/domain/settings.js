@@ -4,6 +4,7 @@ export const CYCLE_HOURS_OPTIONS = [12, 24, 48];
 export const GRACE_HOURS_OPTIONS = [1, 3, 6];
 export const REMINDER_LEAD_MIN_OPTIONS = [0, 30, 60];
 export const PAUSE_DAYS_OPTIONS = [1, 2, 3, 4, 5, 6, 7];
+export const SLEEP_HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => hour);
 
 export const DEFAULT_SETTINGS = {
   cycleHours: 24,
@@ -14,6 +15,10 @@ export const DEFAULT_SETTINGS = {
     "I missed my check-in. Please call me. If I don't answer, send someone to check on me.",
   recoverySmsEnabled: true,
   eveningReminderEnabled: true,
+  reminderSmsEnabled: true,
+  sleepStartHour: 22,
+  sleepEndHour: 8,
+  sleepHoursConfirmed: false,
 };
 
 /** Every SMS to a contact names the sender, so the name is saved first. */

@@ -23,12 +23,12 @@ export const applySnooze = (cycle, operation, now) => {
   if (isRepeatedSnooze(cycle.lastSnoozeAt, at)) {
     return { cycle, at, outcome: 'duplicate' };
   }
-  // The tap must fall in this cycle's grace time, within the clock tolerance.
-  // It counts after the grace end too, as long as no alert has been queued.
-  const wasAllowedAtTap = [at, at + MAX_CLOCK_SKEW_MS].some(time =>
+  // `at` must fall in this cycle's grace time, within MAX_CLOCK_SKEW_MS. `now`
+  // may be past the grace end, as long as no alert has been queued.
+  const isAllowed = [at, at + MAX_CLOCK_SKEW_MS].some(time =>
     isSnoozeAllowed(cycle, Math.min(time, now)),
   );
-  if (!wasAllowedAtTap) {
+  if (!isAllowed) {
     return { cycle, at, outcome: 'rejected' };
   }
   return {

@@ -28,6 +28,7 @@ export const seedBacklog = ({ db, gateway, clock }) => {
   return seedUsers(db, {
     userCount: OVERDUE_USER_COUNT + IN_GRACE_USER_COUNT,
     contactCount: CONTACT_INDEXES.length,
+    settings: { reminderSmsEnabled: false },
     getLastCheckInAt: userIndex =>
       lastCheckInAt + (userIndex < OVERDUE_USER_COUNT ? 0 : REMAINING_GRACE_MS),
   });

@@ -39,6 +39,7 @@ const raceGraceEnd = async sendRequest => {
   await seedUsers(db, {
     userCount: ROUND_COUNT * USERS_PER_ROUND,
     contactCount: CONTACT_INDEXES.length,
+    settings: { reminderSmsEnabled: false },
     getLastCheckInAt: userIndex =>
       getGraceEndTime(Math.floor(userIndex / USERS_PER_ROUND)) - 13 * HOUR_MS,
   });

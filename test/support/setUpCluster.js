@@ -34,6 +34,7 @@ const createCluster = async () => {
           ...DEV_ENVIRONMENT,
           DATABASE_URL: databaseUrl,
           SMS_GATEWAY_URL: gateway.urlTemplate,
+          ...(manualTime !== null && { OUTAGE_HOLD_MIN: '0' }),
           ...variables,
         },
         { stdio: ['ignore', 'pipe', 'pipe', 'ipc'] },
@@ -43,8 +44,11 @@ const createCluster = async () => {
     },
     setTime: time => {
       manualTime = time;
-      instances.forEach(({ child }) => child.send(time));
-      return Promise.all(instances.map(({ child }) => once(child, 'message')));
+      const children = instances
+        .map(({ child }) => child)
+        .filter(child => child.connected);
+      children.forEach(child => child.send(time));
+      return Promise.all(children.map(child => once(child, 'message')));
     },
     close: async () => {
       await Promise.all(instances.map(({ stop }) => stop('SIGKILL')));

@@ -81,6 +81,7 @@ export const createConsentedUser = async (
     graceHours: 1,
     senderName: SENDER_NAME,
     messageBody: MESSAGE_BODY,
+    reminderSmsEnabled: false,
     ...settings,
   });
   return client;

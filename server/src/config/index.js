@@ -7,6 +7,7 @@ import ipaddr from 'ipaddr.js';
 import { ACCOUNT_VARIABLES, readAccountConfig } from './accounts.js';
 import { APNS_CREDENTIALS, APNS_VARIABLES, readApns } from './apns.js';
 import { parseDatabaseUrl } from './databaseUrl.js';
+import { OUTAGE_VARIABLES, readOutageConfig } from './outages.js';
 import {
   readSmsGateway,
   REQUIRED_SMS_GATEWAY_VARIABLES,
@@ -33,6 +34,7 @@ const VARIABLES = {
   METRICS_HOST: { ...TEXT, default: '127.0.0.1' },
   METRICS_PORT: PORT,
   ...ACCOUNT_VARIABLES,
+  ...OUTAGE_VARIABLES,
   ...SMS_GATEWAY_VARIABLES,
   ...APNS_VARIABLES,
 };
@@ -108,6 +110,7 @@ export const readConfig = environment => {
     metricsHost: read('METRICS_HOST'),
     metricsPort: read('METRICS_PORT'),
     ...readAccountConfig(read),
+    ...readOutageConfig(read),
     smsGateway: readSmsGateway(read),
     apns: readApns(read),
     consentVersion: CONSENT_VERSION,

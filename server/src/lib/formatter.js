@@ -9,12 +9,15 @@ const formatters = new LRUCache({
     createFormatter({
       locale: user.locale,
       hourCycle: user.hourCycle,
-      getUtcOffsetMin: getOffsetLookup(user.timezone),
+      getUtcOffsetMin: getOffsetLookup(user),
     }),
 });
 
 /** Returns the formatter for the language, clock and time zone of `user`. */
 export const getUserFormatter = user =>
-  formatters.memo(`${user.locale} ${user.hourCycle} ${user.timezone}`, {
-    context: user,
-  });
+  formatters.memo(
+    `${user.locale} ${user.hourCycle} ${user.utcOffsetMin ?? user.timezone}`,
+    {
+      context: user,
+    },
+  );

@@ -2,6 +2,7 @@
 // the allow-list of the fields that leave the server.
 import {
   CALLING_CODES_BY_COUNTRY,
+  CHECK_IN_OUTCOMES,
   CYCLE_STATES,
   DELIVERY_STATUSES,
   REMINDER_KINDS,
@@ -28,7 +29,7 @@ export const createObjectSchema = (requiredFields, optionalFields = {}) => ({
   properties: { ...requiredFields, ...optionalFields },
 });
 
-/** Refuses unknown fields, so that a misspelled change is not reported as saved. */
+/** Rejects unknown fields, so that a misspelled change is not reported as saved. */
 export const createPatchSchema = fields => ({
   ...createObjectSchema({}, fields),
   additionalProperties: false,
@@ -56,38 +57,75 @@ export const COUNTRY = {
   description: 'ISO 3166-1 country of a number written without country code',
 };
 
+const MAX_UTC_OFFSET_MIN = 18 * 60;
+
+export const TIME_ZONE_FIELDS = {
+  timezone: { ...STRING, description: "The name of the device's time zone" },
+  utcOffsetMin: {
+    ...INTEGER,
+    minimum: -MAX_UTC_OFFSET_MIN,
+    maximum: MAX_UTC_OFFSET_MIN,
+    description:
+      'The current offset in minutes east of UTC. Used if the server does not know timezone, or has another offset for it',
+  },
+};
+
+export const DEVICE_LOCALE_FIELDS = {
+  ...TIME_ZONE_FIELDS,
+  locale: {
+    ...STRING,
+    pattern: '^[A-Za-z][A-Za-z0-9_-]{1,63}$',
+    description: 'BCP 47 tag. An unsupported language gives English',
+  },
+  hourCycle: createEnumSchema(['h12', 'h23']),
+};
+
 export const ID_PARAMS = createObjectSchema({ id: ID });
 export const DELIVERY_STATUS = createEnumSchema(DELIVERY_STATUSES);
 export const EMPTY_RESPONSE = { 204: { type: 'null' } };
 
 const CYCLE_STATE = createEnumSchema(CYCLE_STATES);
 
-export const CYCLE_RESPONSE = {
+const CYCLE_FIELDS = {
+  state: allowNull(CYCLE_STATE),
+  stopReason: allowNull(createEnumSchema(STOP_REASONS)),
+  lastCheckInAt: allowNull(TIME),
+  deadlineAt: allowNull(TIME),
+  graceEndsAt: allowNull(TIME),
+  snoozeCount: INTEGER,
+  pausedUntil: allowNull(TIME),
+  reminderSmsAt: allowNull(TIME),
+  lastAlertAt: allowNull(TIME),
+  alertEndedAt: allowNull(TIME),
+  checkInCutoffAt: TIME,
+  revision: INTEGER,
+  serverTime: TIME,
+  stateTransitions: createArraySchema(
+    createObjectSchema({ at: TIME, state: CYCLE_STATE }),
+  ),
+  reminders: createArraySchema(
+    createObjectSchema({
+      id: STRING,
+      at: TIME,
+      kind: createEnumSchema(REMINDER_KINDS),
+      title: STRING,
+      body: STRING,
+      snoozeAllowed: BOOLEAN,
+    }),
+  ),
+};
+
+export const CYCLE = createObjectSchema(CYCLE_FIELDS);
+export const CYCLE_RESPONSE = { 200: CYCLE };
+
+export const CHECK_IN_RESPONSE = {
   200: createObjectSchema({
-    state: allowNull(CYCLE_STATE),
-    stopReason: allowNull(createEnumSchema(STOP_REASONS)),
-    lastCheckInAt: allowNull(TIME),
-    deadlineAt: allowNull(TIME),
-    graceEndsAt: allowNull(TIME),
-    snoozeCount: INTEGER,
-    pausedUntil: allowNull(TIME),
-    lastAlertAt: allowNull(TIME),
-    checkInCutoffAt: TIME,
-    revision: INTEGER,
-    serverTime: TIME,
-    stateTransitions: createArraySchema(
-      createObjectSchema({ at: TIME, state: CYCLE_STATE }),
-    ),
-    reminders: createArraySchema(
-      createObjectSchema({
-        id: STRING,
-        at: TIME,
-        kind: createEnumSchema(REMINDER_KINDS),
-        title: STRING,
-        body: STRING,
-        snoozeAllowed: BOOLEAN,
-      }),
-    ),
+    ...CYCLE_FIELDS,
+    outcome: {
+      ...createEnumSchema(CHECK_IN_OUTCOMES),
+      description:
+        'counted: the Active cycle runs from this check-in. tooOld: its own deadline has passed. superseded: a later check-in, pause or stop takes precedence',
+    },
   }),
 };
 

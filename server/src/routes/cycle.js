@@ -12,17 +12,18 @@ import {
 } from '../application/cycle/pause.js';
 import { recordSnooze } from '../application/cycle/snoozes.js';
 import {
+  CHECK_IN_RESPONSE,
   createEnumSchema,
   createObjectSchema,
   CYCLE_RESPONSE,
   ID,
-  STRING,
   TIME,
+  TIME_ZONE_FIELDS,
 } from '../lib/schemas.js';
 import { SIGN_IN_OR_WIDGET_TOKEN } from '../plugins/authentication.js';
 
 const operationFields = {
-  id: { ...ID, description: 'Makes a replay of this operation harmless' },
+  id: { ...ID, description: 'Idempotency key' },
   deviceTime: { ...TIME, description: 'The device clock at this request' },
 };
 
@@ -37,9 +38,9 @@ const checkInSchema = {
   security: SIGN_IN_OR_WIDGET_TOKEN,
   body: createObjectSchema(
     { at: TIME, source: createEnumSchema(['app', 'widget']) },
-    { ...operationFields, timezone: STRING },
+    { ...operationFields, ...TIME_ZONE_FIELDS },
   ),
-  response: CYCLE_RESPONSE,
+  response: CHECK_IN_RESPONSE,
 };
 
 const snoozeSchema = {
@@ -49,7 +50,7 @@ const snoozeSchema = {
 };
 
 const pauseSchema = {
-  summary: 'Pause monitoring',
+  summary: 'Pause monitoring, or renew the pause, for durationDays from now',
   body: createObjectSchema({
     durationDays: createEnumSchema(PAUSE_DAYS_OPTIONS),
   }),

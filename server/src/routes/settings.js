@@ -2,6 +2,7 @@ import {
   CYCLE_HOURS_OPTIONS,
   GRACE_HOURS_OPTIONS,
   REMINDER_LEAD_MIN_OPTIONS,
+  SLEEP_HOUR_OPTIONS,
 } from '@stillwell/domain';
 
 import {
@@ -15,7 +16,8 @@ import {
   createObjectSchema,
   createPatchSchema,
   createTextSchema,
-  STRING,
+  CYCLE,
+  DEVICE_LOCALE_FIELDS,
   TIME,
 } from '../lib/schemas.js';
 
@@ -25,21 +27,35 @@ const fields = {
   reminderLeadMin: createEnumSchema(REMINDER_LEAD_MIN_OPTIONS),
   senderName: createTextSchema('senderName'),
   messageBody: createTextSchema('messageBody'),
-  timezone: STRING,
   recoverySmsEnabled: BOOLEAN,
   eveningReminderEnabled: BOOLEAN,
+  reminderSmsEnabled: BOOLEAN,
+  sleepStartHour: createEnumSchema(SLEEP_HOUR_OPTIONS),
+  sleepEndHour: createEnumSchema(SLEEP_HOUR_OPTIONS),
+  ...DEVICE_LOCALE_FIELDS,
 };
 
-const response = {
-  200: createObjectSchema({ ...fields, pausedUntil: allowNull(TIME) }),
+const responseFields = {
+  ...fields,
+  locale: allowNull(fields.locale),
+  hourCycle: allowNull(fields.hourCycle),
+  sleepHoursConfirmed: {
+    ...BOOLEAN,
+    description: 'False until a change includes a sleep hour',
+  },
+  pausedUntil: allowNull(TIME),
 };
 
-const readSchema = { summary: 'Get the settings', response };
+const readSchema = {
+  summary: 'Get the settings',
+  response: { 200: createObjectSchema(responseFields) },
+};
 
 const updateSchema = {
-  summary: 'Change settings; cycle and grace apply from the next check-in',
+  summary:
+    'Change settings; cycle and grace apply from the next check-in or the end of a pause',
   body: createPatchSchema(fields),
-  response,
+  response: { 200: createObjectSchema({ ...responseFields, cycle: CYCLE }) },
 };
 
 export const registerSettingsRoutes = async (app, { context }) => {

@@ -1,91 +1,130 @@
+import { SECOND_MS } from '@stillwell/domain';
 import { and, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
 
-import { lockCycles } from '../application/account/accounts.js';
 import { advanceAccounts } from '../application/cycle/advanceAccounts.js';
+import { recordHeartbeat } from '../application/cycle/heartbeat.js';
 import { prepareQuery, runTransaction } from '../db/client.js';
 import { consents, cycles } from '../db/schema.js';
-import {
-  FAILED_ROW_DELAY_MS,
-  processBatch,
-  processRowByRow,
-} from '../lib/batches.js';
+import { FAILED_ROW_DELAY_MS, runBatch } from '../lib/batches.js';
 
 const BATCH_SIZE = 100;
+const LOCKED_BATCH_SIZE = 10;
+const MAX_SKIP_DURATION_MS = SECOND_MS;
+const HEARTBEAT_INTERVAL_MS = 5 * SECOND_MS;
 
-const claimBatch = prepareQuery(db =>
+const selectDueCycles = db =>
   db
     .select({ userId: cycles.userId })
     .from(cycles)
     .where(
       and(
         eq(cycles.isAlertNext, sql.placeholder('isAlertNext')),
-        lte(cycles.nextActionAt, sql.placeholder('now')),
+        lte(cycles.nextActionAt, sql.placeholder('dueAt')),
       ),
     )
-    .orderBy(cycles.nextActionAt)
-    .limit(BATCH_SIZE)
-    .for('update', { skipLocked: true }),
+    .orderBy(cycles.nextActionAt);
+
+const claimDueCycles = prepareQuery(db =>
+  selectDueCycles(db).limit(BATCH_SIZE).for('update', { skipLocked: true }),
+);
+const queryDueCycles = prepareQuery(db =>
+  selectDueCycles(db).limit(LOCKED_BATCH_SIZE),
 );
 
-const claimDueCycles = async (tx, now) => [
-  ...(await claimBatch(tx, { now, isAlertNext: true })),
-  ...(await claimBatch(tx, { now, isAlertNext: false })),
-];
+const listDueUserIds = async (runQuery, db, dueAt) =>
+  [
+    ...(await runQuery(db, { dueAt, isAlertNext: true })),
+    ...(await runQuery(db, { dueAt, isAlertNext: false })),
+  ].map(({ userId }) => userId);
 
-const advanceOrPostpone = async (context, pushQueue, userIds) => {
-  const { db, clock } = context;
-  const failedIds = await processRowByRow(context, 'cycles', userIds, ids =>
-    runTransaction(db, async tx => {
-      await lockCycles(tx, ids);
-      return advanceAccounts(context, tx, ids);
-    }).then(pushQueue.enqueuePushes),
-  );
-  const now = clock.now();
-  await db
-    .update(cycles)
-    .set({ nextActionAt: now + FAILED_ROW_DELAY_MS })
-    .where(
-      and(inArray(cycles.userId, failedIds), lte(cycles.nextActionAt, now)),
-    );
+const postponeCycles = async ({ db, clock }, userIds) => {
+  if (userIds.length > 0) {
+    const now = clock.now();
+    await db
+      .update(cycles)
+      .set({ nextActionAt: now + FAILED_ROW_DELAY_MS })
+      .where(
+        and(inArray(cycles.userId, userIds), lte(cycles.nextActionAt, now)),
+      );
+  }
+};
+
+const advanceBatch = async (context, pushQueue, jobName, selectIds) => {
+  const { selectedCount, failedIds } = await runBatch(context, jobName, {
+    selectIds,
+    processIds: (tx, userIds) => advanceAccounts(context, tx, userIds),
+    onCommit: pushQueue.enqueuePushes,
+  });
+  await postponeCycles(context, failedIds);
+  return selectedCount;
 };
 
 /** Advances one batch of due cycles, and returns true if more may be due. */
-export const advanceDueCycles = async (context, pushQueue) => {
-  let userIds = [];
-  await runTransaction(context.db, async tx => {
-    const rows = await claimDueCycles(tx, context.clock.now());
-    userIds = rows.map(({ userId }) => userId);
-    return advanceAccounts(context, tx, userIds);
-  }).then(pushQueue.enqueuePushes, error =>
-    userIds.length > 0
-      ? advanceOrPostpone(context, pushQueue, userIds)
-      : Promise.reject(error),
-  );
-  return userIds.length >= BATCH_SIZE;
+export const advanceDueCycles = async (context, pushQueue) =>
+  (await advanceBatch(context, pushQueue, 'cycles', tx =>
+    listDueUserIds(claimDueCycles, tx, context.clock.now()),
+  )) >= BATCH_SIZE;
+
+/**
+ * Returns advanceDueCycles as a job's `runPass` that also writes the heartbeat.
+ * A pass that throws writes none, so that time counts as an outage.
+ */
+export const createCyclePass = (context, pushQueue) => {
+  let lastBeatAt = -Infinity;
+  return async () => {
+    const hasMoreCycles = await advanceDueCycles(context, pushQueue);
+    if (Math.abs(context.clock.now() - lastBeatAt) >= HEARTBEAT_INTERVAL_MS) {
+      const { now } = await runTransaction(context.db, tx =>
+        recordHeartbeat(context, tx),
+      );
+      lastBeatAt = now;
+    }
+    return hasMoreCycles;
+  };
+};
+
+/**
+ * Waits for the lock of each cycle that advanceDueCycles keeps skipping. Parallel
+ * requests pass a row lock from one to the next, so it is never free.
+ */
+export const advanceLockedCycles = async (context, pushQueue) => {
+  const dueAt = context.clock.now() - MAX_SKIP_DURATION_MS;
+  for (const userId of await listDueUserIds(
+    queryDueCycles,
+    context.db,
+    dueAt,
+  )) {
+    await advanceBatch(context, pushQueue, 'lockedCycles', () => [userId]);
+  }
+  return false;
 };
 
 /** Stops one batch of accounts whose consent is older than the current version. */
 export const expireOutdatedConsents = async context => {
-  const { db, clock, config } = context;
   const isOutdated = and(
     isNull(consents.expiredAt),
-    lt(consents.version, config.consentVersion),
+    lt(consents.version, context.config.consentVersion),
   );
-  const rows = await db
-    .select({ userId: consents.userId })
-    .from(consents)
-    .where(isOutdated)
-    .limit(BATCH_SIZE);
-  const userIds = rows.map(({ userId }) => userId);
-  const failedIds = await processBatch(context, 'consentExpiry', userIds, ids =>
-    runTransaction(db, async tx => {
-      await lockCycles(tx, ids);
-      await advanceAccounts(context, tx, ids);
-      await tx
-        .update(consents)
-        .set({ expiredAt: clock.now() })
-        .where(and(inArray(consents.userId, ids), isOutdated));
-    }),
+  const { selectedCount, failedIds } = await runBatch(
+    context,
+    'consentExpiry',
+    {
+      selectIds: async tx => {
+        const rows = await tx
+          .select({ userId: consents.userId })
+          .from(consents)
+          .where(isOutdated)
+          .limit(BATCH_SIZE);
+        return rows.map(({ userId }) => userId);
+      },
+      processIds: async (tx, userIds) => {
+        await advanceAccounts(context, tx, userIds);
+        await tx
+          .update(consents)
+          .set({ expiredAt: context.clock.now() })
+          .where(and(inArray(consents.userId, userIds), isOutdated));
+      },
+    },
   );
-  return userIds.length - failedIds.length === BATCH_SIZE;
+  return selectedCount - failedIds.length === BATCH_SIZE;
 };

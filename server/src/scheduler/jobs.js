@@ -5,14 +5,16 @@ import {
   purgeDueAccounts,
   purgeExpiredRows,
 } from '../application/account/retention.js';
-import { advanceDueCycles, expireOutdatedConsents } from './dueCycles.js';
+import { createCyclePass, expireOutdatedConsents } from './dueCycles.js';
 import { createOutboxJobs } from './outboxJobs.js';
 import { createPushQueue } from './pushQueue.js';
+import { reconcileAccounts } from './reconciliation.js';
 
 const ALERT_INTERVAL_MS = 200;
 const MAINTENANCE_INTERVAL_MS = 5 * SECOND_MS;
 
 const MAINTENANCE_PASSES = {
+  reconciliation: reconcileAccounts,
   consentExpiry: expireOutdatedConsents,
   erasure: eraseDueAccounts,
   accountRetention: purgeDueAccounts,
@@ -26,7 +28,7 @@ export const createJobs = context => {
     {
       name: 'cycles',
       intervalMs: ALERT_INTERVAL_MS,
-      runPass: () => advanceDueCycles(context, pushQueue),
+      runPass: createCyclePass(context, pushQueue),
       stop: pushQueue.stop,
     },
     ...Object.entries(MAINTENANCE_PASSES).map(([name, runPass]) => ({

@@ -2,31 +2,49 @@
 import {
   DomainError,
   enforceConsentVersion,
+  formatIsoTime,
   getNextActionTime,
+  getNextUserSmsTime,
+  getReminderSmsTime,
+  hasHeartbeatGap,
   isAwaitingConsent,
+  listObsoleteSmsKinds,
+  reconcileCycle,
   serializeCycle,
 } from '@stillwell/domain';
 import { eq, inArray, sql } from 'drizzle-orm';
 
 import { prepareQuery, runTransaction } from '../../db/client.js';
-import { consents, cycles, settings, users } from '../../db/schema.js';
+import {
+  consents,
+  cycles,
+  settings as settingsTable,
+  users,
+} from '../../db/schema.js';
 import { prepareUpsert } from '../../db/upsert.js';
 import { getUserFormatter } from '../../lib/formatter.js';
+import { getOffsetLookup } from '../../lib/timeZones.js';
+import { HEARTBEAT_FIELD, resolveHeartbeat } from '../cycle/heartbeat.js';
+import { cancelUnsentSms } from '../sms/deliveries.js';
 
 const selectAccounts = (db, condition) =>
   db
     .select({
       cycle: cycles,
-      settings,
+      settings: settingsTable,
       user: {
         id: users.id,
         phoneE164: users.phoneE164,
         timezone: users.timezone,
+        utcOffsetMin: users.utcOffsetMin,
+        locale: users.locale,
+        hourCycle: users.hourCycle,
       },
       consent: { version: consents.version, withdrawnAt: consents.withdrawnAt },
+      heartbeat: HEARTBEAT_FIELD,
     })
     .from(cycles)
-    .innerJoin(settings, eq(settings.userId, cycles.userId))
+    .innerJoin(settingsTable, eq(settingsTable.userId, cycles.userId))
     .innerJoin(users, eq(users.id, cycles.userId))
     .leftJoin(consents, eq(consents.userId, cycles.userId))
     .where(condition);
@@ -51,35 +69,53 @@ export const lockCycles = (tx, userIds) =>
     .where(inArray(cycles.userId, userIds))
     .for('update');
 
-// `now` is read after the lock, so that times follow the order of the commits.
-const resolveAccount = ({ clock, config }, [account]) => {
-  if (!account?.user.phoneE164) {
+const resolveAccount = ({ config }, row, { heartbeat, now }) => ({
+  ...row,
+  cycle: enforceConsentVersion(
+    reconcileCycle(row.cycle, heartbeat, now),
+    row.consent,
+    config.consentVersion,
+  ),
+  now,
+});
+
+const requireAccountRow = ([row]) => {
+  if (!row?.user.phoneE164) {
     throw new DomainError('unauthorized', 'The account has been deleted');
   }
-  const now = clock.now();
-  const { cycle, consent } = account;
-  return {
-    ...account,
-    cycle: enforceConsentVersion(cycle, consent, config.consentVersion, now),
-    now,
-  };
+  return row;
 };
 
-/** Returns the account of `userId` with the current time as `now`. */
-export const readAccount = async (context, userId) =>
-  resolveAccount(context, await queryAccount(context.db, { userId }));
+/**
+ * Locks and returns the account of `userId`, with the current time as `now`. That
+ * is read after the lock, so times follow the order of the commits.
+ */
+export const lockAccount = async (context, tx, userId) => {
+  const row = requireAccountRow(await queryAccountForUpdate(tx, { userId }));
+  return resolveAccount(
+    context,
+    row,
+    await resolveHeartbeat(context, tx, row.heartbeat),
+  );
+};
 
-/** Runs `work(tx, account)` in a transaction that holds the account's lock. */
-export const updateAccount = (context, userId, work) =>
+/** Like lockAccount, with no lock unless a heartbeat gap has to be recorded. */
+export const readAccount = async (context, userId) => {
+  const row = requireAccountRow(await queryAccount(context.db, { userId }));
+  const now = context.clock.now();
+  return hasHeartbeatGap(row.heartbeat, now)
+    ? runTransaction(context.db, tx => lockAccount(context, tx, userId))
+    : resolveAccount(context, row, { heartbeat: row.heartbeat, now });
+};
+
+/** Runs `callback(tx, account)` in a transaction that holds the account's lock. */
+export const updateAccount = (context, userId, callback) =>
   runTransaction(context.db, async tx =>
-    work(
-      tx,
-      resolveAccount(context, await queryAccountForUpdate(tx, { userId })),
-    ),
+    callback(tx, await lockAccount(context, tx, userId)),
   );
 
-/** Like updateAccount, for work that needs the user's current consent. */
-export const updateConsentedAccount = (context, userId, work) =>
+/** Like updateAccount, but throws unless the user's consent is current. */
+export const updateConsentedAccount = (context, userId, callback) =>
   updateAccount(context, userId, (tx, account) => {
     if (isAwaitingConsent(account.cycle)) {
       throw new DomainError(
@@ -87,12 +123,17 @@ export const updateConsentedAccount = (context, userId, work) =>
         `Consent to version ${context.config.consentVersion} is required`,
       );
     }
-    return work(tx, account);
+    return callback(tx, account);
   });
 
 /** Returns the row that stores `cycle` as the next revision of `account`. */
 export const buildCycleRow = (account, cycle) => {
-  const nextActionAt = getNextActionTime(cycle, account.settings);
+  const { settings, user } = account;
+  const actionTimes = [
+    getNextActionTime(cycle, settings),
+    getNextUserSmsTime(cycle, settings, getOffsetLookup(user)),
+  ].filter(time => time !== null);
+  const nextActionAt = actionTimes.length > 0 ? Math.min(...actionTimes) : null;
   return {
     ...cycle,
     revision: account.cycle.revision + 1,
@@ -101,31 +142,26 @@ export const buildCycleRow = (account, cycle) => {
   };
 };
 
-/** Stores `cycle` and returns the account that holds it. */
+/** Stores `cycle`, cancels the SMS that it makes untrue, and returns the account. */
 export const saveCycle = async (tx, account, cycle) => {
   const row = buildCycleRow(account, cycle);
   await saveCycleRows(tx, [row]);
+  const smsKinds = listObsoleteSmsKinds(account.cycle, cycle, account.settings);
+  if (smsKinds.length > 0) {
+    await cancelUnsentSms(tx, [account.user.id], smsKinds);
+  }
   return { ...account, cycle: row };
 };
 
-/** Stores `timezone` and returns the account that holds it. */
-export const saveTimeZone = async (tx, account, timezone) => {
-  if (timezone !== account.user.timezone) {
-    await tx
-      .update(users)
-      .set({ timezone })
-      .where(eq(users.id, account.user.id));
-  }
-  return { ...account, user: { ...account.user, timezone } };
+export const serializeAccountCycle = ({ cycle, settings, user, now }) => {
+  const formatter = getUserFormatter(user);
+  return {
+    ...serializeCycle(cycle, settings, now, formatter),
+    reminderSmsAt: formatIsoTime(
+      getReminderSmsTime(cycle, settings, formatter.getUtcOffsetMin),
+    ),
+  };
 };
-
-export const serializeAccountCycle = account =>
-  serializeCycle(
-    account.cycle,
-    account.settings,
-    account.now,
-    getUserFormatter(account.user),
-  );
 
 export const getCycle = async (context, userId) =>
   serializeAccountCycle(await readAccount(context, userId));

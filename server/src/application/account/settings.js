@@ -7,47 +7,78 @@ import {
 
 import { settings as settingsTable } from '../../db/schema.js';
 import { prepareUpsert } from '../../db/upsert.js';
-import { isKnownTimeZone } from '../../lib/timeZones.js';
+import { getOffsetLookup, resolveTimeZone } from '../../lib/timeZones.js';
 import {
   readAccount,
   saveCycle,
-  saveTimeZone,
+  serializeAccountCycle,
+  updateAccount,
   updateConsentedAccount,
 } from './accounts.js';
+import { saveDeviceLocale } from './deviceLocale.js';
 
 const TEXT_FIELDS = ['senderName', 'messageBody'];
 
-const saveSettings = prepareUpsert(settingsTable);
+const saveSettingsRows = prepareUpsert(settingsTable);
 
-const serializeSettings = ({ settings, user, cycle }) => ({
+const serializeSettings = ({ settings, user, cycle, now }) => ({
   ...settings,
   timezone: user.timezone,
+  utcOffsetMin: getOffsetLookup(user)(now),
+  locale: user.locale,
+  hourCycle: user.hourCycle,
   pausedUntil: formatIsoTime(cycle.pausedUntil),
 });
 
 export const getSettings = async (context, userId) =>
   serializeSettings(await readAccount(context, userId));
 
-export const updateSettings = (context, userId, { timezone, ...changes }) => {
-  for (const field of TEXT_FIELDS.filter(name => name in changes)) {
-    changes[field] = parseTextField(field, changes[field]);
+const parseChanges = input => {
+  const changes = { ...input };
+  for (const field of TEXT_FIELDS.filter(name => name in input)) {
+    changes[field] = parseTextField(field, input[field]);
   }
-  if (timezone !== undefined && !isKnownTimeZone(timezone)) {
-    throw new DomainError('timezoneUnknown', 'timezone is not an IANA zone', {
-      field: 'timezone',
-    });
+  if ('sleepStartHour' in input || 'sleepEndHour' in input) {
+    changes.sleepHoursConfirmed = true;
   }
-  return updateConsentedAccount(context, userId, async (tx, previous) => {
-    const { user, cycle, now } = previous;
-    const settings = { ...previous.settings, ...changes };
-    await saveSettings(tx, [settings]);
-    const account = await saveTimeZone(
-      tx,
-      { ...previous, settings },
-      timezone ?? user.timezone,
+  return changes;
+};
+
+const assertTimeZoneUsable = ({ user, now }, report) => {
+  const { timezone = user.timezone } = report;
+  if (
+    timezone !== user.timezone &&
+    !resolveTimeZone(report, user.timezone, now)
+  ) {
+    throw new DomainError(
+      'timezoneUnknown',
+      'timezone is not a known IANA zone, and utcOffsetMin is missing',
+      { field: 'timezone' },
     );
-    // The cycle's reminders depend on the settings, so its revision advances.
-    await saveCycle(tx, account, applySettingsChange(cycle, settings, now));
-    return serializeSettings(account);
-  });
+  }
+};
+
+const saveSettings = async (tx, account, changes) => {
+  const settings = { ...account.settings, ...changes };
+  await saveSettingsRows(tx, [settings]);
+  // The cycle's reminders depend on the settings, so its revision advances.
+  const cycle = applySettingsChange(account.cycle, settings, account.now);
+  return saveCycle(tx, { ...account, settings }, cycle);
+};
+
+export const updateSettings = (context, userId, input) => {
+  const { timezone, utcOffsetMin, locale, hourCycle, ...settingsInput } = input;
+  const report = { timezone, utcOffsetMin, locale, hourCycle };
+  const changes = parseChanges(settingsInput);
+  const hasChanges = Object.keys(changes).length > 0;
+  // The language can be chosen before the consent is read.
+  const runUpdate = hasChanges ? updateConsentedAccount : updateAccount;
+  return runUpdate(context, userId, async (tx, previous) => {
+    assertTimeZoneUsable(previous, report);
+    const account = await saveDeviceLocale(tx, previous, report);
+    return hasChanges ? saveSettings(tx, account, changes) : account;
+  }).then(account => ({
+    ...serializeSettings(account),
+    cycle: serializeAccountCycle(account),
+  }));
 };

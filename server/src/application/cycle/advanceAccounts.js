@@ -3,33 +3,48 @@ import {
   buildConsentOutdatedText,
   buildReminder,
   enforceConsentVersion,
+  listObsoleteSmsKinds,
+  reconcileCycle,
+  takeDueUserSms,
 } from '@stillwell/domain';
 
 import { getUserFormatter } from '../../lib/formatter.js';
 import {
   buildCycleRow,
   listAccounts,
+  lockCycles,
   saveCycleRows,
 } from '../account/accounts.js';
 import { listContactRows } from '../contacts/contactList.js';
 import { buildAlerts } from '../sms/alerts.js';
-import { buildStoppedDelivery, saveDeliveries } from '../sms/deliveries.js';
+import {
+  buildStoppedDelivery,
+  buildUserDelivery,
+  cancelUnsentSms,
+  saveDeliveries,
+} from '../sms/deliveries.js';
 import { buildEvent, saveEvents } from './events.js';
+import { resolveHeartbeat } from './heartbeat.js';
 
-const planAdvance = (account, consentVersion) => {
-  const { cycle, consent, settings, now } = account;
-  const consentedCycle = enforceConsentVersion(
-    cycle,
+const planAdvance = (account, heartbeat, consentVersion) => {
+  const { cycle, consent, settings, user, now } = account;
+  const currentCycle = enforceConsentVersion(
+    reconcileCycle(cycle, heartbeat, now),
     consent,
     consentVersion,
-    now,
   );
-  return { account, ...advanceCycle(consentedCycle, settings, now) };
+  const result = advanceCycle(currentCycle, settings, now);
+  return {
+    account,
+    ...result,
+    ...takeDueUserSms(result.cycle, settings, now, getUserFormatter(user)),
+  };
 };
 
-const buildWrites = ({ account, cycle, resumedAt, isAlertDue }, contacts) => {
+const buildWrites = (plan, contacts, logger) => {
+  const { account, cycle, resumedAt, isAlertDue, sms } = plan;
   const events = [];
-  const deliveries = [];
+  const deliveries = sms ? [buildUserDelivery(account, sms)] : [];
   if (resumedAt) {
     events.push(
       buildEvent(account, { type: 'resume', source: 'server', at: resumedAt }),
@@ -41,7 +56,7 @@ const buildWrites = ({ account, cycle, resumedAt, isAlertDue }, contacts) => {
       ({ userId }) => userId === account.user.id,
     );
     events.push(event);
-    deliveries.push(...buildAlerts(account, ownContacts, event.id));
+    deliveries.push(...buildAlerts(account, ownContacts, event.id, logger));
   }
   if (account.cycle.state !== null && cycle.state === null) {
     deliveries.push(
@@ -54,6 +69,11 @@ const buildWrites = ({ account, cycle, resumedAt, isAlertDue }, contacts) => {
   return { cycleRow: buildCycleRow(account, cycle), events, deliveries };
 };
 
+const listUserIds = plans => plans.map(({ account }) => account.user.id);
+
+const hasObsoleteSms = ({ account, cycle }) =>
+  listObsoleteSmsKinds(account.cycle, cycle, account.settings).length > 0;
+
 // A burst queues many pushes in memory, so `account` keeps only what an event needs.
 const buildPush = ({ account: { user, now }, cycle, reminder }) => ({
   account: { user: { id: user.id }, cycle: { revision: cycle.revision }, now },
@@ -61,24 +81,27 @@ const buildPush = ({ account: { user, now }, cycle, reminder }) => ({
 });
 
 /**
- * Applies the elapsed time and the consent version to the accounts `userIds`,
- * whose cycle rows `tx` has locked. Returns the {account, reminder} pairs to
- * push once `tx` has committed.
+ * Locks the accounts `userIds`, and applies the heartbeat, the consent version
+ * and the elapsed time to them. Returns the {account, reminder} pairs to push
+ * once `tx` has committed.
  */
-export const advanceAccounts = async ({ clock, config }, tx, userIds) => {
-  if (userIds.length === 0) {
+export const advanceAccounts = async (context, tx, userIds) => {
+  await lockCycles(tx, userIds);
+  const accounts = await listAccounts(tx, userIds);
+  if (accounts.length === 0) {
     return [];
   }
-  const accounts = await listAccounts(tx, userIds);
-  const now = clock.now();
-  const plans = accounts.map(account =>
-    planAdvance({ ...account, now }, config.consentVersion),
-  );
-  const contacts = await listContactRows(
+  const { heartbeat, now } = await resolveHeartbeat(
+    context,
     tx,
-    plans.filter(plan => plan.isAlertDue).map(plan => plan.account.user.id),
+    accounts[0].heartbeat,
   );
-  const writes = plans.map(plan => buildWrites(plan, contacts));
+  const plans = accounts.map(account =>
+    planAdvance({ ...account, now }, heartbeat, context.config.consentVersion),
+  );
+  const alertedUserIds = listUserIds(plans.filter(plan => plan.isAlertDue));
+  const contacts = await listContactRows(tx, alertedUserIds);
+  const writes = plans.map(plan => buildWrites(plan, contacts, context.logger));
   await saveCycleRows(
     tx,
     writes.map(({ cycleRow }) => cycleRow),
@@ -87,6 +110,12 @@ export const advanceAccounts = async ({ clock, config }, tx, userIds) => {
     tx,
     writes.flatMap(({ events }) => events),
   );
+  await cancelUnsentSms(tx, listUserIds(plans.filter(hasObsoleteSms)), [
+    'reminder',
+    'stillAlerted',
+  ]);
+  // The "all is well" of an earlier alert must not follow this one.
+  await cancelUnsentSms(tx, alertedUserIds, ['recovery']);
   await saveDeliveries(
     tx,
     writes.flatMap(({ deliveries }) => deliveries),

@@ -1,62 +1,90 @@
-import { applyCheckIn, DomainError } from '@stillwell/domain';
+import {
+  applyCheckIn,
+  DomainError,
+  getCheckInOutcome,
+  hasOpenAlert,
+} from '@stillwell/domain';
 
-import { isKnownTimeZone } from '../../lib/timeZones.js';
 import {
   saveCycle,
-  saveTimeZone,
   serializeAccountCycle,
   updateConsentedAccount,
 } from '../account/accounts.js';
+import { saveDeviceLocale } from '../account/deviceLocale.js';
 import { consumeRateLimits, createDailyLimit } from '../auth/rateLimits.js';
 import { hasContacts } from '../contacts/contactList.js';
 import { closeAlerts } from '../sms/alerts.js';
-import { recordEvent } from './events.js';
+import { findEvent, recordEvent } from './events.js';
 
 // Bounds the History rows written by check-ins that move no deadline.
 const MAX_STALE_CHECK_INS_PER_DAY = 1000;
 
+/** Returns the new `account`, and the time `at` which `operation` is recorded. */
 const storeCheckIn = async (context, tx, previous, operation) => {
-  const { id, source, timezone } = operation;
+  const { id, source } = operation;
   const { user, settings, now } = previous;
-  const { cycle, at, outcome } = applyCheckIn(
+  const { cycle, at, effect } = applyCheckIn(
     previous.cycle,
     settings,
     operation,
     now,
   );
-  if (
-    outcome === 'duplicate' ||
-    !(await recordEvent(tx, previous, { type: 'checkIn', id, source, at }))
-  ) {
-    return previous;
+  if (effect === 'duplicate') {
+    return { account: previous, at };
   }
-  if (outcome === 'recorded') {
+  const event = { type: 'checkIn', id, source, at };
+  if (!(await recordEvent(tx, previous, event))) {
+    return { account: previous, at: (await findEvent(tx, user.id, event)).at };
+  }
+  if (effect === 'recorded') {
     const limit = createDailyLimit(
       MAX_STALE_CHECK_INS_PER_DAY,
       'staleCheckIn',
       user.id,
     );
     await consumeRateLimits(tx, context.config, [limit], now);
-    return saveCycle(tx, previous, cycle);
+    return { account: await saveCycle(tx, previous, cycle), at };
   }
 
-  const account = await saveTimeZone(
-    tx,
-    await saveCycle(tx, previous, cycle),
-    isKnownTimeZone(timezone) ? timezone : user.timezone,
-  );
+  const account = await saveCycle(tx, previous, cycle);
   if (previous.cycle.state === 'Paused') {
     await recordEvent(tx, previous, { type: 'resume', source, at });
   }
-  if (previous.cycle.lastAlertAt > previous.cycle.lastCheckInAt) {
+  return { account, at };
+};
+
+const processCheckIn = async (context, tx, previous, operation) => {
+  const { account: stored, at } = await storeCheckIn(
+    context,
+    tx,
+    previous,
+    operation,
+  );
+  const outcome = getCheckInOutcome(
+    stored.cycle,
+    stored.settings,
+    at,
+    stored.now,
+  );
+  // A superseded check-in may come from a second phone that was left at home.
+  const { timezone, utcOffsetMin } = outcome === 'superseded' ? {} : operation;
+  const account = await saveDeviceLocale(tx, stored, {
+    timezone,
+    utcOffsetMin,
+  });
+  if (hasOpenAlert(previous.cycle) && !hasOpenAlert(account.cycle)) {
     await closeAlerts(tx, account);
   }
-  return account;
+  return { account, outcome };
 };
 
 /** Restarts a stopped cycle with a check-in at the current time. */
-export const restartMonitoring = (context, tx, account) =>
-  storeCheckIn(context, tx, account, { at: account.now, source: 'app' });
+export const restartMonitoring = async (context, tx, account) => {
+  await processCheckIn(context, tx, account, {
+    at: account.now,
+    source: 'app',
+  });
+};
 
 export const recordCheckIn = (context, userId, operation) =>
   updateConsentedAccount(context, userId, async (tx, account) => {
@@ -66,5 +94,8 @@ export const recordCheckIn = (context, userId, operation) =>
         'Monitoring needs at least 1 contact',
       );
     }
-    return storeCheckIn(context, tx, account, operation);
-  }).then(serializeAccountCycle);
+    return processCheckIn(context, tx, account, operation);
+  }).then(({ account, outcome }) => ({
+    ...serializeAccountCycle(account),
+    outcome,
+  }));

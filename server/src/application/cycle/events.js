@@ -40,8 +40,12 @@ export const recordEvent = async (tx, account, event) => {
   return affectedRows > 0;
 };
 
-export const hasEvent = async (tx, userId, { id, type }) =>
-  (await tx.$count(
-    events,
-    and(eq(events.userId, userId), eq(events.id, id), eq(events.type, type)),
-  )) > 0;
+export const findEvent = async (tx, userId, { id, type }) => {
+  const [event] = await tx
+    .select()
+    .from(events)
+    .where(
+      and(eq(events.userId, userId), eq(events.id, id), eq(events.type, type)),
+    );
+  return event;
+};

@@ -5,7 +5,7 @@ import {
   serializeAccountCycle,
   updateConsentedAccount,
 } from '../account/accounts.js';
-import { hasEvent, recordEvent } from './events.js';
+import { findEvent, recordEvent } from './events.js';
 
 export const recordSnooze = (context, userId, operation) =>
   updateConsentedAccount(context, userId, async (tx, account) => {
@@ -15,7 +15,7 @@ export const recordSnooze = (context, userId, operation) =>
     const event = { type: 'snooze', source: 'app', id, at };
     if (
       outcome === 'duplicate' ||
-      (id && (await hasEvent(tx, userId, event)))
+      (id && (await findEvent(tx, userId, event)))
     ) {
       return account;
     }

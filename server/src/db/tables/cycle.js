@@ -1,5 +1,6 @@
-import { STOP_REASONS } from '@stillwell/domain';
+import { DEFAULT_SETTINGS, STOP_REASONS } from '@stillwell/domain';
 import {
+  bigint,
   boolean,
   index,
   int,
@@ -10,7 +11,9 @@ import {
 } from 'drizzle-orm/mysql-core';
 
 import { userReference } from './account.js';
-import { ascii, epochMs, unicode } from './columns.js';
+import { ascii, epochMs, unicode, uuid } from './columns.js';
+
+const durationMs = () => bigint({ mode: 'number' }).notNull().default(0);
 
 export const settings = mysqlTable('settings', {
   userId: userReference().primaryKey(),
@@ -21,6 +24,10 @@ export const settings = mysqlTable('settings', {
   messageBody: unicode(200).notNull(),
   recoverySmsEnabled: boolean().notNull(),
   eveningReminderEnabled: boolean().notNull(),
+  reminderSmsEnabled: boolean().notNull().default(true),
+  sleepStartHour: tinyint().notNull().default(DEFAULT_SETTINGS.sleepStartHour),
+  sleepEndHour: tinyint().notNull().default(DEFAULT_SETTINGS.sleepEndHour),
+  sleepHoursConfirmed: boolean().notNull().default(false),
 });
 
 export const cycles = mysqlTable(
@@ -42,6 +49,13 @@ export const cycles = mysqlTable(
     nextActionAt: epochMs(),
     // Lets the scheduler claim alerts ahead of a burst of reminders.
     isAlertNext: boolean().notNull().default(false),
+    scheduledAt: epochMs(),
+    resumedAt: epochMs(),
+    alertEndedAt: epochMs(),
+    isReminderSmsQueued: boolean().notNull().default(false),
+    isStillAlertedSmsPending: boolean().notNull().default(false),
+    heldAt: epochMs(),
+    holdDurationMs: durationMs(),
   },
   table => [
     index('check_cycles_next_action').on(table.isAlertNext, table.nextActionAt),
@@ -70,3 +84,17 @@ export const events = mysqlTable(
   },
   table => [primaryKey({ columns: [table.userId, table.id, table.type] })],
 );
+
+// One row, which every instance's scheduler writes. It is absent until the first.
+export const heartbeats = mysqlTable('heartbeats', {
+  id: tinyint().primaryKey(),
+  lastBeatAt: epochMs(),
+  lastGapEndedAt: epochMs(),
+  outageStartedAt: epochMs(),
+  holdEndsAt: epochMs(),
+  clockStepMs: durationMs(),
+  slowClockFromAt: epochMs(),
+  slowClockUntilAt: epochMs(),
+  // The last user id that was reconciled with the last gap, or null when all are.
+  reconciliationCursor: uuid(),
+});

@@ -1,0 +1,58 @@
+import {
+  advanceHeartbeat,
+  hasHeartbeatGap,
+  INITIAL_HEARTBEAT,
+} from '@stillwell/domain';
+import { eq, sql } from 'drizzle-orm';
+
+import { heartbeats } from '../../db/schema.js';
+
+const HEARTBEAT_ID = 1;
+// Sorts before every user id.
+export const INITIAL_RECONCILIATION_CURSOR = '';
+
+export const IS_HEARTBEAT_ROW = eq(heartbeats.id, HEARTBEAT_ID);
+
+const JSON_ARGUMENTS = sql.join(
+  Object.keys(INITIAL_HEARTBEAT).map(key => sql`${key}, ${heartbeats[key]}`),
+  sql`, `,
+);
+
+/**
+ * Selects the heartbeat within another query, which saves a round trip. Unlike
+ * a join, a subquery is not locked by the outer FOR UPDATE.
+ */
+export const HEARTBEAT_FIELD =
+  sql`coalesce((select cast(json_object(${JSON_ARGUMENTS}) as char) from ${heartbeats} where ${IS_HEARTBEAT_ROW}), 'null')`
+    .inlineParams()
+    .mapWith(json => JSON.parse(json) ?? INITIAL_HEARTBEAT);
+
+/** Records a beat, with the outage or clock step that it ends, and returns {heartbeat, now}. */
+export const recordHeartbeat = async ({ clock, config }, tx) => {
+  // Also locks an existing row, so each gap is recorded by one instance.
+  await tx
+    .insert(heartbeats)
+    .values({ id: HEARTBEAT_ID })
+    .onDuplicateKeyUpdate({ set: { id: HEARTBEAT_ID } });
+  const [previous] = await tx.select().from(heartbeats).where(IS_HEARTBEAT_ROW);
+  const now = clock.now();
+  const heartbeat = {
+    ...advanceHeartbeat(previous, config.outageHoldMs, now),
+    ...(hasHeartbeatGap(previous, now) && {
+      reconciliationCursor: INITIAL_RECONCILIATION_CURSOR,
+    }),
+  };
+  await tx.update(heartbeats).set(heartbeat).where(IS_HEARTBEAT_ROW);
+  return { heartbeat, now };
+};
+
+/**
+ * Reads the clock and returns {heartbeat, now}, after recording any gap since
+ * `storedHeartbeat`. So no transaction acts on a time past an undetected outage.
+ */
+export const resolveHeartbeat = async (context, tx, storedHeartbeat) => {
+  const now = context.clock.now();
+  return hasHeartbeatGap(storedHeartbeat, now)
+    ? recordHeartbeat(context, tx)
+    : { heartbeat: storedHeartbeat, now };
+};

@@ -1,0 +1,90 @@
+// All server instances write one shared heartbeat. A gap in it is an outage or a
+// step of the server's clock; docs/outages.md has the rules.
+import { DAY_MS, MINUTE_MS } from './time.js';
+
+const MAX_HEARTBEAT_GAP_MS = 5 * MINUTE_MS;
+const CLOCK_STEP_RETENTION_MS = 7 * DAY_MS;
+
+const NO_CLOCK_STEP = {
+  // Negative after a step back, and positive after the step that reverses it.
+  clockStepMs: 0,
+  // The range of clock values between those two steps.
+  slowClockFromAt: null,
+  slowClockUntilAt: null,
+};
+
+export const INITIAL_HEARTBEAT = {
+  ...NO_CLOCK_STEP,
+  lastBeatAt: null,
+  lastGapEndedAt: null,
+  // A grace end between these two times moves to the second.
+  outageStartedAt: null,
+  holdEndsAt: null,
+};
+
+export const hasHeartbeatGap = ({ lastBeatAt }, now) =>
+  lastBeatAt !== null && Math.abs(now - lastBeatAt) > MAX_HEARTBEAT_GAP_MS;
+
+const buildOutageFields = (heartbeat, maxHoldMs, now) => {
+  const { lastBeatAt, outageStartedAt, holdEndsAt } = heartbeat;
+  const holdMs = Math.min(maxHoldMs, now - lastBeatAt);
+  if (holdMs === 0) {
+    return {};
+  }
+  return {
+    // The cycles of an unfinished hold may not have been stored as held yet.
+    outageStartedAt: holdEndsAt > lastBeatAt ? outageStartedAt : lastBeatAt,
+    holdEndsAt: Math.max(holdEndsAt, now + holdMs),
+  };
+};
+
+const buildStepBackFields = (
+  { lastBeatAt, outageStartedAt, holdEndsAt },
+  now,
+) => {
+  const clockStepMs = now - lastBeatAt;
+  const correctTime = time => (time > now ? time + clockStepMs : time);
+  return {
+    ...NO_CLOCK_STEP,
+    clockStepMs,
+    slowClockFromAt: now,
+    outageStartedAt: correctTime(outageStartedAt),
+    holdEndsAt: correctTime(holdEndsAt),
+  };
+};
+
+const buildStepReversalFields = ({ lastBeatAt, clockStepMs }, now) => {
+  const gapMs = now - lastBeatAt;
+  const stepBackMs = -clockStepMs;
+  // The upper bound allows for downtime during the repair of the clock.
+  const isReversal =
+    gapMs >= stepBackMs - MAX_HEARTBEAT_GAP_MS && gapMs <= 2 * stepBackMs;
+  return isReversal
+    ? {
+        clockStepMs: Math.min(gapMs, stepBackMs),
+        slowClockUntilAt: lastBeatAt + MAX_HEARTBEAT_GAP_MS,
+      }
+    : {};
+};
+
+/** Returns `heartbeat` after a beat at `now`. A `maxHoldMs` of 0 holds nothing. */
+export const advanceHeartbeat = (heartbeat, maxHoldMs, now) => {
+  if (!hasHeartbeatGap(heartbeat, now)) {
+    const isStepExpired =
+      now - heartbeat.lastGapEndedAt > CLOCK_STEP_RETENTION_MS;
+    return {
+      ...heartbeat,
+      ...(isStepExpired && NO_CLOCK_STEP),
+      // The clocks of two instances differ slightly.
+      lastBeatAt: Math.max(heartbeat.lastBeatAt, now),
+    };
+  }
+  const gapFields =
+    now < heartbeat.lastBeatAt
+      ? buildStepBackFields(heartbeat, now)
+      : {
+          ...buildOutageFields(heartbeat, maxHoldMs, now),
+          ...buildStepReversalFields(heartbeat, now),
+        };
+  return { ...heartbeat, ...gapFields, lastBeatAt: now, lastGapEndedAt: now };
+};
