@@ -13,7 +13,12 @@ import {
 
 const server = setUpTestServer();
 
-const PUBLIC_ROUTES = ['GET /health', 'POST /auth/code', 'POST /auth/verify'];
+const PUBLIC_ROUTES = [
+  'GET /health',
+  'GET /health/alerts',
+  'POST /auth/code',
+  'POST /auth/verify',
+];
 
 /** Calls every route, and lists those that answer neither 401 nor 403. */
 const listAccessibleRoutes = async token => {

@@ -44,15 +44,18 @@ test('/health fails after 30 seconds without a scheduler pass, until the next', 
   await waitUntil(async () => (await client.get('/health')).status === 200);
 });
 
-test('/health fails while the database is unreachable', async () => {
-  await client.get('/health');
-  proxy.isRejecting = true;
-  proxy.destroyConnections();
-  expect(await client.get('/health')).toMatchObject({
-    status: 503,
-    body: { message: 'The database is unreachable' },
-  });
+test.each(['/health', '/health/alerts'])(
+  '%s fails while the database is unreachable',
+  async path => {
+    await client.get(path);
+    proxy.isRejecting = true;
+    proxy.destroyConnections();
+    expect(await client.get(path)).toMatchObject({
+      status: 503,
+      body: { message: 'The database is unreachable' },
+    });
 
-  proxy.isRejecting = false;
-  expect((await client.get('/health')).status).toBe(200);
-});
+    proxy.isRejecting = false;
+    expect((await client.get(path)).status).toBe(200);
+  },
+);

@@ -63,6 +63,14 @@ test('a failed delivery is counted once, after its fourth attempt', async () => 
   ).toBe(4);
 });
 
+test('segments are counted for accepted SMS only', async () => {
+  await createMonitoredUser(server, { messageBody: '가'.repeat(100) });
+  server.smsSender.setFailure(CONTACT_PHONES[0], 'rejected');
+  server.metrics.smsSegments.reset();
+  await server.advanceTime(13 * HOUR_MS);
+  expect(await readSeries('sms_segments_total{kind="alert"}')).toBe(3);
+});
+
 test('accounts are counted by state, and the counts are cached', async () => {
   const readCounts = async () => {
     const counts = {};

@@ -19,10 +19,7 @@ import {
   seedBacklog,
 } from './alertBacklog.js';
 
-const FIXED_TABLESPACE_OPTIONS = [
-  '--innodb-file-per-table=OFF',
-  '--innodb-data-file-path=ibdata1:16M',
-];
+const TABLESPACE_SIZE_OPTION = '--innodb-data-file-path=ibdata1:16M';
 
 const cluster = setUpCluster();
 const cleanupCallbacks = [];
@@ -59,7 +56,10 @@ const fillTablespace = async ({ $client: pool }) => {
 beforeAll(async () => {
   [databaseServer, fixedSizeServer] = await Promise.all([
     startDatabaseServer(),
-    startDatabaseServer(FIXED_TABLESPACE_OPTIONS),
+    startDatabaseServer([
+      '--innodb-file-per-table=OFF',
+      TABLESPACE_SIZE_OPTION,
+    ]),
   ]);
 });
 
@@ -155,7 +155,9 @@ test('a full database is reported as failing, and the alerts follow once it has 
     body: { message: expect.stringContaining('grace end') },
   });
 
-  await db.$client.query('DROP TABLE filler');
+  await fixedSizeServer.restart('SIGTERM', [
+    `${TABLESPACE_SIZE_OPTION}:autoextend`,
+  ]);
   await waitUntil(() => cluster.gateway.requests.length >= userCount * 5);
   await waitForStatus(instance, '/health/alerts', 200);
 });

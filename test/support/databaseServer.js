@@ -39,7 +39,7 @@ export const startDatabaseServer = async (extraOptions = []) => {
   const [port] = await findFreePorts(1);
 
   let serverProcess;
-  const start = () => {
+  const start = (overridingOptions = []) => {
     serverProcess = startProcess([
       MYSQLD,
       ...options,
@@ -48,6 +48,7 @@ export const startDatabaseServer = async (extraOptions = []) => {
       `--socket=${join(directory, 'socket')}`,
       `--default-time-zone=${TIME_ZONE}`,
       '--loose-mysqlx=OFF',
+      ...overridingOptions,
     ]);
     return serverProcess.waitForOutput(/ready for connections/);
   };
@@ -66,9 +67,9 @@ export const startDatabaseServer = async (extraOptions = []) => {
       await applyMigrations(`${url}/${databaseName}`);
       return `mysql://${databaseName}:password@127.0.0.1:${port}/${databaseName}`;
     },
-    restart: async signal => {
+    restart: async (signal, overridingOptions) => {
       await serverProcess.stop(signal);
-      await start();
+      await start(overridingOptions);
     },
     close: async () => {
       await serverProcess.stop('SIGKILL');

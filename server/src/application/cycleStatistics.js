@@ -1,15 +1,8 @@
-import { and, count, eq, inArray, lte, min } from 'drizzle-orm';
+import { and, count, eq, inArray, lte } from 'drizzle-orm';
 
+import { findMinimum } from '../db/findMinimum.js';
 import { cycles } from '../db/schema.js';
 import { FAILED_ROW_DELAY_MS } from '../lib/batches.js';
-
-const findMinimum = async (db, column, condition) => {
-  const [{ minimum }] = await db
-    .select({ minimum: min(column) })
-    .from(cycles)
-    .where(condition);
-  return minimum ?? Infinity;
-};
 
 /**
  * Returns the time since the oldest grace end that has no alert yet, or 0. A
