@@ -35,10 +35,10 @@ test('/health fails after 30 seconds without a scheduler pass, until the next', 
   expect(await client.getBody('/health')).toEqual({ status: 'ok' });
 
   server.clock.advanceBy(1);
-  expect(await client.get('/health')).toMatchObject({
-    status: 503,
-    body: { message: expect.stringContaining('alertOutbox') },
-  });
+  const { status, body } = await client.get('/health');
+  expect(status).toBe(503);
+  expect(body.message).toMatch(/cycles.*alertOutbox/);
+  expect(body.message).not.toMatch(/lockedCycles|erasure/);
 
   instance.scheduler.start();
   await waitUntil(async () => (await client.get('/health')).status === 200);

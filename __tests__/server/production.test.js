@@ -1,4 +1,4 @@
-import { CONSENT_VERSION, formatIsoTime, HOUR_MS } from '@stillwell/domain';
+import { CONSENT_VERSION, HOUR_MS } from '@stillwell/domain';
 
 import {
   getSeededContact,
@@ -24,6 +24,7 @@ import {
   CONTACT_PHONES,
   createConsentedUser,
   createTestClient,
+  MESSAGE_BODY,
 } from '../../test/support/testClient.js';
 import { generateDatabaseName } from '../../test/support/testServer.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
@@ -49,6 +50,7 @@ const seedUser = checkInAgeMs =>
   seedUsers(db, {
     userCount: 1,
     contactCount: 1,
+    settings: { messageBody: MESSAGE_BODY },
     getLastCheckInAt: () => Date.now() - checkInAgeMs,
   });
 
@@ -109,7 +111,7 @@ test('npm run migrate names DATABASE_URL when the database does not exist', asyn
   });
 });
 
-test('npm start sends a sign-in code and an overdue alert to the gateway', async () => {
+test('npm start sends a sign-in code, a notice and an overdue alert to the gateway', async () => {
   await startServer();
   const client = await createConsentedUser({
     url: serverProcess.url,
@@ -118,9 +120,11 @@ test('npm start sends a sign-in code and an overdue alert to the gateway', async
     config: { consentVersion: CONSENT_VERSION },
   });
   await client.addContact(CONTACT_PHONES[0]);
-  await client.checkIn({ at: formatIsoTime(Date.now() - 13 * HOUR_MS) });
-  await waitUntil(() => gateway.listTexts(CONTACT_PHONES[0]).length === 2);
-  expect(gateway.listTexts(CONTACT_PHONES[0])).toContainEqual(
+  await waitUntil(() => gateway.listTexts(CONTACT_PHONES[0]).length === 1);
+
+  await seedUser(13 * HOUR_MS);
+  const { phoneE164 } = getSeededContact(0, 0);
+  expect(await waitUntil(() => gateway.listTexts(phoneE164)[0])).toEqual(
     expect.stringMatching(
       /^\[Mina\] Please knock on my door\. \(Last check-in: /,
     ),

@@ -157,7 +157,7 @@ describe('no table is scanned by', () => {
 
   test('a rejected push', async () => {
     const userIndex = unusedUserIndexes.pop();
-    server.pushGateway.refuseToken(getSeededUser(userIndex).pushToken);
+    server.pushGateway.rejectToken(getSeededUser(userIndex).pushToken);
     await backdateCheckIns(
       server.db,
       [userIndex],

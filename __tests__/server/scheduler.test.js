@@ -107,16 +107,6 @@ test('a stored time zone that this instance does not know gives an alert in UTC'
   ]);
 });
 
-test('a locked cycle is skipped and alerted later', async () => {
-  await runTransaction(server.db, async tx => {
-    await lockCycles(tx, [getSeededUser(0).id]);
-    await server.advanceTime(GRACE_END_MS);
-  });
-  expect(countTexts()).toEqual([0, 1, 1]);
-  await server.runScheduler();
-  expect(countTexts()).toEqual([1, 1, 1]);
-});
-
 test('a worker that stalled past its leases does not send the waiting alerts twice', async () => {
   server.config.smsGateway = { ...server.config.smsGateway, concurrency: 1 };
   jest.spyOn(server.smsSender, 'send').mockImplementationOnce(async () => {
@@ -198,6 +188,17 @@ describe('running scheduler', () => {
   afterEach(() => {
     resolvePendingCalls();
     return scheduler.stop();
+  });
+
+  test('sends the other alerts while a cycle is locked, and its alert afterwards', async () => {
+    await runTransaction(server.db, async tx => {
+      await lockCycles(tx, [getSeededUser(0).id]);
+      server.clock.advanceBy(GRACE_END_MS);
+      await waitForAttempts(2);
+      expect(countTexts()).toEqual([0, 1, 1]);
+    });
+    await waitForAttempts(3);
+    expect(countTexts()).toEqual([1, 1, 1]);
   });
 
   test('sends alerts while every push hangs', async () => {

@@ -1,20 +1,21 @@
-/** The server's push gateway: queues each push, and refuses chosen tokens. */
+/** A fake of the server's push gateway, which queues each push and can reject a token. */
 export const createFakeServerPushGateway = () => {
   const queue = [];
-  const refusedTokens = new Set();
+  const rejectedTokens = new Set();
   return {
     send: async (deviceToken, reminder) => {
-      if (refusedTokens.has(deviceToken)) {
-        throw new Error('deviceToken was refused');
+      if (rejectedTokens.has(deviceToken)) {
+        throw new Error('deviceToken was rejected');
       }
       queue.push({ ...reminder, deviceToken });
     },
 
-    refuseToken: deviceToken => refusedTokens.add(deviceToken),
+    rejectToken: deviceToken => rejectedTokens.add(deviceToken),
+    refuseToken: deviceToken => rejectedTokens.add(deviceToken),
     drainQueue: () => queue.splice(0),
     reset: () => {
       queue.length = 0;
-      refusedTokens.clear();
+      rejectedTokens.clear();
     },
   };
 };

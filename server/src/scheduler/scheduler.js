@@ -19,6 +19,10 @@ export const createScheduler = context => {
     metrics.jobErrors.inc({ task: job.name });
   };
 
+  // The absolute value allows for a clock that was set back.
+  const isStalled = job =>
+    Math.abs(clock.now() - lastSuccessTimes.get(job)) > STALL_THRESHOLD_MS;
+
   const runLoop = async job => {
     // One signal per loop stays within Node's listener limit.
     const signal = AbortSignal.any([stopController.signal]);
@@ -49,9 +53,7 @@ export const createScheduler = context => {
     },
     listStalledJobs: () =>
       jobs
-        .filter(
-          job => clock.now() - lastSuccessTimes.get(job) > STALL_THRESHOLD_MS,
-        )
+        .filter(job => !job.isAuxiliary && isStalled(job))
         .map(({ name }) => name),
   };
 };
