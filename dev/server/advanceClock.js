@@ -1,42 +1,55 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { eq, min } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
+import { recordHeartbeat } from '../../server/src/application/cycle/heartbeat.js';
+import { runTransaction } from '../../server/src/db/client.js';
+import { findMinimum } from '../../server/src/db/findMinimum.js';
 import { cycles, deliveries } from '../../server/src/db/schema.js';
 
-const POLLING_INTERVAL_MS = 20;
+const POLL_INTERVAL_MS = 20;
 
-const findMinimum = async (db, table, column) => {
-  const [{ value }] = await db.select({ value: min(column) }).from(table);
-  return value ?? Infinity;
-};
+export const findNextSmsTime = db => findMinimum(db, deliveries.nextAttemptAt);
 
-export const findNextSmsTime = db =>
-  findMinimum(db, deliveries, deliveries.nextAttemptAt);
-
-const findNextWorkTime = async db =>
+const findNextDueTime = async db =>
   Math.min(
-    await findMinimum(db, cycles, cycles.nextActionAt),
+    await findMinimum(db, cycles.nextActionAt),
     await findNextSmsTime(db),
   );
 
 const waitUntilIdle = async ({ db, clock }) => {
   while (
-    (await findNextWorkTime(db)) <= clock.now() ||
+    (await findNextDueTime(db)) <= clock.now() ||
     (await db.$count(deliveries, eq(deliveries.isLeased, true))) > 0
   ) {
-    await sleep(POLLING_INTERVAL_MS);
+    await sleep(POLL_INTERVAL_MS);
   }
 };
 
-/** Moves the clock from event to event, so that each happens at its own time. */
+export const writeHeartbeat = context =>
+  runTransaction(context.db, tx => recordHeartbeat(context, tx));
+
+/** Runs `stepClock` with no outage hold, since the step leaves a heartbeat gap. */
+const runWithoutOutageHold = async (context, stepClock) => {
+  const { config } = context;
+  const { outageHoldMs } = config;
+  config.outageHoldMs = 0;
+  try {
+    await stepClock();
+    await writeHeartbeat(context);
+  } finally {
+    config.outageHoldMs = outageHoldMs;
+  }
+};
+
+/** Moves the clock from one due time to the next, so that each job runs on time. */
 export const advanceClock = async (context, durationMs, addClockOffset) => {
   let remainingMs = durationMs;
   await waitUntilIdle(context);
   while (remainingMs > 0) {
-    const delayMs = (await findNextWorkTime(context.db)) - context.clock.now();
+    const delayMs = (await findNextDueTime(context.db)) - context.clock.now();
     const stepMs = Math.min(Math.max(delayMs, 0), remainingMs);
-    await addClockOffset(stepMs);
+    await runWithoutOutageHold(context, () => addClockOffset(stepMs));
     remainingMs -= stepMs;
     await waitUntilIdle(context);
   }

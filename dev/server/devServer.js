@@ -12,8 +12,9 @@ import {
 } from './overrides.js';
 import { registerDevRoutes } from './routes.js';
 import { seedSetUpUser } from './seed.js';
+import { addServerSwitch } from './serverSwitch.js';
 
-/** Starts the real server with stand-ins for SMS, push and the clock. */
+/** Starts the real server with fakes for SMS, push and the clock. */
 export const startDevServer = async ({ databaseUrl, port, sendBundle }) => {
   const config = readConfig({
     ...DEV_ENVIRONMENT,
@@ -38,7 +39,7 @@ export const startDevServer = async ({ databaseUrl, port, sendBundle }) => {
   };
   await setOverrides(await loadOverrides(context.db));
 
-  // Seeded on first use, so that it texts nobody while another login is tried.
+  // Seeded on first use, so that it sends no SMS while another test login is in use.
   app.addHook('preHandler', async ({ url, body, ip }) => {
     if (url === '/auth/verify' && body.phoneE164 === SET_UP_USER_PHONE) {
       await seedSetUpUser(context, body.timezone, ip);
@@ -46,6 +47,7 @@ export const startDevServer = async ({ databaseUrl, port, sendBundle }) => {
   });
   app.register(registerDevRoutes, {
     context,
+    serverSwitch: addServerSwitch({ app, scheduler, context }),
     getOverrides: () => overrides,
     setOverrides,
     sendBundle,
