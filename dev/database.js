@@ -3,6 +3,7 @@ import { createConnection, escapeId } from 'mysql2/promise';
 import { applyMigrations } from '../server/src/db/migrator.js';
 import {
   blockedNumbers,
+  hashKeys,
   heartbeats,
   rateLimits,
   signInCodes,
@@ -51,6 +52,7 @@ export const deleteAllRows = async db => {
     signInCodes,
     rateLimits,
     blockedNumbers,
+    hashKeys,
     heartbeats,
   ]) {
     await db.delete(table);

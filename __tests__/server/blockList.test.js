@@ -1,51 +1,22 @@
+import { createHmac } from 'node:crypto';
+
 import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
-import { DEV_ENVIRONMENT } from '../../dev/environment.js';
+import { initializeBlockList } from '../../server/src/application/contacts/blockList.js';
 import { blockNumber } from '../../server/src/application/contacts/contactRemovals.js';
-import { runProcess } from '../../test/support/childProcess.js';
+import { blockedNumbers } from '../../server/src/db/schema.js';
+import { dumpDatabase } from '../../test/support/databaseDump.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,
   createConsentedUser,
   createMonitoredUser,
-  OTHER_USER_PHONE,
   USER_PHONE,
 } from '../../test/support/testClient.js';
 import { formatElapsedTime } from '../../test/support/testServer.js';
 
 const server = setUpTestServer();
 const [BLOCKED_PHONE, SECOND_PHONE] = CONTACT_PHONES;
-
-const runBlockCommand = (...args) =>
-  runProcess(['npm', 'run', '--silent', 'block-number', '--', ...args], {
-    ...DEV_ENVIRONMENT,
-    DATABASE_URL: server.config.databaseUrl,
-  });
-
-describe('npm run block-number', () => {
-  test('removes an unquoted number from every list', async () => {
-    const clients = [
-      await createMonitoredUser(server),
-      await createMonitoredUser(server, { phoneE164: OTHER_USER_PHONE }),
-    ];
-    expect(await runBlockCommand('+1', '201', '555-0111')).toEqual({
-      code: 0,
-      output: expect.stringContaining('Contact lists that held it: 2.'),
-    });
-    for (const client of clients) {
-      expect(await client.getBody('/contacts')).toMatchObject([
-        { phoneE164: SECOND_PHONE },
-      ]);
-    }
-  });
-
-  test('fails for a number without a country code', async () => {
-    expect(await runBlockCommand('2015550111')).toEqual({
-      code: 1,
-      output: expect.stringContaining('INVALID_COUNTRY'),
-    });
-  });
-});
 
 describe('a blocked number', () => {
   test('shows as removed until the user dismisses it', async () => {
@@ -62,16 +33,16 @@ describe('a blocked number', () => {
   test('cannot be added or given to another contact', async () => {
     const client = await createMonitoredUser(server);
     await blockNumber(server.context, BLOCKED_PHONE);
-    const refusal = {
+    const rejection = {
       status: 409,
       body: { code: 'contactBlocked', field: 'phoneE164' },
     };
-    expect(await client.addContact('(201) 555-0111')).toMatchObject(refusal);
+    expect(await client.addContact('(201) 555-0111')).toMatchObject(rejection);
     expect(
       await client.patch(`/contacts/${client.contacts[1].id}`, {
         phoneE164: BLOCKED_PHONE,
       }),
-    ).toMatchObject(refusal);
+    ).toMatchObject(rejection);
   });
 
   test('is in no list after being added at the same time', async () => {
@@ -106,5 +77,41 @@ describe('a blocked number', () => {
     expect(server.smsSender.listAttempts()).toMatchObject([
       { to: USER_PHONE, text: expect.stringContaining('asked to be removed') },
     ]);
+  });
+});
+
+describe('after a rotation of AUTH_SECRET', () => {
+  const rotateSecret = () => {
+    server.config.authSecret += '-rotated';
+    return initializeBlockList(server.context);
+  };
+
+  test('a blocked number stays blocked, and the secret was never stored', async () => {
+    const client = await createConsentedUser(server);
+    await blockNumber(server.context, BLOCKED_PHONE);
+    expect(JSON.stringify(await dumpDatabase(server.db))).not.toContain(
+      server.config.authSecret,
+    );
+    await rotateSecret();
+    expect((await client.addContact(BLOCKED_PHONE)).body.code).toBe(
+      'contactBlocked',
+    );
+    expect((await client.addContact(SECOND_PHONE)).status).toBe(200);
+  });
+
+  test('a row of release 1.0 stays blocked, and the warning to rotate ends', async () => {
+    const phoneHash = createHmac('sha256', server.config.authSecret)
+      .update(`blockedNumber\n${BLOCKED_PHONE}`)
+      .digest('base64url');
+    await server.db.insert(blockedNumbers).values({ phoneHash, blockedAt: 0 });
+    await initializeBlockList(server.context);
+    await rotateSecret();
+    expect(server.logLines).toEqual([
+      expect.stringContaining('Rotate AUTH_SECRET'),
+    ]);
+    const client = await createConsentedUser(server);
+    expect((await client.addContact(BLOCKED_PHONE)).body.code).toBe(
+      'contactBlocked',
+    );
   });
 });

@@ -1,5 +1,6 @@
 import { createApnsPushGateway } from './adapters/apnsPushGateway.js';
 import { createHttpSmsSender } from './adapters/httpSmsSender.js';
+import { initializeBlockList } from './application/contacts/blockList.js';
 import { runCommand } from './commands/runCommand.js';
 import { readConfig } from './config/index.js';
 import { assertMigrated } from './db/migrator.js';
@@ -23,6 +24,7 @@ runCommand(async () => {
     logger: createLogger(config),
   });
   await assertMigrated(context.db);
+  await initializeBlockList(context);
 
   const metricsApp = config.metricsPort
     ? buildMetricsApp(context.metrics)

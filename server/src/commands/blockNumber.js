@@ -1,22 +1,7 @@
 import { blockNumber } from '../application/contacts/contactRemovals.js';
-import { readConfig } from '../config/index.js';
-import { closeDatabase, openDatabase } from '../db/client.js';
-import { runCommand } from './runCommand.js';
+import { runNumberCommand } from './runNumberCommand.js';
 
-runCommand(async () => {
-  // An unquoted number arrives as one argument per group of digits.
-  const phoneInput = process.argv.slice(2).join(' ');
-  if (!phoneInput) {
-    throw new Error(
-      'Usage: npm run block-number -- <number with country code>',
-    );
-  }
-  const config = readConfig(process.env);
-  const db = openDatabase(config.databaseUrl);
-  const listCount = await blockNumber(
-    { db, config, clock: { now: Date.now } },
-    phoneInput,
-  );
-  await closeDatabase(db);
-  console.log(`Blocked the number. Contact lists that held it: ${listCount}.`);
+runNumberCommand('block-number', async (context, phoneInput) => {
+  const listCount = await blockNumber(context, phoneInput);
+  return `Blocked the number. Contact lists that held it: ${listCount}.`;
 });

@@ -1,3 +1,9 @@
+CREATE TABLE `hash_keys` (
+	`purpose` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`secret` varchar(4096) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	CONSTRAINT `hash_keys_purpose` PRIMARY KEY(`purpose`)
+);
+--> statement-breakpoint
 CREATE TABLE `heartbeats` (
 	`id` tinyint NOT NULL,
 	`last_beat_at` bigint,
@@ -31,6 +37,9 @@ ALTER TABLE `settings` ADD `reminder_sms_enabled` boolean DEFAULT true NOT NULL;
 ALTER TABLE `settings` ADD `sleep_start_hour` tinyint DEFAULT 22 NOT NULL;--> statement-breakpoint
 ALTER TABLE `settings` ADD `sleep_end_hour` tinyint DEFAULT 8 NOT NULL;--> statement-breakpoint
 ALTER TABLE `settings` ADD `sleep_hours_confirmed` boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `sign_in_codes` ADD `previous_code_hash` varchar(43) character set ascii collate ascii_bin;--> statement-breakpoint
+ALTER TABLE `sign_in_codes` ADD `previous_expires_at` bigint;--> statement-breakpoint
+ALTER TABLE `sign_in_codes` ADD `token_seed` varchar(43) character set ascii collate ascii_bin;--> statement-breakpoint
 ALTER TABLE `users` ADD `utc_offset_min` smallint;--> statement-breakpoint
 ALTER TABLE `users` ADD `locale` varchar(64) character set ascii collate ascii_bin;--> statement-breakpoint
 ALTER TABLE `users` ADD `hour_cycle` enum('h12','h23');--> statement-breakpoint
