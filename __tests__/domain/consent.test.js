@@ -17,7 +17,7 @@ const CURRENT_CONSENT = { version: REQUIRED_VERSION, withdrawnAt: null };
 const OUTDATED_CONSENT = { version: '2027-01-31', withdrawnAt: null };
 
 const enforceVersion = (cycle, consent) =>
-  enforceConsentVersion(cycle, consent, REQUIRED_VERSION, GRACE_ENDS_AT);
+  enforceConsentVersion(cycle, consent, REQUIRED_VERSION);
 
 test.each([
   [false, 'no consent', null],

@@ -21,6 +21,8 @@ export const SETTINGS = {
   cycleHours: 12,
   graceHours: 1,
   senderName: 'Mina',
+  messageBody:
+    "I missed my check-in. Please call me. If I don't answer, send someone to check on me.",
 };
 
 export const SETTINGS_ARBITRARY = fc.record({

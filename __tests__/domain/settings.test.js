@@ -1,5 +1,6 @@
 import {
   assertSenderNameSet,
+  buildDefaultMessage,
   CYCLE_HOURS_OPTIONS,
   DEFAULT_SETTINGS,
   GRACE_HOURS_OPTIONS,
@@ -7,14 +8,14 @@ import {
   REMINDER_LEAD_MIN_OPTIONS,
 } from '@stillwell/domain';
 
-import { matchError, SETTINGS } from './fixtures.js';
+import { matchError, SETTINGS, UTC_FORMATTER } from './fixtures.js';
 
 test('each default is a value that the user could save', () => {
-  const { cycleHours, graceHours, reminderLeadMin, messageBody } =
-    DEFAULT_SETTINGS;
+  const { cycleHours, graceHours, reminderLeadMin } = DEFAULT_SETTINGS;
   expect(CYCLE_HOURS_OPTIONS).toContain(cycleHours);
   expect(GRACE_HOURS_OPTIONS).toContain(graceHours);
   expect(REMINDER_LEAD_MIN_OPTIONS).toContain(reminderLeadMin);
+  const messageBody = buildDefaultMessage('+12015550100', UTC_FORMATTER);
   expect(parseTextField('messageBody', messageBody)).toBe(messageBody);
 });
 

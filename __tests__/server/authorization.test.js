@@ -16,6 +16,7 @@ const server = setUpTestServer();
 const PUBLIC_ROUTES = [
   'GET /health',
   'GET /health/alerts',
+  'GET /operator',
   'POST /auth/code',
   'POST /auth/verify',
 ];

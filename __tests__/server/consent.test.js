@@ -1,12 +1,13 @@
 import {
+  buildDefaultMessage,
   CONSENT_VERSION,
   DAY_MS,
-  DEFAULT_SETTINGS,
   formatIsoTime,
   HOUR_MS,
   MINUTE_MS,
 } from '@stillwell/domain';
 
+import { getUserFormatter } from '../../server/src/lib/formatter.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,
@@ -31,6 +32,12 @@ describe('consent', () => {
     const client = await signIn(server);
     expect(await client.getBody('/consent')).toMatchObject({
       version: CONSENT_VERSION,
+      dataCategories: expect.arrayContaining([
+        {
+          title: 'Your contacts',
+          purpose: expect.stringContaining('names and numbers'),
+        },
+      ]),
       consent: null,
     });
   });
@@ -99,7 +106,7 @@ describe('a new consent version', () => {
     });
   });
 
-  test('refuses a check-in before the scheduler has run', async () => {
+  test('rejects a check-in before the scheduler has run', async () => {
     const client = await createMonitoredUser(server);
     server.config.consentVersion = NEW_VERSION;
     expect((await client.checkIn()).body.code).toBe('consentRequired');
@@ -147,14 +154,17 @@ describe('a new consent version', () => {
 
 describe('withdrawal', () => {
   test('stops monitoring and erases the contacts and the message', async () => {
-    const client = await createMonitoredUser(server);
+    const client = await createMonitoredUser(server, { locale: 'de' });
     await client.post('/consent/withdraw');
     await server.advanceTime(DAY_MS);
     expect(server.smsSender.listAttempts()).toEqual([]);
     expect(await client.getBody('/contacts')).toEqual([]);
     expect(await client.getBody('/settings')).toMatchObject({
       senderName: '',
-      messageBody: DEFAULT_SETTINGS.messageBody,
+      messageBody: buildDefaultMessage(
+        USER_PHONE,
+        getUserFormatter({ locale: 'de' }),
+      ),
     });
     expect((await client.getBody('/consent')).consent.withdrawnAt).toBe(
       formatIsoTime(START_TIME),

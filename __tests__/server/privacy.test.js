@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
 import { blockNumber } from '../../server/src/application/contacts/contactRemovals.js';
 import { withConstraint } from '../../test/support/constraints.js';
@@ -7,6 +7,8 @@ import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import {
   createConsentedUser,
   createMonitoredUser,
+  OTHER_USER_PHONE,
+  requestCode,
   signIn,
   USER_PHONE,
 } from '../../test/support/testClient.js';
@@ -84,13 +86,38 @@ test('a send in flight at the withdrawal does not write its row back', async () 
   expect(await findStoredValues(CONTACT_DATA)).toEqual([]);
 });
 
+test('a change of number leaves the old one in no column or log, in any format', async () => {
+  const oldNumberFormats = ['2015550100', '555 0100', '555-0100'];
+  const client = await createUserWithActivity();
+  await client.patch('/settings', {
+    messageBody: 'Call (201) 555-0100 or +1 201 555 0100.',
+  });
+  await server.advanceTime(13 * HOUR_MS);
+  await client.post('/sms/test');
+  expect(await findStoredValues(oldNumberFormats)).toEqual(oldNumberFormats);
+  await client.put('/account/phone', {
+    phoneE164: OTHER_USER_PHONE,
+    code: await requestCode(server, OTHER_USER_PHONE),
+  });
+  expect(await findStoredValues(oldNumberFormats)).toEqual([]);
+});
+
+test('a sign-in to a dormant account leaves nothing of it', async () => {
+  const { user } = await createUserWithActivity();
+  await server.advanceTime(46 * DAY_MS);
+  await signIn(server);
+  expect(await findStoredValues([...CONTACT_DATA, PUSH_TOKEN])).toEqual([]);
+  await server.runScheduler();
+  expect(JSON.stringify(await dumpDatabase(server.db))).not.toContain(user.id);
+});
+
 describe('deletion', () => {
   test("also leaves no trace of the user's number, at once", async () => {
     await (await createUserWithActivity()).post('/account/deletion');
     expect(await findStoredValues(ACCOUNT_DATA)).toEqual([]);
   });
 
-  test('leaves only keyed hashes after the next scheduler pass', async () => {
+  test('leaves no row of the account after the next scheduler pass', async () => {
     await (await createUserWithActivity()).post('/account/deletion');
     await server.runScheduler();
     const dump = await dumpDatabase(server.db);
@@ -98,7 +125,13 @@ describe('deletion', () => {
       Object.keys(dump)
         .filter(name => dump[name].length > 0)
         .sort(),
-    ).toEqual(['blocked_numbers', 'rate_limits', 'schema_migrations']);
+    ).toEqual([
+      'blocked_numbers',
+      'hash_keys',
+      'heartbeats',
+      'rate_limits',
+      'schema_migrations',
+    ]);
   });
 
   test('signs out every device and stops monitoring', async () => {
@@ -110,7 +143,7 @@ describe('deletion', () => {
     expect(server.smsSender.listAttempts()).toEqual([]);
   });
 
-  test('lets the number start an empty account that the erasure spares', async () => {
+  test('lets the number start an empty account that is not erased', async () => {
     const oldClient = await createMonitoredUser(server);
     await oldClient.post('/account/deletion');
     const client = await signIn(server);

@@ -47,8 +47,9 @@ test('events are kept for 30 days for idempotency, however many', async () => {
 test('finished SMS are purged after 90 days, and the notice still shows as sent', async () => {
   const client = await createMonitoredUser(server);
   await server.advanceTime(13 * HOUR_MS);
-  await server.advanceTime(89 * DAY_MS);
-  expect(await countRows('sms_deliveries')).toBe(4);
+  await server.advanceTime(2 * DAY_MS);
+  await server.advanceTime(87 * DAY_MS);
+  expect(await countRows('sms_deliveries')).toBe(5);
   await server.advanceTime(7 * DAY_MS);
   expect(await countRows('sms_deliveries')).toBe(0);
   expect((await client.getBody('/contacts'))[0].noticeStatus).toBe('sent');
@@ -76,8 +77,69 @@ test('an account is erased after 7 days only if it never consented', async () =>
   ]);
 });
 
-test('a device unused for 400 days is signed out', async () => {
-  const client = await createConsentedUser(server);
-  await server.advanceTime(400 * DAY_MS);
-  expect((await client.get('/cycle')).status).toBe(401);
+test('use does not postpone the erasure of an account that never consented', async () => {
+  const client = await signIn(server);
+  server.clock.advanceBy(6 * DAY_MS);
+  await client.get('/cycle');
+  await server.advanceTime(DAY_MS);
+  expect(await countRows('users')).toBe(0);
+});
+
+test('a device unused for 400 days is signed out of an account in use', async () => {
+  const unusedDevice = await createConsentedUser(server);
+  const usedDevice = await signIn(server);
+  server.clock.advanceBy(400 * DAY_MS);
+  await usedDevice.get('/cycle');
+  await server.runScheduler();
+  expect((await unusedDevice.get('/cycle')).status).toBe(401);
+  expect((await usedDevice.get('/cycle')).status).toBe(200);
+});
+
+test('an account unused for 400 days is erased a day later, unless used meanwhile', async () => {
+  await createMonitoredUser(server, { phoneE164: OTHER_USER_PHONE });
+  const client = await createMonitoredUser(server);
+  await server.advanceTime(399 * DAY_MS);
+  await server.advanceTime(DAY_MS);
+  expect(await countRows('users')).toBe(2);
+  await client.get('/cycle');
+  await server.advanceTime(DAY_MS);
+  expect((await dumpDatabase(server.db)).users).toMatchObject([
+    { id: client.user.id },
+  ]);
+});
+
+describe('a clock that is 10 years ahead for a night', () => {
+  const runWithClockAhead = async callback => {
+    await server.advanceTime(3650 * DAY_MS);
+    await server.advanceTime(12 * HOUR_MS);
+    await callback?.();
+    server.clock.setTime(START_TIME + 12 * HOUR_MS);
+    await server.runScheduler();
+  };
+
+  test('erases no account and signs out no device', async () => {
+    const client = await createMonitoredUser(server);
+    await runWithClockAhead();
+    await server.advanceTime(30 * DAY_MS);
+    expect(await client.getBody('/contacts')).toHaveLength(2);
+  });
+
+  test('postpones no erasure', async () => {
+    const client = await createMonitoredUser(server);
+    await runWithClockAhead(async () => {
+      await requestCode(server);
+      await client.post('/account/deletion');
+    });
+    for (const tableName of ['users', 'sign_in_codes', 'rate_limits']) {
+      expect(await countRows(tableName)).toBe(0);
+    }
+  });
+
+  test('postpones no purge', async () => {
+    await createConsentedUser(server);
+    await runWithClockAhead();
+    expect((await dumpDatabase(server.db)).users).toMatchObject([
+      { next_purge_at: server.clock.now() + 7 * DAY_MS },
+    ]);
+  });
 });

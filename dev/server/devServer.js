@@ -42,7 +42,7 @@ export const startDevServer = async ({ databaseUrl, port, sendBundle }) => {
   // Seeded on first use, so that it sends no SMS while another test login is in use.
   app.addHook('preHandler', async ({ url, body, ip }) => {
     if (url === '/auth/verify' && body.phoneE164 === SET_UP_USER_PHONE) {
-      await seedSetUpUser(context, body.timezone, ip);
+      await seedSetUpUser(context, ip);
     }
   });
   app.register(registerDevRoutes, {

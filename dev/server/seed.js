@@ -13,12 +13,16 @@ import {
 } from '../testLogins.js';
 
 /** Creates the fully set-up test login, unless it exists. */
-export const seedSetUpUser = async (context, timezone, ipAddress) => {
+export const seedSetUpUser = async (context, ipAddress) => {
   const { db, clock, config } = context;
   if (await findUser(db, SET_UP_USER_PHONE)) {
     return;
   }
-  const { id } = await createUser(db, SET_UP_USER_PHONE, timezone, clock.now());
+  const id = await createUser(
+    db,
+    { phoneE164: SET_UP_USER_PHONE },
+    clock.now(),
+  );
   await giveConsent(context, id, {
     version: config.consentVersion,
     processingAgreed: true,

@@ -15,8 +15,10 @@ import { registerConsentRoutes } from './routes/consent.js';
 import { registerContactRemovalRoutes } from './routes/contactRemovals.js';
 import { registerContactRoutes } from './routes/contacts.js';
 import { registerCycleRoutes } from './routes/cycle.js';
+import { registerDeviceRoutes } from './routes/devices.js';
 import { registerEventRoutes } from './routes/events.js';
 import { registerHealthRoutes } from './routes/health.js';
+import { registerOperatorRoutes } from './routes/operator.js';
 import { registerPushTokenRoutes } from './routes/pushToken.js';
 import { registerReceiptRoutes } from './routes/receipts.js';
 import { registerSettingsRoutes } from './routes/settings.js';
@@ -29,6 +31,8 @@ const ROUTE_PLUGINS = [
   registerAuthRoutes,
   registerConsentRoutes,
   registerAccountRoutes,
+  registerDeviceRoutes,
+  registerOperatorRoutes,
   registerSettingsRoutes,
   registerContactRoutes,
   registerContactRemovalRoutes,

@@ -11,8 +11,6 @@ export const DEFAULT_SETTINGS = {
   graceHours: 3,
   reminderLeadMin: 30,
   senderName: '',
-  messageBody:
-    "I missed my check-in. Please call me. If I don't answer, send someone to check on me.",
   recoverySmsEnabled: true,
   eveningReminderEnabled: true,
   reminderSmsEnabled: true,

@@ -8,7 +8,11 @@ import { createFormatter } from '@stillwell/i18n';
 
 import { API_URL } from './nativeModules.js';
 
-const SETTINGS = { ...DEFAULT_SETTINGS, senderName: 'Mina' };
+const SETTINGS = {
+  ...DEFAULT_SETTINGS,
+  senderName: 'Mina',
+  messageBody: 'Please call me.',
+};
 
 /** Mocks fetch with the API of one monitored account. */
 export const createApiFetch = lastCheckInAt => {

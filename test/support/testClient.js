@@ -1,4 +1,4 @@
-import { formatIsoTime } from '@stillwell/domain';
+import { formatIsoTime, parseSignInCode } from '@stillwell/domain';
 
 export const USER_PHONE = '+12015550100';
 export const OTHER_USER_PHONE = '+12015550199';
@@ -52,8 +52,10 @@ export const createTestClient = (server, token, extraHeaders) => {
 
 export const requestCode = async (server, phoneE164 = USER_PHONE) => {
   await createTestClient(server).post('/auth/code', { phoneE164 });
-  return server.smsSender.listTexts(phoneE164).at(-1).slice(0, 6);
+  return parseSignInCode(server.smsSender.listAttempts(phoneE164).at(-1).text);
 };
+
+export const getWrongCode = code => (code === '000000' ? '000001' : '000000');
 
 export const signIn = async (
   server,
@@ -104,6 +106,12 @@ export const createMonitoredUser = async (
   server.smsSender.reset();
   return { ...client, contacts };
 };
+
+export const createWidgetClient = async (server, client) =>
+  createTestClient(
+    server,
+    (await client.post('/auth/widget-token')).body.token,
+  );
 
 /** Calls `sendRequest(index)` `requestCount` times at once and counts each status. */
 export const countStatuses = async (requestCount, sendRequest) => {

@@ -1,11 +1,30 @@
-import { createCountSchema } from './variableTypes.js';
+import { CALLING_CODES_BY_COUNTRY } from '@stillwell/domain';
+
+import { createCountSchema, parseList, TEXT } from './variableTypes.js';
 
 export const ACCOUNT_VARIABLES = {
+  OPERATOR_NAME: { ...TEXT, maxLength: 200 },
+  SIGN_UP_COUNTRIES: TEXT,
   SMS_LIMIT_PER_IP_PER_HOUR: createCountSchema(100),
   SMS_LIMIT_PER_DAY: createCountSchema(10_000),
 };
 
+const parseCountry = text => {
+  const country = text.toUpperCase();
+  if (!(country in CALLING_CODES_BY_COUNTRY)) {
+    throw new Error(
+      `"${country}" is not an ISO 3166-1 alpha-2 code, such as GB or KR`,
+    );
+  }
+  return country;
+};
+
 export const readAccountConfig = read => ({
+  operatorName:
+    read('OPERATOR_NAME') ?? read('PUBLIC_URL', url => new URL(url).hostname),
+  signUpCountries:
+    read('SIGN_UP_COUNTRIES', text => parseList(text).map(parseCountry)) ??
+    null,
   smsLimitPerIpPerHour: read('SMS_LIMIT_PER_IP_PER_HOUR'),
   smsLimitPerDay: read('SMS_LIMIT_PER_DAY'),
 });

@@ -1,26 +1,28 @@
+import { sendSignInCode } from '../application/auth/codeRequests.js';
 import {
   issueWidgetToken,
   signOutDevice,
 } from '../application/auth/devices.js';
+import { verifySignInCode } from '../application/auth/signIn.js';
 import {
-  sendSignInCode,
-  verifySignInCode,
-} from '../application/auth/signIn.js';
-import {
-  allowNull,
   COUNTRY,
   createObjectSchema,
+  DEVICE_LOCALE_FIELDS,
   EMPTY_RESPONSE,
+  ID,
   PHONE_INPUT,
   STRING,
-  TIME,
 } from '../lib/schemas.js';
 import { NO_TOKEN } from '../plugins/authentication.js';
+import { USER } from './account.js';
 
 const codeSchema = {
   summary: 'Send a sign-in code by SMS',
   security: NO_TOKEN,
-  body: createObjectSchema({ phoneE164: PHONE_INPUT }, { country: COUNTRY }),
+  body: createObjectSchema(
+    { phoneE164: PHONE_INPUT },
+    { country: COUNTRY, locale: DEVICE_LOCALE_FIELDS.locale },
+  ),
   response: EMPTY_RESPONSE,
 };
 
@@ -30,20 +32,9 @@ const verifySchema = {
   security: NO_TOKEN,
   body: createObjectSchema(
     { phoneE164: PHONE_INPUT, code: STRING },
-    { country: COUNTRY, timezone: STRING },
+    { id: ID, country: COUNTRY, ...DEVICE_LOCALE_FIELDS },
   ),
-  response: {
-    200: createObjectSchema({
-      token: STRING,
-      user: createObjectSchema({
-        id: STRING,
-        phoneE164: STRING,
-        timezone: STRING,
-        createdAt: TIME,
-        deletionRequestedAt: allowNull(TIME),
-      }),
-    }),
-  },
+  response: { 200: createObjectSchema({ token: STRING, user: USER }) },
 };
 
 const signOutSchema = {

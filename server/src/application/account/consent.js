@@ -1,9 +1,10 @@
 import {
-  CONSENT_DATA_CATEGORIES,
+  buildDefaultMessage,
   DEFAULT_SETTINGS,
   DomainError,
   formatIsoTime,
   isAwaitingConsent,
+  listConsentDataCategories,
   stopMonitoring,
 } from '@stillwell/domain';
 import { eq } from 'drizzle-orm';
@@ -17,20 +18,23 @@ import {
   users,
 } from '../../db/schema.js';
 import { prepareUpsert } from '../../db/upsert.js';
+import { getUserFormatter } from '../../lib/formatter.js';
 import { hasContacts } from '../contacts/contactList.js';
 import { restartMonitoring } from '../cycle/checkIns.js';
 import { saveCycle, updateAccount } from './accounts.js';
+import { getUser } from './users.js';
 
 const saveConsents = prepareUpsert(consents);
 
 export const getConsent = async ({ db, config }, userId) => {
+  const formatter = getUserFormatter(await getUser({ db }, userId));
   const [consent] = await db
     .select()
     .from(consents)
     .where(eq(consents.userId, userId));
   return {
     version: config.consentVersion,
-    dataCategories: CONSENT_DATA_CATEGORIES,
+    dataCategories: listConsentDataCategories(formatter),
     consent: consent
       ? {
           ...consent,
@@ -64,23 +68,25 @@ export const giveConsent = async (context, userId, input) => {
       await restartMonitoring(context, tx, account);
     } else {
       const stopReason = isRenewal ? 'noContacts' : 'setupIncomplete';
-      await saveCycle(tx, account, stopMonitoring(cycle, stopReason, now));
+      await saveCycle(tx, account, stopMonitoring(cycle, stopReason));
     }
   });
   return getConsent(context, userId);
 };
 
-/** Stops monitoring and erases every copy of the contacts and the message. */
-export const applyWithdrawal = async (tx, account) => {
+/**
+ * Stops monitoring, erases every copy of the contacts, and replaces the user's
+ * message with `messageBody`.
+ */
+export const applyWithdrawal = async (tx, account, { messageBody }) => {
   const { user, cycle, consent, now } = account;
-  await saveCycle(tx, account, stopMonitoring(cycle, 'consentRequired', now));
+  await saveCycle(tx, account, stopMonitoring(cycle, 'consentRequired'));
   for (const table of [contacts, contactRemovals, deliveries]) {
     await tx.delete(table).where(eq(table.userId, user.id));
   }
-  const { senderName, messageBody } = DEFAULT_SETTINGS;
   await tx
     .update(settings)
-    .set({ senderName, messageBody })
+    .set({ senderName: DEFAULT_SETTINGS.senderName, messageBody })
     .where(eq(settings.userId, user.id));
   await tx
     .update(consents)
@@ -89,4 +95,9 @@ export const applyWithdrawal = async (tx, account) => {
 };
 
 export const withdrawConsent = (context, userId) =>
-  updateAccount(context, userId, applyWithdrawal);
+  updateAccount(context, userId, (tx, account) => {
+    const { user } = account;
+    return applyWithdrawal(tx, account, {
+      messageBody: buildDefaultMessage(user.phoneE164, getUserFormatter(user)),
+    });
+  });

@@ -1,45 +1,63 @@
-import { DEFAULT_SETTINGS, INITIAL_CYCLE } from '@stillwell/domain';
+import {
+  buildDefaultMessage,
+  DEFAULT_SETTINGS,
+  DomainError,
+  formatIsoTime,
+  INITIAL_CYCLE,
+} from '@stillwell/domain';
 import { eq } from 'drizzle-orm';
 import { v7 as createId } from 'uuid';
 
-import { cycles, devices, settings, users } from '../../db/schema.js';
-import { isKnownTimeZone } from '../../lib/timeZones.js';
-import { updateAccount } from './accounts.js';
-import { applyWithdrawal } from './consent.js';
+import { cycles, settings, users } from '../../db/schema.js';
+import { getUserFormatter } from '../../lib/formatter.js';
+import { lockAccount, lockCycles } from './accounts.js';
 import { PURGE_INTERVAL_MS, UNCONSENTED_RETENTION_MS } from './retention.js';
 
-export const findUser = async (tx, phoneE164) => {
-  const [user] = await tx
+export const findUser = async (db, phoneE164) => {
+  const [user] = await db
     .select()
     .from(users)
     .where(eq(users.phoneE164, phoneE164));
   return user;
 };
 
-export const createUser = async (tx, phoneE164, timezone, now) => {
-  const user = {
-    id: createId(),
-    phoneE164,
-    // A zone that is newer than this server's data must not lock a user out.
-    timezone: isKnownTimeZone(timezone) ? timezone : 'UTC',
-    createdAt: now,
-    deletionRequestedAt: null,
-    eraseAt: now + UNCONSENTED_RETENTION_MS,
-    nextPurgeAt: now + PURGE_INTERVAL_MS,
-  };
-  await tx.insert(users).values(user);
-  await tx.insert(settings).values({ userId: user.id, ...DEFAULT_SETTINGS });
-  await tx.insert(cycles).values({ userId: user.id, ...INITIAL_CYCLE });
-  return user;
+/** Locks and returns the account of `phoneE164` with its whole user row, or null. */
+export const lockAccountByNumber = async (context, tx, phoneE164) => {
+  const userId = (await findUser(tx, phoneE164))?.id;
+  if (!userId) {
+    return null;
+  }
+  await lockCycles(tx, [userId]);
+  // The number may have been changed or deleted during the wait for the lock.
+  const user = await findUser(tx, phoneE164);
+  return user ? { ...(await lockAccount(context, tx, user.id)), user } : null;
 };
 
-export const requestDeletion = (context, userId) =>
-  updateAccount(context, userId, async (tx, account) => {
-    const { now } = account;
-    await applyWithdrawal(tx, account);
-    await tx.delete(devices).where(eq(devices.userId, userId));
-    await tx
-      .update(users)
-      .set({ phoneE164: null, deletionRequestedAt: now, eraseAt: now })
-      .where(eq(users.id, userId));
+export const getUser = async ({ db }, userId) => {
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  if (!user?.phoneE164) {
+    throw new DomainError('unauthorized', 'The account has been deleted');
+  }
+  return { ...user, createdAt: formatIsoTime(user.createdAt) };
+};
+
+/** Creates an empty account with the default message in `locale`, and returns its id. */
+export const createUser = async (tx, { phoneE164, locale }, now) => {
+  const userId = createId();
+  await tx.insert(users).values({
+    id: userId,
+    phoneE164,
+    timezone: 'UTC',
+    createdAt: now,
+    lastUsedAt: now,
+    eraseAt: now + UNCONSENTED_RETENTION_MS,
+    nextPurgeAt: now + PURGE_INTERVAL_MS,
   });
+  await tx.insert(settings).values({
+    userId,
+    ...DEFAULT_SETTINGS,
+    messageBody: buildDefaultMessage(phoneE164, getUserFormatter({ locale })),
+  });
+  await tx.insert(cycles).values({ userId, ...INITIAL_CYCLE });
+  return userId;
+};

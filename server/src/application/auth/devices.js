@@ -1,18 +1,16 @@
-import { randomBytes } from 'node:crypto';
-
-import { DAY_MS, DomainError } from '@stillwell/domain';
-import { eq, sql } from 'drizzle-orm';
+import {
+  DomainError,
+  formatIsoTime,
+  LAST_USE_PRECISION_MS,
+} from '@stillwell/domain';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import { prepareQuery, runTransaction } from '../../db/client.js';
 import { devices } from '../../db/schema.js';
-import { hashToken } from '../../lib/hashing.js';
+import { generateSecret, hashToken } from '../../lib/hashing.js';
+import { recordAccountUse } from '../account/retention.js';
 
-const TOKEN_BYTE_COUNT = 32;
 const WIDGET_TOKEN_PREFIX = 'widget.';
-// Retention needs lastUsedAt only roughly, so most requests write nothing.
-const LAST_USE_PRECISION_MS = 30 * DAY_MS;
-
-const generateToken = () => randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
 
 const prepareDeviceQuery = column =>
   prepareQuery(db =>
@@ -27,31 +25,37 @@ const queryByWidgetToken = prepareDeviceQuery(devices.widgetTokenHash);
 const updateDevice = (db, { tokenHash }, values) =>
   db.update(devices).set(values).where(eq(devices.tokenHash, tokenHash));
 
-/** Registers a device of `userId` and returns its sign-in token. */
-export const createDevice = async (tx, userId, now) => {
-  const token = generateToken();
+/** Registers a device of `userId`, unless `signInToken` is already registered. */
+export const createDevice = async (tx, userId, signInToken, now) => {
+  await recordAccountUse(tx, userId, now);
   await tx
     .insert(devices)
-    .values({ tokenHash: hashToken(token), userId, lastUsedAt: now });
-  return token;
+    .ignore()
+    .values({ tokenHash: hashToken(signInToken), userId, lastUsedAt: now });
 };
+
+const recordDeviceUse = (db, device, now) =>
+  runTransaction(db, async tx => {
+    await recordAccountUse(tx, device.userId, now);
+    await updateDevice(tx, device, { lastUsedAt: now });
+  });
 
 export const authenticateDevice = async (
   { db, clock },
-  token,
+  bearerToken,
   isWidgetAllowed,
 ) => {
-  const isWidget = token.startsWith(WIDGET_TOKEN_PREFIX);
+  const isWidget = bearerToken.startsWith(WIDGET_TOKEN_PREFIX);
   const queryDevice = isWidget ? queryByWidgetToken : queryBySignInToken;
-  const [device] = await queryDevice(db, { hash: hashToken(token) });
+  const [device] = await queryDevice(db, { hash: hashToken(bearerToken) });
   if (!device) {
     throw new DomainError('unauthorized', 'Bearer token is missing or revoked');
   }
   if (isWidget && !isWidgetAllowed) {
     throw new DomainError('forbidden', 'This route accepts no widget token');
   }
-  if (device.lastUsedAt < clock.now() - LAST_USE_PRECISION_MS) {
-    await updateDevice(db, device, { lastUsedAt: clock.now() });
+  if (clock.now() - device.lastUsedAt >= LAST_USE_PRECISION_MS) {
+    await recordDeviceUse(db, device, clock.now());
   }
   return device;
 };
@@ -60,11 +64,31 @@ export const signOutDevice = async ({ db }, { tokenHash }) => {
   await db.delete(devices).where(eq(devices.tokenHash, tokenHash));
 };
 
+/** Lists the devices of the account of `currentDevice`, most recently used first. */
+export const listDevices = async ({ db }, currentDevice) => {
+  const rows = await db
+    .select()
+    .from(devices)
+    .where(eq(devices.userId, currentDevice.userId))
+    .orderBy(desc(devices.lastUsedAt));
+  return rows.map(({ tokenHash, lastUsedAt }) => ({
+    isCurrent: tokenHash === currentDevice.tokenHash,
+    lastUsedAt: formatIsoTime(lastUsedAt),
+  }));
+};
+
+export const signOutOtherDevices = ({ db }, { userId, tokenHash }) =>
+  runTransaction(db, tx =>
+    tx
+      .delete(devices)
+      .where(and(eq(devices.userId, userId), ne(devices.tokenHash, tokenHash))),
+  );
+
 /** Returns a widget token for `device`, which replaces its previous one. */
 export const issueWidgetToken = async ({ db }, device) => {
-  const token = WIDGET_TOKEN_PREFIX + generateToken();
-  await updateDevice(db, device, { widgetTokenHash: hashToken(token) });
-  return { token };
+  const widgetToken = WIDGET_TOKEN_PREFIX + generateSecret();
+  await updateDevice(db, device, { widgetTokenHash: hashToken(widgetToken) });
+  return { token: widgetToken };
 };
 
 export const dropPushToken = (db, pushToken) =>

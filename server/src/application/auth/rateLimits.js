@@ -5,6 +5,7 @@ import ipaddr from 'ipaddr.js';
 import { rateLimits } from '../../db/schema.js';
 import { prepareUpsert } from '../../db/upsert.js';
 import { computeKeyedHash } from '../../lib/hashing.js';
+import { isUnexpired } from './expiry.js';
 
 // The usual allocation to one IPv6 subscriber.
 const IPV6_PREFIX_LENGTH = 56;
@@ -13,7 +14,12 @@ const saveCounters = prepareUpsert(rateLimits);
 
 const defineLimit =
   windowMs =>
-  (maxHitCount, ...keyParts) => ({ windowMs, maxHitCount, keyParts });
+  (maxHitCount, name, ...keyParts) => ({
+    windowMs,
+    maxHitCount,
+    name,
+    keyParts,
+  });
 export const createHourlyLimit = defineLimit(HOUR_MS);
 export const createDailyLimit = defineLimit(DAY_MS);
 
@@ -29,12 +35,11 @@ const getNetworkKey = ipAddress => {
   );
 };
 
+export const createLimitPerIp = (maxHitCount, name, ipAddress) =>
+  createHourlyLimit(maxHitCount, name, getNetworkKey(ipAddress));
+
 export const createSmsLimitPerIp = (config, smsCategory, ipAddress) =>
-  createHourlyLimit(
-    config.smsLimitPerIpPerHour,
-    smsCategory,
-    getNetworkKey(ipAddress),
-  );
+  createLimitPerIp(config.smsLimitPerIpPerHour, smsCategory, ipAddress);
 
 export const createSmsLimitPerDay = (config, smsCategory) =>
   createDailyLimit(config.smsLimitPerDay, smsCategory);
@@ -45,14 +50,16 @@ export const listSharedSmsLimits = (config, smsCategory, ipAddress) => [
   createSmsLimitPerDay(config, smsCategory),
 ];
 
-// A window that ends over two of its lengths ahead was opened by a wrong clock.
-const isWindowOpen = ({ hitCount, expiresAt }, { windowMs }, now) =>
-  hitCount > 0 && expiresAt > now && expiresAt <= now + 2 * windowMs;
-
 const lockCounters = async (tx, config, limits, now) => {
   const limitsByHash = new Map(
     limits.map(limit => [
-      computeKeyedHash(config, 'rateLimit', limit.windowMs, ...limit.keyParts),
+      computeKeyedHash(
+        config,
+        'rateLimit',
+        limit.windowMs,
+        limit.name,
+        ...limit.keyParts,
+      ),
       limit,
     ]),
   );
@@ -69,24 +76,34 @@ const lockCounters = async (tx, config, limits, now) => {
     .where(inArray(rateLimits.keyHash, keyHashes));
   return rows.map(row => {
     const limit = limitsByHash.get(row.keyHash);
-    return isWindowOpen(row, limit, now)
+    return row.hitCount > 0 && isUnexpired(row.expiresAt, limit.windowMs, now)
       ? { ...row, limit }
       : { ...row, limit, hitCount: 0, expiresAt: now + limit.windowMs };
   });
 };
 
+const createRateLimitError = (exhaustedCounters, now) => {
+  const retryAfterMs =
+    Math.max(...exhaustedCounters.map(({ expiresAt }) => expiresAt)) - now;
+  return new DomainError(
+    'rateLimited',
+    `Rate limit reached; retry in ${retryAfterMs} ms`,
+    {
+      retryAfterMs,
+      limitNames: exhaustedCounters.map(({ limit }) => limit.name),
+    },
+  );
+};
+
 /**
  * Locks the counters of `limits` until `tx` ends, so parallel requests and other
- * instances count exactly. While every limit has room, `exhaustedLimits` is
- * empty and `error` is null. Call either `recordHit` or `refundHit`, at most once.
+ * instances count exactly. `error` is null unless a limit is exhausted. Call
+ * either `recordHit` or `refundHit`, at most once.
  */
 export const lockRateLimits = async (tx, config, limits, now) => {
   const counters = await lockCounters(tx, config, limits, now);
   const exhaustedCounters = counters.filter(
     ({ hitCount, limit }) => hitCount >= limit.maxHitCount,
-  );
-  const retryAfterMs = Math.max(
-    ...exhaustedCounters.map(({ expiresAt }) => expiresAt - now),
   );
   const addHits = (addedHitCount, countedLimits) =>
     saveCounters(
@@ -99,14 +116,9 @@ export const lockRateLimits = async (tx, config, limits, now) => {
         })),
     );
   return {
-    exhaustedLimits: exhaustedCounters.map(({ limit }) => limit),
     error:
-      retryAfterMs > 0
-        ? new DomainError(
-            'rateLimited',
-            `Rate limit reached; retry in ${retryAfterMs} ms`,
-            { retryAfterMs },
-          )
+      exhaustedCounters.length > 0
+        ? createRateLimitError(exhaustedCounters, now)
         : null,
     recordHit: (countedLimits = limits) => addHits(1, countedLimits),
     refundHit: () => addHits(-1, limits),

@@ -1,0 +1,104 @@
+import { DomainError, getPhoneNumberDetails } from '@stillwell/domain';
+
+import { runTransaction } from '../../db/client.js';
+import { findUser } from '../account/users.js';
+import {
+  createDailyLimit,
+  createHourlyLimit,
+  createLimitPerIp,
+  createSmsLimitPerDay,
+  createSmsLimitPerIp,
+  lockRateLimits,
+} from './rateLimits.js';
+import { listWrongCodeLimits } from './signInCodes.js';
+
+const MAX_CODES_PER_HOUR = 5;
+const MAX_CODES_PER_DAY = 10;
+// Bounds the requests that send no SMS, as a multiple of the per-IP limit.
+const REQUEST_LIMIT_FACTOR = 10;
+// Without SIGN_UP_COUNTRIES, one country gets the daily limit divided by this.
+const COUNTRY_LIMIT_DIVISOR = 10;
+
+const listSignUpLimits = (config, country) => {
+  const totalLimit = createSmsLimitPerDay(config, 'signUpCode');
+  const countryLimit = createDailyLimit(
+    Math.ceil(config.smsLimitPerDay / COUNTRY_LIMIT_DIVISOR),
+    `signUpCode:${country}`,
+  );
+  return config.signUpCountries ? [totalLimit] : [totalLimit, countryLimit];
+};
+
+/** Consumes the server-wide limits for `phoneE164`, and returns {limits} or {error}. */
+const consumeGlobalLimits = async (tx, config, phoneE164, now) => {
+  const { country } = getPhoneNumberDetails(phoneE164);
+  const isSignUp = !(await findUser(tx, phoneE164));
+  if (isSignUp && config.signUpCountries?.includes(country) === false) {
+    return {
+      error: new DomainError(
+        'phoneCountryUnsupported',
+        `phoneE164 is in ${country}, which SIGN_UP_COUNTRIES does not list`,
+        { field: 'phoneE164' },
+      ),
+    };
+  }
+  const limits = isSignUp
+    ? listSignUpLimits(config, country)
+    : [createSmsLimitPerDay(config, 'userCode')];
+  const { error, recordHit } = await lockRateLimits(tx, config, limits, now);
+  if (error) {
+    return { error };
+  }
+  await recordHit();
+  return { limits };
+};
+
+/**
+ * Counts one code SMS against every limit, or throws. Returns a function that
+ * refunds it. The limits that a single client can exhaust are checked first and
+ * do not depend on whether `phoneE164` has an account.
+ */
+export const consumeCodeLimits = async (
+  { db, clock, config },
+  phoneE164,
+  ipAddress,
+) => {
+  const requestLimit = createLimitPerIp(
+    config.smsLimitPerIpPerHour * REQUEST_LIMIT_FACTOR,
+    'codeRequestPerIp',
+    ipAddress,
+  );
+  const clientLimits = [
+    createHourlyLimit(MAX_CODES_PER_HOUR, 'code', phoneE164),
+    createDailyLimit(MAX_CODES_PER_DAY, 'code', phoneE164),
+    createSmsLimitPerIp(config, 'codePerIp', ipAddress),
+  ];
+  const { error, limits: globalLimits } = await runTransaction(db, async tx => {
+    const now = clock.now();
+    // A code would be useless while wrong codes lock the number out.
+    const counters = await lockRateLimits(
+      tx,
+      config,
+      [requestLimit, ...clientLimits, ...listWrongCodeLimits(phoneE164)],
+      now,
+    );
+    if (counters.error) {
+      throw counters.error;
+    }
+    const result = await consumeGlobalLimits(tx, config, phoneE164, now);
+    await counters.recordHit(
+      result.error ? [requestLimit] : [requestLimit, ...clientLimits],
+    );
+    return result;
+  });
+  if (error) {
+    throw error;
+  }
+  return () =>
+    runTransaction(db, async tx => {
+      // Two steps, to keep the lock order of the transaction above.
+      for (const limits of [clientLimits, globalLimits]) {
+        const counters = await lockRateLimits(tx, config, limits, clock.now());
+        await counters.refundHit();
+      }
+    });
+};
