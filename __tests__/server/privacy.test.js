@@ -48,7 +48,7 @@ const createUserWithActivity = async () => {
     messageBody: MESSAGE_BODY,
   });
   await client.put('/push-token', { deviceToken: PUSH_TOKEN });
-  server.pushGateway.refuseToken(PUSH_TOKEN);
+  server.pushGateway.rejectToken(PUSH_TOKEN);
   server.smsSender.setFailure(CONTACT_PHONES[0], 'rejected');
   await server.advanceTime(12 * HOUR_MS);
   await server.advanceTime(HOUR_MS);
