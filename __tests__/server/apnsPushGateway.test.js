@@ -6,7 +6,7 @@ import { readConfig } from '../../server/src/config/index.js';
 import { startApnsServer } from '../../test/support/apnsServer.js';
 import { respondWith } from '../../test/support/smsGatewayServer.js';
 
-const DEVICE_TOKEN = 'ab'.repeat(32);
+const PUSH_TOKEN = 'ab'.repeat(32);
 const REMINDER = {
   id: 'deadline',
   kind: 'deadline',
@@ -29,7 +29,7 @@ const sendReminder = providerOptions => {
     ca: apns.certificate,
     ...providerOptions,
   });
-  return pushGateway.send(DEVICE_TOKEN, REMINDER);
+  return pushGateway.send(PUSH_TOKEN, REMINDER);
 };
 
 const parseJwtPart = part => JSON.parse(Buffer.from(part, 'base64url'));
@@ -49,7 +49,7 @@ test("a push has the local reminder's id as its collapse id", async () => {
     {
       headers: {
         ':method': 'POST',
-        ':path': `/3/device/${DEVICE_TOKEN}`,
+        ':path': `/3/device/${PUSH_TOKEN}`,
         'apns-topic': 'app.stillwell',
         'apns-push-type': 'alert',
         'apns-collapse-id': 'deadline',
@@ -106,6 +106,28 @@ test('a request that hangs times out', async () => {
   await expect(sendReminder({ requestTimeout: 100 })).rejects.toThrow(
     /timeout/i,
   );
+});
+
+test('a stalled connection is replaced', async () => {
+  apns.respond = response => {
+    if (response.stream.session !== apns.sessions[0]) {
+      response.end();
+    }
+  };
+  await expect(sendReminder({ requestTimeout: 1500 })).rejects.toThrow(
+    /timeout/i,
+  );
+  await pushGateway.send(PUSH_TOKEN, REMINDER);
+  expect(apns.sessions).toHaveLength(2);
+});
+
+test('a rejected token keeps the connection', async () => {
+  apns.respond = respondWith(410, '{"reason":"Unregistered"}');
+  await expect(sendReminder()).rejects.toThrow('Unregistered');
+  await expect(pushGateway.send(PUSH_TOKEN, REMINDER)).rejects.toThrow(
+    'Unregistered',
+  );
+  expect(apns.sessions).toHaveLength(1);
 });
 
 test('a server with an untrusted certificate gets no request', async () => {

@@ -38,6 +38,7 @@ export const startApnsServer = async () => {
       NODE_EXTRA_CA_CERTS: certificatePath,
     },
     requests: [],
+    sessions,
     respond: response => response.end(),
     close: async () => {
       sessions.forEach(session => session.destroy());
