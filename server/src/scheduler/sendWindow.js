@@ -12,7 +12,7 @@ export const isThrottled = result => result.rejectionCause === 'throttling';
 export const createSendWindow = (clock, maxSize) => {
   let size = maxSize;
   let lastThrottledAt = -Infinity;
-  let lastSentAt = -Infinity;
+  let lastUnthrottledAt = -Infinity;
   // The absolute value covers a clock that has stepped back.
   const isRecent = time => Math.abs(clock.now() - time) < RECENT_RESULT_AGE_MS;
   return {
@@ -23,10 +23,11 @@ export const createSendWindow = (clock, maxSize) => {
         lastThrottledAt = clock.now();
       } else {
         size = Math.min(size + 1, maxSize);
-        lastSentAt = clock.now();
+        lastUnthrottledAt = clock.now();
       }
     },
     /** False while every send is throttled, since waiting for them could be endless. */
-    isRateLimited: () => isRecent(lastThrottledAt) && isRecent(lastSentAt),
+    isRateLimited: () =>
+      isRecent(lastThrottledAt) && isRecent(lastUnthrottledAt),
   };
 };

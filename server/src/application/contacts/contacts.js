@@ -18,7 +18,6 @@ import {
 import { consumeRateLimits, createDailyLimit } from '../auth/rateLimits.js';
 import { restartMonitoring } from '../cycle/checkIns.js';
 import { detachDeliveries, redirectDeliveries } from '../sms/contactChanges.js';
-import { cancelUnsentSms } from '../sms/deliveries.js';
 import { queueNotice } from '../sms/notices.js';
 import { assertNumberNotBlocked } from './blockList.js';
 import { hasContacts, listContactRows, listContacts } from './contactList.js';
@@ -132,14 +131,13 @@ export const resendNotice = (context, userId, id, ipAddress) =>
 
 /** Deletes `contact`, and returns true if that stopped monitoring. */
 export const removeContact = async (tx, account, contact) => {
-  const { cycle, now } = account;
+  const { cycle } = account;
   await tx.delete(contacts).where(eq(contacts.id, contact.id));
   await detachDeliveries(tx, account, contact, 'deleted');
   if (cycle.state === null || (await hasContacts(tx, contact.userId))) {
     return false;
   }
-  await saveCycle(tx, account, stopMonitoring(cycle, 'noContacts', now));
-  await cancelUnsentSms(tx, [contact.userId], ['reminder', 'stillAlerted']);
+  await saveCycle(tx, account, stopMonitoring(cycle, 'noContacts'));
   return true;
 };
 

@@ -32,13 +32,10 @@ export const queryHistoryEvents = prepareQuery(db =>
 
 const getRecoveryStatus = (alert, deliveries) => {
   const recovery = deliveries.find(({ id }) => id === alert.recoveryId);
-  const isUnneeded =
-    !recovery ||
-    (alert.status === 'failed' &&
-      !isRecoveryDue(alert) &&
-      recovery.attempts === 0 &&
-      recovery.nextAttemptAt === null);
-  return isUnneeded ? null : recovery.status;
+  const isAlertLost = alert.status === 'failed' && !isRecoveryDue(alert);
+  return !recovery || (isAlertLost && recovery.leaseCount === 0)
+    ? null
+    : recovery.status;
 };
 
 export const listHistory = async ({ db }, userId) => {

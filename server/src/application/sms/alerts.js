@@ -68,7 +68,11 @@ export const closeAlerts = async (tx, account) => {
     and(eq(deliveries.kind, 'alert'), eq(deliveries.isRetryEnabled, true)),
   );
   const rows = openAlerts.flatMap(openAlert => {
-    const alert = stopRetries(openAlert, account.now);
+    // A throttled first attempt must not go out after "all is well" has expired.
+    const alert = stopRetries(
+      { ...openAlert, expiresAt: account.cycle.deadlineAt },
+      account.now,
+    );
     if (!account.settings.recoverySmsEnabled) {
       return [alert];
     }

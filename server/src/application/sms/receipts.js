@@ -1,5 +1,5 @@
 import { DomainError, SMS_KINDS } from '@stillwell/domain';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 import pRetry from 'p-retry';
 
 import { deliveries } from '../../db/schema.js';
@@ -63,26 +63,30 @@ export const handleMessageReceipt = async (context, fields, parameters) => {
  * lookup waits for the sends in flight. If they take too long it throws, and
  * the 503 makes the gateway repeat the receipt.
  */
-const findDeliveryByMessageId = ({ db, clock }, messageId) => {
+const findDeliveryByMessageId = async ({ db, clock }, messageId) => {
+  const receivedAt = clock.now();
+  const hasMessageId = eq(deliveries.messageId, messageId);
   const wasInFlight = and(
     eq(deliveries.isLeased, true),
-    lte(deliveries.lastAttemptAt, clock.now()),
+    lte(deliveries.lastAttemptAt, receivedAt),
+    gt(deliveries.nextAttemptAt, receivedAt),
   );
-  return pRetry(async () => {
+  const findAfterResults = async () => {
     const isResultPending = await hasPendingDelivery(
       db,
       SMS_KINDS,
       wasInFlight,
     );
-    const delivery = await findDelivery(
-      db,
-      eq(deliveries.messageId, messageId),
-    );
+    const delivery = await findDelivery(db, hasMessageId);
     if (!delivery && isResultPending) {
       throw new DomainError('smsUnavailable', 'messageId is not stored yet');
     }
     return delivery;
-  }, LOOKUP_RETRY_OPTIONS);
+  };
+  return (
+    (await findDelivery(db, hasMessageId)) ??
+    pRetry(findAfterResults, LOOKUP_RETRY_OPTIONS)
+  );
 };
 
 /** Applies `fields` from the gateway account's one receipt URL, by message id. */
