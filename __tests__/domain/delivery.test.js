@@ -86,6 +86,27 @@ describe('sending', () => {
     },
   );
 
+  test.each([
+    [0, SECOND_MS],
+    [7 * SECOND_MS, 7 * SECOND_MS],
+    [60 * MINUTE_MS, 5 * MINUTE_MS],
+  ])(
+    'throttling with retryAfterMs %i delays the same attempt by %i ms',
+    (retryAfterMs, delayMs) => {
+      const result = {
+        leaseCount: 1,
+        outcome: 'rejected',
+        rejectionCause: 'throttling',
+        retryAfterMs,
+      };
+      expect(applySendResult(LEASED, result, NOW)).toMatchObject({
+        status: 'queued',
+        attempts: 0,
+        nextAttemptAt: NOW + delayMs,
+      });
+    },
+  );
+
   test('a crashed send is due when its lease expires and uses no attempt', () => {
     expect(LEASED.nextAttemptAt).toBe(NOW + LEASE_DURATION_MS);
     expect(attemptSend(LEASED, 'sent').attempts).toBe(1);

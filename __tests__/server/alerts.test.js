@@ -1,8 +1,18 @@
 import { DAY_MS, formatIsoTime, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
+import { readAccount } from '../../server/src/application/account/accounts.js';
 import { settings } from '../../server/src/db/schema.js';
+import { getUserFormatter } from '../../server/src/lib/formatter.js';
 import { advanceDueCycles } from '../../server/src/scheduler/dueCycles.js';
 import { createPushQueue } from '../../server/src/scheduler/pushQueue.js';
+import {
+  advanceMinutes,
+  ALERT,
+  GRACE_END_MS,
+  listAlertDeliveries,
+  listAttemptMinutes,
+  RECOVERY,
+} from '../../test/support/alertScenario.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,
@@ -12,22 +22,8 @@ import { START_TIME } from '../../test/support/testServer.js';
 
 const server = setUpTestServer();
 const [FIRST_PHONE, SECOND_PHONE] = CONTACT_PHONES;
-const GRACE_END_MS = 13 * HOUR_MS;
-const ALERT =
-  '[Mina] Please knock on my door. (Last check-in: Jan 7, 12:00 PM UTC)';
-const RECOVERY = expect.stringContaining('[Mina] All is well.');
 
 const listTexts = phoneE164 => server.smsSender.listTexts(phoneE164);
-
-const listAlertDeliveries = async client =>
-  (await client.getBody('/events')).find(({ type }) => type === 'alert')
-    .deliveries;
-
-const advanceMinutes = async minuteCount => {
-  for (let index = 0; index < minuteCount; index += 1) {
-    await server.advanceTime(MINUTE_MS);
-  }
-};
 
 const queueAlertsWithoutSending = () => {
   server.clock.advanceBy(GRACE_END_MS);
@@ -94,16 +90,53 @@ describe('alert', () => {
     const client = await createMonitoredUser(server);
     server.smsSender.setFailure(FIRST_PHONE, 'rejected');
     await server.advanceTime(GRACE_END_MS);
-    await advanceMinutes(25);
+    await advanceMinutes(server, 35, 1);
 
-    const attemptMinutes = server.smsSender
-      .listAttempts(FIRST_PHONE)
-      .map(({ at }) => (at - START_TIME - GRACE_END_MS) / MINUTE_MS);
-    expect(attemptMinutes).toEqual([0, 5, 10, 15]);
+    expect(listAttemptMinutes(server, FIRST_PHONE)).toEqual([0, 5, 10, 15]);
     expect(await listAlertDeliveries(client)).toMatchObject([
       { contactName: 'Contact 1', status: 'failed', attempts: 4 },
       { contactName: 'Contact 2', status: 'sent', attempts: 1 },
     ]);
+  });
+
+  test('to the only contact gets no fifth attempt when the number is rejected', async () => {
+    await createMonitoredUser(server, { contactPhones: [FIRST_PHONE] });
+    server.smsSender.setFailure(FIRST_PHONE, 'rejected');
+    await server.advanceTime(GRACE_END_MS);
+    await advanceMinutes(server, 15);
+    await server.advanceTime(3 * HOUR_MS);
+    expect(listAttemptMinutes(server, FIRST_PHONE)).toEqual([0, 5, 10, 15]);
+  });
+
+  describe("when the user's formatter", () => {
+    const mockTimeFormat = async formatZonedTime => {
+      const client = await createMonitoredUser(server, {
+        timezone: 'Asia/Seoul',
+      });
+      const { user } = await readAccount(server.context, client.user.id);
+      jest
+        .spyOn(getUserFormatter(user), 'formatZonedTime')
+        .mockImplementation(formatZonedTime);
+    };
+
+    test('throws is sent in English and UTC, and the error is logged', async () => {
+      await mockTimeFormat(() => {
+        throw new RangeError('Invalid time value');
+      });
+      await server.advanceTime(GRACE_END_MS);
+      expect(listTexts(FIRST_PHONE)).toEqual([ALERT]);
+      expect(server.logLines).toContainEqual(
+        expect.stringContaining('Formatting an alert failed'),
+      );
+    });
+
+    test('overflows the text column is truncated', async () => {
+      await mockTimeFormat(() => '🏠'.repeat(2000));
+      await server.advanceTime(GRACE_END_MS);
+      expect(listTexts(FIRST_PHONE)).toEqual([
+        `[Mina] Please knock on my door. (Last check-in: ${'🏠'.repeat(952)}`,
+      ]);
+    });
   });
 
   test('is not sent to a contact deleted while it was queued', async () => {
@@ -190,7 +223,7 @@ describe('"all is well"', () => {
       await server.advanceTime(GRACE_END_MS);
       server.smsSender.setFailure(FIRST_PHONE, null);
       await client.checkIn();
-      await advanceMinutes(6);
+      await advanceMinutes(server, 6, 1);
 
       expect(listTexts(FIRST_PHONE)).toEqual(expectedTexts);
       expect(listTexts(SECOND_PHONE)).toEqual([ALERT, RECOVERY]);
@@ -227,7 +260,7 @@ describe('"all is well"', () => {
     );
   });
 
-  test('is not sent for an old tap from a phone whose clock is ahead', async () => {
+  test('is not sent for an old check-in from a phone whose clock is ahead', async () => {
     const client = await createMonitoredUser(server);
     await server.advanceTime(30 * HOUR_MS);
     const now = server.clock.now();

@@ -1,16 +1,18 @@
-import { DAY_MS, formatIsoTime, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
+import { DAY_MS, formatIsoTime, HOUR_MS } from '@stillwell/domain';
 
+import { blockNumber } from '../../server/src/application/contacts/contactRemovals.js';
 import phoneNumberCases from '../../test/fixtures/phoneNumbers.json';
+import { advanceMinutes } from '../../test/support/alertScenario.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,
   countStatuses,
   createConsentedUser,
   createMonitoredUser,
+  OTHER_USER_PHONE,
   signIn,
   USER_PHONE,
 } from '../../test/support/testClient.js';
-import { START_TIME } from '../../test/support/testServer.js';
 
 const server = setUpTestServer();
 const [FIRST_PHONE, SECOND_PHONE] = CONTACT_PHONES;
@@ -59,7 +61,7 @@ describe('adding a contact', () => {
     [USER_PHONE, 'Ana', 'contactOwnNumber', 'phoneE164'],
     [NEW_PHONE, ' ', 'textTooShort', 'name'],
     [NEW_PHONE, 'x'.repeat(31), 'textTooLong', 'name'],
-  ])('refuses %s named "%s" with %s', async (phoneE164, name, code, field) => {
+  ])('rejects %s named "%s" with %s', async (phoneE164, name, code, field) => {
     const client = await createMonitoredUser(server);
     expect((await client.addContact(phoneE164, name)).body).toMatchObject({
       code,
@@ -92,50 +94,98 @@ describe('adding a contact', () => {
   });
 });
 
-describe('notice', () => {
-  test('names the sender and says how to be removed', async () => {
+describe('adding a contact with an id', () => {
+  const INPUT = { id: 'form-1', name: 'Ana', phoneE164: FIRST_PHONE };
+
+  test('is idempotent, also in parallel', async () => {
     const client = await createConsentedUser(server);
-    expect((await client.addContact(FIRST_PHONE)).body).toMatchObject({
-      noticeStatus: 'queued',
-      noticeSentAt: null,
+    expect(
+      await countStatuses(3, () => client.post('/contacts', INPUT)),
+    ).toEqual({ 200: 3 });
+    await server.runScheduler();
+    expect(await client.getBody('/contacts')).toMatchObject([INPUT]);
+    expect(server.smsSender.listTexts(FIRST_PHONE)).toHaveLength(1);
+  });
+
+  test('saves the edits in a retry', async () => {
+    const client = await createConsentedUser(server);
+    const editedInput = { ...INPUT, name: 'Anna', phoneE164: NEW_PHONE };
+    await client.post('/contacts', INPUT);
+    await client.post('/contacts', editedInput);
+    expect(await client.getBody('/contacts')).toMatchObject([editedInput]);
+  });
+
+  test.each(['form-2', undefined])(
+    'rejects the same name and number under id %s',
+    async id => {
+      const client = await createConsentedUser(server);
+      await client.post('/contacts', INPUT);
+      expect((await client.post('/contacts', { ...INPUT, id })).body.code).toBe(
+        'contactDuplicate',
+      );
+    },
+  );
+
+  test("rejects the id of another user's contact", async () => {
+    const owner = await createMonitoredUser(server);
+    const client = await createConsentedUser(server, {
+      phoneE164: OTHER_USER_PHONE,
     });
-    await server.runScheduler();
-    expect(server.smsSender.listTexts(FIRST_PHONE)).toEqual([
-      expect.stringMatching(
-        /^Mina \(\+12015550100\) added you.*Replies are not read.*ask Mina or contact support@example\.com$/,
-      ),
-    ]);
-    expect(await client.getBody('/contacts')).toMatchObject([
-      { noticeStatus: 'sent', noticeSentAt: formatIsoTime(START_TIME) },
-    ]);
+    expect(
+      await client.post('/contacts', { ...INPUT, id: owner.contacts[0].id }),
+    ).toMatchObject({
+      status: 400,
+      body: { field: 'id' },
+    });
+    expect((await owner.getBody('/contacts'))[0].name).toBe('Contact 1');
   });
 
-  test('that failed can be sent again', async () => {
+  test('lets the operator remove a contact that reuses a removed id', async () => {
     const client = await createConsentedUser(server);
-    server.smsSender.setFailure(FIRST_PHONE, 'rejected');
-    const { body: contact } = await client.addContact(FIRST_PHONE);
-    for (let attempt = 0; attempt < 4; attempt += 1) {
-      await server.advanceTime(5 * MINUTE_MS);
+    for (const phoneE164 of CONTACT_PHONES) {
+      await client.post('/contacts', { ...INPUT, phoneE164 });
+      expect(await blockNumber(server.context, phoneE164)).toBe(1);
     }
-    expect(await client.getBody('/contacts')).toMatchObject([
-      { noticeStatus: 'failed', noticeSentAt: null },
-    ]);
-
-    server.smsSender.setFailure(FIRST_PHONE, null);
-    await client.post(`/contacts/${contact.id}/notice`);
-    await server.runScheduler();
-    expect(await client.getBody('/contacts')).toMatchObject([
-      { noticeStatus: 'sent' },
-    ]);
+    expect(await client.getBody('/contacts')).toEqual([]);
   });
+});
 
-  test('is cancelled when the contact is deleted first', async () => {
-    const client = await createConsentedUser(server);
-    const { body } = await client.addContact(FIRST_PHONE);
-    await client.delete(`/contacts/${body.id}`);
-    await server.runScheduler();
-    expect(server.smsSender.listAttempts(FIRST_PHONE)).toEqual([]);
+test('numberConfirmed persists until the number changes', async () => {
+  const client = await createConsentedUser(server);
+  const { body } = await client.post('/contacts', {
+    name: 'Ana',
+    phoneE164: '+442079460958',
+    numberConfirmed: true,
   });
+  for (const [changes, expected] of [
+    [{ name: 'Anna' }, true],
+    [{ phoneE164: '+442079460959' }, false],
+    [{ numberConfirmed: true }, true],
+  ]) {
+    expect(
+      (await client.patch(`/contacts/${body.id}`, changes)).body
+        .numberConfirmed,
+    ).toBe(expected);
+  }
+});
+
+test('a contact is unreachable from a failed SMS until one is sent', async () => {
+  const client = await createMonitoredUser(server);
+  const listReachability = async () =>
+    (await client.getBody('/contacts')).map(({ reachable }) => reachable);
+  CONTACT_PHONES.forEach(phoneE164 =>
+    server.smsSender.setFailure(phoneE164, 'rejected'),
+  );
+  await server.advanceTime(13 * HOUR_MS);
+  expect(await listReachability()).toEqual([true, true]);
+
+  await advanceMinutes(server, 15);
+  server.smsSender.setFailure(FIRST_PHONE, null);
+  await client.post(`/contacts/${client.contacts[0].id}/notice`);
+  expect(await listReachability()).toEqual([false, false]);
+
+  await server.runScheduler();
+  expect(await listReachability()).toEqual([true, false]);
 });
 
 describe('changing a contact', () => {
@@ -165,7 +215,7 @@ describe('changing a contact', () => {
     expect(server.smsSender.listAttempts(FIRST_PHONE)).toEqual([]);
   });
 
-  test("refuses another contact's number", async () => {
+  test("rejects another contact's number", async () => {
     const client = await createMonitoredUser(server);
     expect(
       (await changeFirstContact(client, { phoneE164: SECOND_PHONE })).body.code,

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@stillwell/domain';
-import { eq, getTableName } from 'drizzle-orm';
+import { and, eq, getTableName } from 'drizzle-orm';
 import { Connection } from 'mysql2';
 
 import { prepareRequest, ROUTES } from '../../bench/endpoints.js';
@@ -14,8 +14,10 @@ import {
 import { blockNumber } from '../../server/src/application/contacts/contactRemovals.js';
 import {
   buildDelivery,
+  rescheduleFutureDeliveries,
   saveDeliveries,
 } from '../../server/src/application/sms/deliveries.js';
+import { isGatewayFailing } from '../../server/src/application/sms/outboxHealth.js';
 import * as tables from '../../server/src/db/schema.js';
 import { ACCOUNT_RECEIPT_ENVIRONMENT } from '../../test/support/smsGatewayServer.js';
 import { createTestClient, signIn } from '../../test/support/testClient.js';
@@ -183,6 +185,39 @@ describe('no table is scanned by', () => {
     expect(
       server.smsSender.listTexts(getSeededContact(userIndex, 0).phoneE164),
     ).toHaveLength(2);
+    expect(scans).toEqual([]);
+  });
+
+  test('a gateway outage, with a corrected number and a delayed notice', async () => {
+    const userIndex = unusedUserIndexes.pop();
+    const client = createTestClient(server, getSeededUser(userIndex).token);
+    const { id } = getSeededContact(userIndex, 0);
+    await backdateCheckIns(server.db, [userIndex], () => START_TIME - DAY_MS);
+    server.smsSender.setGatewayFailure('rejected');
+    const scans = await listScans(async () => {
+      await server.runScheduler();
+      await client.patch(`/contacts/${id}`, { phoneE164: '+12015550150' });
+      await server.db
+        .update(tables.deliveries)
+        .set({
+          attempts: 3,
+          createdAt: START_TIME - 1,
+          nextAttemptAt: START_TIME,
+        })
+        .where(
+          and(
+            eq(tables.deliveries.userId, getSeededUser(userIndex).id),
+            eq(tables.deliveries.contactId, id),
+          ),
+        );
+      await server.runScheduler();
+      await isGatewayFailing(server.db, START_TIME);
+      await rescheduleFutureDeliveries(server.db, START_TIME);
+      await client.get(
+        `/sms/receipts/${server.config.smsGateway.receiptSecret}?status=failed&messageId=unknown`,
+      );
+    });
+    server.smsSender.setGatewayFailure(null);
     expect(scans).toEqual([]);
   });
 

@@ -1,14 +1,20 @@
-import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
+import { MINUTE_MS } from '@stillwell/domain';
 
+import { buildReceiptUrl } from '../../server/src/application/sms/receiptUrls.js';
+import { computeKeyedHash } from '../../server/src/lib/hashing.js';
+import {
+  GRACE_END_MS,
+  listAlertDeliveries,
+} from '../../test/support/alertScenario.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
+import { ACCOUNT_RECEIPT_ENVIRONMENT } from '../../test/support/smsGatewayServer.js';
 import {
   CONTACT_PHONES,
   createMonitoredUser,
 } from '../../test/support/testClient.js';
 
-const server = setUpTestServer();
+const server = setUpTestServer(ACCOUNT_RECEIPT_ENVIRONMENT);
 const [PHONE, SECOND_PHONE] = CONTACT_PHONES;
-const GRACE_END_MS = 13 * HOUR_MS;
 const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 let client;
 
@@ -17,9 +23,7 @@ const listAttempts = () => server.smsSender.listAttempts();
 const sendReceipt = (status, { receiptUrl } = listAttempts().at(-1)) =>
   fetch(`${receiptUrl}?status=${status}`);
 
-const getAlertDelivery = async () =>
-  (await client.getBody('/events')).find(({ type }) => type === 'alert')
-    .deliveries[0];
+const getAlertDelivery = async () => (await listAlertDeliveries(client))[0];
 
 beforeEach(async () => {
   client = await createMonitoredUser(server, { contactPhones: [PHONE] });
@@ -54,6 +58,7 @@ test.each([
 
 test.each([
   ['signature', url => `${url}x`],
+  ['signature length', url => url.slice(0, -1)],
   ['send number', url => url.replace('/1/', '/2/')],
   ['delivery id', url => url.replace('/receipts/', '/receipts/0')],
 ])('a receipt with a changed %s is rejected', async (_, changeUrl) => {
@@ -165,4 +170,91 @@ test('a notice that was not delivered no longer shows as sent', async () => {
 test('a receipt for a sign-in code is accepted', async () => {
   await client.post('/auth/code', { phoneE164: SECOND_PHONE });
   expect((await sendReceipt('delivered')).status).toBe(200);
+});
+
+test('a receipt URL with the plain UUID and the whole signature is accepted', async () => {
+  await server.advanceTime(GRACE_END_MS);
+  const { id } = await getAlertDelivery();
+  const signature = computeKeyedHash(server.config, 'receipt', id, 1);
+  await sendReceipt('failed', {
+    receiptUrl: `${server.url}/sms/receipts/${id}/1/${signature}`,
+  });
+  expect((await getAlertDelivery()).status).toBe('queued');
+});
+
+test('a receipt URL has 100 characters for a PUBLIC_URL of 40 and 72 hours of throttling', () => {
+  const config = { ...server.config, publicUrl: 'x'.repeat(40) };
+  const delivery = { id: client.user.id, leaseCount: 72 * 3600 };
+  expect(buildReceiptUrl(config, delivery)).toHaveLength(100);
+});
+
+test.each([
+  ['application/json', `{"state":"failed","to":"${PHONE}"}`, 'STATUS_FIELD'],
+  ['application/json', `{"to":${PHONE}`, 'INVALID_JSON'],
+  ['text/xml', `<to>${PHONE}</to>`, 'INVALID_MEDIA_TYPE'],
+])(
+  'the unreadable %s receipt %s is logged without its content',
+  async (contentType, body, reason) => {
+    await server.advanceTime(GRACE_END_MS);
+    server.logLines.length = 0;
+    await fetch(listAttempts()[0].receiptUrl, {
+      method: 'POST',
+      headers: { 'content-type': contentType },
+      body,
+    });
+    expect(server.logLines.map(line => JSON.parse(line))).toMatchObject([
+      { msg: 'Receipt is unreadable', reason: expect.stringContaining(reason) },
+    ]);
+    expect(server.logLines[0]).not.toContain(PHONE.slice(2));
+  },
+);
+
+describe("the account's receipt URL", () => {
+  const sendAccountReceipt = (
+    query,
+    secret = ACCOUNT_RECEIPT_ENVIRONMENT.SMS_GATEWAY_RECEIPT_SECRET,
+  ) => fetch(`${server.url}/sms/receipts/${secret}?status=failed&${query}`);
+
+  /** Runs `callback` while the next SMS, whose id is `next`, awaits its response. */
+  const interceptNextSend = callback =>
+    jest.spyOn(server.smsSender, 'send').mockImplementationOnce(async () => {
+      await callback();
+      return { outcome: 'sent', messageId: 'next' };
+    });
+
+  test.each([
+    ['a wrong secret', 403, 'messageId=fake-1', 'x'.repeat(36)],
+    ['an unknown id', 200, 'messageId=other', undefined],
+    ['no id', 200, '', undefined],
+  ])(
+    'answers %s with %i and changes nothing',
+    async (_, status, query, secret) => {
+      await server.advanceTime(GRACE_END_MS);
+      expect((await sendAccountReceipt(query, secret)).status).toBe(status);
+      expect((await getAlertDelivery()).status).toBe('sent');
+    },
+  );
+
+  test('makes the gateway repeat a receipt that is ahead of its response', async () => {
+    let firstResponse;
+    interceptNextSend(async () => {
+      firstResponse = await sendAccountReceipt('messageId=next');
+    });
+    await server.advanceTime(GRACE_END_MS);
+    expect(firstResponse.status).toBe(503);
+    await sendAccountReceipt('messageId=next');
+    expect((await getAlertDelivery()).status).toBe('queued');
+  });
+
+  test('does not apply a repeated receipt to the next send', async () => {
+    await server.advanceTime(GRACE_END_MS);
+    const query = `messageId=${listAttempts()[0].messageId}`;
+    await sendAccountReceipt(query);
+    interceptNextSend(() => sendAccountReceipt(query));
+    await server.advanceTime(RETRY_INTERVAL_MS);
+    expect(await getAlertDelivery()).toMatchObject({
+      status: 'sent',
+      attempts: 2,
+    });
+  });
 });

@@ -38,3 +38,18 @@ test('the test SMS is retried like an alert, and its status can be read', async 
     messageId: 'fake-2',
   });
 });
+
+test('the segments of an accepted SMS are counted, and those of a rejected one are not', async () => {
+  const client = await createMonitoredUser(server, {
+    messageBody: '문'.repeat(100),
+  });
+  server.metrics.smsSegments.reset();
+  server.smsSender.setFailure(USER_PHONE, 'rejected');
+  await client.post('/sms/test');
+  await server.runScheduler();
+  server.smsSender.setFailure(USER_PHONE, null);
+  await server.advanceTime(5 * MINUTE_MS);
+  expect((await server.metrics.smsSegments.get()).values).toEqual([
+    { labels: { kind: 'test' }, value: 3 },
+  ]);
+});

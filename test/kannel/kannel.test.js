@@ -41,6 +41,7 @@ afterEach(() => kannel.close());
 
 test.each([
   ['English', 'Call_me@home & say "hi" + 100% {to}?', 2],
+  ['German', 'Tür_öffnen,Schlüssel_außen.', 2],
   ['Korean', '문을두드려주세요.', 4],
   ['emoji', '🏠👵🚪', 8],
 ])(
