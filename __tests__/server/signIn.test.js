@@ -124,6 +124,12 @@ describe('of several codes', () => {
     return codes;
   };
 
+  const requestFailingCode = async outcome => {
+    server.smsSender.setFailure(USER_PHONE, outcome);
+    await anonymousClient.post('/auth/code', { phoneE164: USER_PHONE });
+    return server.smsSender.listAttempts().at(-1).text;
+  };
+
   test.each([
     [0, 400],
     [1, 200],
@@ -156,15 +162,14 @@ describe('of several codes', () => {
 
   test('those that the gateway rejected are invalid and replace none', async () => {
     const [firstCode] = await requestCodes(2);
-    server.smsSender.setFailure(USER_PHONE, 'rejected');
-    const [, rejectedCode] = await requestCodes(2);
-    expect((await verifyCode(rejectedCode)).status).toBe(400);
+    const rejectedCode = await requestFailingCode('rejected');
+    expect((await verifyCode(rejectedCode)).body.code).toBe('codeIncorrect');
     expect((await verifyCode(firstCode)).status).toBe(200);
   });
 
   test('one with an unknown send outcome is valid', async () => {
-    server.smsSender.setFailure(USER_PHONE, 'unknown');
-    expect((await verifyCode(await requestCode(server))).status).toBe(200);
+    const code = await requestFailingCode('unknown');
+    expect((await verifyCode(code)).status).toBe(200);
   });
 });
 

@@ -52,7 +52,7 @@ export const createTestClient = (server, token, extraHeaders) => {
 
 export const requestCode = async (server, phoneE164 = USER_PHONE) => {
   await createTestClient(server).post('/auth/code', { phoneE164 });
-  return parseSignInCode(server.smsSender.listAttempts(phoneE164).at(-1).text);
+  return parseSignInCode(server.smsSender.listTexts(phoneE164).at(-1));
 };
 
 export const getWrongCode = code => (code === '000000' ? '000001' : '000000');
