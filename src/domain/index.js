@@ -4,6 +4,7 @@ export * from './contacts.js';
 export * from './cycle.js';
 export * from './cycleResource.js';
 export * from './delivery.js';
+export * from './deliveryTransitions.js';
 export * from './errors.js';
 export * from './heartbeat.js';
 export * from './localTime.js';
