@@ -14,7 +14,7 @@ test.each([0, 4])('allows a new number beside %i contacts', contactCount => {
   ).not.toThrow();
 });
 
-test('refuses a sixth contact', () => {
+test('rejects a sixth contact', () => {
   expect(() => assertContactAllowed(NEW_PHONE, CONTACTS, OWN_PHONE)).toThrow(
     matchError('contactLimitReached'),
   );
@@ -23,7 +23,7 @@ test('refuses a sixth contact', () => {
 test.each([
   ["the user's own number", OWN_PHONE, 'contactOwnNumber'],
   ['a duplicate number', CONTACTS[1].phoneE164, 'contactDuplicate'],
-])('refuses %s', (_, phoneE164, code) => {
+])('rejects %s', (_, phoneE164, code) => {
   expect(() =>
     assertContactAllowed(phoneE164, CONTACTS.slice(0, 2), OWN_PHONE),
   ).toThrow(matchError(code, 'phoneE164'));

@@ -5,7 +5,7 @@ export const MAX_CONTACT_COUNT = 5;
 /** What happened to a contact after an SMS to it was queued. */
 export const CONTACT_CHANGES = ['deleted', 'numberChanged'];
 
-/** Throws unless `phoneE164` may join a list that holds `otherContacts`. */
+/** Throws unless `phoneE164` can be added to the list `otherContacts`. */
 export const assertContactAllowed = (
   phoneE164,
   otherContacts,

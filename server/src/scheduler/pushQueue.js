@@ -12,7 +12,7 @@ const MAX_QUEUED_PUSHES = 100_000;
 // The next reminder can follow 30 minutes after this one.
 const MAX_PUSH_DELAY_MS = 15 * MINUTE_MS;
 
-/** Sends reminders beside the scheduler, so that a hanging push delays no alert. */
+/** Sends pushes outside the scheduler's passes, so a stalled one delays no alert. */
 export const createPushQueue = ({
   db,
   clock,

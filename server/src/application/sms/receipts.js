@@ -7,8 +7,6 @@ import { hasPendingDelivery } from './deliveries.js';
 import { recordReceipt } from './outbox.js';
 import { decodeDeliveryId } from './receiptUrls.js';
 
-export { buildReceiptUrl } from './receiptUrls.js';
-
 // Excludes the number, code or text that a misconfigured field would hold.
 const LOGGABLE_STATUS = /^(-?\d{1,3}|[a-z_:.-]{1,32})$/;
 
