@@ -11,10 +11,10 @@ import {
 import { registerSyncTask } from './src/adapters/backgroundSync.js';
 import { createAdapters } from './src/adapters/index.js';
 import App from './src/App.js';
-import { selectPendingOperations } from './src/application/store/selectors.js';
+import { selectPendingOperations } from './src/application/store/selectors/cycle.js';
 import { createAppStore } from './src/application/store/store.js';
 import { startApp } from './src/application/sync/lifecycle.js';
-import { synchronize } from './src/application/sync/sync.js';
+import { synchronize } from './src/application/sync/syncAccount.js';
 
 const adapters = createAdapters();
 const store = createAppStore(adapters);

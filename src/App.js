@@ -7,8 +7,8 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import OfflineBanner from './components/layout/OfflineBanner.js';
-import Toast from './components/layout/Toast.js';
+import OfflineBanner from './components/feedback/OfflineBanner.js';
+import Toast from './components/feedback/Toast.js';
 import { AdaptersContext } from './hooks/useAdapters.js';
 import Navigator from './screens/Navigator.js';
 import { colors } from './theme.js';

@@ -10,8 +10,8 @@ import {
   selectDisplayedCycle,
   selectPendingOperations,
   selectPhase,
-} from '../../src/application/store/selectors.js';
-import { synchronize } from '../../src/application/sync/sync.js';
+} from '../../src/application/store/selectors/cycle.js';
+import { synchronize } from '../../src/application/sync/syncAccount.js';
 import {
   createSignedInPhone,
   createTestPhone,

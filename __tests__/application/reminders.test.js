@@ -3,8 +3,8 @@ import { DAY_MS, HOUR_MS } from '@stillwell/domain';
 import { FAKE_DEVICE_TOKEN } from '../../dev/fakes/PushGateway/device.js';
 import { pauseMonitoring } from '../../src/application/commands/mutations.js';
 import { recordTap } from '../../src/application/commands/operations.js';
-import { selectConfirmedCycle } from '../../src/application/store/selectors.js';
-import { synchronize } from '../../src/application/sync/sync.js';
+import { selectConfirmedCycle } from '../../src/application/store/selectors/cycle.js';
+import { synchronize } from '../../src/application/sync/syncAccount.js';
 import {
   createSignedInPhone,
   NETWORK_FAULTS,

@@ -12,9 +12,9 @@ import {
   selectDisplayedCycle,
   selectPendingOperations,
   selectPhase,
-} from '../../src/application/store/selectors.js';
-import { setCycle } from '../../src/application/store/storedSlice.js';
-import { synchronize } from '../../src/application/sync/sync.js';
+} from '../../src/application/store/selectors/cycle.js';
+import { setCycle } from '../../src/application/store/slices/account.js';
+import { synchronize } from '../../src/application/sync/syncAccount.js';
 import {
   createSignedInPhone,
   NETWORK_FAULTS,

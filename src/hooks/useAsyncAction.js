@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { describeError, isRetryable } from '../i18n/messages/errors.js';
+import { describeError, isRetryable } from '../i18n/messages/errors/index.js';
 import { useCommands } from './useCommands.js';
 
 /**

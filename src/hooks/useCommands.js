@@ -6,8 +6,11 @@ import * as account from '../application/commands/account.js';
 import * as devicePreferences from '../application/commands/devicePreferences.js';
 import * as changes from '../application/commands/mutations.js';
 import { recordTap } from '../application/commands/operations.js';
-import { setToast } from '../application/store/runtimeSlice.js';
-import { synchronize, synchronizeOrThrow } from '../application/sync/sync.js';
+import { setToast } from '../application/store/slices/runtime.js';
+import {
+  synchronize,
+  synchronizeOrThrow,
+} from '../application/sync/syncAccount.js';
 
 const COMMANDS = {
   ...account,

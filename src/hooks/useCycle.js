@@ -6,7 +6,7 @@ import {
 } from '@stillwell/domain';
 import { useSelector } from 'react-redux';
 
-import { selectDisplayedCycle } from '../application/store/selectors.js';
+import { selectDisplayedCycle } from '../application/store/selectors/cycle.js';
 import {
   deviceFormatter,
   getDeviceUtcOffsetMin,

@@ -1,4 +1,4 @@
-import { describeError } from '../i18n/messages/errors.js';
+import { describeError } from '../i18n/messages/errors/index.js';
 import { useAsyncAction } from './useAsyncAction.js';
 
 /** Validates `form` and submits it; an error that names a field stands beside it. */

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@stillwell/domain';
 import { useEffect, useReducer } from 'react';
 import { useSelector } from 'react-redux';
 
-import { selectClockOffset } from '../application/store/selectors.js';
+import { selectClockOffset } from '../application/store/selectors/cycle.js';
 import { useAdapters } from './useAdapters.js';
 
 const getNextMinute = now => now - (now % MINUTE_MS) + MINUTE_MS;

@@ -8,7 +8,7 @@ import {
 } from '../i18n/messages/protectionChecks.js';
 import { useCommands } from './useCommands.js';
 import { useCycle } from './useCycle.js';
-import { useContactRemovalsQuery, useContactsQuery } from './useQueries.js';
+import { useContactRemovalsQuery, useContactsQuery } from './useResource.js';
 import { useReminderStatus, useSyncStatus } from './useStoreState.js';
 
 /** Returns the checks that answer "Would it work right now?", by subject. */

@@ -6,7 +6,7 @@ import {
   selectSettings,
   selectSyncStatus,
   selectUser,
-} from '../application/store/selectors.js';
+} from '../application/store/selectors/cycle.js';
 
 export const usePhase = () => useSelector(selectPhase);
 export const useUser = () => useSelector(selectUser);

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import Warning from '../components/cycle/Warning.js';
+import Warning from '../components/feedback/Warning.js';
 import ActionButton from '../components/forms/ActionButton.js';
 import FieldError from '../components/forms/FieldError.js';
 import SubmitButton from '../components/forms/SubmitButton.js';
@@ -11,11 +11,11 @@ import Screen from '../components/layout/Screen.js';
 import AppText from '../components/ui/AppText.js';
 import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
-import QueryStatus from '../components/ui/QueryStatus.js';
+import QueryStatus from '../components/feedback/QueryStatus.js';
 import { useCommands } from '../hooks/useCommands.js';
 import { useCycle } from '../hooks/useCycle.js';
 import { useFormSubmit } from '../hooks/useFormSubmit.js';
-import { useConsentQuery } from '../hooks/useQueries.js';
+import { useConsentQuery } from '../hooks/useResource.js';
 import DeletionDialog from './settings/DeletionDialog.js';
 
 const Agreement = ({ control, name, label }) => {

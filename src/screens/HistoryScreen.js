@@ -3,9 +3,9 @@ import ListScreen from '../components/layout/ListScreen.js';
 import AppText from '../components/ui/AppText.js';
 import Card from '../components/ui/Card.js';
 import IconRow from '../components/ui/IconRow.js';
-import QueryStatus from '../components/ui/QueryStatus.js';
+import QueryStatus from '../components/feedback/QueryStatus.js';
 import { useNow } from '../hooks/useNow.js';
-import { useEventsQuery } from '../hooks/useQueries.js';
+import { useEventsQuery } from '../hooks/useResource.js';
 import { formatTime } from '../i18n/messages/times.js';
 
 const EVENT_APPEARANCES = {

@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 
-import Warning from '../components/cycle/Warning.js';
+import Warning from '../components/feedback/Warning.js';
 import Screen from '../components/layout/Screen.js';
 import AppText from '../components/ui/AppText.js';
 import Card from '../components/ui/Card.js';
 import IconRow from '../components/ui/IconRow.js';
-import QueryStatus from '../components/ui/QueryStatus.js';
+import QueryStatus from '../components/feedback/QueryStatus.js';
 import { useCommands } from '../hooks/useCommands.js';
 import { useProtectionChecks } from '../hooks/useProtectionChecks.js';
-import { useContactsQuery } from '../hooks/useQueries.js';
+import { useContactsQuery } from '../hooks/useResource.js';
 
 const describeVerdict = (problemCount, isVerified) => {
   if (problemCount > 0) {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import Warning from '../components/cycle/Warning.js';
+import Warning from '../components/feedback/Warning.js';
 import Logo from '../components/ui/Logo.js';
 import Page from '../components/ui/Page.js';
 import Spinner from '../components/ui/Spinner.js';

@@ -3,7 +3,7 @@ import { createDeviceState } from '../../dev/fakes/deviceState.js';
 import { signIn } from '../../src/application/commands/account.js';
 import { createAppStore } from '../../src/application/store/store.js';
 import { startApp } from '../../src/application/sync/lifecycle.js';
-import { cancelSyncRetry } from '../../src/application/sync/sync.js';
+import { cancelSyncRetry } from '../../src/application/sync/syncAccount.js';
 import { requestCode, USER_PHONE } from '../support/testClient.js';
 
 /** Stand-ins for fetch, one for each way a connection fails. */

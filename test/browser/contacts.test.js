@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { describePhoneNumber } from '@stillwell/domain';
 
 import { SET_UP_USER_PHONE } from '../../dev/testLogins.js';
-import { describeError } from '../../src/i18n/messages/errors.js';
+import { describeError } from '../../src/i18n/messages/errors/index.js';
 import { expect, test } from './support/fixtures.js';
 
 const PHONE_CASES = JSON.parse(

@@ -1,10 +1,13 @@
 import { getDeviceTimeZone } from '../../i18n/deviceLocale.js';
 import { sendRequest } from '../store/requests.js';
-import { selectPendingOperations, selectUser } from '../store/selectors.js';
-import { removeOperations } from '../store/storedSlice.js';
+import {
+  selectPendingOperations,
+  selectUser,
+} from '../store/selectors/cycle.js';
+import { removeOperations } from '../store/slices/account.js';
 import { resetLocalAccount, signOutLocally } from '../sync/localAccount.js';
 import { applyChange } from '../sync/runMutation.js';
-import { synchronize, synchronizeOrThrow } from '../sync/sync.js';
+import { synchronize, synchronizeOrThrow } from '../sync/syncAccount.js';
 
 export const requestSignInCode =
   phoneE164 =>

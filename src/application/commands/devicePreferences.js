@@ -1,5 +1,5 @@
 import { saveState } from '../store/persistence.js';
-import { setWidgetTheme } from '../store/storedSlice.js';
+import { setWidgetTheme } from '../store/slices/account.js';
 import { publishState } from '../sync/publish.js';
 
 export const saveWidgetTheme = theme => async dispatch => {

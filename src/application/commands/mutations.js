@@ -2,7 +2,7 @@
 import { normalizeText, parsePhoneInput } from '@stillwell/domain';
 
 import { requestCycle, sendRequest } from '../store/requests.js';
-import { setSettings } from '../store/storedSlice.js';
+import { setSettings } from '../store/slices/account.js';
 import { applyChange } from '../sync/runMutation.js';
 
 const sendChange = (method, path, body) =>

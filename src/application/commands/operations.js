@@ -7,7 +7,7 @@ import {
   summarizeUnsentStatus,
 } from '../../i18n/messages/operations.js';
 import { loadState, saveState } from '../store/persistence.js';
-import { setToast, updateRuntime } from '../store/runtimeSlice.js';
+import { setToast, updateRuntime } from '../store/slices/runtime.js';
 import {
   selectClockOffset,
   selectConfirmedCycle,
@@ -15,10 +15,10 @@ import {
   selectIsAppActive,
   selectPendingOperations,
   selectUser,
-} from '../store/selectors.js';
-import { addOperation } from '../store/storedSlice.js';
+} from '../store/selectors/cycle.js';
+import { addOperation } from '../store/slices/account.js';
 import { reportError } from '../sync/errorReporting.js';
-import { synchronize } from '../sync/sync.js';
+import { synchronize } from '../sync/syncAccount.js';
 
 const CONFIRMATIONS = {
   checkIn: 'Checked in. Thank you.',

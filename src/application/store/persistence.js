@@ -1,5 +1,5 @@
-import { setToast, updateRuntime } from './runtimeSlice.js';
-import { restoreState } from './storedSlice.js';
+import { setToast, updateRuntime } from './slices/runtime.js';
+import { restoreState } from './slices/account.js';
 
 const STORAGE_KEY = 'state';
 const FORMAT_VERSION = 1;

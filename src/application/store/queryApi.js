@@ -2,7 +2,7 @@ import { createApi } from '@reduxjs/toolkit/query/react';
 
 import { saveState } from './persistence.js';
 import { sendRequest } from './requests.js';
-import { setResource } from './storedSlice.js';
+import { setResource } from './slices/account.js';
 
 const ACCOUNT_TAGS = ['account'];
 const STORED_PATHS = ['/contacts', '/contact-removals'];

@@ -1,7 +1,7 @@
 import { DomainError } from '@stillwell/domain';
 
-import { selectUser } from './selectors.js';
-import { setCycle, updateClockOffset } from './storedSlice.js';
+import { selectUser } from './selectors/cycle.js';
+import { setCycle, updateClockOffset } from './slices/account.js';
 
 /** Sends `request` with the sign-in token, and resolves to the response body. */
 export const sendRequest =

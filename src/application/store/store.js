@@ -2,8 +2,8 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { createCoalescingQueue } from './coalescingQueue.js';
 import { queryApi } from './queryApi.js';
-import { runtimeSlice, setToast } from './runtimeSlice.js';
-import { storedSlice } from './storedSlice.js';
+import { runtimeSlice, setToast } from './slices/runtime.js';
+import { storedSlice } from './slices/account.js';
 
 /** Thunks receive `adapters`, plus this store's queues and `memory`, as their third argument. */
 export const createAppStore = adapters =>

@@ -1,6 +1,6 @@
-import { describeError } from '../../i18n/messages/errors.js';
-import { setToast } from '../store/runtimeSlice.js';
-import { selectIsAppActive } from '../store/selectors.js';
+import { describeError } from '../../i18n/messages/errors/index.js';
+import { setToast } from '../store/slices/runtime.js';
+import { selectIsAppActive } from '../store/selectors/cycle.js';
 
 /** Tells the user about `error`: by a toast, or by a notification with the app closed. */
 export const reportError =

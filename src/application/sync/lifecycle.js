@@ -1,6 +1,6 @@
 import { recordTap } from '../commands/operations.js';
-import { updateRuntime } from '../store/runtimeSlice.js';
-import { cancelSyncRetry, synchronize } from './sync.js';
+import { updateRuntime } from '../store/slices/runtime.js';
+import { cancelSyncRetry, synchronize } from './syncAccount.js';
 
 /** Subscribes to the device's events, then loads the stored state and syncs. */
 export const startApp =

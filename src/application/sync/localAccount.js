@@ -1,7 +1,7 @@
 import { saveState } from '../store/persistence.js';
 import { clearQueries } from '../store/queryApi.js';
-import { updateRuntime } from '../store/runtimeSlice.js';
-import { setUser } from '../store/storedSlice.js';
+import { updateRuntime } from '../store/slices/runtime.js';
+import { setUser } from '../store/slices/account.js';
 import { publishState } from './publish.js';
 
 /** Erases the device's copy of the account, except its queue, and starts again as `user`. */

@@ -1,6 +1,6 @@
 // Copies the server-confirmed cycle to the parts that work with the app closed.
-import { updateRuntime } from '../store/runtimeSlice.js';
-import { selectPendingOperations } from '../store/selectors.js';
+import { updateRuntime } from '../store/slices/runtime.js';
+import { selectPendingOperations } from '../store/selectors/cycle.js';
 
 const publishWidget = async (state, { widget }) => {
   const { user, cycle, widgetTheme, clockOffsetMs } = state.stored;

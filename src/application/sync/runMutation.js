@@ -1,7 +1,7 @@
 import { saveState } from '../store/persistence.js';
-import { setToast } from '../store/runtimeSlice.js';
-import { setUnconfirmedChange } from '../store/storedSlice.js';
-import { synchronize, synchronizeOrThrow } from './sync.js';
+import { setToast } from '../store/slices/runtime.js';
+import { setUnconfirmedChange } from '../store/slices/account.js';
+import { synchronize, synchronizeOrThrow } from './syncAccount.js';
 
 /**
  * Runs the thunk `change` between two syncs. The first lets queued taps count

@@ -1,6 +1,6 @@
 import { sendRequest } from '../store/requests.js';
-import { selectUser } from '../store/selectors.js';
-import { addOperation, setCycle } from '../store/storedSlice.js';
+import { selectUser } from '../store/selectors/cycle.js';
+import { addOperation, setCycle } from '../store/slices/account.js';
 
 /** Takes over the widget's unsent check-ins, and the cycle it got for sent ones. */
 export const importWidgetState =

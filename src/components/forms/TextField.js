@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { createValidator } from '../../i18n/messages/errors.js';
+import { createValidator } from '../../i18n/messages/errors/index.js';
 import { colors, controlStyle, spacing, typography } from '../../theme.js';
 import Field from './Field.js';
 

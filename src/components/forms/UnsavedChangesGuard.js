@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import Dialog from './Dialog.js';
+import Dialog from '../feedback/Dialog.js';
 
 /** Asks before a form's edits are discarded; `closesOnSave` leaves once they are saved. */
 const UnsavedChangesGuard = ({ control, closesOnSave = false }) => {

@@ -1,6 +1,6 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import Warning from '../../components/cycle/Warning.js';
+import Warning from '../../components/feedback/Warning.js';
 import TextField from '../../components/forms/TextField.js';
 import ListScreen from '../../components/layout/ListScreen.js';
 import AppText from '../../components/ui/AppText.js';

@@ -3,9 +3,9 @@ import { describePhoneNumber } from '@stillwell/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AlertedNotice from '../../components/cycle/AlertedNotice.js';
+import AlertedNotice from '../../components/cycle/AlertedWarning.js';
 import ActionButton from '../../components/forms/ActionButton.js';
-import Dialog from '../../components/forms/Dialog.js';
+import Dialog from '../../components/feedback/Dialog.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';

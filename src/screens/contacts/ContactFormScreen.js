@@ -2,7 +2,7 @@ import { describePhoneNumber, parseTextField } from '@stillwell/domain';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import Warning from '../../components/cycle/Warning.js';
+import Warning from '../../components/feedback/Warning.js';
 import ActionButton from '../../components/forms/ActionButton.js';
 import PhoneField from '../../components/forms/PhoneField.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';

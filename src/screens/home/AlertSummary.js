@@ -3,7 +3,7 @@ import { HOUR_MS } from '@stillwell/domain';
 import AlertDeliveries from '../../components/cycle/AlertDeliveries.js';
 import AppText from '../../components/ui/AppText.js';
 import Card from '../../components/ui/Card.js';
-import { useAlertQuery } from '../../hooks/useQueries.js';
+import { useAlertQuery } from '../../hooks/useResource.js';
 import { formatTime } from '../../i18n/messages/times.js';
 
 // How long the summary stays after the check-in that ended the alert.

@@ -3,7 +3,7 @@ import { isSnoozeAllowed } from '@stillwell/domain';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Warning from '../../components/cycle/Warning.js';
+import Warning from '../../components/feedback/Warning.js';
 import Screen from '../../components/layout/Screen.js';
 import Button from '../../components/ui/Button.js';
 import { useCommands } from '../../hooks/useCommands.js';

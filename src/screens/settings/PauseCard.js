@@ -4,7 +4,7 @@ import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
-import { describeError } from '../../i18n/messages/errors.js';
+import { describeError } from '../../i18n/messages/errors/index.js';
 import { formatTime } from '../../i18n/messages/times.js';
 
 const PauseControls = ({ openDialog }) => {

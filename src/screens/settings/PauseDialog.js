@@ -6,7 +6,7 @@ import {
 } from '@stillwell/domain';
 import { useState } from 'react';
 
-import Dialog from '../../components/forms/Dialog.js';
+import Dialog from '../../components/feedback/Dialog.js';
 import SelectField from '../../components/forms/SelectField.js';
 import AppText from '../../components/ui/AppText.js';
 import { useCommands } from '../../hooks/useCommands.js';

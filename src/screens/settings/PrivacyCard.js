@@ -1,8 +1,8 @@
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
-import QueryStatus from '../../components/ui/QueryStatus.js';
-import { useConsentQuery } from '../../hooks/useQueries.js';
+import QueryStatus from '../../components/feedback/QueryStatus.js';
+import { useConsentQuery } from '../../hooks/useResource.js';
 import { formatDate } from '../../i18n/messages/times.js';
 
 const PrivacyCard = ({ openDialog }) => {

@@ -1,5 +1,5 @@
-import AlertedNotice from '../../components/cycle/AlertedNotice.js';
-import Dialog from '../../components/forms/Dialog.js';
+import AlertedNotice from '../../components/cycle/AlertedWarning.js';
+import Dialog from '../../components/feedback/Dialog.js';
 import Button from '../../components/ui/Button.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';

@@ -5,7 +5,7 @@ import AppText from '../../components/ui/AppText.js';
 import Card from '../../components/ui/Card.js';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useCommands } from '../../hooks/useCommands.js';
-import { useDeliveryQuery } from '../../hooks/useQueries.js';
+import { useDeliveryQuery } from '../../hooks/useResource.js';
 import { describeSmsStatus } from '../../i18n/messages/statuses.js';
 
 const TestStatus = ({ delivery }) => {

@@ -1,5 +1,5 @@
-import AlertedNotice from '../../components/cycle/AlertedNotice.js';
-import Dialog from '../../components/forms/Dialog.js';
+import AlertedNotice from '../../components/cycle/AlertedWarning.js';
+import Dialog from '../../components/feedback/Dialog.js';
 import { useCommands } from '../../hooks/useCommands.js';
 
 const WithdrawalDialog = ({ onClose }) => (

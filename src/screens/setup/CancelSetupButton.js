@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import Dialog from '../../components/forms/Dialog.js';
+import Dialog from '../../components/feedback/Dialog.js';
 import Button from '../../components/ui/Button.js';
 import { useCommands } from '../../hooks/useCommands.js';
 

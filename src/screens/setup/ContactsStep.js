@@ -5,7 +5,7 @@ import Field from '../../components/forms/Field.js';
 import MessageFields from '../../components/forms/MessageFields.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
 import Page from '../../components/ui/Page.js';
-import QueryStatus from '../../components/ui/QueryStatus.js';
+import QueryStatus from '../../components/feedback/QueryStatus.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import ContactCard from '../contacts/ContactCard.js';

@@ -8,7 +8,7 @@ import { useAndroidBackButton } from '../../hooks/ui/useAndroidBackButton.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
-import { useContactsQuery } from '../../hooks/useQueries.js';
+import { useContactsQuery } from '../../hooks/useResource.js';
 import { useSettings } from '../../hooks/useStoreState.js';
 import CancelSetupButton from './CancelSetupButton.js';
 import ContactsStep from './ContactsStep.js';

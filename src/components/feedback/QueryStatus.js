@@ -1,6 +1,6 @@
-import { describeError } from '../../i18n/messages/errors.js';
-import Warning from '../cycle/Warning.js';
-import Spinner from './Spinner.js';
+import { describeError } from '../../i18n/messages/errors/index.js';
+import Warning from './Warning.js';
+import Spinner from '../ui/Spinner.js';
 
 /** Shows the loading or error state of `query`, and nothing once it succeeded. */
 const QueryStatus = ({ query }) => {

@@ -4,18 +4,18 @@ import { getDeviceTimeZone } from '../../i18n/deviceLocale.js';
 import { loadState, saveState } from '../store/persistence.js';
 import { refreshQueries } from '../store/queryApi.js';
 import { requestCycle, sendRequest } from '../store/requests.js';
-import { updateRuntime } from '../store/runtimeSlice.js';
+import { updateRuntime } from '../store/slices/runtime.js';
 import {
   selectConfirmedCycle,
   selectIsAppActive,
   selectPendingOperations,
   selectUser,
-} from '../store/selectors.js';
+} from '../store/selectors/cycle.js';
 import {
   removeOperations,
   setSettings,
   setUnconfirmedChange,
-} from '../store/storedSlice.js';
+} from '../store/slices/account.js';
 import { reportError } from './errorReporting.js';
 import { signOutLocally } from './localAccount.js';
 import { publishState } from './publish.js';

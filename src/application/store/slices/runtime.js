@@ -1,7 +1,7 @@
 // State that lasts only as long as the process.
 import { createSlice } from '@reduxjs/toolkit';
 
-import { removeOperations } from './storedSlice.js';
+import { removeOperations } from './account.js';
 
 export const runtimeSlice = createSlice({
   name: 'runtime',

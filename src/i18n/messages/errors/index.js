@@ -4,7 +4,7 @@ import {
   TEXT_LIMITS,
 } from '@stillwell/domain';
 
-import { formatWait } from './times.js';
+import { formatWait } from '../times.js';
 
 const TOO_SHORT_MESSAGES = {
   name: 'Enter a name.',

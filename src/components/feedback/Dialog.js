@@ -3,13 +3,13 @@ import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { describeError } from '../../i18n/messages/errors.js';
+import { describeError } from '../../i18n/messages/errors/index.js';
 import { colors, sizes, spacing } from '../../theme.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
-import FieldError from './FieldError.js';
-import SubmitButton from './SubmitButton.js';
+import FieldError from '../forms/FieldError.js';
+import SubmitButton from '../forms/SubmitButton.js';
 
 /** Asks before running `onConfirm`, and stays open to show its error. */
 const Dialog = ({
