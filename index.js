@@ -11,16 +11,16 @@ import {
 import { registerSyncTask } from './src/adapters/backgroundSync.js';
 import { createAdapters } from './src/adapters/index.js';
 import App from './src/App.js';
-import { selectPendingOperations } from './src/application/store/selectors/cycle.js';
+import { selectPendingOperations } from './src/application/store/selectors/operations.js';
 import { createAppStore } from './src/application/store/store.js';
 import { startApp } from './src/application/sync/lifecycle.js';
-import { synchronize } from './src/application/sync/syncAccount.js';
+import { syncAccount } from './src/application/sync/syncAccount.js';
 
 const adapters = createAdapters();
 const store = createAppStore(adapters);
 
 const runSync = async () => {
-  await store.dispatch(synchronize());
+  await store.dispatch(syncAccount());
 };
 
 const isQueueEmpty = () =>

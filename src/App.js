@@ -7,8 +7,10 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import AppErrorBoundary from './components/feedback/AppErrorBoundary.js';
 import OfflineBanner from './components/feedback/OfflineBanner.js';
 import Toast from './components/feedback/Toast.js';
+import FormatterProvider from './components/layout/FormatterProvider.js';
 import { AdaptersContext } from './hooks/useAdapters.js';
 import Navigator from './screens/Navigator.js';
 import { colors } from './theme.js';
@@ -21,9 +23,13 @@ const App = ({ store, adapters }) => (
           <StatusBar barStyle="light-content" />
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>
             <SafeAreaView style={styles.fill}>
-              <OfflineBanner />
-              <Navigator />
-              <Toast />
+              <FormatterProvider>
+                <AppErrorBoundary>
+                  <OfflineBanner />
+                  <Navigator />
+                  <Toast />
+                </AppErrorBoundary>
+              </FormatterProvider>
             </SafeAreaView>
           </KeyboardAvoidingView>
         </SafeAreaProvider>

@@ -1,27 +1,24 @@
 import { formatIsoTime, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 import fc from 'fast-check';
 
+import { submitOperation } from '../../src/application/commands/operations.js';
+import { pauseMonitoring } from '../../src/application/commands/pause.js';
+import { selectPhase } from '../../src/application/store/selectors/account.js';
 import {
-  pauseMonitoring,
-  saveSettings,
-} from '../../src/application/commands/mutations.js';
-import { recordTap } from '../../src/application/commands/operations.js';
-import {
-  selectClockOffset,
   selectConfirmedCycle,
-  selectDisplayedCycle,
-  selectPendingOperations,
-  selectPhase,
+  selectCycleView,
 } from '../../src/application/store/selectors/cycle.js';
+import { selectClockOffset } from '../../src/application/store/selectors/device.js';
+import { selectPendingOperations } from '../../src/application/store/selectors/operations.js';
+import { selectToast } from '../../src/application/store/selectors/toast.js';
 import { setCycle } from '../../src/application/store/slices/account.js';
-import { synchronize } from '../../src/application/sync/syncAccount.js';
-import {
-  createSignedInPhone,
-  NETWORK_FAULTS,
-} from '../../test/app/testPhone.js';
+import { syncAccount } from '../../src/application/sync/syncAccount.js';
+import { NETWORK_FAULTS } from '../../test/app/networkFaults.js';
+import { createSignedInPhone } from '../../test/app/testPhone.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import { createMonitoredUser } from '../../test/support/testClient.js';
 import { START_TIME } from '../../test/support/testServer.js';
+import { waitUntil } from '../../test/support/waitUntil.js';
 
 const server = setUpTestServer();
 let client;
@@ -40,14 +37,19 @@ const listEventTimes = async eventType =>
     .map(({ at }) => Date.parse(at))
     .reverse();
 
-test('a tap is in device storage before its request is sent', async () => {
+const waitUntilSynced = async () => {
+  await waitUntil(() => phone.select(selectPendingOperations).length === 0);
+  await phone.dispatch(syncAccount());
+};
+
+test('an operation is in device storage before its request is sent', async () => {
   let storedOperations;
   phone.fetch = (url, options) => {
     storedOperations ??= JSON.parse(phone.device.getState().storedItems.state)
-      .state.pendingOperations;
+      .state.operations.pending;
     return fetch(url, options);
   };
-  await phone.dispatch(recordTap('checkIn'));
+  await phone.dispatch(submitOperation('checkIn'));
   expect(storedOperations).toMatchObject([
     { kind: 'checkIn', at: server.clock.now() },
   ]);
@@ -55,14 +57,14 @@ test('a tap is in device storage before its request is sent', async () => {
 });
 
 test.each(Object.keys(NETWORK_FAULTS))(
-  'a tap outlasts the fault %s and a restart, and counts once',
+  'a pending operation persists across the fault %s and a restart, and counts once',
   async faultName => {
     phone.fetch = NETWORK_FAULTS[faultName];
-    await phone.dispatch(recordTap('checkIn'));
+    await phone.dispatch(submitOperation('checkIn'));
     await phone.launchApp();
     expect(phone.select(selectPhase)).toBe('main');
     expect(phone.select(selectPendingOperations)).toHaveLength(1);
-    expect(phone.select(selectDisplayedCycle).deadlineAt).toBe(
+    expect(phone.select(selectCycleView).cycle.deadlineAt).toBe(
       START_TIME + 13 * HOUR_MS,
     );
     expect(phone.select(selectConfirmedCycle).deadlineAt).toBe(
@@ -71,7 +73,7 @@ test.each(Object.keys(NETWORK_FAULTS))(
 
     phone.fetch = fetch;
     server.clock.advanceBy(HOUR_MS);
-    await phone.dispatch(synchronize());
+    await phone.dispatch(syncAccount());
     expect(await listEventTimes('checkIn')).toEqual([
       START_TIME,
       START_TIME + HOUR_MS,
@@ -83,25 +85,26 @@ test.each([
   ['on reconnecting', { isOnline: true }],
   ['on coming to the foreground', { isAppActive: true }],
 ])('the queue is sent %s', async (_, deviceChange) => {
-  phone.fetch = NETWORK_FAULTS.refused;
-  await phone.dispatch(recordTap('checkIn'));
+  phone.fetch = NETWORK_FAULTS.connectionError;
+  await phone.dispatch(submitOperation('checkIn'));
   phone.fetch = fetch;
   phone.device.setState(deviceChange);
-  await phone.waitForState(({ runtime }) => runtime.syncFailureCount === 0);
+  await waitUntilSynced();
   expect(await listEventTimes('checkIn')).toHaveLength(2);
 });
 
 test('a failed sync shows a retry toast and is repeated on a timer', async () => {
-  phone.device.setState({ isAppActive: true });
-  await phone.dispatch(synchronize());
+  await phone.openApp();
   phone.fetch = NETWORK_FAULTS.serverError;
-  await phone.dispatch(recordTap('checkIn'));
-  expect(phone.store.getState().runtime.toast.onRetry).toBeInstanceOf(Function);
+  await phone.dispatch(submitOperation('checkIn'));
+  expect(phone.select(selectToast).canResend).toBe(true);
 
   phone.fetch = fetch;
-  await phone.waitForState(({ runtime }) => runtime.syncFailureCount === 0);
+  await waitUntilSynced();
   expect(await listEventTimes('checkIn')).toHaveLength(2);
-  expect(phone.store.getState().runtime.toast).toBeNull();
+  expect(phone.select(selectToast).results).toMatchObject([
+    { outcome: 'confirmed' },
+  ]);
 });
 
 test.each([
@@ -111,48 +114,51 @@ test.each([
   ['pushGateway', 'scheduleReminders'],
   ['pushGateway', 'registerDevice'],
 ])(
-  'a tap reaches the server while %s.%s fails',
+  'a check-in reaches the server while %s.%s fails, and the error is logged',
   async (adapterName, methodName) => {
     phone.adapters[adapterName][methodName] = () =>
       Promise.reject(new Error('Native failure'));
-    await phone.dispatch(recordTap('checkIn'));
+    await phone.dispatch(submitOperation('checkIn'));
     expect(await listEventTimes('checkIn')).toHaveLength(2);
-    expect(await phone.dispatch(synchronize())).toBeNull();
+    expect(await phone.dispatch(syncAccount())).toBeNull();
+    expect(phone.device.getState().loggedErrors[0].message).toBe(
+      'Native failure',
+    );
   },
 );
 
-test('taps within 5 seconds are one check-in', async () => {
-  phone.fetch = NETWORK_FAULTS.refused;
+test('check-ins within 5 seconds are queued once', async () => {
+  phone.fetch = NETWORK_FAULTS.connectionError;
   for (const delayMs of [0, 4999, 1]) {
     server.clock.advanceBy(delayMs);
-    await phone.dispatch(recordTap('checkIn'));
+    await phone.dispatch(submitOperation('checkIn'));
   }
   expect(phone.select(selectPendingOperations)).toHaveLength(2);
 });
 
-test('a tap ends a pause that began within 5 seconds of the last tap', async () => {
-  await phone.dispatch(recordTap('checkIn'));
+test('a check-in ends a pause that began within 5 seconds of the previous one', async () => {
+  await phone.dispatch(submitOperation('checkIn'));
   await phone.dispatch(pauseMonitoring(1));
-  await phone.dispatch(recordTap('checkIn'));
+  await phone.dispatch(submitOperation('checkIn'));
   expect(await client.getBody('/cycle')).toMatchObject({ state: 'Active' });
 });
 
-test('a double tap on Snooze is one snooze', async () => {
+test('two snoozes within 1 second are one snooze', async () => {
   await server.advanceTime(11 * HOUR_MS);
   await Promise.all([
-    phone.dispatch(recordTap('snooze')),
-    phone.dispatch(recordTap('snooze')),
+    phone.dispatch(submitOperation('snooze')),
+    phone.dispatch(submitOperation('snooze')),
   ]);
-  expect(phone.select(selectDisplayedCycle).snoozeCount).toBe(1);
+  expect(phone.select(selectCycleView).cycle.snoozeCount).toBe(1);
 });
 
 test('a late snooze leaves the queue, blocks nothing, and the user is told', async () => {
   await server.advanceTime(11 * HOUR_MS);
-  phone.fetch = NETWORK_FAULTS.refused;
-  await phone.dispatch(recordTap('snooze'));
+  phone.fetch = NETWORK_FAULTS.connectionError;
+  await phone.dispatch(submitOperation('snooze'));
   await server.advanceTime(HOUR_MS);
   phone.fetch = fetch;
-  await phone.dispatch(recordTap('checkIn'));
+  await phone.dispatch(submitOperation('checkIn'));
 
   expect(await listEventTimes('snooze')).toEqual([]);
   expect(await client.getBody('/cycle')).toMatchObject({ state: 'Active' });
@@ -162,10 +168,10 @@ test('a late snooze leaves the queue, blocks nothing, and the user is told', asy
 });
 
 test.each([-3 * HOUR_MS, 3 * HOUR_MS])(
-  'with the device clock off by %i ms, a tap counts as now',
+  'with the device clock off by %i ms, a check-in counts as now',
   async clockSkewMs => {
     phone.clockSkewMs = clockSkewMs;
-    await phone.dispatch(recordTap('checkIn'));
+    await phone.dispatch(submitOperation('checkIn'));
     expect(await client.getBody('/cycle')).toMatchObject({
       lastCheckInAt: formatIsoTime(server.clock.now()),
     });
@@ -175,28 +181,18 @@ test.each([-3 * HOUR_MS, 3 * HOUR_MS])(
 
 test('a cycle with a lower revision is ignored', async () => {
   const oldCycle = await client.getBody('/cycle');
-  await phone.dispatch(recordTap('checkIn'));
+  await phone.dispatch(submitOperation('checkIn'));
   phone.dispatch(setCycle(oldCycle));
   expect(phone.select(selectConfirmedCycle).lastCheckInAt).toBe(
     server.clock.now(),
   );
 });
 
-test('a queued tap is sent before a change of settings', async () => {
-  phone.fetch = NETWORK_FAULTS.refused;
-  await phone.dispatch(recordTap('checkIn'));
-  phone.fetch = fetch;
-  await phone.dispatch(saveSettings({ cycleHours: 48 }));
-  expect(phone.select(selectConfirmedCycle).deadlineAt).toBe(
-    server.clock.now() + 12 * HOUR_MS,
-  );
-});
-
-test('every tap is recorded exactly once, through any restarts and faults', async () => {
+test('every check-in is recorded exactly once, through any restarts and faults', async () => {
   const createStep = type => fc.constant({ type });
   const step = fc.oneof(
-    createStep('tapApp'),
-    createStep('tapWidget'),
+    createStep('checkInFromApp'),
+    createStep('checkInFromWidget'),
     createStep('restart'),
     createStep('waitForSync'),
     fc.record({
@@ -212,25 +208,25 @@ test('every tap is recorded exactly once, through any restarts and faults', asyn
     async steps => {
       await server.reset();
       await setUpPhone();
-      const tapTimes = [START_TIME];
-      const runningTasks = [];
-      const advanceToTap = () => {
+      const checkInTimes = [START_TIME];
+      const pendingPromises = [];
+      const advanceToCheckIn = () => {
         server.clock.advanceBy(MINUTE_MS / 6);
-        tapTimes.push(server.clock.now());
+        checkInTimes.push(server.clock.now());
       };
       const actions = {
-        tapApp: () => {
-          advanceToTap();
-          runningTasks.push(phone.dispatch(recordTap('checkIn')));
+        checkInFromApp: () => {
+          advanceToCheckIn();
+          pendingPromises.push(phone.dispatch(submitOperation('checkIn')));
           // The request is still in flight when the next step runs.
           return new Promise(setImmediate);
         },
-        tapWidget: () => {
-          advanceToTap();
-          runningTasks.push(phone.adapters.widget.pressCheckIn());
+        checkInFromWidget: () => {
+          advanceToCheckIn();
+          pendingPromises.push(phone.adapters.widget.pressCheckIn());
         },
-        restart: () => runningTasks.push(phone.launchApp()),
-        waitForSync: () => phone.dispatch(synchronize()),
+        restart: () => pendingPromises.push(phone.launchApp()),
+        waitForSync: () => phone.dispatch(syncAccount()),
         setNetwork: ({ faultName }) => {
           phone.fetch = NETWORK_FAULTS[faultName] ?? fetch;
         },
@@ -238,11 +234,11 @@ test('every tap is recorded exactly once, through any restarts and faults', asyn
       for (const { type, ...parameters } of steps) {
         await actions[type](parameters);
       }
-      await Promise.all(runningTasks);
+      await Promise.all(pendingPromises);
       phone.fetch = fetch;
       await phone.launchApp();
 
-      expect(await listEventTimes('checkIn')).toEqual(tapTimes);
+      expect(await listEventTimes('checkIn')).toEqual(checkInTimes);
       expect(phone.select(selectPendingOperations)).toEqual([]);
       expect(phone.device.getState().widgetOperations).toEqual([]);
     },

@@ -12,6 +12,7 @@ export * from './operationTime.js';
 export * from './outageHold.js';
 export * from './pause.js';
 export * from './phoneNumber.js';
+export * from './protection.js';
 export * from './reminders.js';
 export * from './retention.js';
 export * from './reminderTimes.js';

@@ -9,8 +9,8 @@ const toSearchKey = text =>
     .replace(/[\u0300-\u036f\s().'’-]/g, '')
     .toLowerCase();
 
-const listEntries = people =>
-  people
+const listEntries = deviceContacts =>
+  deviceContacts
     .flatMap(({ id, name, phoneNumbers }) =>
       phoneNumbers.map((phoneNumber, index) => ({
         ...phoneNumber,
@@ -23,15 +23,18 @@ const listEntries = people =>
 
 /** Lists one entry per number that matches `searchText`; undefined while loading. */
 export const useAddressBookEntries = searchText => {
-  const { addressBook } = useAdapters();
+  const { addressBook, logger } = useAdapters();
   const [{ entries, hasFailed }, setResult] = useState({});
 
   useEffect(() => {
-    addressBook.listPeople().then(
-      people => setResult({ entries: listEntries(people) }),
-      () => setResult({ hasFailed: true }),
+    addressBook.listDeviceContacts().then(
+      deviceContacts => setResult({ entries: listEntries(deviceContacts) }),
+      error => {
+        logger.logError(error, 'listDeviceContacts');
+        setResult({ hasFailed: true });
+      },
     );
-  }, [addressBook]);
+  }, [addressBook, logger]);
 
   const terms = searchText.split(/\s+/).map(toSearchKey);
   return {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { describeError, isRetryable } from '../i18n/messages/errors/index.js';
+import { isRetryableError } from '../application/store/errors.js';
 import { useCommands } from './useCommands.js';
 
 /**
@@ -8,37 +8,40 @@ import { useCommands } from './useCommands.js';
  * double tap submits once. An error shows a toast, with Retry where it can help.
  */
 export const useAsyncAction = action => {
-  const { setToast } = useCommands();
+  const { dismissToast, showErrorToast } = useCommands();
   const [isRunning, setIsRunning] = useState(false);
-  const latest = useRef({ action, isRunning: false, hasFailed: false }).current;
+  const actionState = useRef({
+    action,
+    isRunning: false,
+    canRetry: false,
+  }).current;
 
   useEffect(() => {
-    latest.action = action;
+    actionState.action = action;
   });
-  // Retry must not outlive the screen that it would act on.
-  useEffect(() => () => latest.hasFailed && setToast(null), [latest, setToast]);
+  // Retry must not remain after the unmounting of the screen that it acts on.
+  useEffect(
+    () => () => actionState.canRetry && dismissToast(),
+    [actionState, dismissToast],
+  );
 
-  const run = async (...parameters) => {
-    if (latest.isRunning) {
+  const runAction = async (...parameters) => {
+    if (actionState.isRunning) {
       return;
     }
-    if (latest.hasFailed) {
-      setToast(null);
+    if (actionState.canRetry) {
+      dismissToast();
     }
-    Object.assign(latest, { isRunning: true, hasFailed: false });
+    Object.assign(actionState, { isRunning: true, canRetry: false });
     setIsRunning(true);
     try {
-      await latest.action(...parameters);
+      await actionState.action(...parameters);
     } catch (error) {
-      latest.hasFailed = isRetryable(error);
-      setToast({
-        message: describeError(error),
-        isError: true,
-        onRetry: latest.hasFailed ? () => run(...parameters) : undefined,
-      });
+      actionState.canRetry = isRetryableError(error);
+      showErrorToast(error, () => runAction(...parameters));
     }
-    latest.isRunning = false;
+    actionState.isRunning = false;
     setIsRunning(false);
   };
-  return { run, isRunning };
+  return { run: runAction, isRunning };
 };

@@ -3,26 +3,38 @@ import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 
 import * as account from '../application/commands/account.js';
-import * as devicePreferences from '../application/commands/devicePreferences.js';
-import * as changes from '../application/commands/mutations.js';
-import { recordTap } from '../application/commands/operations.js';
-import { setToast } from '../application/store/slices/runtime.js';
+import * as auth from '../application/commands/auth.js';
+import * as consent from '../application/commands/consent.js';
+import * as contacts from '../application/commands/contacts.js';
+import * as notificationSettings from '../application/commands/notificationSettings.js';
+import * as operations from '../application/commands/operations.js';
+import * as pause from '../application/commands/pause.js';
+import * as preferences from '../application/commands/preferences.js';
+import * as settings from '../application/commands/settings.js';
+import * as toasts from '../application/commands/toasts.js';
+import { logError } from '../application/store/errors.js';
 import {
-  synchronize,
-  synchronizeOrThrow,
+  syncAccount,
+  syncAccountOrThrow,
 } from '../application/sync/syncAccount.js';
 
 const COMMANDS = {
   ...account,
-  ...changes,
-  ...devicePreferences,
-  recordTap,
-  setToast,
-  synchronize,
-  synchronizeOrThrow,
+  ...auth,
+  ...consent,
+  ...contacts,
+  ...notificationSettings,
+  ...operations,
+  ...pause,
+  ...preferences,
+  ...settings,
+  ...toasts,
+  logError,
+  syncAccount,
+  syncAccountOrThrow,
 };
 
-/** Returns the application's use cases, bound to the store. */
+/** Returns the application's commands, bound to the store. */
 export const useCommands = () => {
   const dispatch = useDispatch();
   return useMemo(() => bindActionCreators(COMMANDS, dispatch), [dispatch]);

@@ -1,44 +1,44 @@
-import {
-  getCycleState,
-  getTimeAtLocalHour,
-  listReminders,
-  listStateTransitions,
-} from '@stillwell/domain';
+import { getCycleState, listReminders } from '@stillwell/domain';
 import { useSelector } from 'react-redux';
 
-import { selectDisplayedCycle } from '../application/store/selectors/cycle.js';
 import {
-  deviceFormatter,
-  getDeviceUtcOffsetMin,
-} from '../i18n/deviceLocale.js';
-import { useNow } from './useNow.js';
-import { useSettings, useSyncStatus } from './useStoreState.js';
+  selectConfirmedCycle,
+  selectCycleView,
+} from '../application/store/selectors/cycle.js';
+import {
+  getScheduledOutlook,
+  selectOutlook,
+} from '../application/store/selectors/outlook.js';
+import { selectCanRemind } from '../application/store/selectors/reminders.js';
+import { formatOutlook } from '../i18n/messages/outlook.js';
+import { useFormatter } from './ui/useFormatter.js';
+import { useTimedSelector } from './useNow.js';
 
-const UNMONITORED_STATES = ['Alerted', 'Paused'];
-
-// The words on screen change with the state, the next reminder and the day.
-const getNextChangeTime = (cycle, settings, now) =>
-  Math.min(
-    listStateTransitions(cycle, now)[0]?.at ?? Infinity,
-    listReminders(cycle, settings, now, deviceFormatter)[0]?.at ?? Infinity,
-    getTimeAtLocalHour(now, 1, 0, getDeviceUtcOffsetMin),
-  );
-
-/** Returns the cycle to show and its state, which follows the clock. */
+/** Returns the {cycle, state, canSnooze} to show, which follow the clock, and `now`. */
 export const useCycle = () => {
-  const displayedCycle = useSelector(selectDisplayedCycle);
-  const { confirmedCycle, hasFailed } = useSyncStatus();
-  const settings = useSettings();
-  const now = useNow(time =>
-    Math.min(
-      getNextChangeTime(displayedCycle, settings, time),
-      listStateTransitions(confirmedCycle, time)[0]?.at ?? Infinity,
-    ),
-  );
-  // A tap that cannot be sent must not hide that the server monitors nothing.
-  const isUnmonitored =
-    hasFailed &&
-    UNMONITORED_STATES.includes(getCycleState(confirmedCycle, now));
-  const cycle = isUnmonitored ? confirmedCycle : displayedCycle;
-  return { cycle, settings, now, state: getCycleState(cycle, now) };
+  const [view, now] = useTimedSelector(selectCycleView);
+  return { ...view, now };
+};
+
+/** Like useCycle, without the pending operations. */
+export const useConfirmedCycle = () => {
+  const [cycle, now] = useTimedSelector(selectConfirmedCycle);
+  return { cycle, state: getCycleState(cycle, now), now };
+};
+
+/** Says what happens next if the user does nothing, or returns null. */
+export const useOutlookText = () => {
+  const formatter = useFormatter();
+  const [outlook, now] = useTimedSelector(selectOutlook);
+  return outlook && formatOutlook(outlook, formatter, now);
+};
+
+/** Returns the `reminders` that this phone would show for `cycle`, and its `outlookText`. */
+export const useCyclePreview = (cycle, settings, now) => {
+  const formatter = useFormatter();
+  const reminders = useSelector(selectCanRemind)
+    ? listReminders(cycle, settings, now, formatter)
+    : [];
+  const outlook = getScheduledOutlook(cycle, reminders, now);
+  return { reminders, outlookText: formatOutlook(outlook, formatter, now) };
 };

@@ -1,9 +1,11 @@
-import { describeError } from '../i18n/messages/errors/index.js';
+import { formatError } from '../i18n/messages/errors/index.js';
+import { useFormatter } from './ui/useFormatter.js';
 import { useAsyncAction } from './useAsyncAction.js';
 
-/** Validates `form` and submits it; an error that names a field stands beside it. */
-export const useFormSubmit = (form, submit) =>
-  useAsyncAction(async () => {
+/** Validates `form` and submits it. An error with a `field` is shown at that field. */
+export const useFormSubmit = (form, submit) => {
+  const formatter = useFormatter();
+  return useAsyncAction(async () => {
     try {
       await form.handleSubmit(submit)();
     } catch (error) {
@@ -12,8 +14,9 @@ export const useFormSubmit = (form, submit) =>
       }
       form.setError(
         error.field,
-        { message: describeError(error) },
+        { message: formatError(error, formatter) },
         { shouldFocus: true },
       );
     }
   });
+};

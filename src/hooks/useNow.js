@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@stillwell/domain';
 import { useEffect, useReducer } from 'react';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
-import { selectClockOffset } from '../application/store/selectors/cycle.js';
+import { selectClockOffset } from '../application/store/selectors/device.js';
+import { selectNextChangeTime } from '../application/store/selectors/outlook.js';
 import { useAdapters } from './useAdapters.js';
 
 const getNextMinute = now => now - (now % MINUTE_MS) + MINUTE_MS;
@@ -24,4 +25,13 @@ export const useNow = (getNextRenderTime = getNextMinute) => {
     }
   });
   return now;
+};
+
+/** Returns [selector(state, now), now], and renders again when time changes the cycle. */
+export const useTimedSelector = selector => {
+  const store = useStore();
+  const now = useNow(time => selectNextChangeTime(store.getState(), time));
+  // A new cycle must move the timer even if the value of `selector` stays.
+  useSelector(state => selectNextChangeTime(state, now));
+  return [useSelector(state => selector(state, now)), now];
 };

@@ -1,27 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
 
-import {
-  checkContacts,
-  checkMonitoring,
-  checkReminders,
-  checkSync,
-} from '../i18n/messages/protectionChecks.js';
+import { selectProtectionChecks } from '../application/store/selectors/protection.js';
+import { formatProtectionCheck } from '../i18n/messages/protectionChecks.js';
+import { useFormatter } from './ui/useFormatter.js';
 import { useCommands } from './useCommands.js';
-import { useCycle } from './useCycle.js';
-import { useContactRemovalsQuery, useContactsQuery } from './useResource.js';
-import { useReminderStatus, useSyncStatus } from './useStoreState.js';
+import { useContactsQuery } from './useContacts.js';
+import { useTimedSelector } from './useNow.js';
 
-/** Returns the checks that answer "Would it work right now?", by subject. */
-export const useProtectionChecks = () => {
-  const { navigate } = useNavigation();
-  const actions = { ...useCommands(), navigate };
-  const { cycle, state, now } = useCycle();
-  const contacts = useContactsQuery().data ?? [];
-  const removals = useContactRemovalsQuery().data ?? [];
+const createFixesByCode = (commands, navigate) => {
+  const openContacts = () => navigate('Contacts');
+  const enableSetting = name => () => commands.enableNotificationSetting(name);
   return {
-    monitoring: checkMonitoring(cycle, state, now, actions),
-    sync: checkSync(useSyncStatus(), now, actions),
-    reminders: checkReminders(useReminderStatus(), actions),
-    contacts: checkContacts(contacts, removals, actions),
+    consentOutdated: () => navigate('ConsentRenewal'),
+    noContacts: () => navigate('ContactForm'),
+    paused: commands.resumeMonitoring,
+    alerted: () => commands.submitOperation('checkIn'),
+    operationUnsent: commands.sendPendingOperations,
+    serverUnreachable: commands.syncAccountOrThrow,
+    syncFailed: commands.syncAccountOrThrow,
+    changeUnconfirmed: commands.syncAccountOrThrow,
+    saveFailed: commands.syncAccount,
+    notificationsOff: enableSetting('permission'),
+    channelOff: enableSetting('channel'),
+    backgroundRestricted: enableSetting('background'),
+    remindersSilenced: enableSetting('sound'),
+    exactAlarmsOff: enableSetting('exactAlarm'),
+    batteryOptimized: enableSetting('battery'),
+    remindersNotScheduled: commands.syncAccount,
+    contactFailed: openContacts,
+    contactDoubtful: openContacts,
+    nobodyReachable: openContacts,
+    contactRemoved: ({ id }) =>
+      commands.dismissContactRemoval(id).then(openContacts),
   };
+};
+
+/** Lists the protection checks, each with its `key`, its texts and `onFix`. */
+export const useProtectionChecks = () => {
+  const formatter = useFormatter();
+  const fixes = createFixesByCode(useCommands(), useNavigation().navigate);
+  const [checks, now] = useTimedSelector(selectProtectionChecks);
+  // Polls while an SMS to a contact is being sent.
+  useContactsQuery();
+  return checks.map(check => ({
+    ...check,
+    ...formatProtectionCheck(check, formatter, now),
+    key: `${check.code}-${check.id}`,
+    onFix: fixes[check.code] && (() => fixes[check.code](check)),
+  }));
 };

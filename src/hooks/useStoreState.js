@@ -1,21 +1,23 @@
-import { shallowEqual, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import {
-  selectIsAppActive,
+  selectFallbackAction,
   selectPhase,
   selectSettings,
-  selectSyncStatus,
   selectUser,
-} from '../application/store/selectors/cycle.js';
+} from '../application/store/selectors/account.js';
+import {
+  selectIsAppActive,
+  selectIsOnline,
+  selectSyncError,
+  selectWidgetTheme,
+} from '../application/store/selectors/device.js';
 
 export const usePhase = () => useSelector(selectPhase);
 export const useUser = () => useSelector(selectUser);
 export const useSettings = () => useSelector(selectSettings);
-export const useWidgetTheme = () =>
-  useSelector(state => state.stored.widgetTheme);
+export const useFallbackAction = () => useSelector(selectFallbackAction);
+export const useWidgetTheme = () => useSelector(selectWidgetTheme);
 export const useIsAppActive = () => useSelector(selectIsAppActive);
-export const useIsOnline = () => useSelector(state => state.runtime.isOnline);
-export const useSyncStatus = () => useSelector(selectSyncStatus, shallowEqual);
-export const useReminderStatus = () =>
-  useSelector(state => state.runtime.reminderStatus, shallowEqual);
-export const useToast = () => useSelector(state => state.runtime.toast);
+export const useIsOnline = () => useSelector(selectIsOnline);
+export const useSyncError = () => useSelector(selectSyncError);

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
+import QueryStatus from '../components/feedback/QueryStatus.js';
 import Warning from '../components/feedback/Warning.js';
 import ActionButton from '../components/forms/ActionButton.js';
 import FieldError from '../components/forms/FieldError.js';
@@ -11,15 +12,14 @@ import Screen from '../components/layout/Screen.js';
 import AppText from '../components/ui/AppText.js';
 import Button from '../components/ui/Button.js';
 import Card from '../components/ui/Card.js';
-import QueryStatus from '../components/feedback/QueryStatus.js';
 import { useCommands } from '../hooks/useCommands.js';
+import { useConsentQuery } from '../hooks/useConsent.js';
 import { useCycle } from '../hooks/useCycle.js';
 import { useFormSubmit } from '../hooks/useFormSubmit.js';
-import { useConsentQuery } from '../hooks/useResource.js';
 import DeletionDialog from './settings/DeletionDialog.js';
 
 const Agreement = ({ control, name, label }) => {
-  const { field, fieldState } = useController({
+  const { field, fieldState, formState } = useController({
     control,
     name,
     rules: { required: 'Tick this box to continue.' },
@@ -31,6 +31,7 @@ const Agreement = ({ control, name, label }) => {
         label={label}
         isOn={field.value}
         onChange={field.onChange}
+        disabled={formState.isSubmitting}
       />
       <FieldError message={fieldState.error?.message} />
     </>

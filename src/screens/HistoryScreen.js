@@ -1,54 +1,98 @@
+import { defineMessages } from '@formatjs/intl';
+
 import AlertDeliveries from '../components/cycle/AlertDeliveries.js';
+import QueryStatus from '../components/feedback/QueryStatus.js';
 import ListScreen from '../components/layout/ListScreen.js';
 import AppText from '../components/ui/AppText.js';
 import Card from '../components/ui/Card.js';
 import IconRow from '../components/ui/IconRow.js';
-import QueryStatus from '../components/feedback/QueryStatus.js';
+import { useFormatter } from '../hooks/ui/useFormatter.js';
+import { useHistory } from '../hooks/useHistory.js';
 import { useNow } from '../hooks/useNow.js';
-import { useEventsQuery } from '../hooks/useResource.js';
-import { formatTime } from '../i18n/messages/times.js';
 
-const EVENT_APPEARANCES = {
-  checkIn: { label: 'Checked in', icon: 'check', color: 'success' },
-  snooze: { label: 'Snoozed for 1 hour', icon: 'clock', color: 'warning' },
-  alert: {
-    label: 'Alert for a missed check-in',
-    icon: 'warning',
-    color: 'error',
+const MESSAGES = defineMessages({
+  title: {
+    id: 'history.title',
+    defaultMessage: 'History',
   },
-  pause: { label: 'Monitoring paused', icon: 'pause', color: 'link' },
-  resume: { label: 'Monitoring resumed', icon: 'rings', color: 'link' },
+  empty: {
+    id: 'history.empty',
+    defaultMessage: 'No check-ins yet.',
+  },
+  unsent: {
+    id: 'history.unsent',
+    defaultMessage: 'Not sent yet',
+  },
+});
+
+const EVENT_MESSAGES = defineMessages({
+  checkIn: {
+    id: 'history.event.checkIn',
+    defaultMessage:
+      '{source, select, widget {Checked in from the widget} other {Checked in}}',
+  },
+  snooze: {
+    id: 'history.event.snooze',
+    defaultMessage: 'Snoozed for 1 hour',
+  },
+  alert: {
+    id: 'history.event.alert',
+    defaultMessage: 'Alert for a missed check-in',
+  },
+  pause: {
+    id: 'history.event.pause',
+    defaultMessage: 'Monitoring paused',
+  },
+  resume: {
+    id: 'history.event.resume',
+    defaultMessage:
+      '{source, select, widget {Monitoring resumed from the widget} other {Monitoring resumed}}',
+  },
+});
+
+const EVENT_ICONS = {
+  checkIn: { icon: 'check', color: 'success' },
+  snooze: { icon: 'clock', color: 'warning' },
+  alert: { icon: 'warning', color: 'error' },
+  pause: { icon: 'pause', color: 'link' },
+  resume: { icon: 'rings', color: 'link' },
 };
+const UNSENT_ICON = { icon: 'clock', color: 'warning' };
 
 const EventCard = ({ event, now }) => {
-  const { label, icon, color } = EVENT_APPEARANCES[event.type];
+  const { formatMessage, formatClockTime } = useFormatter();
+  const { type, source, at, deliveries, isUnsent } = event;
   return (
-    <Card tone={event.type === 'alert' ? 'danger' : 'neutral'}>
-      <IconRow icon={icon} color={color}>
+    <Card tone={type === 'alert' ? 'danger' : 'neutral'}>
+      <IconRow {...(isUnsent ? UNSENT_ICON : EVENT_ICONS[type])}>
         <AppText variant="label">
-          {event.source === 'widget' ? `${label} from the widget` : label}
+          {formatMessage(EVENT_MESSAGES[type], { source })}
         </AppText>
-        <AppText color="secondaryText">
-          {formatTime(Date.parse(event.at), now)}
-        </AppText>
+        <AppText color="secondaryText">{formatClockTime(at, now)}</AppText>
+        {isUnsent && (
+          <AppText color="warning">{formatMessage(MESSAGES.unsent)}</AppText>
+        )}
       </IconRow>
-      <AlertDeliveries deliveries={event.deliveries} />
+      <AlertDeliveries deliveries={deliveries} />
     </Card>
   );
 };
 
 const HistoryScreen = () => {
-  const query = useEventsQuery();
+  const { formatMessage } = useFormatter();
+  const { query, entries } = useHistory();
   const now = useNow();
+  // A newer server can send event types that this release does not know.
+  const events = entries.filter(({ type }) => type in EVENT_MESSAGES);
   return (
     <ListScreen
-      title="History"
-      items={query.data}
+      title={formatMessage(MESSAGES.title)}
+      items={events}
       renderItem={event => <EventCard event={event} now={now} />}
     >
       <QueryStatus query={query} />
-      {query.data?.length === 0 && (
-        <AppText color="secondaryText">No check-ins yet.</AppText>
+      {query.data && events.length === 0 && (
+        <AppText color="secondaryText">{formatMessage(MESSAGES.empty)}</AppText>
       )}
     </ListScreen>
   );

@@ -1,3 +1,4 @@
+import { defineMessages } from '@formatjs/intl';
 import { useForm } from 'react-hook-form';
 
 import MessageFields from '../components/forms/MessageFields.js';
@@ -8,13 +9,20 @@ import { useCommands } from '../hooks/useCommands.js';
 import { useFormSubmit } from '../hooks/useFormSubmit.js';
 import { useSettings } from '../hooks/useStoreState.js';
 
+const MESSAGES = defineMessages({
+  saved: {
+    id: 'message.saved',
+    defaultMessage: 'Message saved.',
+  },
+});
+
 const MessageScreen = () => {
-  const { saveSettings, setToast } = useCommands();
+  const { saveSettings, showToast } = useCommands();
   const { senderName, messageBody } = useSettings();
   const form = useForm({ defaultValues: { senderName, messageBody } });
   const submission = useFormSubmit(form, async values => {
     await saveSettings(values);
-    setToast({ message: 'Message saved.' });
+    showToast(MESSAGES.saved);
   });
   return (
     <Screen

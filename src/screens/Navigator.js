@@ -51,7 +51,7 @@ const SCREENS_BY_PHASE = {
 const Navigator = () => {
   const phase = usePhase();
   if (!(phase in SCREENS_BY_PHASE)) {
-    return <StartupScreen hasFailed={phase === 'unavailable'} />;
+    return <StartupScreen />;
   }
   return (
     <NavigationContainer

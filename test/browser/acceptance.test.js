@@ -64,7 +64,7 @@ test('1. First setup', async ({ newApp: app, panel }) => {
   await app.pressButton('Start');
 
   await app.expectState('Active');
-  await app.expectText('24 h 0 min');
+  await app.expectText(/^24\sh$/);
   const cycle = await app.fetchResource('/cycle');
   expect(getHoursUntil(cycle.deadlineAt, cycle)).toBeCloseTo(24, 1);
 });
@@ -88,7 +88,7 @@ test('3. Check-in reset', async ({ app, panel }) => {
 
   await app.expectState('Active');
   await app.expectText('Checked in. Thank you.');
-  await app.expectText('12 h 0 min');
+  await app.expectText(/^12\sh$/);
   await app.pressButton('History');
   await expect(app.getText(/^Checked in$/)).toHaveCount(2);
   const cycle = await app.fetchResource('/cycle');

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { describePhoneNumber } from '@stillwell/domain';
+import { getPhoneNumberDetails } from '@stillwell/domain';
+import { formatError } from '@stillwell/i18n';
 
 import { SET_UP_USER_PHONE } from '../../dev/testLogins.js';
-import { describeError } from '../../src/i18n/messages/errors/index.js';
+import { getZoneFormatter } from '../support/formatters.js';
 import { expect, test } from './support/fixtures.js';
 
 const PHONE_CASES = JSON.parse(
@@ -21,8 +22,8 @@ test('the form shows the result or the cause for each way of writing a number', 
     await app.getField('Mobile number').fill(input);
     await app.expectText(
       expected
-        ? `We will text ${describePhoneNumber(expected).formattedNumber} (`
-        : describeError({ code: errorCode }),
+        ? `We will text ${getPhoneNumberDetails(expected).formattedNumber} (`
+        : formatError({ code: errorCode }, getZoneFormatter('UTC')),
     );
   }
 });
@@ -44,13 +45,18 @@ test('a national number is saved in the chosen country, once on a double tap', a
   await expect(panel.getSms('+821020000000')).toHaveCount(1);
 });
 
-test('a duplicate or own number is refused beside the field, and the input stays', async ({
+test('a duplicate or own number is rejected beside the field, and the input stays', async ({
   app,
 }) => {
   await app.pressButton('Contacts');
   await app.pressButton('Add a contact');
-  await app.submitContact('Son', '201 555 0121');
-  await app.expectText('already one of your contacts');
+  for (const name of ['Daughter', 'Son']) {
+    await app.getField('Mobile number').clear();
+    await app.expectNoText('already one of your contacts');
+    await app.submitContact(name, '201 555 0121');
+    await app.expectText('already one of your contacts');
+  }
+  await app.expectNoText('Contact saved');
   await app.submitContact('Son', SET_UP_USER_PHONE);
   await app.expectText('This is your own number');
   await expect(app.getField('Name')).toHaveValue('Son');
@@ -121,7 +127,27 @@ test('"Tell my contacts" hands the edited note to the share sheet', async ({
   );
   await app.getField('Your note').fill('The key is with my neighbour.');
   await app.pressButton('Share');
-  await expect(panel.getSection('Phone')).toContainText(
+  await expect(panel.getSection('Phone activity')).toContainText(
     'The key is with my neighbour.',
   );
+});
+
+test('deleting an alerted contact advises a check-in only if "all is well" is on', async ({
+  app,
+  panel,
+}) => {
+  await panel.advanceClock('+24 hours');
+  await app.pressButton('Contacts');
+  await app.pressButton('Delete Daughter');
+  await app.expectText('Check in first');
+  await app.pressDialogButton('Cancel');
+  await app.pressButton('Back');
+
+  await app.pressButton('Settings');
+  await app.pressControl(app.getField('“All is well” text'));
+  await app.pressButton('Back');
+  await app.pressButton('Contacts');
+  await app.pressButton('Delete Daughter');
+  await app.expectText('Delete Daughter?');
+  await app.expectNoText('Check in first');
 });

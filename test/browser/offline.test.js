@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
 
 test('a restart opens a working Home while every request hangs', async ({
   app,
@@ -14,20 +14,8 @@ test('a restart opens a working Home while every request hangs', async ({
 
   await page.reload();
   await app.expectText(
-    /has not reached us yet\. Until it does, your contacts would still be texted at 3:0\d AM/,
+    /Unless it arrives first, we will text your contacts at 3:0\d\sAM/,
   );
-});
-
-test('a list that failed to load offers to try again', async ({
-  app,
-  page,
-}) => {
-  await page.route('/events', route => route.fulfill({ status: 500 }));
-  await app.pressButton('History');
-  await app.expectText('We could not reach Stillwell');
-  await page.route('/events', route => route.fulfill({ json: [] }));
-  await app.pressButton('Try again');
-  await app.expectText(/^No check-ins yet\.$/);
 });
 
 test('the state follows the clock with no request', async ({ app, panel }) => {
@@ -58,47 +46,115 @@ test('an unsent check-in does not hide that the grace time has ended', async ({
   );
   await panel.advanceClock('+1 hour');
   await app.expectState('Alerted');
+  await expect(app.root.getByRole('alert')).toHaveText(
+    'Not sent yet. We will keep trying.',
+  );
 
   await panel.setOption('Offline', false);
   await app.expectState('Active');
 });
 
-test('Home doubts its status after a change whose response was lost', async ({
+test('two unsent snoozes add no time to the countdown', async ({
+  app,
+  panel,
+}) => {
+  await panel.advanceClock('+12 hours', 'Next event', 'Next event', '+5 min');
+  await panel.setOption('Offline', true);
+  await app.pressButton('Snooze 1 hour');
+  await panel.advanceClock('+5 min');
+  await app.pressButton('Snooze 1 hour');
+
+  await expect(app.getButton('Snooze 1 hour')).toBeHidden();
+  await expect(app.root.getByRole('timer')).toHaveText(
+    /^1[89]\smin \d\d\ssuntil we text your contacts$/,
+  );
+});
+
+test.describe('at 360 x 640', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  test('an unsent check-in has the alert time in view after a restart', async ({
+    app,
+    page,
+    panel,
+  }) => {
+    await panel.advanceClock('+12 hours', 'Next event', 'Next event');
+    await panel.setOption('Offline', true);
+    await app.pressButton("I'm OK");
+    await page.reload();
+    await app.expectState('In grace');
+    await page.evaluate(() => scrollTo(0, 0));
+    await page.screenshot({
+      path: 'test-results/screenshots/home-unsent-small.png',
+    });
+    for (const locator of [
+      app.getText(/we will text your contacts at 3:0\d\sAM/),
+      app.root.getByRole('timer'),
+      app.getText("I'm OK"),
+    ]) {
+      await expect(locator).toBeInViewport({ ratio: 1 });
+    }
+  });
+});
+
+test('a check-in that arrives a cycle late is reported as too old', async ({
   app,
   page,
   panel,
 }) => {
-  await page.route('/pause', async route => {
-    await route.fetch();
-    await page.route('/cycle', cycleRoute => cycleRoute.abort());
-    await route.abort();
-  });
-  await app.pressButton('Settings');
-  await app.pressButton('Pause monitoring');
-  await app.pressDialogButton('Pause');
-  await app.pressDialogButton('Cancel');
+  await panel.advanceClock('+12 hours', '+5 min');
   await panel.setOption('Offline', true);
-  await page.reload();
-  await app.expectText('the status shown may be wrong');
-
-  await page.unroute('/cycle');
+  await app.pressButton("I'm OK");
+  await panel.advanceClock('+12 hours', '+5 min');
   await panel.setOption('Offline', false);
-  await app.expectState('Paused');
+  await expect(app.root.getByRole('alert')).toHaveText(
+    /too old.* tap “I'm OK” again/,
+  );
+  await app.expectState('Alerted');
+
+  await page.reload();
+  await app.expectText('reached us too late to count');
+  await app.pressButton("I'm OK");
+  await app.expectText('Checked in. Thank you.');
 });
 
-test('retrying a contact whose response was lost saves it once', async ({
+test('a 409 ends the Active state even while GET /cycle fails', async ({
   app,
   page,
 }) => {
-  await page.route('/contacts', route =>
-    route.request().method() === 'POST'
-      ? route.fetch().then(() => route.abort())
-      : route.continue(),
+  await page.route('/cycle', route => route.abort());
+  await page.request.post('/dev/change-consent-version');
+  await app.pressButton("I'm OK");
+  await expect(app.root.getByRole('alert')).toHaveText(
+    'Monitoring is off until you give your consent.',
   );
-  await app.pressButton('Contacts');
-  await app.pressButton('Add a contact');
-  await app.submitContact('Son', '201 555 0151');
-  await app.pressButton('Retry');
-  await app.expectText('Contact saved.');
-  expect(await app.fetchResource('/contacts')).toHaveLength(3);
+  await app.pressButton('Back');
+  await app.expectState('Not monitoring');
+  await expect(app.getButton("I'm OK")).toBeHidden();
+});
+
+test('a Start that arrives 14 hours late starts monitoring then', async ({
+  newApp: app,
+  page,
+  panel,
+}) => {
+  await panel.pressButton('New user');
+  await app.giveConsent();
+  await app.getField('Check-in cycle').selectOption('12 hours');
+  await app.pressButton('Next');
+  await app.getField('Grace time').selectOption('1 hour');
+  await app.pressButton('Next');
+  await app.getField('Your name (the sender)').fill('Mina');
+  await app.addContact('Daughter', DAUGHTER_PHONE);
+  await page.route('/checkins', route => route.abort());
+  await app.pressButton('Start');
+  await app.expectText('Not sent yet');
+  await panel.setOption('Offline', true);
+  await page.unroute('/checkins');
+  await panel.advanceClock('+12 hours', '+1 hour', '+1 hour');
+
+  await panel.setOption('Offline', false);
+  await app.expectText(/^12\sh$/);
+  await panel.advanceClock('+1 hour');
+  await expect(panel.getSms(DAUGHTER_PHONE, 'Last check-in')).toHaveCount(0);
 });

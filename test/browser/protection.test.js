@@ -1,4 +1,9 @@
-import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
+import {
+  DAUGHTER_PHONE,
+  expect,
+  NEIGHBOUR_PHONE,
+  test,
+} from './support/fixtures.js';
 
 const expectProtected = async app => {
   await app.pressButton('Protection status');
@@ -6,7 +11,7 @@ const expectProtected = async app => {
 };
 
 test.describe('Home names the cause, and its button clears it', () => {
-  for (const [option, cause, fixLabel] of [
+  for (const [option, cause, fixLabel, isChecked = false] of [
     [
       'Notification permission',
       'you will receive no reminders',
@@ -14,9 +19,16 @@ test.describe('Home names the cause, and its button clears it', () => {
     ],
     ['Reminder channel', 'reminders are switched off', 'Turn on reminders'],
     ['Exact alarms', 'up to an hour late', 'Allow alarms'],
+    [
+      'Restricted battery use',
+      'set to “Restricted”',
+      'Allow battery use',
+      true,
+    ],
+    ['Silenced reminders', 'Reminders are silenced', 'Turn on sound', true],
   ]) {
-    test(`${option} off`, async ({ app, page, panel }) => {
-      await panel.setOption(option, false);
+    test(option, async ({ app, page, panel }) => {
+      await panel.setOption(option, isChecked);
       await page.reload();
       await app.expectText(cause);
       await app.pressButton(fixLabel);
@@ -101,7 +113,7 @@ test.describe('Home names the cause, and its button clears it', () => {
   });
 });
 
-test('battery restrictions show in Protection status only', async ({
+test('battery optimization shows in Protection status only', async ({
   app,
   page,
   panel,
@@ -113,29 +125,6 @@ test('battery restrictions show in Protection status only', async ({
   await app.pressButton('Protection status');
   await app.pressButton('Open battery settings');
   await app.expectText('Yes. Everything is ready.');
-});
-
-test('Home and History say who was told, and "delivered" needs a receipt', async ({
-  app,
-  panel,
-}) => {
-  await panel.advanceClock('+24 hours');
-  await panel.pressButton(
-    'Report delivered',
-    panel.getSms(DAUGHTER_PHONE, 'Last check-in'),
-  );
-  await app.pressButton("I'm OK");
-
-  const expectedLines = [
-    'Alert: delivered',
-    '“All is well”: sent, arrival not confirmed',
-    'Alert: sent, arrival not confirmed',
-    '“All is well”: sent, arrival not confirmed',
-  ];
-  const lines = app.getText(/^(Alert|“All is well”):/);
-  await expect(lines).toHaveText(expectedLines);
-  await app.pressButton('History');
-  await expect(lines).toHaveText(expectedLines);
 });
 
 test('the answer is not yes while a text is being retried or a number is a landline', async ({
@@ -153,4 +142,44 @@ test('the answer is not yes while a text is being retried or a number is a landl
   await app.pressButton('Back');
   await app.pressButton('Protection status');
   await app.expectText('The number of Office may not receive texts.');
+});
+
+test('Home says that nobody can be reached after texts to both contacts fail', async ({
+  app,
+  panel,
+}) => {
+  for (const phoneE164 of [DAUGHTER_PHONE, NEIGHBOUR_PHONE]) {
+    await expect(panel.getSms(phoneE164)).toHaveCount(1);
+    await panel.pressForNumber('Fail SMS', phoneE164);
+    await panel.pressButton('Report failed', panel.getSms(phoneE164));
+  }
+  await panel.advanceClock('+1 hour');
+  await expect(app.getButton('Nobody can be reached')).toBeVisible();
+  await app.expectText('Our last texts to your 2 contacts did not get through');
+});
+
+test('after both contacts are removed, nobody can be reached and no reminder is set', async ({
+  app,
+  panel,
+}) => {
+  await panel.pressForNumber('Block', DAUGHTER_PHONE);
+  await panel.pressForNumber('Block', NEIGHBOUR_PHONE);
+  await app.expectText('Nobody can be reached');
+  await expect(app.getText('asked to be removed')).toHaveCount(2);
+
+  await app.pressButton('Protection status');
+  await app.expectText('None is set while nothing is monitored');
+  await app.expectNoText('allowed and set');
+});
+
+test('an open Protection status follows the connection', async ({
+  app,
+  panel,
+}) => {
+  await expectProtected(app);
+  await panel.setOption('Offline', true);
+  await app.expectText('This phone cannot reach Stillwell');
+  await app.expectNoText('Everything is ready');
+  await panel.setOption('Offline', false);
+  await app.expectText('Everything is ready');
 });

@@ -34,19 +34,49 @@ test('"Snooze 1 hour" is on a reminder only where a snooze is allowed', async ({
     .toMatchObject({ snoozeCount: 1 });
 });
 
-test('after an alert, notifications ask for a check-in, which any screen offers', async ({
+test('after an alert, one notification asks for a check-in, which any screen offers', async ({
   app,
   panel,
 }) => {
+  const notifications = panel.getItem('Notifications');
+  await panel.setOption('App open', false);
+  await panel.advanceClock('+12 hours', '+1 hour');
+  await panel.setOption('App open', true);
   await app.pressButton('History');
-  await panel.advanceClock('+24 hours');
-  await expect(
-    panel.getItem('Notifications', 'You missed your check-in'),
-  ).toHaveCount(1);
-  await expect(panel.getItem('Notifications', 'Please check in')).toHaveCount(
-    1,
-  );
+  await app.expectText('Alert for a missed check-in');
+  await expect(notifications).toHaveText([/You missed your check-in/]);
+  await expect(notifications.getByRole('button')).toHaveText(["I'm OK"]);
+  await panel.advanceClock('+12 hours');
+  await expect(notifications).toHaveText([/Please check in/]);
 
   await app.pressButton('Check in');
   await expect(panel.getItem('Notifications')).toHaveCount(0);
+});
+
+test('a pause removes the displayed reminders', async ({ app, panel }) => {
+  await panel.advanceClock('+12 hours');
+  await expect(panel.getItem('Notifications', 'check-in is due')).toHaveCount(
+    1,
+  );
+  await app.pressButton('Settings');
+  await app.pressButton('Pause monitoring');
+  await app.pressDialogButton('Pause');
+  await expect(panel.getItem('Notifications')).toHaveCount(0);
+});
+
+test('with notifications off, no screen promises a reminder', async ({
+  app,
+  page,
+  panel,
+}) => {
+  await app.expectText('We will remind you');
+  await panel.setOption('Notification permission', false);
+  await page.reload();
+  await app.expectText('you will receive no reminders');
+  await app.expectNoText('We will remind you');
+
+  await app.pressButton('Settings');
+  await app.pressButton('Pause monitoring');
+  await expect(app.dialog).toContainText('we will text your contacts at');
+  await app.expectNoText(/remind(er| you) at \d+:/i);
 });

@@ -49,25 +49,25 @@ test('the timeline follows the pickers, and a new cycle waits for the next check
   panel,
 }) => {
   await app.expectText(
-    /Reminder at 9:00 PM\. Contacts texted at 3:0\d AM tomorrow/,
+    /remind you at 9:00\sPM\. .* text your contacts at 3:0\d\sAM tomorrow/,
   );
   await app.pressButton('Settings');
   await app.getField('Check-in cycle').selectOption('24 hours');
   await app.getField('Grace time').selectOption('6 hours');
   await app.getField('Reminder before the deadline').selectOption('60 minutes');
   await expect(app.root.getByRole('listitem')).toHaveText([
-    /^Reminder at 1:0\d PM tomorrow/,
-    /^Check-in due at 2:0\d PM tomorrow/,
-    /^Last reminder at 7:3\d PM tomorrow/,
-    /^Contacts texted at 8:0\d PM tomorrow/,
+    /^Reminder at 1:0\d\sPM tomorrow/,
+    /^Check-in due at 2:0\d\sPM tomorrow/,
+    /^Last reminder at 7:3\d\sPM tomorrow/,
+    /^We will text your contacts at 8:0\d\sPM tomorrow/,
   ]);
   await app.pressButton('Save schedule');
   await app.expectText('Schedule saved.');
   await app.pressButton('Back');
   await panel.advanceClock('+1 hour');
-  await app.expectText(/texted at 3:0\d AM tomorrow/);
+  await app.expectText(/contacts at 3:0\d\sAM tomorrow/);
   await app.pressButton("I'm OK");
-  await app.expectText('24 h 0 min');
+  await app.expectText(/^24\sh$/);
 });
 
 test('the switches turn off the evening reminder and "all is well"', async ({
@@ -83,7 +83,7 @@ test('the switches turn off the evening reminder and "all is well"', async ({
       recoverySmsEnabled: false,
     });
   await app.pressButton('Back');
-  await app.expectText(/Reminder at 1:3\d AM tomorrow/);
+  await app.expectText(/remind you at 1:3\d\sAM tomorrow/);
 });
 
 test('the widget theme is kept on the device', async ({ app, page, panel }) => {
@@ -105,7 +105,7 @@ test('pausing needs a connection, and a check-in ends the pause', async ({
   await panel.setOption('Offline', true);
   await app.pressButton('Pause monitoring');
   await expect(app.dialog).toContainText(
-    /starts again at 2:0\d PM tomorrow\. Reminder at 9:00 PM tomorrow/,
+    /start again at 2:0\d\sPM tomorrow\.We will remind you at 9:00\sPM tomorrow/,
   );
   await app.pressDialogButton('Pause');
   await expect(app.dialog.getByRole('alert')).toContainText(
@@ -136,7 +136,9 @@ test('signing out says when contacts would be texted', async ({
 }) => {
   await app.pressButton('Settings');
   await app.pressButton('Sign out');
-  await expect(app.dialog).toContainText(/will be texted at 3:0\d AM tomorrow/);
+  await expect(app.dialog).toContainText(
+    /will be texted at 3:0\d\sAM tomorrow/,
+  );
   await expect(app.dialog.getByRole('button')).toHaveText([
     'Pause monitoring',
     'Stop monitoring',
@@ -145,7 +147,7 @@ test('signing out says when contacts would be texted', async ({
   ]);
   await app.pressDialogButton('Sign out');
   await app.expectTitle('Stillwell');
-  await expect(panel.getSection('Widget')).toContainText('sign in');
+  await expect(panel.getSection('Widget')).toContainText(/sign in/i);
 });
 
 test('deletion signs out and stops the alerts', async ({ app, panel }) => {
@@ -155,4 +157,25 @@ test('deletion signs out and stops the alerts', async ({ app, panel }) => {
   await app.expectTitle('Stillwell');
   await panel.advanceClock('+24 hours');
   await expect(panel.getItem('SMS inbox', 'Last check-in')).toHaveCount(0);
+});
+
+test('during a pause, the caption gives the times that a new cycle leads to', async ({
+  app,
+  panel,
+}) => {
+  await app.pressButton('Settings');
+  await app.pressButton('Pause monitoring');
+  await app.pressDialogButton('Pause');
+  await app.getField('Check-in cycle').selectOption('24 hours');
+  await app.pressButton('Save schedule');
+  await app.expectText('Schedule saved.');
+  await app.expectText(
+    /end of your pause.* due at 2:0\d\sPM on .* contacts at 3:0\d\sPM on /,
+  );
+
+  const alerts = panel.getSms(DAUGHTER_PHONE, 'Last check-in');
+  await panel.advanceClock('+24 hours', '+24 hours');
+  await expect(alerts).toHaveCount(0);
+  await panel.advanceClock('+1 hour');
+  await expect(alerts).toHaveCount(1);
 });

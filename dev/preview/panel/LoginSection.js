@@ -1,7 +1,7 @@
 import {
   requestSignInCode,
   signIn,
-} from '../../../src/application/commands/account.js';
+} from '../../../src/application/commands/auth.js';
 import { signOutLocally } from '../../../src/application/sync/localAccount.js';
 import { NEW_USER_PHONE, SET_UP_USER_PHONE } from '../../testLogins.js';
 import { CommandButton, Section } from './controls.js';

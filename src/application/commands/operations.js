@@ -1,114 +1,124 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { isRepeatedCheckIn, isRepeatedSnooze } from '@stillwell/domain';
-
 import {
-  describeUnsentConsequence,
-  describeUnsentOperation,
-  summarizeUnsentStatus,
-} from '../../i18n/messages/operations.js';
-import { loadState, saveState } from '../store/persistence.js';
-import { setToast, updateRuntime } from '../store/slices/runtime.js';
-import {
-  selectClockOffset,
-  selectConfirmedCycle,
-  selectDisplayedCycle,
-  selectIsAppActive,
-  selectPendingOperations,
-  selectUser,
-} from '../store/selectors/cycle.js';
-import { addOperation } from '../store/slices/account.js';
-import { reportError } from '../sync/errorReporting.js';
-import { synchronize } from '../sync/syncAccount.js';
+  DomainError,
+  isRepeatedCheckIn,
+  isRepeatedSnooze,
+  SECOND_MS,
+} from '@stillwell/domain';
 
-const CONFIRMATIONS = {
-  checkIn: 'Checked in. Thank you.',
-  snooze: 'Snoozed for 1 hour.',
+import { logError } from '../store/errors.js';
+import { saveState } from '../store/persistence.js';
+import { refetchQuery } from '../store/queryApi.js';
+import { selectPhase, selectUser } from '../store/selectors/account.js';
+import { selectIsAppActive } from '../store/selectors/device.js';
+import { selectPendingOperations } from '../store/selectors/operations.js';
+import { addOperation } from '../store/slices/operations.js';
+import { readDeviceState } from '../sync/deviceState.js';
+import {
+  reportError,
+  showResultsToast,
+  showUnsentNotification,
+} from '../sync/errorReporting.js';
+import { flushQueue } from '../sync/operationQueue.js';
+import { publishState } from '../sync/publish.js';
+import { handleSyncError, syncAccount } from '../sync/syncAccount.js';
+
+// Android freezes a background process after 10 s, before a request times out.
+const CONFIRMATION_TIMEOUT_MS = 2 * SECOND_MS;
+
+const DEBOUNCE_PREDICATES = {
+  checkIn: isRepeatedCheckIn,
+  snooze: isRepeatedSnooze,
 };
 
-const isRepeatedTap = (state, kind, at) => {
-  const previousAt = state.runtime.lastTapTimes[kind] ?? null;
-  return kind === 'snooze'
-    ? isRepeatedSnooze(previousAt, at)
-    : isRepeatedCheckIn(previousAt, at) &&
-        selectDisplayedCycle(state)?.state !== 'Paused';
-};
-
+// The server debounces against the operations that it has answered.
 const queueOperation =
   kind =>
   (dispatch, getState, { clock }) => {
-    const state = getState();
     const at = clock.now();
-
-    if (!isRepeatedTap(state, kind, at)) {
+    const previous = selectPendingOperations(getState()).at(-1);
+    if (
+      previous?.kind !== kind ||
+      !DEBOUNCE_PREDICATES[kind](previous.at, at)
+    ) {
+      const accountId = selectUser(getState()).id;
       dispatch(
-        addOperation({
-          id: nanoid(),
-          kind,
-          at,
-          source: 'app',
-          accountId: selectUser(state).id,
-        }),
-      );
-      dispatch(
-        updateRuntime({
-          lastTapTimes: { ...state.runtime.lastTapTimes, [kind]: at },
-        }),
+        addOperation({ id: nanoid(), kind, at, source: 'app', accountId }),
       );
     }
-    dispatch(setToast({ message: 'Saved. Sending…' }));
   };
 
-/** Syncs, and tells the user whether the tap of `kind` has reached the server. */
-const sendQueue =
-  kind =>
-  async (dispatch, getState, { clock, pushGateway }) => {
-    const error = await dispatch(synchronize());
-    const state = getState();
-    const operation = selectPendingOperations(state).at(-1);
-    // An error toast at this point reports a refusal.
-    if (!operation && !state.runtime.toast?.isError) {
-      dispatch(
-        setToast(
-          selectIsAppActive(state) ? { message: CONFIRMATIONS[kind] } : null,
-        ),
-      );
-    }
-    if (!error || !operation) {
-      return;
-    }
-    const now = clock.now() + selectClockOffset(state);
-    const confirmedCycle = selectConfirmedCycle(state);
-    if (!selectIsAppActive(state)) {
-      await pushGateway.showNotice({
-        title: describeUnsentOperation(operation),
-        body: describeUnsentConsequence(confirmedCycle, now),
-      });
-      return;
-    }
-    dispatch(
-      setToast({
-        message: summarizeUnsentStatus(confirmedCycle, now),
-        isError: true,
-        operationId: operation.id,
-        onRetry: state.runtime.isOnline
-          ? () => dispatch(sendQueue(kind))
-          : undefined,
-      }),
-    );
-  };
+const waitWithTimeout = (promise, timeoutMs) => {
+  let timer;
+  const timeout = new Promise(resolve => {
+    timer = setTimeout(resolve, timeoutMs);
+  });
+  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
+};
 
-/** Records a tap of `kind`, checkIn or snooze, from a screen or a notification. */
-export const recordTap =
+// An ordinary confirmation has stored the cycle, so only History is out of date.
+const refreshAfter = results => async (dispatch, getState) => {
+  const { reportedLocale, mutationStatuses } = getState().account;
+  const isAccountCurrent =
+    results.every(({ outcome }) => outcome === 'confirmed') &&
+    selectPhase(getState()) === 'main' &&
+    reportedLocale !== null &&
+    Object.keys(mutationStatuses).length === 0;
+  await dispatch(isAccountCurrent ? refetchQuery('/events') : syncAccount());
+  await dispatch(saveState());
+};
+
+/**
+ * Sends the queue and tells the user how that ended. Resolves to the result of
+ * its last operation, or to undefined if an earlier call has sent that one.
+ */
+export const sendPendingOperations = () => async (dispatch, getState) => {
+  const { id, kind } = selectPendingOperations(getState()).at(-1) ?? {};
+  dispatch(showResultsToast([{ id, kind, outcome: 'sending' }]));
+  const flush = dispatch(flushQueue());
+  const hasFinished = await waitWithTimeout(flush, CONFIRMATION_TIMEOUT_MS);
+  await dispatch(showUnsentNotification());
+  if (!hasFinished) {
+    await dispatch(publishState());
+  }
+
+  const results = await flush;
+  const lastResult = results.at(-1);
+  if (lastResult?.outcome === 'unsent') {
+    dispatch(showResultsToast(results));
+    await dispatch(handleSyncError(lastResult.error));
+  } else if (lastResult) {
+    await dispatch(refreshAfter(results));
+  }
+  return results.find(result => result.id === id);
+};
+
+const prepareSubmission = async (dispatch, getState) => {
+  // In the foreground, the last sync has read the device's state.
+  if (!selectIsAppActive(getState()) || !getState().runtime.isStateLoaded) {
+    await dispatch(readDeviceState());
+  }
+  if (!selectUser(getState())) {
+    throw new DomainError('unauthorized', 'No account is signed in');
+  }
+};
+
+/**
+ * Queues and sends an operation of `kind`, checkIn or snooze, from a screen or
+ * a reminder. Resolves to its {outcome, error}; never rejects.
+ */
+export const submitOperation =
   kind =>
   async (dispatch, getState, { backgroundSync }) => {
-    const loadError = await dispatch(loadState()).catch(error => error);
-    if (!selectUser(getState())) {
-      await dispatch(reportError(loadError ?? { code: 'unauthorized' }));
-      return;
+    try {
+      await dispatch(prepareSubmission);
+      dispatch(queueOperation(kind));
+      // The operation must still be sent if the user locks the phone at once.
+      backgroundSync.requestBackgroundExecution();
+      return await dispatch(sendPendingOperations());
+    } catch (error) {
+      dispatch(logError(error, 'submitOperation'));
+      await dispatch(reportError(error));
+      return { kind, outcome: 'rejected', error };
     }
-    dispatch(queueOperation(kind));
-    // The tap must still be sent if the user locks the phone at once.
-    backgroundSync.requestBackgroundExecution();
-    await dispatch(saveState());
-    await dispatch(sendQueue(kind));
   };

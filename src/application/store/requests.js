@@ -1,41 +1,39 @@
 import { DomainError } from '@stillwell/domain';
 
-import { selectUser } from './selectors/cycle.js';
-import { setCycle, updateClockOffset } from './slices/account.js';
+import { createTransientError } from './errors.js';
 
-/** Sends `request` with the sign-in token, and resolves to the response body. */
+/**
+ * Sends `request` with the sign-in token, and resolves to the response body.
+ * `isValidBody` keeps a proxy's 200 response out of the store.
+ */
 export const sendRequest =
-  request =>
-  async (dispatch, getState, { apiClient, keychain, memory }) => {
-    const user = selectUser(getState());
+  ({ isValidBody = () => true, ...request }) =>
+  async (dispatch, getState, { apiClient, keychain, signInTokenCache }) => {
+    const { signInGeneration } = getState().runtime;
+    const assertSameAccount = () => {
+      if (getState().runtime.signInGeneration !== signInGeneration) {
+        throw new DomainError(
+          'accountChanged',
+          `The account changed during the request to ${request.path}`,
+        );
+      }
+    };
+
     // A keychain that cannot be read rejects here, which is not a sign-out.
-    memory.token ??= await keychain.readToken();
-    if (!memory.token) {
+    signInTokenCache.value ??= await keychain
+      .readToken()
+      .finally(assertSameAccount);
+    if (!signInTokenCache.value) {
       throw new DomainError('unauthorized', 'The keychain holds no token');
     }
-    return apiClient
-      .sendRequest({ ...request, token: memory.token })
-      .finally(() => {
-        if (selectUser(getState()) !== user) {
-          throw new Error(
-            `The account changed during the request to ${request.path}`,
-          );
-        }
-      });
-  };
-
-/** Sends a `request` that answers with the cycle, and stores that cycle. */
-export const requestCycle =
-  request =>
-  async (dispatch, getState, { clock }) => {
-    const sentAt = clock.now();
-    const cycle = await dispatch(sendRequest(request));
-    if (!Number.isInteger(cycle?.revision)) {
-      throw new DomainError('unreachable', `${request.path} returned no cycle`);
+    const body = await apiClient
+      .sendRequest({ ...request, token: signInTokenCache.value })
+      .finally(assertSameAccount);
+    if (!isValidBody(body)) {
+      throw createTransientError(
+        'unreachable',
+        `${request.path} returned an unexpected body`,
+      );
     }
-    const serverTime = Date.parse(cycle.serverTime);
-    dispatch(
-      updateClockOffset({ serverTime, sentAt, receivedAt: clock.now() }),
-    );
-    dispatch(setCycle(cycle));
+    return body;
   };

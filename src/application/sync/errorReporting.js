@@ -1,17 +1,118 @@
-import { describeError } from '../../i18n/messages/errors/index.js';
-import { setToast } from '../store/slices/runtime.js';
-import { selectIsAppActive } from '../store/selectors/cycle.js';
+// Tells the user of a result: by a toast and, with the app closed, by the one
+// error notification.
+import { formatError } from '../../i18n/messages/errors/index.js';
+import { formatNotificationLabels } from '../../i18n/messages/native.js';
+import {
+  formatOpenAppTitle,
+  formatOperationResult,
+  formatUnsentStatus,
+} from '../../i18n/messages/operations.js';
+import { runOptionalStep, serializeError } from '../store/errors.js';
+import { selectUnsentStatus } from '../store/selectors/cycle.js';
+import {
+  selectIsAppActive,
+  selectServerTime,
+} from '../store/selectors/device.js';
+import { selectFormatter } from '../store/selectors/locale.js';
+import { setToast } from '../store/slices/toast.js';
 
-/** Tells the user about `error`: by a toast, or by a notification with the app closed. */
-export const reportError =
-  error =>
-  async (dispatch, getState, { pushGateway }) => {
-    const message = describeError(error);
-    dispatch(setToast({ message, isError: true }));
-    if (!selectIsAppActive(getState())) {
-      // If this fails, the toast still shows at the next opening.
-      await pushGateway
-        .showNotice({ title: 'Please open Stillwell', body: message })
-        .catch(() => {});
-    }
-  };
+const FAILURE_OUTCOMES = ['rejected', 'tooOld', 'beforePause'];
+
+const findErrorNotification = async pushGateway =>
+  (await pushGateway.listDisplayedNotifications()).find(({ kind }) => !kind);
+
+const showErrorNotification = content =>
+  runOptionalStep(
+    'showErrorNotification',
+    (dispatch, getState, { pushGateway }) =>
+      pushGateway.showErrorNotification(
+        content,
+        formatNotificationLabels(selectFormatter(getState())),
+      ),
+  );
+
+const showOpenAppNotification = formatBody => (dispatch, getState) => {
+  const formatter = selectFormatter(getState());
+  return dispatch(
+    showErrorNotification({
+      title: formatOpenAppTitle(formatter),
+      body: formatBody(formatter),
+    }),
+  );
+};
+
+const getUnsentContent = (dispatch, getState, { clock }) => {
+  const state = getState();
+  const now = selectServerTime(state, clock.now());
+  const status = selectUnsentStatus(state, now);
+  return status && formatUnsentStatus(status, selectFormatter(state), now);
+};
+
+/** With the app closed and the queue not empty, says that it has not arrived. */
+export const showUnsentNotification = () => async (dispatch, getState) => {
+  const content = dispatch(getUnsentContent);
+  if (content && !selectIsAppActive(getState())) {
+    await dispatch(showErrorNotification(content));
+  }
+};
+
+/**
+ * Keeps a displayed error notification true: it follows the unsent status, and
+ * with an empty queue it is dismissed if `isObsolete`.
+ */
+export const updateErrorNotification = isObsolete =>
+  runOptionalStep(
+    'updateErrorNotification',
+    async (dispatch, getState, { pushGateway }) => {
+      const notification = await findErrorNotification(pushGateway);
+      if (!notification) {
+        return;
+      }
+      const content = dispatch(getUnsentContent);
+      if (content && content.body !== notification.body) {
+        await dispatch(showErrorNotification(content));
+      } else if (!content && isObsolete) {
+        await pushGateway.dismissNotifications([notification.id]);
+      }
+    },
+  );
+
+export const reportError = error => async (dispatch, getState) => {
+  dispatch(setToast({ error: serializeError(error) }));
+  if (!selectIsAppActive(getState())) {
+    await dispatch(
+      showOpenAppNotification(formatter => formatError(error, formatter)),
+    );
+  }
+};
+
+// The result of an operation supersedes those of earlier ones of its kind.
+const listLatestResults = results =>
+  results
+    .filter(
+      result => result === results.findLast(({ kind }) => kind === result.kind),
+    )
+    .map(({ error, ...result }) => ({
+      ...result,
+      error: error && serializeError(error),
+    }));
+
+export const showResultsToast = results =>
+  setToast({ results: listLatestResults(results) });
+
+/** Reports the `results` of a flush in which the server answered an operation. */
+export const reportResults = results => async (dispatch, getState) => {
+  const isAppActive = selectIsAppActive(getState());
+  const failure = listLatestResults(results).findLast(({ outcome }) =>
+    FAILURE_OUTCOMES.includes(outcome),
+  );
+  // A confirmation would be out of date by the next opening.
+  dispatch(isAppActive || failure ? showResultsToast(results) : setToast(null));
+  await dispatch(
+    failure && !isAppActive
+      ? showOpenAppNotification(formatter =>
+          formatOperationResult(failure, formatter),
+        )
+      : updateErrorNotification(true),
+  );
+};

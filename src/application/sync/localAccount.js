@@ -1,25 +1,27 @@
-import { saveState } from '../store/persistence.js';
+import { runOptionalStep } from '../store/errors.js';
 import { clearQueries } from '../store/queryApi.js';
-import { updateRuntime } from '../store/slices/runtime.js';
-import { setUser } from '../store/slices/account.js';
+import { selectPendingOperations } from '../store/selectors/operations.js';
+import { resetAccount } from '../store/slices/account.js';
+import { removeOperations } from '../store/slices/operations.js';
 import { publishState } from './publish.js';
+
+export const discardOperations = () => (dispatch, getState) =>
+  dispatch(
+    removeOperations(selectPendingOperations(getState()).map(({ id }) => id)),
+  );
 
 /** Erases the device's copy of the account, except its queue, and starts again as `user`. */
 export const resetLocalAccount = user => async dispatch => {
-  dispatch(setUser(user));
+  dispatch(resetAccount(user));
   dispatch(clearQueries());
-  dispatch(
-    updateRuntime({ syncFailureCount: 0, lastTapTimes: {}, toast: null }),
-  );
-  await dispatch(saveState());
   await dispatch(publishState());
 };
 
 export const signOutLocally =
   () =>
-  async (dispatch, getState, { keychain, memory }) => {
+  async (dispatch, getState, { keychain, signInTokenCache }) => {
     await dispatch(resetLocalAccount(null));
     // The server has revoked the token, so a copy that stays behind is harmless.
-    await keychain.clearToken().catch(() => {});
-    memory.token = null;
+    await dispatch(runOptionalStep('clearToken', () => keychain.clearToken()));
+    signInTokenCache.value = null;
   };

@@ -1,55 +1,125 @@
-// Copies the server-confirmed cycle to the parts that work with the app closed.
+// Copies the confirmed state to the parts that work with the app closed.
+import { formatNotificationLabels } from '../../i18n/messages/native.js';
+import { formatWidgetTexts } from '../../i18n/messages/widget.js';
+import { runOptionalStep } from '../store/errors.js';
+import { saveState } from '../store/persistence.js';
+import { selectPhase, selectUser } from '../store/selectors/account.js';
+import { selectHasUnconfirmedChange } from '../store/selectors/cycle.js';
+import {
+  selectClockOffset,
+  selectIsAppActive,
+  selectServerTime,
+  selectWidgetTheme,
+} from '../store/selectors/device.js';
+import { selectFormatter } from '../store/selectors/locale.js';
+import { selectPendingOperations } from '../store/selectors/operations.js';
+import {
+  selectIsReminderCurrent,
+  selectReminders,
+} from '../store/selectors/reminders.js';
 import { updateRuntime } from '../store/slices/runtime.js';
-import { selectPendingOperations } from '../store/selectors/cycle.js';
+import { updateErrorNotification } from './errorReporting.js';
 
-const publishWidget = async (state, { widget }) => {
-  const { user, cycle, widgetTheme, clockOffsetMs } = state.stored;
-  if (!user) {
-    return widget.clear();
-  }
+// Until the account is known, the reminders from an earlier run are the best there are.
+const UNPUBLISHED_PHASES = ['loading', 'unavailable'];
+
+const publishWidget = (dispatch, getState, { widget }) => {
+  const state = getState();
+  const pendingKinds = selectPendingOperations(state).map(({ kind }) => kind);
   return widget.writeSnapshot({
     formatVersion: 1,
-    accountId: user.id,
-    theme: widgetTheme,
-    clockOffsetMs,
-    hasUnsentCheckIn: selectPendingOperations(state).some(
-      ({ kind }) => kind === 'checkIn',
-    ),
-    cycle,
+    accountId: selectUser(state).id,
+    theme: selectWidgetTheme(state),
+    clockOffsetMs: selectClockOffset(state),
+    hasUnsentCheckIn: pendingKinds.includes('checkIn'),
+    hasUnconfirmedChange:
+      pendingKinds.includes('snooze') || selectHasUnconfirmedChange(state),
+    cycle: state.account.cycle,
+    texts: formatWidgetTexts(selectFormatter(state)),
   });
 };
 
 /** Resolves to the gateway's status, with `isScheduled` added. */
-const publishReminders = async (state, { pushGateway, clock }) => {
-  const { user, cycle, clockOffsetMs } = state.stored;
-  const reminders = (cycle?.reminders ?? [])
+const scheduleReminders = async (
+  dispatch,
+  getState,
+  { clock, pushGateway },
+) => {
+  const state = getState();
+  const reminders = selectReminders(state)
     .map(reminder => ({
       ...reminder,
-      at: Date.parse(reminder.at) - clockOffsetMs,
+      at: reminder.at - selectClockOffset(state),
     }))
     .filter(({ at }) => at > clock.now());
-  await (user
-    ? pushGateway.scheduleReminders(reminders)
-    : pushGateway.unregister());
-  const { scheduledIds, ...permissions } = await pushGateway.getStatus();
+  await pushGateway.scheduleReminders(
+    reminders,
+    formatNotificationLabels(selectFormatter(state)),
+  );
+  const { scheduledIds, ...status } = await pushGateway.getStatus();
   return {
-    ...permissions,
+    ...status,
     isScheduled: reminders.every(
       ({ id, at }) => scheduledIds.includes(id) || at <= clock.now(),
     ),
   };
 };
 
-/** Never rejects; a failure to schedule shows in the protection status. */
-export const publishState = () => (dispatch, getState, services) =>
-  services.enqueuePublish(async () => {
-    const [reminders] = await Promise.allSettled([
-      publishReminders(getState(), services),
-      publishWidget(getState(), services),
+const dismissObsoleteReminders = async (
+  dispatch,
+  getState,
+  { clock, pushGateway },
+) => {
+  const notifications = await pushGateway.listDisplayedNotifications();
+  const state = getState();
+  const now = selectServerTime(state, clock.now());
+  const obsoleteIds = notifications
+    .filter(({ kind }) => kind)
+    .filter(notification => !selectIsReminderCurrent(state, notification, now))
+    .map(({ id }) => id);
+  if (obsoleteIds.length > 0) {
+    await pushGateway.dismissNotifications(obsoleteIds);
+  }
+};
+
+const publishNotifications = async (dispatch, getState) => {
+  const status = await dispatch(
+    runOptionalStep('scheduleReminders', scheduleReminders),
+  );
+  dispatch(updateRuntime({ reminderStatus: status ?? { isScheduled: false } }));
+  await dispatch(runOptionalStep('dismissReminders', dismissObsoleteReminders));
+  await dispatch(updateErrorNotification(selectIsAppActive(getState())));
+};
+
+/** Removes the reminders, and the widget's token, snapshot and queue. */
+export const clearPublishedState =
+  () =>
+  (dispatch, getState, { pushGateway, widget }) =>
+    Promise.all([
+      dispatch(runOptionalStep('unregister', () => pushGateway.unregister())),
+      dispatch(runOptionalStep('clearWidget', () => widget.clear())),
     ]);
-    dispatch(
-      updateRuntime({
-        reminderStatus: reminders.value ?? { isScheduled: false },
-      }),
-    );
-  });
+
+const publishCurrentState = async (dispatch, getState) => {
+  const phase = selectPhase(getState());
+  if (phase === 'signIn') {
+    await dispatch(clearPublishedState());
+  } else if (!UNPUBLISHED_PHASES.includes(phase)) {
+    await Promise.all([
+      dispatch(publishNotifications),
+      dispatch(runOptionalStep('publishWidget', publishWidget)),
+    ]);
+  }
+};
+
+/**
+ * Resolves once storage, the reminders and the widget hold the current state.
+ * Never rejects; a failure to schedule shows as a protection check.
+ */
+export const publishState =
+  () =>
+  (dispatch, getState, { enqueuePublish }) =>
+    Promise.all([
+      dispatch(saveState()),
+      enqueuePublish(() => dispatch(publishCurrentState)),
+    ]);

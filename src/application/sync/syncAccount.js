@@ -1,144 +1,101 @@
-import { formatIsoTime, SECOND_MS } from '@stillwell/domain';
+import { SECOND_MS } from '@stillwell/domain';
 
-import { getDeviceTimeZone } from '../../i18n/deviceLocale.js';
-import { loadState, saveState } from '../store/persistence.js';
-import { refreshQueries } from '../store/queryApi.js';
-import { requestCycle, sendRequest } from '../store/requests.js';
+import { logError, runOptionalStep, serializeError } from '../store/errors.js';
+import { saveState } from '../store/persistence.js';
+import { refetchQueries } from '../store/queryApi.js';
+import { selectUser } from '../store/selectors/account.js';
+import { selectIsAppActive } from '../store/selectors/device.js';
 import { updateRuntime } from '../store/slices/runtime.js';
-import {
-  selectConfirmedCycle,
-  selectIsAppActive,
-  selectPendingOperations,
-  selectUser,
-} from '../store/selectors/cycle.js';
-import {
-  removeOperations,
-  setSettings,
-  setUnconfirmedChange,
-} from '../store/slices/account.js';
+import { fetchAccountState } from './accountRequests.js';
+import { readDeviceState } from './deviceState.js';
 import { reportError } from './errorReporting.js';
 import { signOutLocally } from './localAccount.js';
+import { assertAllSent, flushQueue } from './operationQueue.js';
 import { publishState } from './publish.js';
-import { importWidgetState, provideWidgetToken } from './widgetSync.js';
+import { ensureWidgetToken } from './widgetSync.js';
 
-const OPERATION_PATHS = { checkIn: '/checkins', snooze: '/snoozes' };
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
-const isFinalRefusal = ({ status, code }) =>
-  (status === 400 || status === 409) && code !== 'unreachable';
+const registerPushToken = (
+  dispatch,
+  getState,
+  { pushGateway, signInTokenCache },
+) => pushGateway.registerDevice(signInTokenCache.value);
 
-// A fault in the widget or the notifications must not hold back the queue or a
-// change of settings. The next sync repeats the step.
-const runOptionalStep = promise => Promise.allSettled([promise]);
-
-const sendOperation =
-  ({ id, kind, at, source }, onRefusal) =>
-  async (dispatch, getState, { clock, widget }) => {
-    const body = {
-      id,
-      at: formatIsoTime(at),
-      deviceTime: formatIsoTime(clock.now()),
-      ...(kind === 'checkIn' && { source, timezone: getDeviceTimeZone() }),
-    };
-    await dispatch(
-      requestCycle({ method: 'POST', path: OPERATION_PATHS[kind], body }),
-    ).catch(error =>
-      isFinalRefusal(error) ? onRefusal(error) : Promise.reject(error),
-    );
-    dispatch(removeOperations([id]));
-    if (source === 'widget') {
-      await runOptionalStep(widget.removeOperation(id));
-    }
-  };
-
-const exchangeState = onRefusal => async (dispatch, getState) => {
-  const getNextOperation = () => selectPendingOperations(getState())[0];
-  for (
-    let operation = getNextOperation();
-    operation;
-    operation = getNextOperation()
-  ) {
-    await dispatch(saveState());
-    await dispatch(sendOperation(operation, onRefusal));
-  }
-  const [settings] = await Promise.all([
-    dispatch(sendRequest({ path: '/settings' })),
-    dispatch(requestCycle({ path: '/cycle' })),
-  ]);
-  dispatch(setSettings(settings));
-  dispatch(setUnconfirmedChange(false));
-  dispatch(refreshQueries());
-};
-
-const runSync = async (dispatch, getState, { pushGateway, memory }) => {
-  await dispatch(loadState());
+const refreshAccount = async (dispatch, getState) => {
   if (!selectUser(getState())) {
     return;
   }
-  const getGraceEnd = () => selectConfirmedCycle(getState())?.graceEndsAt;
-  const previousGraceEndsAt = getGraceEnd();
-  const refusals = [];
   try {
-    await runOptionalStep(dispatch(importWidgetState()));
-    await dispatch(exchangeState(error => refusals.push(error)));
+    await dispatch(fetchAccountState());
   } finally {
-    await dispatch(saveState());
     await dispatch(publishState());
-    // The reminders on display name the old grace end.
-    if (getGraceEnd() !== previousGraceEndsAt) {
-      await runOptionalStep(pushGateway.dismissReminders());
-    }
-    if (refusals.length > 0) {
-      await dispatch(reportError(refusals[0]));
-    }
   }
-  await runOptionalStep(dispatch(provideWidgetToken()));
-  await runOptionalStep(pushGateway.registerDevice(memory.token));
+  await Promise.all([
+    dispatch(refetchQueries()),
+    dispatch(runOptionalStep('ensureWidgetToken', ensureWidgetToken)),
+    dispatch(runOptionalStep('registerPushToken', registerPushToken)),
+  ]);
+  await dispatch(saveState());
 };
 
 export const cancelSyncRetry =
   () =>
-  (dispatch, getState, { memory }) =>
-    clearTimeout(memory.retryTimer);
+  (dispatch, getState, { syncRetry }) =>
+    clearTimeout(syncRetry.timer);
 
-const scheduleRetry = (dispatch, getState, { memory }) => {
-  const syncFailureCount = getState().runtime.syncFailureCount + 1;
-  dispatch(updateRuntime({ syncFailureCount }));
+const scheduleSyncRetry = (dispatch, getState, { syncRetry }) => {
+  dispatch(cancelSyncRetry());
+  syncRetry.failureCount += 1;
   if (selectIsAppActive(getState())) {
     const delayMs = Math.min(
-      2 ** syncFailureCount * SECOND_MS,
+      2 ** syncRetry.failureCount * SECOND_MS,
       MAX_RETRY_DELAY_MS,
     );
-    memory.retryTimer = setTimeout(() => dispatch(synchronize()), delayMs);
+    syncRetry.timer = setTimeout(() => dispatch(syncAccount()), delayMs);
+  }
+};
+
+/** Signs out after a 401. After any other `error`, records it and schedules a sync. */
+export const handleSyncError = error => async (dispatch, getState) => {
+  if (error.code === 'unauthorized' && selectUser(getState())) {
+    await dispatch(signOutLocally());
+    await dispatch(reportError(error));
+  } else if (!['unauthorized', 'accountChanged'].includes(error.code)) {
+    dispatch(logError(error, 'syncAccount'));
+    dispatch(updateRuntime({ syncError: serializeError(error) }));
+    dispatch(scheduleSyncRetry);
   }
 };
 
 /**
- * Sends the queue in order, fetches the cycle, and refreshes the reminders and
+ * Sends the queue, fetches the account, and publishes it to the reminders and
  * the widget. Resolves to the error that stopped it, or null; never rejects.
  */
-export const synchronize =
+export const syncAccount =
   () =>
-  (dispatch, getState, { enqueueSync }) =>
-    enqueueSync(async () => {
-      dispatch(cancelSyncRetry());
-      try {
-        await dispatch(runSync);
-        dispatch(updateRuntime({ syncFailureCount: 0 }));
-        return null;
-      } catch (error) {
-        if (error.code === 'unauthorized') {
-          await dispatch(signOutLocally());
-          await dispatch(reportError(error));
-        } else {
-          dispatch(scheduleRetry);
-        }
-        return error;
-      }
-    });
+  async (dispatch, getState, { enqueueRefresh, syncRetry }) => {
+    dispatch(cancelSyncRetry());
+    try {
+      await dispatch(readDeviceState());
+      // The OS can drop alarms, so they are recreated without waiting for the network.
+      const [results] = await Promise.all([
+        dispatch(flushQueue()),
+        dispatch(publishState()),
+      ]);
+      assertAllSent(results);
+      await enqueueRefresh(() => dispatch(refreshAccount));
+      syncRetry.failureCount = 0;
+      dispatch(updateRuntime({ syncError: null }));
+      return null;
+    } catch (error) {
+      await dispatch(handleSyncError(error));
+      return error;
+    }
+  };
 
-export const synchronizeOrThrow = () => async dispatch => {
-  const error = await dispatch(synchronize());
+export const syncAccountOrThrow = () => async dispatch => {
+  const error = await dispatch(syncAccount());
   if (error) {
     throw error;
   }

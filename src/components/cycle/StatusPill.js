@@ -1,20 +1,31 @@
+import { defineMessages } from '@formatjs/intl';
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
-import { STATE_LABELS } from '../../i18n/messages/statuses.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { STATE_MESSAGES } from '../../i18n/messages/widget.js';
 import { colors, sizes, spacing, stateColors } from '../../theme.js';
 import AppText from '../ui/AppText.js';
+
+const MESSAGES = defineMessages({
+  spokenLabel: {
+    id: 'statusPill.spokenLabel',
+    defaultMessage: 'Status: {state}',
+  },
+});
 
 const STOPPED_COLORS = { foreground: colors.text, background: colors.border };
 
 const StatusPill = ({ state }) => {
-  const label = STATE_LABELS[state] ?? 'Not monitoring';
+  const { formatMessage } = useFormatter();
+  const label = formatMessage(STATE_MESSAGES[state ?? 'NotMonitoring']);
+  const spokenLabel = formatMessage(MESSAGES.spokenLabel, { state: label });
   const { foreground, background } = stateColors[state] ?? STOPPED_COLORS;
-  useAnnouncement(`Status: ${label}`);
+  useAnnouncement(spokenLabel);
   return (
     <AppText
       role="status"
-      aria-label={`Status: ${label}`}
+      aria-label={spokenLabel}
       variant="label"
       isCentered
       style={[styles.pill, { backgroundColor: background, color: foreground }]}

@@ -1,45 +1,81 @@
-import { INITIAL_CYCLE, listReminders, startCycle } from '@stillwell/domain';
+import { defineMessages } from '@formatjs/intl';
+import { INITIAL_CYCLE, startCycle } from '@stillwell/domain';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { useCyclePreview } from '../../hooks/useCycle.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSettings } from '../../hooks/useStoreState.js';
-import { deviceFormatter } from '../../i18n/deviceLocale.js';
-import { formatTime } from '../../i18n/messages/times.js';
 import { colors, sizes, spacing } from '../../theme.js';
 import Field from '../forms/Field.js';
 import AppText from '../ui/AppText.js';
 
-const STEPS = {
-  evening: { label: 'Evening reminder', color: colors.link },
-  lead: { label: 'Reminder', color: colors.link },
-  deadline: { label: 'Check-in due', color: colors.warning },
-  final: { label: 'Last reminder', color: colors.warning },
-  alerted: { label: 'Contacts texted', color: colors.error },
+const MESSAGES = defineMessages({
+  title: {
+    id: 'timeline.title',
+    defaultMessage: 'If you check in now and then miss one',
+  },
+  evening: {
+    id: 'timeline.evening',
+    defaultMessage: 'Evening reminder at {time}',
+  },
+  lead: {
+    id: 'timeline.lead',
+    defaultMessage: 'Reminder at {time}',
+  },
+  deadline: {
+    id: 'timeline.deadline',
+    defaultMessage: 'Check-in due at {time}',
+  },
+  final: {
+    id: 'timeline.final',
+    defaultMessage: 'Last reminder at {time}',
+  },
+  alert: {
+    id: 'timeline.alert',
+    defaultMessage: 'We will text your contacts at {time}',
+  },
+});
+
+const REMINDER_COLORS = {
+  evening: colors.link,
+  lead: colors.link,
+  final: colors.warning,
+};
+const STEP_COLORS = {
+  ...REMINDER_COLORS,
+  deadline: colors.warning,
+  alert: colors.error,
 };
 
 /** Draws what would follow a check-in made now, under the settings in a form. */
 const Timeline = ({ control }) => {
+  const { formatMessage, formatClockTime } = useFormatter();
   const settings = { ...useSettings(), ...useWatch({ control }) };
   const now = useNow();
   const cycle = startCycle(INITIAL_CYCLE, settings, now, now);
-  const steps = listReminders(cycle, settings, now, deviceFormatter).filter(
-    ({ kind }) => kind in STEPS,
-  );
+  const { reminders } = useCyclePreview(cycle, settings, now);
+  const steps = [
+    ...reminders.filter(({ kind }) => kind in REMINDER_COLORS),
+    { kind: 'deadline', at: cycle.deadlineAt },
+    { kind: 'alert', at: cycle.graceEndsAt },
+  ].sort((first, second) => first.at - second.at);
   return (
-    <Field label="If you check in now and then miss one">
+    <Field label={formatMessage(MESSAGES.title)}>
       <View role="list">
         {steps.map(({ kind, at }, index) => (
           <View key={kind} role="listitem" style={styles.step}>
             <View style={styles.track}>
               <View
-                style={[styles.dot, { backgroundColor: STEPS[kind].color }]}
+                style={[styles.dot, { backgroundColor: STEP_COLORS[kind] }]}
               />
               {index < steps.length - 1 && <View style={styles.line} />}
             </View>
-            <AppText color="secondaryText" style={styles.text}>
-              <AppText variant="label">{STEPS[kind].label}</AppText> at{' '}
-              {formatTime(at, now)}
+            <AppText style={styles.text}>
+              {formatMessage(MESSAGES[kind], {
+                time: formatClockTime(at, now),
+              })}
             </AppText>
           </View>
         ))}

@@ -2,14 +2,17 @@ import { useState } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { describeError } from '../../i18n/messages/errors/index.js';
+import { useCommands } from '../../hooks/useCommands.js';
+import { COMMON_MESSAGES } from '../../i18n/messages/common.js';
+import { formatError } from '../../i18n/messages/errors/index.js';
 import { colors, sizes, spacing } from '../../theme.js';
+import FieldError from '../forms/FieldError.js';
+import SubmitButton from '../forms/SubmitButton.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
-import FieldError from '../forms/FieldError.js';
-import SubmitButton from '../forms/SubmitButton.js';
 
 /** Asks before running `onConfirm`, and stays open to show its error. */
 const Dialog = ({
@@ -17,11 +20,13 @@ const Dialog = ({
   text,
   confirmLabel,
   confirmVariant = 'danger',
-  cancelLabel = 'Cancel',
+  cancelLabel,
   onConfirm,
   onClose,
   children,
 }) => {
+  const formatter = useFormatter();
+  const { logError } = useCommands();
   const [errorMessage, setErrorMessage] = useState(null);
   const confirmation = useAsyncAction(async () => {
     setErrorMessage(null);
@@ -29,10 +34,11 @@ const Dialog = ({
       await onConfirm();
       onClose();
     } catch (error) {
-      setErrorMessage(describeError(error));
+      logError(error, 'dialog');
+      setErrorMessage(formatError(error, formatter));
     }
   });
-  // A request under way cannot be taken back.
+  // A request in flight cannot be cancelled.
   const cancel = () => confirmation.isRunning || onClose();
   return (
     <Modal transparent aria-label={title} onRequestClose={cancel}>
@@ -49,7 +55,9 @@ const Dialog = ({
             />
             <Button
               variant="outline"
-              label={cancelLabel}
+              label={
+                cancelLabel ?? formatter.formatMessage(COMMON_MESSAGES.cancel)
+              }
               onPress={cancel}
               disabled={confirmation.isRunning}
             />

@@ -1,16 +1,28 @@
+import { defineMessages } from '@formatjs/intl';
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useIsOnline, usePhase } from '../../hooks/useStoreState.js';
 import { cardTones, spacing } from '../../theme.js';
 import AppText from '../ui/AppText.js';
 
+const MESSAGES = defineMessages({
+  willSync: {
+    id: 'offline.willSync',
+    defaultMessage: 'Offline – will sync',
+  },
+  connectionNeeded: {
+    id: 'offline.connectionNeeded',
+    defaultMessage: 'Offline – connect to continue',
+  },
+});
+
 const OfflineBanner = () => {
-  const phaseText =
-    usePhase() === 'main'
-      ? 'Offline – will sync'
-      : 'Offline – connect to continue';
-  const text = useIsOnline() ? null : phaseText;
+  const { formatMessage } = useFormatter();
+  const message =
+    usePhase() === 'main' ? MESSAGES.willSync : MESSAGES.connectionNeeded;
+  const text = useIsOnline() ? null : formatMessage(message);
   useAnnouncement(text);
   return (
     text && (

@@ -1,10 +1,13 @@
+import { defineMessages } from '@formatjs/intl';
 import { SECOND_MS } from '@stillwell/domain';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
-import { useIsAppActive, useToast } from '../../hooks/useStoreState.js';
+import { useIsAppActive } from '../../hooks/useStoreState.js';
+import { useToast } from '../../hooks/useToast.js';
 import { sizes, spacing, stateColors } from '../../theme.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
@@ -13,46 +16,62 @@ import Touchable from '../ui/Touchable.js';
 
 const CONFIRMATION_DURATION_MS = 6 * SECOND_MS;
 
-/** A confirmation goes by itself; an error stays until it is dismissed. */
+const MESSAGES = defineMessages({
+  dismiss: {
+    id: 'toast.dismiss',
+    defaultMessage: 'Dismiss',
+  },
+  retry: {
+    id: 'toast.retry',
+    defaultMessage: 'Retry',
+  },
+});
+
+/** A confirmation times out; an error stays until it is dismissed. */
 const Toast = () => {
-  const toast = useToast();
+  const { formatMessage } = useFormatter();
+  const { text, isError, onRetry } = useToast() ?? {};
   const isAppActive = useIsAppActive();
-  const { setToast } = useCommands();
-  useAnnouncement(toast?.message);
+  const { dismissToast } = useCommands();
+  useAnnouncement(text);
 
   useEffect(() => {
-    if (toast && !toast.isError) {
+    if (text && !isError) {
       const timer = setTimeout(
-        () => setToast(null),
+        dismissToast,
         isAppActive ? CONFIRMATION_DURATION_MS : 0,
       );
       return () => clearTimeout(timer);
     }
-  }, [toast, isAppActive, setToast]);
+  }, [text, isError, isAppActive, dismissToast]);
 
-  if (!toast) {
+  if (!text) {
     return null;
   }
-  const retry = () => {
-    setToast(null);
-    toast.onRetry();
+  const retryAction = () => {
+    dismissToast();
+    onRetry();
   };
   return (
-    <View style={[styles.toast, toast.isError && styles.error]}>
+    <View style={[styles.toast, isError && styles.error]}>
       <View style={styles.row}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
-          <AppText role="alert">{toast.message}</AppText>
+          <AppText role="alert">{text}</AppText>
         </ScrollView>
         <Touchable
-          aria-label="Dismiss"
-          onPress={() => setToast(null)}
+          aria-label={formatMessage(MESSAGES.dismiss)}
+          onPress={dismissToast}
           style={styles.dismiss}
         >
           <Icon name="close" />
         </Touchable>
       </View>
-      {toast.onRetry && (
-        <Button label="Retry" onPress={retry} style={styles.retry} />
+      {onRetry && (
+        <Button
+          label={formatMessage(MESSAGES.retry)}
+          onPress={retryAction}
+          style={styles.retry}
+        />
       )}
     </View>
   );

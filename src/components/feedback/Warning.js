@@ -1,14 +1,19 @@
+import { View } from 'react-native';
+
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import ActionButton from '../forms/ActionButton.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 
-/** Names a problem, with the one button that fixes it where there is one. */
-const Warning = ({ text, fixLabel, onFix }) => {
-  useAnnouncement(text);
+/** Names a problem, with a button for `onFix` if that is set. */
+const Warning = ({ title, text, severity, fixLabel, onFix }) => {
+  useAnnouncement(title ? `${title}\n${text}` : text);
   return (
-    <Card tone="warning">
-      <AppText role="status">{text}</AppText>
+    <Card tone={severity === 'critical' ? 'danger' : 'warning'}>
+      <View accessible role="status">
+        {title && <AppText variant="label">{title}</AppText>}
+        <AppText>{text}</AppText>
+      </View>
       {onFix && (
         <ActionButton variant="outline" label={fixLabel} action={onFix} />
       )}

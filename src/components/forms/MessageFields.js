@@ -9,7 +9,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { useCycle } from '../../hooks/useCycle.js';
-import { deviceFormatter } from '../../i18n/deviceLocale.js';
+import { useSmsFormatter } from '../../hooks/useLocale.js';
 import { colors, sizes, spacing } from '../../theme.js';
 import AppText from '../ui/AppText.js';
 import Field from './Field.js';
@@ -19,6 +19,7 @@ import TextField from './TextField.js';
 const MessageFields = ({ control, children }) => {
   const values = useWatch({ control });
   const { cycle, now } = useCycle();
+  const smsFormatter = useSmsFormatter();
   const getFieldProps = name => ({
     control,
     name,
@@ -44,7 +45,7 @@ const MessageFields = ({ control, children }) => {
       />
       <Field label="What your contacts would read">
         <AppText style={styles.bubble}>
-          {buildAlertText(message, cycle.lastCheckInAt ?? now, deviceFormatter)}
+          {buildAlertText(message, cycle.lastCheckInAt ?? now, smsFormatter)}
         </AppText>
       </Field>
     </>

@@ -1,6 +1,6 @@
 import {
   CALLING_CODES_BY_COUNTRY,
-  describePhoneNumber,
+  getPhoneNumberDetails,
   parsePhoneInput,
 } from '@stillwell/domain';
 import { countries } from 'countries-list';
@@ -18,10 +18,10 @@ const COUNTRY_OPTIONS = Object.keys(CALLING_CODES_BY_COUNTRY).sort(
 const formatCountry = country =>
   `${getCountryName(country)} (+${CALLING_CODES_BY_COUNTRY[country]})`;
 
-const describeResult = (input, defaultCountry) => {
+const formatPhoneHint = (input, defaultCountry) => {
   try {
     const { formattedNumber, country, mayNotReceiveTexts } =
-      describePhoneNumber(parsePhoneInput(input, defaultCountry));
+      getPhoneNumberDetails(parsePhoneInput(input, defaultCountry));
     const caution = mayNotReceiveTexts
       ? ' This number may not receive texts.'
       : '';
@@ -32,7 +32,7 @@ const describeResult = (input, defaultCountry) => {
 };
 
 const CountryField = ({ control }) => {
-  const { field } = useController({
+  const { field, formState } = useController({
     control,
     name: 'country',
     rules: { deps: 'phoneE164' },
@@ -44,6 +44,7 @@ const CountryField = ({ control }) => {
       formatOption={formatCountry}
       value={field.value}
       onChange={field.onChange}
+      disabled={formState.isSubmitting}
     />
   );
 };
@@ -58,7 +59,7 @@ const NumberField = ({ control, ...inputProps }) => {
       control={control}
       name="phoneE164"
       parse={(text, values) => parsePhoneInput(text, values.country)}
-      hint={describeResult(input, country)}
+      hint={formatPhoneHint(input, country)}
       inputMode="tel"
       {...inputProps}
     />

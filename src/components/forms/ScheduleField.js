@@ -1,3 +1,4 @@
+import { defineMessages } from '@formatjs/intl';
 import {
   CYCLE_HOURS_OPTIONS,
   GRACE_HOURS_OPTIONS,
@@ -5,35 +6,44 @@ import {
 } from '@stillwell/domain';
 import { useController } from 'react-hook-form';
 
-import { formatCount } from '../../i18n/messages/times.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { formatDuration } from '../../i18n/messages/times.js';
 import SelectField from './SelectField.js';
 
-const PICKERS = {
+const LABEL_MESSAGES = defineMessages({
   cycleHours: {
-    label: 'Check-in cycle',
-    options: CYCLE_HOURS_OPTIONS,
-    formatOption: hours => formatCount(hours, 'hour'),
+    id: 'schedule.cycleHours',
+    defaultMessage: 'Check-in cycle',
   },
   graceHours: {
-    label: 'Grace time',
-    options: GRACE_HOURS_OPTIONS,
-    formatOption: hours => formatCount(hours, 'hour'),
+    id: 'schedule.graceHours',
+    defaultMessage: 'Grace time',
   },
   reminderLeadMin: {
-    label: 'Reminder before the deadline',
-    options: REMINDER_LEAD_MIN_OPTIONS,
-    formatOption: minutes => formatCount(minutes, 'minute'),
+    id: 'schedule.reminderLeadMin',
+    defaultMessage: 'Reminder before the deadline',
   },
+});
+
+const PICKERS = {
+  cycleHours: { options: CYCLE_HOURS_OPTIONS, unit: 'hour' },
+  graceHours: { options: GRACE_HOURS_OPTIONS, unit: 'hour' },
+  reminderLeadMin: { options: REMINDER_LEAD_MIN_OPTIONS, unit: 'minute' },
 };
 
 /** The form's picker for the setting `name`. */
 const ScheduleField = ({ control, name }) => {
-  const { field } = useController({ control, name });
+  const formatter = useFormatter();
+  const { field, formState } = useController({ control, name });
+  const { options, unit } = PICKERS[name];
   return (
     <SelectField
-      {...PICKERS[name]}
+      label={formatter.formatMessage(LABEL_MESSAGES[name])}
+      options={options}
+      formatOption={count => formatDuration(count, unit, formatter)}
       value={field.value}
       onChange={field.onChange}
+      disabled={formState.isSubmitting}
     />
   );
 };

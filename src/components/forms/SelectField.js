@@ -10,7 +10,7 @@ import {
 } from '../../theme.js';
 import Field from './Field.js';
 
-/** A picker over `options`, which `formatOption` puts into words. */
+/** A picker over `options`, each labelled by `formatOption`. */
 const SelectField = ({
   label,
   hint,
@@ -18,6 +18,7 @@ const SelectField = ({
   formatOption,
   value,
   onChange,
+  disabled,
 }) => (
   <Field label={label} hint={hint}>
     <View style={styles.box}>
@@ -25,6 +26,7 @@ const SelectField = ({
         accessibilityLabel={label}
         selectedValue={String(value)}
         onValueChange={(_, index) => onChange(options[index])}
+        enabled={!disabled}
         prompt={label}
         dropdownIconColor={colors.text}
         style={styles.picker}

@@ -1,16 +1,37 @@
+import { DomainError } from '@stillwell/domain';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { createValidator } from '../../i18n/messages/errors/index.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { formatError } from '../../i18n/messages/errors/index.js';
 import { colors, controlStyle, spacing, typography } from '../../theme.js';
 import Field from './Field.js';
 
-/** The text input `name` of a form; `parse` is the domain function that validates it. */
+/** Turns a domain parser into a form rule that returns true or the error's text. */
+const createValidator =
+  (parse, formatter) =>
+  (...values) => {
+    try {
+      parse(...values);
+      return true;
+    } catch (error) {
+      if (!(error instanceof DomainError)) {
+        throw error;
+      }
+      return formatError(error, formatter);
+    }
+  };
+
+/**
+ * The text input `name` of a form; `parse` is the domain function that validates
+ * it. It is locked during a save, which would not include a later edit.
+ */
 const TextField = ({ control, name, parse, label, hint, ...inputProps }) => {
-  const { field, fieldState } = useController({
+  const formatter = useFormatter();
+  const { field, fieldState, formState } = useController({
     control,
     name,
-    rules: { validate: parse && createValidator(parse) },
+    rules: { validate: parse && createValidator(parse, formatter) },
   });
   return (
     <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
@@ -20,6 +41,7 @@ const TextField = ({ control, name, parse, label, hint, ...inputProps }) => {
         aria-invalid={fieldState.invalid}
         value={field.value}
         onChangeText={field.onChange}
+        readOnly={formState.isSubmitting}
         keyboardAppearance="dark"
         style={[
           styles.input,

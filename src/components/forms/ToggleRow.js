@@ -6,11 +6,12 @@ import Icon from '../ui/Icon.js';
 import Touchable from '../ui/Touchable.js';
 
 /** A checkbox or a switch, by `role`, whose whole row is the touch target. */
-const ToggleRow = ({ role, label, isOn, onChange }) => (
+const ToggleRow = ({ role, label, isOn, onChange, disabled }) => (
   <Touchable
     role={role}
     aria-label={label}
     aria-checked={isOn}
+    disabled={disabled}
     onPress={() => onChange(!isOn)}
     style={[styles.row, role === 'switch' && styles.reversed]}
   >

@@ -5,7 +5,9 @@ import {
 } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { usePhase } from '../../hooks/useStoreState.js';
+import { COMMON_MESSAGES } from '../../i18n/messages/common.js';
 import { colors, sizes, spacing } from '../../theme.js';
 import CheckInShortcut from '../cycle/CheckInShortcut.js';
 import AppText from '../ui/AppText.js';
@@ -14,6 +16,7 @@ import Touchable from '../ui/Touchable.js';
 
 /** The parts of a screen that never scroll: Back at the top and `footer` below. */
 const ScreenFrame = ({ footer, onBack, children }) => {
+  const { formatMessage } = useFormatter();
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirstScreen = useNavigationState(
@@ -28,7 +31,7 @@ const ScreenFrame = ({ footer, onBack, children }) => {
           <Touchable onPress={goBack} style={styles.back}>
             <Icon name="back" color="link" />
             <AppText variant="label" color="link">
-              Back
+              {formatMessage(COMMON_MESSAGES.back)}
             </AppText>
           </Touchable>
           {isMainPhase && <CheckInShortcut />}

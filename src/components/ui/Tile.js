@@ -5,7 +5,7 @@ import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
-/** A quiet card-shaped button that leads somewhere. */
+/** Navigation button with `icon`, `label` and an optional `detail`. */
 const Tile = ({ icon, label, detail, onPress, style }) => (
   <Touchable onPress={onPress} style={[styles.tile, style]}>
     <Icon name={icon} color="link" />

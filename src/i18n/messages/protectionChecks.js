@@ -1,168 +1,146 @@
-// A check is {id, text}. A failed one also has `fixLabel` and `onFix`, and
-// `isAdvisory` if Home leaves it out. An undecided one has `isPending`.
-import { describeUnsentStatus } from './operations.js';
-import { describeSmsStatus } from './statuses.js';
-import { formatTime } from './times.js';
+import { defineMessages } from '@formatjs/intl';
 
-export const checkMonitoring = (cycle, state, now, actions) => {
-  const id = 'monitoring';
-  if (cycle.stopReason === 'consentOutdated') {
-    return {
-      id,
-      text: 'Monitoring has stopped because the privacy terms changed. Your contacts will not be texted until you agree again.',
-      fixLabel: 'Review the terms',
-      onFix: () => actions.navigate('ConsentRenewal'),
-    };
-  }
-  if (state === null) {
-    return {
-      id,
-      text: 'Monitoring has stopped because you have no contacts.',
-      fixLabel: 'Add a contact',
-      onFix: () => actions.navigate('ContactForm'),
-    };
-  }
-  if (state === 'Paused') {
-    return {
-      id,
-      text: `Monitoring is paused until ${formatTime(cycle.pausedUntil, now)}.`,
-      fixLabel: 'End pause',
-      onFix: actions.resumeMonitoring,
-    };
-  }
-  if (state === 'Alerted') {
-    return {
-      id,
-      text: 'You missed a check-in. Nothing is monitored until you check in.',
-      fixLabel: "I'm OK",
-      onFix: () => actions.recordTap('checkIn'),
-    };
-  }
-  return { id, text: 'Monitoring is on.' };
+import { COMMON_MESSAGES } from './common.js';
+import { ACTION_MESSAGES } from './native.js';
+import { formatUnsentStatus } from './operations.js';
+import {
+  REMINDER_CHECK_MESSAGES,
+  REMINDER_FIX_MESSAGES,
+} from './reminderChecks.js';
+import { formatSmsStatus } from './statuses.js';
+
+const CHECK_MESSAGES = defineMessages({
+  monitoringOn: {
+    id: 'check.monitoringOn',
+    defaultMessage: 'Monitoring is on.',
+  },
+  monitoringOff: {
+    id: 'check.monitoringOff',
+    defaultMessage: 'Monitoring is off. We will not text your contacts.',
+  },
+  consentOutdated: {
+    id: 'check.consentOutdated',
+    defaultMessage:
+      'Monitoring has stopped because the privacy terms changed. We will not text your contacts until you agree again.',
+  },
+  noContacts: {
+    id: 'check.noContacts',
+    defaultMessage:
+      'Nobody can be reached. Monitoring has stopped because you have no contacts.',
+  },
+  paused: {
+    id: 'check.paused',
+    defaultMessage: 'Monitoring is paused until {time}.',
+  },
+  alerted: {
+    id: 'check.alerted',
+    defaultMessage:
+      'You missed a check-in. Nothing is monitored until you check in.',
+  },
+  synced: {
+    id: 'check.synced',
+    defaultMessage:
+      'This phone is connected to Stillwell, and has nothing left to send.',
+  },
+  serverUnreachable: {
+    id: 'check.serverUnreachable',
+    defaultMessage: 'This phone cannot reach Stillwell right now.',
+  },
+  syncFailed: {
+    id: 'check.syncFailed',
+    defaultMessage:
+      'Something went wrong when we updated this phone, so the status shown may be out of date.',
+  },
+  changeUnconfirmed: {
+    id: 'check.changeUnconfirmed',
+    defaultMessage:
+      'We could not confirm your last change, so the status shown may be wrong.',
+  },
+  saveFailed: {
+    id: 'check.saveFailed',
+    defaultMessage:
+      'Stillwell could not save to this phone. Free up some storage space.',
+  },
+  contactTexted: {
+    id: 'check.contactTexted',
+    defaultMessage: 'Our last text to {name}: {status}.',
+  },
+  contactFailed: {
+    id: 'check.contactFailed',
+    defaultMessage: 'Our last text to {name} did not get through.',
+  },
+  contactRetrying: {
+    id: 'check.contactRetrying',
+    defaultMessage:
+      'We have not been able to text {name} yet. We will keep trying.',
+  },
+  contactDoubtful: {
+    id: 'check.contactDoubtful',
+    defaultMessage: 'The number of {name} may not receive texts.',
+  },
+  contactRemoved: {
+    id: 'check.contactRemoved',
+    defaultMessage: '{name} asked to be removed and is no longer your contact.',
+  },
+  nobodyReachable: {
+    id: 'check.nobodyReachable',
+    defaultMessage:
+      '{contactCount, plural, one {Nobody can be reached. Our last text to {name}, your only contact, did not get through.} other {Nobody can be reached. Our last texts to your # contacts did not get through.}}',
+  },
+});
+
+const MESSAGES = defineMessages({
+  reviewTerms: {
+    id: 'check.fix.reviewTerms',
+    defaultMessage: 'Review the terms',
+  },
+  sendNow: {
+    id: 'check.fix.sendNow',
+    defaultMessage: 'Send it now',
+  },
+  checkNumber: {
+    id: 'check.fix.checkNumber',
+    defaultMessage: 'Check the number',
+  },
+  reviewContacts: {
+    id: 'check.fix.reviewContacts',
+    defaultMessage: 'Review contacts',
+  },
+});
+
+const TEXT_MESSAGES = { ...CHECK_MESSAGES, ...REMINDER_CHECK_MESSAGES };
+
+const FIX_MESSAGES = {
+  ...REMINDER_FIX_MESSAGES,
+  consentOutdated: MESSAGES.reviewTerms,
+  noContacts: COMMON_MESSAGES.addContact,
+  paused: COMMON_MESSAGES.endPause,
+  alerted: ACTION_MESSAGES.checkIn,
+  operationUnsent: MESSAGES.sendNow,
+  serverUnreachable: COMMON_MESSAGES.tryAgain,
+  syncFailed: COMMON_MESSAGES.tryAgain,
+  changeUnconfirmed: COMMON_MESSAGES.tryAgain,
+  saveFailed: COMMON_MESSAGES.tryAgain,
+  contactFailed: MESSAGES.checkNumber,
+  contactDoubtful: MESSAGES.checkNumber,
+  contactRemoved: MESSAGES.reviewContacts,
+  nobodyReachable: MESSAGES.reviewContacts,
 };
 
-export const checkSync = (syncStatus, now, actions) => {
-  const { pendingOperation, hasUnconfirmedChange, hasFailed, isOnline } =
-    syncStatus;
-  const check = {
-    id: 'sync',
-    fixLabel: 'Try again',
-    onFix: actions.synchronizeOrThrow,
-  };
-  if (pendingOperation) {
-    return {
-      ...check,
-      text: describeUnsentStatus(syncStatus, now),
-      fixLabel: 'Send it now',
-      isAdvisory: !hasFailed,
-    };
+/** Returns the `text` of a protection check, and its `title` and `fixLabel` if any. */
+export const formatProtectionCheck = (check, formatter, now) => {
+  const { code, name, contactCount, status, time, unsentStatus } = check;
+  const { formatMessage, formatClockTime } = formatter;
+  const fixLabel = FIX_MESSAGES[code] && formatMessage(FIX_MESSAGES[code]);
+  if (unsentStatus) {
+    const { title, body } = formatUnsentStatus(unsentStatus, formatter, now);
+    return { title, text: body, fixLabel };
   }
-  if (!hasFailed) {
-    return { id: check.id, text: 'We have your latest check-in.' };
-  }
-  return hasUnconfirmedChange
-    ? {
-        ...check,
-        text: 'We could not confirm your last change, so the status shown may be wrong.',
-      }
-    : {
-        ...check,
-        text: 'This phone cannot reach Stillwell right now.',
-        isAdvisory: !isOnline,
-      };
+  const text = formatMessage(TEXT_MESSAGES[code], {
+    name,
+    contactCount,
+    status: formatSmsStatus(status, formatter),
+    time: time && formatClockTime(time, now),
+  });
+  return { text, fixLabel };
 };
-
-const REMINDER_PROBLEMS = [
-  {
-    id: 'permission',
-    statusKey: 'isPermissionGranted',
-    text: 'Notifications are off, so you will receive no reminders. Alerts to your contacts still work.',
-    fixLabel: 'Turn on notifications',
-  },
-  {
-    id: 'channel',
-    statusKey: 'isChannelEnabled',
-    text: "Check-in reminders are switched off in your phone's settings.",
-    fixLabel: 'Turn on reminders',
-  },
-  {
-    id: 'exactAlarm',
-    statusKey: 'isExactAlarmAllowed',
-    text: 'Reminders may come up to an hour late, because Stillwell may not set alarms.',
-    fixLabel: 'Allow alarms',
-  },
-  {
-    id: 'schedule',
-    statusKey: 'isScheduled',
-    text: 'Your reminders are not set on this phone.',
-    fixLabel: 'Set reminders',
-  },
-  {
-    id: 'battery',
-    statusKey: 'isBatteryUnrestricted',
-    text: 'Battery saving may delay your reminders on some phones.',
-    fixLabel: 'Open battery settings',
-    // Android's default for every app, so Home would otherwise always warn.
-    isAdvisory: true,
-  },
-];
-
-export const checkReminders = (status, actions) => {
-  if (!status) {
-    return [];
-  }
-  const problems = REMINDER_PROBLEMS.filter(
-    ({ statusKey }) => status[statusKey] === false,
-  ).map(problem => ({
-    ...problem,
-    onFix:
-      problem.id === 'schedule'
-        ? actions.synchronize
-        : () => actions.fixReminderSetting(problem.id),
-  }));
-  return problems.length > 0
-    ? problems
-    : [{ id: 'reminders', text: 'Reminders are allowed and set.' }];
-};
-
-const checkContact = (
-  { id, name, lastSmsStatus, mayNotReceiveTexts },
-  actions,
-) => {
-  const problem = {
-    id,
-    fixLabel: 'Check the number',
-    onFix: () => actions.navigate('Contacts'),
-  };
-  if (lastSmsStatus === 'failed') {
-    return {
-      ...problem,
-      text: `Our last text to ${name} did not get through.`,
-    };
-  }
-  if (mayNotReceiveTexts && lastSmsStatus !== 'delivered') {
-    return {
-      ...problem,
-      text: `The number of ${name} may not receive texts.`,
-      isAdvisory: true,
-    };
-  }
-  return {
-    id,
-    text: `Our last text to ${name}: ${describeSmsStatus(lastSmsStatus)}.`,
-    isPending: lastSmsStatus === 'queued',
-  };
-};
-
-export const checkContacts = (contacts, removals, actions) => [
-  ...removals.map(({ id, name }) => ({
-    id: `removal-${id}`,
-    text: `${name} asked to be removed and is no longer your contact.`,
-    fixLabel: 'Review contacts',
-    onFix: async () => {
-      await actions.dismissContactRemoval(id);
-      actions.navigate('Contacts');
-    },
-  })),
-  ...contacts.map(contact => checkContact(contact, actions)),
-];

@@ -1,17 +1,14 @@
-export const STATE_LABELS = {
-  Active: 'Active',
-  Due: 'Due',
-  InGrace: 'In grace',
-  Alerted: 'Alerted',
-  Paused: 'Paused',
-};
+import { defineMessages } from '@formatjs/intl';
 
-// "Sent" means only that the gateway accepted the text.
-const SMS_STATUS_WORDS = {
-  queued: 'still sending',
-  sent: 'sent, arrival not confirmed',
-  delivered: 'delivered',
-  failed: 'did not get through',
-};
+const MESSAGES = defineMessages({
+  label: {
+    id: 'smsStatus.label',
+    defaultMessage:
+      '{status, select, queued {still sending} sent {sent, arrival not confirmed} delivered {delivered} failed {did not get through} other {status not known}}',
+    description:
+      'The value of {status} in other messages, where it follows a colon. "Sent" means only that the text left us.',
+  },
+});
 
-export const describeSmsStatus = status => SMS_STATUS_WORDS[status];
+export const formatSmsStatus = (status, { formatMessage }) =>
+  formatMessage(MESSAGES.label, { status });

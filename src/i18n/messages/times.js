@@ -1,52 +1,66 @@
-import {
-  HOUR_MS,
-  listReminders,
-  MINUTE_MS,
-  SECOND_MS,
-} from '@stillwell/domain';
+import { defineMessages } from '@formatjs/intl';
 import dayjs from 'dayjs';
 import duration from 'dayjs/plugin/duration.js';
 
-import { deviceFormatter } from '../deviceLocale.js';
-
 dayjs.extend(duration);
 
-export const formatCount = (count, unit) =>
-  `${count} ${unit}${count === 1 ? '' : 's'}`;
+const DURATION_MESSAGES = defineMessages({
+  minute: {
+    id: 'duration.minute',
+    defaultMessage: '{count, plural, one {# minute} other {# minutes}}',
+  },
+  hour: {
+    id: 'duration.hour',
+    defaultMessage: '{count, plural, one {# hour} other {# hours}}',
+  },
+  day: {
+    id: 'duration.day',
+    defaultMessage: '{count, plural, one {# day} other {# days}}',
+  },
+});
 
-export const formatTime = (time, now) =>
-  deviceFormatter.formatClockTime(time, now);
+const MESSAGES = defineMessages({
+  hours: {
+    id: 'countdown.hours',
+    defaultMessage: '{hours}\u00a0h',
+    description: 'The large countdown on Home. Keep it short.',
+  },
+  hoursAndMinutes: {
+    id: 'countdown.hoursAndMinutes',
+    defaultMessage: '{hours}\u00a0h {minutes}\u00a0min',
+  },
+  minutesAndSeconds: {
+    id: 'countdown.minutesAndSeconds',
+    defaultMessage: '{minutes}\u00a0min {seconds}\u00a0s',
+  },
+  spoken: {
+    id: 'countdown.spoken',
+    defaultMessage:
+      '{hours, plural, =0 {} one {# hour} other {# hours}} {minutes, plural, one {# minute} other {# minutes}}',
+    description: 'The countdown as a screen reader speaks it.',
+  },
+});
 
-export const formatDate = time => dayjs(time).format('MMMM D, YYYY');
+/** `unit` is minute, hour or day. */
+export const formatDuration = (count, unit, { formatMessage }) =>
+  formatMessage(DURATION_MESSAGES[unit], { count });
 
-const roundUp = (value, step) => Math.ceil(value / step) * step;
-
-/** Returns the countdown's `text`, its `spokenText`, and how long both hold. */
-export const describeCountdown = remainingMs => {
-  const stepMs = remainingMs > HOUR_MS ? MINUTE_MS : SECOND_MS;
-  const remaining = dayjs.duration(roundUp(Math.max(remainingMs, 0), stepMs));
-  const hourCount = Math.floor(remaining.asHours());
-  const minuteCount = remaining.minutes();
-  return {
-    text:
-      hourCount > 0
-        ? `${hourCount}\u00a0h ${minuteCount}\u00a0min`
-        : `${minuteCount}\u00a0min ${remaining.format('ss')}\u00a0s`,
-    spokenText: `${formatCount(hourCount, 'hour')} ${formatCount(minuteCount, 'minute')}`,
-    validForMs: Math.max(remainingMs, 0) % stepMs || stepMs,
+/** Returns the countdown's `text` and `spokenText`. */
+export const formatCountdown = (remainingMs, { formatMessage }) => {
+  const remaining = dayjs.duration(remainingMs);
+  const values = {
+    hours: Math.floor(remaining.asHours()),
+    minutes: remaining.minutes(),
+    seconds: remaining.format('ss'),
   };
-};
-
-export const formatWait = waitMs =>
-  waitMs > HOUR_MS
-    ? formatCount(Math.ceil(waitMs / HOUR_MS), 'hour')
-    : formatCount(Math.ceil(waitMs / MINUTE_MS), 'minute');
-
-/** Says what happens in `cycle` if the user does nothing. */
-export const describeNextSteps = (cycle, settings, now) => {
-  const [reminder] = listReminders(cycle, settings, now, deviceFormatter);
-  const alertSentence = `Contacts texted at ${formatTime(cycle.graceEndsAt, now)} if you don't check in.`;
-  return reminder?.at < cycle.graceEndsAt
-    ? `Reminder at ${formatTime(reminder.at, now)}. ${alertSentence}`
-    : alertSentence;
+  const hoursMessage = values.minutes
+    ? MESSAGES.hoursAndMinutes
+    : MESSAGES.hours;
+  return {
+    text: formatMessage(
+      values.hours ? hoursMessage : MESSAGES.minutesAndSeconds,
+      values,
+    ),
+    spokenText: formatMessage(MESSAGES.spoken, values).trim(),
+  };
 };

@@ -1,20 +1,30 @@
+import { defineMessages } from '@formatjs/intl';
 import { useNavigation } from '@react-navigation/native';
-import { describePhoneNumber } from '@stillwell/domain';
+import { getPhoneNumberDetails } from '@stillwell/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AlertedNotice from '../../components/cycle/AlertedWarning.js';
-import ActionButton from '../../components/forms/ActionButton.js';
+import AlertedWarning from '../../components/cycle/AlertedWarning.js';
 import Dialog from '../../components/feedback/Dialog.js';
+import ActionButton from '../../components/forms/ActionButton.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
 import SwipeToDelete from '../../components/ui/SwipeToDelete.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
-import { describeSmsStatus } from '../../i18n/messages/statuses.js';
+import { formatSmsStatus } from '../../i18n/messages/statuses.js';
 import { spacing } from '../../theme.js';
 
+const MESSAGES = defineMessages({
+  noticeStatus: {
+    id: 'contact.noticeStatus',
+    defaultMessage: '“You were added” text: {status}',
+  },
+});
+
 const ContactCard = ({ contact, isLastContact = false }) => {
+  const formatter = useFormatter();
   const navigation = useNavigation();
   const { deleteContact, resendNotice } = useCommands();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -33,9 +43,11 @@ const ContactCard = ({ contact, isLastContact = false }) => {
         <Card tone={hasFailed ? 'warning' : 'neutral'}>
           <View>
             <AppText variant="heading">{name}</AppText>
-            <AppText>{describePhoneNumber(phoneE164).maskedNumber}</AppText>
+            <AppText>{getPhoneNumberDetails(phoneE164).maskedNumber}</AppText>
             <AppText variant="caption" color="secondaryText">
-              “You were added” text: {describeSmsStatus(noticeStatus)}
+              {formatter.formatMessage(MESSAGES.noticeStatus, {
+                status: formatSmsStatus(noticeStatus, formatter),
+              })}
             </AppText>
           </View>
           {mayNotReceiveTexts && (
@@ -86,7 +98,7 @@ const ContactCard = ({ contact, isLastContact = false }) => {
           onConfirm={() => deleteContact(id)}
           onClose={() => setIsDeleting(false)}
         >
-          <AlertedNotice />
+          <AlertedWarning />
         </Dialog>
       )}
     </>

@@ -1,4 +1,6 @@
-import { describePhoneNumber, parseTextField } from '@stillwell/domain';
+import { defineMessages } from '@formatjs/intl';
+import { nanoid } from '@reduxjs/toolkit';
+import { getPhoneNumberDetails, parseTextField } from '@stillwell/domain';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -14,47 +16,59 @@ import { useAdapters } from '../../hooks/useAdapters.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
+import { useDeviceCountry } from '../../hooks/useLocale.js';
 import { useUser } from '../../hooks/useStoreState.js';
-import { getDeviceCountry } from '../../i18n/deviceLocale.js';
 
-const getCountry = ({ phoneE164 }) =>
-  describePhoneNumber(phoneE164).country ?? getDeviceCountry();
+const MESSAGES = defineMessages({
+  saved: {
+    id: 'contactForm.saved',
+    defaultMessage: 'Contact saved.',
+  },
+  savedAndRestarted: {
+    id: 'contactForm.savedAndRestarted',
+    defaultMessage: 'Contact saved. Monitoring has started again.',
+  },
+});
 
-const getDefaultValues = (contact, user) => ({
+const getCountry = ({ phoneE164 }, defaultCountry) =>
+  getPhoneNumberDetails(phoneE164).country ?? defaultCountry;
+
+const getDefaultValues = (contact, userCountry) => ({
   name: contact?.name ?? '',
-  country: getCountry(contact ?? user),
+  country: contact ? getCountry(contact, userCountry) : userCountry,
   phoneE164: contact
-    ? describePhoneNumber(contact.phoneE164).formattedNumber
+    ? getPhoneNumberDetails(contact.phoneE164).formattedNumber
     : '',
 });
 
 const ContactFormScreen = ({ navigation, route }) => {
   const { contact, addressBookEntry } = route.params ?? {};
   const { addressBook } = useAdapters();
-  const { saveContact, setToast } = useCommands();
+  const { addContact, showToast, updateContact } = useCommands();
   const [isAddressBookDenied, setIsAddressBookDenied] = useState(false);
-  const user = useUser();
-  const form = useForm({ defaultValues: getDefaultValues(contact, user) });
+  const [newContactId] = useState(nanoid);
+  const userCountry = getCountry(useUser(), useDeviceCountry());
+  const form = useForm({
+    defaultValues: getDefaultValues(contact, userCountry),
+  });
   const { control, setValue } = form;
   const restartsMonitoring = useCycle().cycle.stopReason === 'noContacts';
 
   useEffect(() => {
     // An address-book number without a country code is in the user's own country.
     const values = addressBookEntry
-      ? { country: getCountry(user), ...addressBookEntry }
+      ? { country: userCountry, ...addressBookEntry }
       : {};
     for (const [name, value] of Object.entries(values)) {
       setValue(name, value, { shouldDirty: true, shouldValidate: true });
     }
-  }, [addressBookEntry, setValue, user]);
+  }, [addressBookEntry, setValue, userCountry]);
 
   const submission = useFormSubmit(form, async values => {
-    await saveContact({ id: contact?.id, ...values });
-    setToast({
-      message: restartsMonitoring
-        ? 'Contact saved. Monitoring has started again.'
-        : 'Contact saved.',
-    });
+    await (contact
+      ? updateContact(contact.id, values)
+      : addContact(newContactId, values));
+    showToast(restartsMonitoring ? MESSAGES.savedAndRestarted : MESSAGES.saved);
   });
   const openAddressBook = async () => {
     const isGranted = await addressBook.requestPermission();

@@ -1,12 +1,12 @@
 import { MAX_CONTACT_COUNT } from '@stillwell/domain';
 
+import QueryStatus from '../../components/feedback/QueryStatus.js';
 import Warning from '../../components/feedback/Warning.js';
 import Screen from '../../components/layout/Screen.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
-import QueryStatus from '../../components/feedback/QueryStatus.js';
 import Tile from '../../components/ui/Tile.js';
-import { useContactsQuery } from '../../hooks/useResource.js';
+import { useContactsQuery } from '../../hooks/useContacts.js';
 import ContactCard from './ContactCard.js';
 
 const ContactsScreen = ({ navigation }) => {

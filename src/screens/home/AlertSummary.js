@@ -1,34 +1,60 @@
+import { defineMessages } from '@formatjs/intl';
 import { HOUR_MS } from '@stillwell/domain';
 
 import AlertDeliveries from '../../components/cycle/AlertDeliveries.js';
 import AppText from '../../components/ui/AppText.js';
 import Card from '../../components/ui/Card.js';
-import { useAlertQuery } from '../../hooks/useResource.js';
-import { formatTime } from '../../i18n/messages/times.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { useConfirmedCycle } from '../../hooks/useCycle.js';
+import { useAlertEvent } from '../../hooks/useHistory.js';
 
-// How long the summary stays after the check-in that ended the alert.
+const MESSAGES = defineMessages({
+  title: {
+    id: 'alertSummary.title',
+    defaultMessage: 'Who was told',
+  },
+  started: {
+    id: 'alertSummary.started',
+    defaultMessage: 'We began texting your contacts at {time}.',
+  },
+  noDetails: {
+    id: 'alertSummary.noDetails',
+    defaultMessage:
+      'Your contacts were due to be texted at {time}. We have no details yet.',
+  },
+});
+
+// How long the summary stays after the server has ended the alert.
 const SUMMARY_DURATION_MS = 6 * HOUR_MS;
 
-/** Says who was told, during an alert and for a while after it. */
-const AlertSummary = ({ cycle, state, now }) => {
-  const isAlerted = state === 'Alerted';
-  const { alert, endedAt } = useAlertQuery(
-    isAlerted ? cycle.graceEndsAt : null,
-  );
-  const isRecent =
-    alert?.deliveries.length > 0 && now < endedAt + SUMMARY_DURATION_MS;
-  if (!isAlerted && !isRecent) {
-    return null;
-  }
+const AlertCard = ({ dueAt, tone, now }) => {
+  const { formatMessage, formatClockTime } = useFormatter();
+  const alert = useAlertEvent(dueAt);
   return (
-    <Card title="Who was told" tone={isAlerted ? 'danger' : 'neutral'}>
+    <Card title={formatMessage(MESSAGES.title)} tone={tone}>
       <AppText color="secondaryText">
-        {alert
-          ? `We began texting your contacts at ${formatTime(Date.parse(alert.at), now)}.`
-          : `Your contacts were due to be texted at ${formatTime(cycle.graceEndsAt, now)}. We have no details yet.`}
+        {formatMessage(alert ? MESSAGES.started : MESSAGES.noDetails, {
+          time: formatClockTime(alert ? Date.parse(alert.at) : dueAt, now),
+        })}
       </AppText>
       {alert && <AlertDeliveries deliveries={alert.deliveries} />}
     </Card>
+  );
+};
+
+/** Says who was told, during an alert and for a while after it. */
+const AlertSummary = () => {
+  const { cycle, state, now } = useConfirmedCycle();
+  if (state === 'Alerted') {
+    return <AlertCard dueAt={cycle.graceEndsAt} tone="danger" now={now} />;
+  }
+  // An alert stays open if monitoring stops during it.
+  const lastChangeAt = Math.max(cycle.alertEndedAt, cycle.lastAlertAt);
+  return (
+    cycle.lastAlertAt !== null &&
+    now < lastChangeAt + SUMMARY_DURATION_MS && (
+      <AlertCard dueAt={cycle.lastAlertAt} tone="neutral" now={now} />
+    )
   );
 };
 

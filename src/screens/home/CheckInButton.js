@@ -4,6 +4,8 @@ import AppText from '../../components/ui/AppText.js';
 import Icon from '../../components/ui/Icon.js';
 import Rings from '../../components/ui/Rings.js';
 import Touchable from '../../components/ui/Touchable.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { ACTION_MESSAGES } from '../../i18n/messages/native.js';
 import { colors, sizes, spacing, stateColors } from '../../theme.js';
 import { useHeadlineStyle } from './useHeadlineStyle.js';
 
@@ -23,7 +25,11 @@ const CheckInButton = ({ state, onPress }) => (
         isCentered
         style={[useHeadlineStyle(), state === 'Paused' && styles.longLabel]}
       >
-        {state === 'Paused' ? 'End pause and check in' : "I'm OK"}
+        {useFormatter().formatMessage(
+          state === 'Paused'
+            ? ACTION_MESSAGES.endPauseAndCheckIn
+            : ACTION_MESSAGES.checkIn,
+        )}
       </AppText>
     </Touchable>
   </Rings>

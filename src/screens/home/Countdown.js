@@ -1,21 +1,53 @@
+import { defineMessages } from '@formatjs/intl';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@stillwell/domain';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/ui/AppText.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useNow } from '../../hooks/useNow.js';
-import { describeCountdown } from '../../i18n/messages/times.js';
+import { formatCountdown } from '../../i18n/messages/times.js';
 import { useHeadlineStyle } from './useHeadlineStyle.js';
 
-const GRACE_TARGET = {
-  field: 'graceEndsAt',
-  caption: 'until we text your contacts',
-};
+const MESSAGES = defineMessages({
+  untilDeadline: {
+    id: 'countdown.untilDeadline',
+    defaultMessage: 'until your next check-in is due',
+    description: 'Under the time left, such as "5 h 20 min".',
+  },
+  untilAlert: {
+    id: 'countdown.untilAlert',
+    defaultMessage: 'until we text your contacts',
+    description: 'Under the time left.',
+  },
+  untilResume: {
+    id: 'countdown.untilResume',
+    defaultMessage: 'until monitoring starts again',
+    description: 'Under the time left.',
+  },
+  alertedHeadline: {
+    id: 'countdown.alertedHeadline',
+    defaultMessage: 'Are you OK?',
+  },
+  alertedCaption: {
+    id: 'countdown.alertedCaption',
+    defaultMessage: 'You missed your check-in.',
+  },
+});
+
+const GRACE_TARGET = { field: 'graceEndsAt', caption: MESSAGES.untilAlert };
 
 const TARGETS = {
-  Active: { field: 'deadlineAt', caption: 'until your next check-in is due' },
+  Active: { field: 'deadlineAt', caption: MESSAGES.untilDeadline },
   Due: GRACE_TARGET,
   InGrace: GRACE_TARGET,
-  Paused: { field: 'pausedUntil', caption: 'until monitoring starts again' },
+  Paused: { field: 'pausedUntil', caption: MESSAGES.untilResume },
 };
+
+const getTickMs = remainingMs =>
+  remainingMs > HOUR_MS ? MINUTE_MS : SECOND_MS;
+
+const roundUpToTick = remainingMs =>
+  Math.ceil(remainingMs / getTickMs(remainingMs)) * getTickMs(remainingMs);
 
 const Headline = ({ text, spokenText = text, caption }) => (
   <View accessible role="timer" aria-label={`${spokenText} ${caption}`}>
@@ -34,21 +66,31 @@ const Headline = ({ text, spokenText = text, caption }) => (
 
 // The only component that renders on each tick.
 const TimeLeft = ({ targetAt, caption }) => {
+  const formatter = useFormatter();
   const now = useNow(
-    time => time + describeCountdown(targetAt - time).validForMs,
+    time =>
+      targetAt - roundUpToTick(targetAt - time) + getTickMs(targetAt - time),
   );
-  return <Headline {...describeCountdown(targetAt - now)} caption={caption} />;
+  const remainingMs = Math.max(roundUpToTick(targetAt - now), 0);
+  return (
+    <Headline {...formatCountdown(remainingMs, formatter)} caption={caption} />
+  );
 };
 
-const Countdown = ({ cycle, state }) =>
-  state === 'Alerted' ? (
-    <Headline text="Are you OK?" caption="You missed your check-in." />
+const Countdown = ({ cycle, state }) => {
+  const { formatMessage } = useFormatter();
+  return state === 'Alerted' ? (
+    <Headline
+      text={formatMessage(MESSAGES.alertedHeadline)}
+      caption={formatMessage(MESSAGES.alertedCaption)}
+    />
   ) : (
     <TimeLeft
       targetAt={cycle[TARGETS[state].field]}
-      caption={TARGETS[state].caption}
+      caption={formatMessage(TARGETS[state].caption)}
     />
   );
+};
 
 const styles = StyleSheet.create({ digits: { fontVariant: ['tabular-nums'] } });
 

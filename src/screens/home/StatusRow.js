@@ -1,3 +1,4 @@
+import { defineMessages } from '@formatjs/intl';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,23 +6,38 @@ import StatusPill from '../../components/cycle/StatusPill.js';
 import AppText from '../../components/ui/AppText.js';
 import Icon from '../../components/ui/Icon.js';
 import Touchable from '../../components/ui/Touchable.js';
-import { formatCount } from '../../i18n/messages/times.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { sizes, spacing } from '../../theme.js';
 
-/** The state, and a cue for warnings that a small screen has no room to show. */
-const StatusRow = ({ state, problemCount }) => {
+const MESSAGES = defineMessages({
+  problemCount: {
+    id: 'home.problemCount',
+    defaultMessage: '{count, plural, one {# problem} other {# problems}}',
+  },
+  nobodyReachable: {
+    id: 'home.nobodyReachable',
+    defaultMessage: 'Nobody can be reached',
+  },
+});
+
+/** The state, and a link to the warnings that a small screen has no room to show. */
+const StatusRow = ({ state, problems }) => {
+  const { formatMessage } = useFormatter();
   const navigation = useNavigation();
+  const message = problems.some(({ code }) => code === 'nobodyReachable')
+    ? MESSAGES.nobodyReachable
+    : MESSAGES.problemCount;
   return (
     <View style={styles.row}>
       <StatusPill state={state} />
-      {state && problemCount > 0 && (
+      {state && problems.length > 0 && (
         <Touchable
           onPress={() => navigation.navigate('Protection')}
-          style={styles.cue}
+          style={styles.link}
         >
           <Icon name="warning" color="warning" />
           <AppText variant="label" color="warning">
-            {formatCount(problemCount, 'problem')}
+            {formatMessage(message, { count: problems.length })}
           </AppText>
         </Touchable>
       )}
@@ -38,7 +54,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
   },
-  cue: {
+  link: {
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.small,

@@ -1,4 +1,4 @@
-import { describePhoneNumber } from '@stillwell/domain';
+import { getPhoneNumberDetails } from '@stillwell/domain';
 
 import ActionButton from '../../components/forms/ActionButton.js';
 import AppText from '../../components/ui/AppText.js';
@@ -8,11 +8,11 @@ import { useCommands } from '../../hooks/useCommands.js';
 import { useUser } from '../../hooks/useStoreState.js';
 
 const AccountCard = ({ openDialog }) => {
-  const { synchronizeOrThrow } = useCommands();
-  const { formattedNumber } = describePhoneNumber(useUser().phoneE164);
+  const { syncAccountOrThrow } = useCommands();
+  const { formattedNumber } = getPhoneNumberDetails(useUser().phoneE164);
   // The dialog quotes the server's grace end, so queued taps are sent first.
   const startSignOut = () =>
-    synchronizeOrThrow().then(() => openDialog('signOut'));
+    syncAccountOrThrow().then(() => openDialog('signOut'));
   return (
     <Card title="Account">
       <AppText color="secondaryText">Signed in as {formattedNumber}</AppText>

@@ -1,12 +1,21 @@
-import AlertedNotice from '../../components/cycle/AlertedWarning.js';
+import { defineMessages } from '@formatjs/intl';
+
+import AlertedWarning from '../../components/cycle/AlertedWarning.js';
 import Dialog from '../../components/feedback/Dialog.js';
 import { useCommands } from '../../hooks/useCommands.js';
 
+const MESSAGES = defineMessages({
+  started: {
+    id: 'deletion.started',
+    defaultMessage: 'Your account is being erased.',
+  },
+});
+
 const DeletionDialog = ({ onClose }) => {
-  const { deleteAccount, setToast } = useCommands();
+  const { deleteAccount, showToast } = useCommands();
   const confirmDeletion = async () => {
     await deleteAccount();
-    setToast({ message: 'Your account is being erased.' });
+    showToast(MESSAGES.started);
   };
   return (
     <Dialog
@@ -16,7 +25,7 @@ const DeletionDialog = ({ onClose }) => {
       onConfirm={confirmDeletion}
       onClose={onClose}
     >
-      <AlertedNotice />
+      <AlertedWarning />
     </Dialog>
   );
 };

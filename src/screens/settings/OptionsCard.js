@@ -19,7 +19,7 @@ const SettingSwitch = ({ name, label, hint }) => {
   const { saveSettings } = useCommands();
   const savedValue = useSettings()[name];
   const [requestedValue, setRequestedValue] = useState(savedValue);
-  const saving = useAsyncAction(isOn => {
+  const submission = useAsyncAction(isOn => {
     setRequestedValue(isOn);
     return saveSettings({ [name]: isOn });
   });
@@ -28,8 +28,9 @@ const SettingSwitch = ({ name, label, hint }) => {
       <ToggleRow
         role="switch"
         label={label}
-        isOn={saving.isRunning ? requestedValue : savedValue}
-        onChange={saving.run}
+        isOn={submission.isRunning ? requestedValue : savedValue}
+        onChange={submission.run}
+        disabled={submission.isRunning}
       />
       <AppText variant="caption" color="secondaryText">
         {hint}

@@ -2,18 +2,23 @@ import ActionButton from '../../components/forms/ActionButton.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
-import { describeError } from '../../i18n/messages/errors/index.js';
-import { formatTime } from '../../i18n/messages/times.js';
+import { COMMON_MESSAGES } from '../../i18n/messages/common.js';
+import { formatError } from '../../i18n/messages/errors/index.js';
 
 const PauseControls = ({ openDialog }) => {
   const { resumeMonitoring } = useCommands();
+  const formatter = useFormatter();
   const { cycle, state, now } = useCycle();
   if (state === null || state === 'Alerted') {
     return (
       <AppText color="secondaryText">
-        {describeError({ code: state ? 'checkInRequired' : 'notMonitoring' })}
+        {formatError(
+          { code: state ? 'checkInRequired' : 'notMonitoring' },
+          formatter,
+        )}
       </AppText>
     );
   }
@@ -21,11 +26,11 @@ const PauseControls = ({ openDialog }) => {
     return (
       <>
         <AppText color="secondaryText">
-          Paused until {formatTime(cycle.pausedUntil, now)}.
+          Paused until {formatter.formatClockTime(cycle.pausedUntil, now)}.
         </AppText>
         <ActionButton
           variant="outline"
-          label="End pause"
+          label={formatter.formatMessage(COMMON_MESSAGES.endPause)}
           action={resumeMonitoring}
         />
       </>

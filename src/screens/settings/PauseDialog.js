@@ -1,3 +1,4 @@
+import { defineMessages } from '@formatjs/intl';
 import {
   INITIAL_CYCLE,
   PAUSE_DAYS_OPTIONS,
@@ -9,17 +10,27 @@ import { useState } from 'react';
 import Dialog from '../../components/feedback/Dialog.js';
 import SelectField from '../../components/forms/SelectField.js';
 import AppText from '../../components/ui/AppText.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
+import { useCyclePreview } from '../../hooks/useCycle.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSettings } from '../../hooks/useStoreState.js';
-import {
-  describeNextSteps,
-  formatCount,
-  formatTime,
-} from '../../i18n/messages/times.js';
+import { formatDuration } from '../../i18n/messages/times.js';
+
+const MESSAGES = defineMessages({
+  started: {
+    id: 'pause.started',
+    defaultMessage: 'Monitoring is paused.',
+  },
+  endPreview: {
+    id: 'pause.endPreview',
+    defaultMessage: 'Monitoring will start again at {time}.',
+  },
+});
 
 const PauseDialog = ({ onClose }) => {
-  const { pauseMonitoring, setToast } = useCommands();
+  const { pauseMonitoring, showToast } = useCommands();
+  const formatter = useFormatter();
   const settings = useSettings();
   const now = useNow();
   const [durationDays, setDurationDays] = useState(PAUSE_DAYS_OPTIONS[0]);
@@ -29,10 +40,11 @@ const PauseDialog = ({ onClose }) => {
     durationDays,
     now,
   );
+  const { outlookText } = useCyclePreview(preview, settings, now);
 
   const confirmPause = async () => {
     await pauseMonitoring(durationDays);
-    setToast({ message: 'Monitoring is paused.' });
+    showToast(MESSAGES.started);
   };
   return (
     <Dialog
@@ -46,14 +58,16 @@ const PauseDialog = ({ onClose }) => {
       <SelectField
         label="Pause for"
         options={PAUSE_DAYS_OPTIONS}
-        formatOption={days => formatCount(days, 'day')}
+        formatOption={days => formatDuration(days, 'day', formatter)}
         value={durationDays}
         onChange={setDurationDays}
       />
       <AppText>
-        Monitoring starts again at {formatTime(preview.pausedUntil, now)}.{' '}
-        {describeNextSteps(preview, settings, now)}
+        {formatter.formatMessage(MESSAGES.endPreview, {
+          time: formatter.formatClockTime(preview.pausedUntil, now),
+        })}
       </AppText>
+      <AppText>{outlookText}</AppText>
     </Dialog>
   );
 };

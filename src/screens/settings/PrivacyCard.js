@@ -1,11 +1,12 @@
+import QueryStatus from '../../components/feedback/QueryStatus.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
-import QueryStatus from '../../components/feedback/QueryStatus.js';
-import { useConsentQuery } from '../../hooks/useResource.js';
-import { formatDate } from '../../i18n/messages/times.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { useConsentQuery } from '../../hooks/useConsent.js';
 
 const PrivacyCard = ({ openDialog }) => {
+  const { formatDate } = useFormatter();
   const query = useConsentQuery();
   const { consent, dataCategories } = query.data ?? {};
   return (
@@ -13,7 +14,7 @@ const PrivacyCard = ({ openDialog }) => {
       <QueryStatus query={query} />
       {consent && (
         <AppText color="secondaryText">
-          You agreed on {formatDate(consent.agreedAt)} (version{' '}
+          You agreed on {formatDate(Date.parse(consent.agreedAt))} (version{' '}
           {consent.version}) that we may text your contacts and store:{' '}
           {dataCategories.map(({ title }) => title.toLowerCase()).join(', ')}.
         </AppText>

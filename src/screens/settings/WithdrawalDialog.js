@@ -1,4 +1,4 @@
-import AlertedNotice from '../../components/cycle/AlertedWarning.js';
+import AlertedWarning from '../../components/cycle/AlertedWarning.js';
 import Dialog from '../../components/feedback/Dialog.js';
 import { useCommands } from '../../hooks/useCommands.js';
 
@@ -10,7 +10,7 @@ const WithdrawalDialog = ({ onClose }) => (
     onConfirm={useCommands().withdrawConsent}
     onClose={onClose}
   >
-    <AlertedNotice />
+    <AlertedWarning />
   </Dialog>
 );
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_CONTACT_COUNT } from '@stillwell/domain';
 
+import QueryStatus from '../../components/feedback/QueryStatus.js';
 import Field from '../../components/forms/Field.js';
 import MessageFields from '../../components/forms/MessageFields.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
 import Page from '../../components/ui/Page.js';
-import QueryStatus from '../../components/feedback/QueryStatus.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import ContactCard from '../contacts/ContactCard.js';
@@ -15,7 +15,7 @@ const ContactsStep = ({ form, contactsQuery }) => {
   const { saveSettings } = useCommands();
   const contacts = contactsQuery.data ?? [];
   // The text that a new contact gets names the sender, so the name is saved first.
-  const addition = useFormSubmit(form, async values => {
+  const addContactSubmission = useFormSubmit(form, async values => {
     await saveSettings(values);
     navigation.navigate('ContactForm');
   });
@@ -31,7 +31,7 @@ const ContactsStep = ({ form, contactsQuery }) => {
             <SubmitButton
               variant="outline"
               label="Add a contact"
-              submission={addition}
+              submission={addContactSubmission}
             />
           )}
         </Field>

@@ -7,8 +7,8 @@ import Button from '../../components/ui/Button.js';
 import { useAndroidBackButton } from '../../hooks/ui/useAndroidBackButton.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
 import { useCommands } from '../../hooks/useCommands.js';
+import { useContactsQuery } from '../../hooks/useContacts.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
-import { useContactsQuery } from '../../hooks/useResource.js';
 import { useSettings } from '../../hooks/useStoreState.js';
 import CancelSetupButton from './CancelSetupButton.js';
 import ContactsStep from './ContactsStep.js';
@@ -19,7 +19,8 @@ const STEP_COUNT = 3;
 
 const SetupScreen = () => {
   const { Pager } = useAdapters();
-  const { recordTap, requestReminderPermission, saveSettings } = useCommands();
+  const { submitOperation, requestReminderPermission, saveSettings } =
+    useCommands();
   const { cycleHours, graceHours, senderName, messageBody } = useSettings();
   const form = useForm({
     defaultValues: { cycleHours, graceHours, senderName, messageBody },
@@ -31,7 +32,8 @@ const SetupScreen = () => {
 
   const submission = useFormSubmit(form, async values => {
     await saveSettings(values);
-    await Promise.all([recordTap('checkIn'), requestReminderPermission()]);
+    await submitOperation('checkIn');
+    await requestReminderPermission();
   });
   const startMonitoring = () => {
     setHasTriedToStart(true);

@@ -1,5 +1,6 @@
+import { defineMessages } from '@formatjs/intl';
 import {
-  describePhoneNumber,
+  getPhoneNumberDetails,
   parseSignInCode,
   SIGN_IN_CODE_LENGTH,
 } from '@stillwell/domain';
@@ -12,21 +13,28 @@ import Screen from '../../components/layout/Screen.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 
+const MESSAGES = defineMessages({
+  resent: {
+    id: 'code.resent',
+    defaultMessage: 'We texted you a new code.',
+  },
+});
+
 const CodeScreen = ({ route }) => {
   const { phoneE164 } = route.params;
-  const { requestSignInCode, setToast, signIn } = useCommands();
+  const { requestSignInCode, showToast, signIn } = useCommands();
   const form = useForm({ defaultValues: { code: '' } });
   const submission = useFormSubmit(form, ({ code }) => signIn(phoneE164, code));
 
   const resendCode = async () => {
     await requestSignInCode(phoneE164);
     form.reset();
-    setToast({ message: 'We texted you a new code.' });
+    showToast(MESSAGES.resent);
   };
   return (
     <Screen
       title="Enter your code"
-      introduction={`We texted a ${SIGN_IN_CODE_LENGTH}-digit code to ${describePhoneNumber(phoneE164).formattedNumber}.`}
+      introduction={`We texted a ${SIGN_IN_CODE_LENGTH}-digit code to ${getPhoneNumberDetails(phoneE164).formattedNumber}.`}
       footer={<SubmitButton label="Sign in" submission={submission} />}
     >
       <TextField

@@ -9,12 +9,12 @@ import Card from '../../components/ui/Card.js';
 import Logo from '../../components/ui/Logo.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
-import { getDeviceCountry } from '../../i18n/deviceLocale.js';
+import { useDeviceCountry } from '../../hooks/useLocale.js';
 
 const WelcomeScreen = ({ navigation }) => {
   const { requestSignInCode } = useCommands();
   const form = useForm({
-    defaultValues: { country: getDeviceCountry(), phoneE164: '' },
+    defaultValues: { country: useDeviceCountry(), phoneE164: '' },
   });
   const submission = useFormSubmit(form, async values => {
     const phoneE164 = parsePhoneInput(values.phoneE164, values.country);

@@ -1,25 +1,27 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { applyCheckIn, applySnooze, deserializeCycle } from '@stillwell/domain';
+import {
+  applyCheckIn,
+  applySnooze,
+  deserializeCycle,
+  getCycleState,
+  INITIAL_CYCLE,
+  isSnoozeAllowed,
+} from '@stillwell/domain';
 
-export const selectUser = state => state.stored.user;
-export const selectSettings = state => state.stored.settings;
-export const selectClockOffset = state => state.stored.clockOffsetMs;
-export const selectIsAppActive = state => state.runtime.activatedAt !== null;
+import { selectSettings } from './account.js';
+import { selectClockOffset } from './device.js';
+import { selectIsQueueBlocked, selectPendingOperations } from './operations.js';
 
-/** The queue of the signed-in account; other accounts' operations wait. */
-export const selectPendingOperations = createSelector(
-  [state => state.stored.pendingOperations, selectUser],
-  (operations, user) =>
-    operations.filter(({ accountId }) => accountId === user?.id),
-);
+export const selectNow = (state, now) => now;
 
+/** The server's last cycle, or an unmonitored one while none is known. */
 export const selectConfirmedCycle = createSelector(
-  [state => state.stored.cycle],
-  resource => resource && deserializeCycle(resource),
+  [state => state.account.cycle],
+  resource => (resource ? deserializeCycle(resource) : INITIAL_CYCLE),
 );
 
-/** The server's last cycle with the pending operations applied. */
-export const selectDisplayedCycle = createSelector(
+/** The confirmed cycle with the pending operations applied. */
+const selectProjectedCycle = createSelector(
   [
     selectConfirmedCycle,
     selectPendingOperations,
@@ -28,7 +30,7 @@ export const selectDisplayedCycle = createSelector(
   ],
   (confirmedCycle, operations, settings, clockOffsetMs) => {
     // Only the server can start monitoring.
-    if (!confirmedCycle?.state || !settings) {
+    if (!confirmedCycle.state || !settings) {
       return confirmedCycle;
     }
     return operations.reduce((cycle, operation) => {
@@ -40,29 +42,69 @@ export const selectDisplayedCycle = createSelector(
   },
 );
 
-export const selectSyncStatus = state => ({
-  confirmedCycle: selectConfirmedCycle(state),
-  pendingOperation: selectPendingOperations(state).at(-1),
-  hasUnconfirmedChange: state.stored.hasUnconfirmedChange,
-  hasFailed: state.runtime.syncFailureCount > 0,
-  isOnline: state.runtime.isOnline,
-});
-
-const PHASES_BY_STOP_REASON = {
-  consentRequired: 'consent',
-  setupIncomplete: 'setup',
+const getBlockedView = (confirmed, projected, now) => {
+  const state = getCycleState(confirmed, now);
+  const isActive =
+    state === 'Active' && getCycleState(projected, now) === 'Active';
+  const { graceEndsAt } = confirmed;
+  return { state, cycle: isActive ? { ...projected, graceEndsAt } : confirmed };
 };
 
-/** Returns loading, unavailable, signIn, consent, setup or main. */
-export const selectPhase = ({ runtime, stored }) => {
-  if (runtime.storageStatus !== 'loaded') {
-    return runtime.storageStatus === 'failed' ? 'unavailable' : 'loading';
-  }
-  if (!stored.user) {
-    return 'signIn';
-  }
-  if (!stored.cycle || !stored.settings) {
-    return runtime.syncFailureCount > 0 ? 'unavailable' : 'loading';
-  }
-  return PHASES_BY_STOP_REASON[stored.cycle.stopReason] ?? 'main';
+/**
+ * Returns the {cycle, state, canSnooze} that screens show. An operation shows at
+ * once. With the queue blocked, `graceEndsAt` is the confirmed one, and so is
+ * the rest unless the confirmed state is Active.
+ */
+export const selectCycleView = createSelector(
+  [selectConfirmedCycle, selectProjectedCycle, selectIsQueueBlocked, selectNow],
+  (confirmed, projected, isQueueBlocked, now) => {
+    const view = isQueueBlocked
+      ? getBlockedView(confirmed, projected, now)
+      : { state: getCycleState(projected, now), cycle: projected };
+    return {
+      ...view,
+      canSnooze:
+        isSnoozeAllowed(view.cycle, now) && isSnoozeAllowed(projected, now),
+    };
+  },
+);
+
+/**
+ * True if the server may hold a cycle that alerts before the confirmed one: a
+ * mutation has an unknown result, or a check-in without a response would end a
+ * pause or start a shorter cycle.
+ */
+export const selectHasUnconfirmedChange = state => {
+  const confirmed = selectConfirmedCycle(state);
+  const isCheckInInDoubt = selectPendingOperations(state).some(
+    ({ kind, hasFailed, mayHaveArrived }) =>
+      kind === 'checkIn' && hasFailed && mayHaveArrived,
+  );
+  return (
+    Object.values(state.account.mutationStatuses).includes('unconfirmed') ||
+    (isCheckInInDoubt &&
+      selectProjectedCycle(state).graceEndsAt < confirmed.graceEndsAt)
+  );
 };
+
+/**
+ * Returns null, or the last pending operation's `kind` with the confirmed
+ * `state` and `alertAt`, which hold until it arrives.
+ */
+export const selectUnsentStatus = createSelector(
+  [
+    selectPendingOperations,
+    selectConfirmedCycle,
+    state => state.account.cycle !== null,
+    selectNow,
+  ],
+  (operations, cycle, isCycleKnown, now) =>
+    operations.length === 0
+      ? null
+      : {
+          kind: operations.at(-1).kind,
+          state:
+            getCycleState(cycle, now) ?? (isCycleKnown ? 'stopped' : 'unknown'),
+          alertAt: cycle.graceEndsAt,
+        },
+);

@@ -1,85 +1,59 @@
-// Everything in this slice is written to device storage.
+// The signed-in account as the server last confirmed it.
 import { createSlice } from '@reduxjs/toolkit';
 
-const NO_ACCOUNT = {
+import { restoreState } from './restoreState.js';
+
+const initialState = {
   user: null,
   cycle: null,
   settings: null,
-  // API responses by path, for the warnings that must outlast a restart offline.
-  resources: {},
-  // True from sending a change until the next complete sync.
-  hasUnconfirmedChange: false,
+  // The {timezone, utcOffsetMin, locale, hourCycle} that this device last reported.
+  reportedLocale: null,
+  // By id, each mutation whose effect is not in this slice yet. Its status is
+  // sending, then verifying while a sync fetches the effect, then unconfirmed.
+  mutationStatuses: {},
 };
 
-const clamp = (value, minimum, maximum) =>
-  Math.min(Math.max(value, minimum), maximum);
-
-export const storedSlice = createSlice({
-  name: 'stored',
-  initialState: {
-    ...NO_ACCOUNT,
-    // Server clock minus device clock.
-    clockOffsetMs: 0,
-    // Each is {id, kind, at, source, accountId}, with `at` on the device clock.
-    pendingOperations: [],
-    widgetTheme: 'system',
-  },
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState,
   reducers: {
-    restoreState: (state, { payload }) => ({ ...state, ...payload }),
-    setUser: (state, { payload: user }) => ({ ...state, ...NO_ACCOUNT, user }),
-    // The server read its clock at some time between the two device readings.
-    updateClockOffset: (
-      state,
-      { payload: { serverTime, sentAt, receivedAt } },
-    ) => {
-      state.clockOffsetMs = clamp(
-        state.clockOffsetMs,
-        serverTime - receivedAt,
-        serverTime - sentAt,
-      );
+    resetAccount: (state, { payload: user }) => ({ ...initialState, user }),
+    setUser: (state, { payload: user }) => {
+      state.user = user;
     },
     setCycle: (state, { payload: cycle }) => {
       if (!state.cycle || cycle.revision >= state.cycle.revision) {
         state.cycle = cycle;
       }
-      if (state.cycle.stopReason === 'consentRequired') {
-        state.resources = {};
-      }
     },
-    setSettings: (state, { payload }) => {
-      state.settings = payload;
+    setSettings: (state, { payload: settings }) => {
+      state.settings = settings;
     },
-    setResource: (state, { payload: { path, data } }) => {
-      state.resources[path] = data;
+    setReportedLocale: (state, { payload: report }) => {
+      state.reportedLocale = report;
     },
-    setUnconfirmedChange: (state, { payload }) => {
-      state.hasUnconfirmedChange = payload;
+    setMutationStatus: (state, { payload: { id, status } }) => {
+      state.mutationStatuses[id] = status;
     },
-    addOperation: (state, { payload }) => {
-      if (!state.pendingOperations.some(({ id }) => id === payload.id)) {
-        state.pendingOperations.push(payload);
-      }
-    },
-    removeOperations: (state, { payload: ids }) => {
-      state.pendingOperations = state.pendingOperations.filter(
-        ({ id }) => !ids.includes(id),
-      );
-    },
-    setWidgetTheme: (state, { payload }) => {
-      state.widgetTheme = payload;
+    removeMutations: (state, { payload: ids }) => {
+      ids.forEach(id => delete state.mutationStatuses[id]);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(restoreState, ({ mutationStatuses }) => {
+      for (const id of Object.keys(mutationStatuses)) {
+        mutationStatuses[id] = 'unconfirmed';
+      }
+    }),
 });
 
 export const {
-  addOperation,
-  removeOperations,
-  restoreState,
+  removeMutations,
+  resetAccount,
   setCycle,
-  setResource,
+  setMutationStatus,
+  setReportedLocale,
   setSettings,
-  setUnconfirmedChange,
   setUser,
-  setWidgetTheme,
-  updateClockOffset,
-} = storedSlice.actions;
+} = accountSlice.actions;

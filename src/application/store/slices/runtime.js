@@ -1,32 +1,45 @@
 // State that lasts only as long as the process.
 import { createSlice } from '@reduxjs/toolkit';
 
-import { removeOperations } from './account.js';
+import { resetAccount } from './account.js';
+import { restoreState } from './restoreState.js';
 
 export const runtimeSlice = createSlice({
   name: 'runtime',
   initialState: {
-    // loading, loaded or failed.
-    storageStatus: 'loading',
+    isStateLoaded: false,
+    hasSaveFailed: false,
     isOnline: true,
     // When the app last came to the foreground; null in the background.
     activatedAt: null,
-    syncFailureCount: 0,
-    lastTapTimes: {},
+    // A response is discarded if this changed since its request was made.
+    signInGeneration: 0,
+    // The error that ended the last sync, until the server next responds.
+    syncError: null,
+    // The push gateway's status, with `isScheduled`, as of the last publishing.
     reminderStatus: null,
-    // {message, isError, onRetry, operationId}.
-    toast: null,
+    // The locale adapter's values; see readDeviceLocale.
+    deviceLocale: null,
   },
   reducers: {
-    updateRuntime: (state, { payload }) => ({ ...state, ...payload }),
-    setToast: (state, { payload }) => ({ ...state, toast: payload }),
+    // An equal value keeps its identity, so that a repeated sync renders nothing.
+    updateRuntime: (state, { payload }) => {
+      for (const [key, value] of Object.entries(payload)) {
+        if (JSON.stringify(value) !== JSON.stringify(state[key])) {
+          state[key] = value;
+        }
+      }
+    },
   },
   extraReducers: builder =>
-    builder.addCase(removeOperations, (state, { payload: ids }) =>
-      ids.includes(state.toast?.operationId)
-        ? { ...state, toast: null }
-        : state,
-    ),
+    builder
+      .addCase(restoreState, state => {
+        state.isStateLoaded = true;
+      })
+      .addCase(resetAccount, state => {
+        state.signInGeneration += 1;
+        state.syncError = null;
+      }),
 });
 
-export const { setToast, updateRuntime } = runtimeSlice.actions;
+export const { updateRuntime } = runtimeSlice.actions;

@@ -1,0 +1,39 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@stillwell/domain';
+import { formatError } from '@stillwell/i18n';
+
+import { formatSmsStatus } from '../../src/i18n/messages/statuses.js';
+import { formatCountdown } from '../../src/i18n/messages/times.js';
+import { getZoneFormatter } from '../../test/support/formatters.js';
+
+const formatter = getZoneFormatter('UTC');
+
+test.each([
+  [
+    new TypeError('x is not a function'),
+    'Something went wrong. Please try again.',
+  ],
+  [{ code: 'fromNewerServer' }, 'Something went wrong. Please try again.'],
+  [{ code: 'textTooShort', field: 'name' }, 'Enter a name.'],
+  [{ code: 'textTooLong', field: 'name' }, 'Use 30 characters or fewer.'],
+  [{ code: 'rateLimited' }, 'Too many tries. Please wait 1 minute.'],
+  [
+    { code: 'rateLimited', retryAfterMs: 1.5 * HOUR_MS },
+    'Too many tries. Please wait 2 hours.',
+  ],
+])('formatError(%j) is "%s"', (error, expectedText) => {
+  expect(formatError(error, formatter)).toBe(expectedText);
+});
+
+test.each([
+  [48 * HOUR_MS, '48 h'],
+  [61 * MINUTE_MS, '1 h 1 min'],
+  [65 * SECOND_MS, '1 min 05 s'],
+])('formatCountdown(%i) is "%s"', (remainingMs, expectedText) => {
+  expect(formatCountdown(remainingMs, formatter).text.normalize('NFKC')).toBe(
+    expectedText,
+  );
+});
+
+test('an unknown SMS status has a text', () => {
+  expect(formatSmsStatus('expired', formatter)).toBe('status not known');
+});

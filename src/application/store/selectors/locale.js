@@ -1,0 +1,57 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { CALLING_CODES_BY_COUNTRY } from '@stillwell/domain';
+
+import { createFormatter } from '../../../i18n/formatter.js';
+import { resolveLanguage } from '../../../i18n/languages.js';
+import { selectSettings } from './account.js';
+
+const DEFAULT_COUNTRY = 'US';
+
+const selectDeviceLocale = state => state.runtime.deviceLocale;
+
+/** The stored choice, or null while the app follows the phone. */
+export const selectChosenLanguage = state => state.device.language;
+
+const selectLanguage = state =>
+  selectChosenLanguage(state) ??
+  resolveLanguage(selectDeviceLocale(state).locales);
+
+export const selectDeviceCountry = state => {
+  const { country } = selectDeviceLocale(state);
+  return country in CALLING_CODES_BY_COUNTRY ? country : DEFAULT_COUNTRY;
+};
+
+/** The fields from which the server formats this user's SMS and pushes. */
+export const selectLocaleReport = createSelector(
+  [selectDeviceLocale, selectLanguage],
+  ({ timezone, utcOffsetMin, hourCycle }, locale) => ({
+    timezone,
+    utcOffsetMin,
+    locale,
+    hourCycle,
+  }),
+);
+
+const createFormatterSelector = isNonBreaking =>
+  createSelector(
+    [selectDeviceLocale, selectLanguage],
+    ({ hourCycle, getUtcOffsetMin }, locale) =>
+      createFormatter({ locale, hourCycle, getUtcOffsetMin, isNonBreaking }),
+  );
+
+/** For notifications and the widget, whose texts must equal the server's pushes. */
+export const selectFormatter = createFormatterSelector(false);
+export const selectScreenFormatter = createFormatterSelector(true);
+
+/** Formats as the server does, which follows the last device that reported. */
+export const selectSmsFormatter = createSelector(
+  [selectDeviceLocale, selectSettings],
+  (deviceLocale, { locale, hourCycle, timezone, utcOffsetMin }) =>
+    createFormatter({
+      locale,
+      hourCycle,
+      getUtcOffsetMin: time =>
+        (timezone === deviceLocale.timezone ? null : utcOffsetMin) ??
+        deviceLocale.getUtcOffsetMin(time),
+    }),
+);

@@ -1,0 +1,24 @@
+import { readDeviceLocale } from '../store/deviceLocale.js';
+import { runOptionalStep } from '../store/errors.js';
+import { loadState } from '../store/persistence.js';
+import { selectLocaleReport } from '../store/selectors/locale.js';
+import { setReportedLocale } from '../store/slices/account.js';
+import { importWidgetState } from './widgetSync.js';
+
+// Compared with this device's last report and not with the server's settings,
+// so that two phones do not overwrite each other at every sync.
+const invalidateLocaleReport = (dispatch, getState) => {
+  const { reportedLocale } = getState().account;
+  const report = selectLocaleReport(getState());
+  if (JSON.stringify(reportedLocale) !== JSON.stringify(report)) {
+    dispatch(setReportedLocale(null));
+  }
+};
+
+/** Reads all that changes without the app: its storage, the locale and the widget's files. */
+export const readDeviceState = () => async dispatch => {
+  await dispatch(loadState());
+  dispatch(readDeviceLocale());
+  dispatch(invalidateLocaleReport);
+  await dispatch(runOptionalStep('importWidgetState', importWidgetState));
+};

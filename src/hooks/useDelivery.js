@@ -1,0 +1,4 @@
+import { useResource } from './useResource.js';
+
+export const useDeliveryQuery = id =>
+  useResource(`/sms/deliveries/${id}`, ({ status }) => status === 'queued');

@@ -1,0 +1,74 @@
+import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
+
+const CORRECTED_PHONE = '+12015550151';
+
+test('Home and History say who was told, and "delivered" needs a receipt', async ({
+  app,
+  panel,
+}) => {
+  await panel.advanceClock('+24 hours');
+  await panel.pressButton(
+    'Report delivered',
+    panel.getSms(DAUGHTER_PHONE, 'Last check-in'),
+  );
+  await app.pressButton("I'm OK");
+
+  const expectedLines = [
+    'Alert: delivered',
+    '“All is well”: sent, arrival not confirmed',
+    'Alert: sent, arrival not confirmed',
+    '“All is well”: sent, arrival not confirmed',
+  ];
+  const lines = app.getText(/^(Alert|“All is well”):/);
+  await expect(lines).toHaveText(expectedLines);
+  await app.pressButton('History');
+  await expect(lines).toHaveText(expectedLines);
+});
+
+test('"Who was told" shows when an offline check-in ends the alert hours later', async ({
+  app,
+  panel,
+}) => {
+  await panel.advanceClock('+12 hours', 'Next event');
+  await panel.setOption('Offline', true);
+  await app.pressButton("I'm OK");
+  await panel.advanceClock(...Array(10).fill('+1 hour'));
+  await panel.setOption('Offline', false);
+  await app.expectState('Active');
+  await app.expectText('We began texting your contacts');
+
+  await panel.advanceClock('+12 hours');
+  await app.pressButton("I'm OK");
+  await app.expectState('Active');
+  await panel.advanceClock(...Array(6).fill('+1 hour'));
+  await app.expectNoText('Who was told');
+});
+
+for (const [description, isFailing, previousStatus] of [
+  ['is being retried', true, 'did not get through'],
+  ['was sent', false, 'sent, arrival not confirmed'],
+]) {
+  test(`a number corrected after its alert ${description} gets the alert and "all is well"`, async ({
+    app,
+    panel,
+  }) => {
+    await panel.advanceClock('+12 hours');
+    if (isFailing) {
+      await panel.pressForNumber('Fail SMS', DAUGHTER_PHONE);
+    }
+    await panel.advanceClock('+1 hour');
+    await app.pressButton('Contacts');
+    await app.pressButton('Edit Daughter');
+    await app.submitContact('Daughter', CORRECTED_PHONE);
+    await app.expectText('Contact saved.');
+    await expect(panel.getSms(CORRECTED_PHONE, 'Last check-in')).toHaveCount(1);
+    await app.pressButton('Back');
+    await app.pressButton("I'm OK");
+
+    await expect(panel.getSms(CORRECTED_PHONE, 'All is well')).toHaveCount(1);
+    await expect(app.getText(/^Daughter$/)).toHaveCount(2);
+    await app.expectText(
+      `DaughterAlert: ${previousStatus}This was for their old number.`,
+    );
+  });
+}
