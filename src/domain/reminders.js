@@ -68,23 +68,39 @@ const BODY_MESSAGES = defineMessages({
 
 export const REMINDER_KINDS = Object.keys(TITLE_MESSAGES);
 
+const textsByFormatter = new WeakMap();
+
+// Every cycle response has about 20 texts without values, so these are cached.
+const formatConstantMessage = (formatter, message) => {
+  if (!textsByFormatter.has(formatter)) {
+    textsByFormatter.set(formatter, {});
+  }
+  const texts = textsByFormatter.get(formatter);
+  texts[message.id] ??= formatter.formatMessage(message);
+  return texts[message.id];
+};
+
 /**
  * Adds the notification content to a reminder time. `id` identifies the local
  * notification and is the collapse id of the matching push.
  */
 export const buildReminder = (cycle, reminderTime, formatter) => {
-  const { kind, at } = reminderTime;
+  const { kind, at, expiresAt, id = kind } = reminderTime;
   const announcedAt =
     kind === 'pauseEnding' ? cycle.pausedUntil : cycle.graceEndsAt;
-  const values =
+  const body =
     at < announcedAt
-      ? { time: formatter.formatClockTime(announcedAt, at) }
-      : undefined;
+      ? formatter.formatMessage(BODY_MESSAGES[kind], {
+          time: formatter.formatClockTime(announcedAt, at),
+        })
+      : formatConstantMessage(formatter, BODY_MESSAGES[kind]);
   return {
-    id: kind,
-    ...reminderTime,
-    title: formatter.formatMessage(TITLE_MESSAGES[kind]),
-    body: formatter.formatMessage(BODY_MESSAGES[kind], values),
+    id,
+    at,
+    kind,
+    expiresAt,
+    title: formatConstantMessage(formatter, TITLE_MESSAGES[kind]),
+    body,
     snoozeAllowed: isSnoozeAllowed(cycle, at),
   };
 };
