@@ -1,12 +1,17 @@
 import { DAY_MS, formatIsoTime, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
+import { createCyclePass } from '../../server/src/scheduler/dueCycles.js';
+import { createPushQueue } from '../../server/src/scheduler/pushQueue.js';
 import { advanceUptime } from '../../test/support/advanceUptime.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,
   createMonitoredUser,
 } from '../../test/support/testClient.js';
-import { formatElapsedTime } from '../../test/support/testServer.js';
+import {
+  formatElapsedTime,
+  START_TIME,
+} from '../../test/support/testServer.js';
 
 const server = setUpTestServer({ OUTAGE_HOLD_MIN: 30 });
 const YEAR_MS = 365 * DAY_MS;
@@ -29,12 +34,10 @@ const runWithClockError = async (
 };
 
 const expectAlertAt = async elapsedMs => {
+  // The first run makes the affected cycles due, and the second stores them.
   await server.runScheduler();
   await server.runScheduler();
-  await advanceUptime(
-    server,
-    Date.parse(formatElapsedTime(elapsedMs)) - server.clock.now() - 1,
-  );
+  await advanceUptime(server, START_TIME + elapsedMs - server.clock.now() - 1);
   expect(listContactTexts()).toEqual([]);
   await server.advanceTime(1);
   expect(listContactTexts()).toHaveLength(1);
@@ -110,4 +113,32 @@ test('an alert that failed under a fast clock is retried after the correction', 
   await server.runScheduler();
   await server.advanceTime(5 * MINUTE_MS);
   expect(listContactTexts()).toHaveLength(1);
+});
+
+describe('a second instance whose clock stays a year ahead', () => {
+  let runFastPass;
+
+  beforeEach(async () => {
+    const context = {
+      ...server.context,
+      clock: { now: () => server.clock.now() + YEAR_MS },
+    };
+    runFastPass = createCyclePass(context, createPushQueue(context));
+    await runFastPass();
+    await server.runScheduler();
+    await server.advanceTime(MINUTE_MS);
+  });
+
+  test('fails its passes, and the first instance alerts on time', async () => {
+    await advanceUptime(server, 11.9 * HOUR_MS);
+    await expect(runFastPass()).rejects.toThrow(
+      `The clock is ${YEAR_MS} ms ahead`,
+    );
+    await expectAlertAt(13 * HOUR_MS);
+  });
+
+  test('takes over 5 minutes after the first instance has stopped', async () => {
+    server.clock.advanceBy(5 * MINUTE_MS + 1);
+    await expect(runFastPass()).resolves.toBe(false);
+  });
 });

@@ -25,6 +25,20 @@ export const INITIAL_HEARTBEAT = {
 export const hasHeartbeatGap = ({ lastBeatAt }, now) =>
   lastBeatAt !== null && Math.abs(now - lastBeatAt) > MAX_HEARTBEAT_GAP_MS;
 
+/**
+ * Returns true if another instance has recorded a step back since this one wrote
+ * `ownHeartbeat`, and still beats on that slower clock. The slower clock takes
+ * precedence, because a step back keeps the remaining time of every cycle.
+ */
+export const hasClockConflict = (heartbeat, ownHeartbeat, now) => {
+  const excessGapMs = now - heartbeat.lastBeatAt - MAX_HEARTBEAT_GAP_MS;
+  return (
+    ownHeartbeat.slowClockFromAt !== heartbeat.slowClockFromAt &&
+    excessGapMs > 0 &&
+    excessGapMs <= -heartbeat.clockStepMs
+  );
+};
+
 const buildOutageFields = (heartbeat, maxHoldMs, now) => {
   const { lastBeatAt, outageStartedAt, holdEndsAt } = heartbeat;
   const holdMs = Math.min(maxHoldMs, now - lastBeatAt);

@@ -37,17 +37,17 @@ const listDueUserIds = async (runQuery, db, dueAt) =>
     ...(await runQuery(db, { dueAt, isAlertNext: false })),
   ].map(({ userId }) => userId);
 
-const postponeCycles = async ({ db, clock }, userIds) => {
-  if (userIds.length > 0) {
-    const now = clock.now();
-    await db
+const postponeCycles = (context, userIds) =>
+  runTransaction(context.db, async tx => {
+    // Throws if the rows failed because this instance's clock is ahead.
+    const { now } = await recordHeartbeat(context, tx);
+    await tx
       .update(cycles)
       .set({ nextActionAt: now + FAILED_ROW_DELAY_MS })
       .where(
         and(inArray(cycles.userId, userIds), lte(cycles.nextActionAt, now)),
       );
-  }
-};
+  });
 
 const advanceBatch = async (context, pushQueue, jobName, selectIds) => {
   const { selectedCount, failedIds } = await runBatch(context, jobName, {
@@ -55,7 +55,9 @@ const advanceBatch = async (context, pushQueue, jobName, selectIds) => {
     processIds: (tx, userIds) => advanceAccounts(context, tx, userIds),
     onCommit: pushQueue.enqueuePushes,
   });
-  await postponeCycles(context, failedIds);
+  if (failedIds.length > 0) {
+    await postponeCycles(context, failedIds);
+  }
   return selectedCount;
 };
 

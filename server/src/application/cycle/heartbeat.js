@@ -1,5 +1,7 @@
 import {
   advanceHeartbeat,
+  DomainError,
+  hasClockConflict,
   hasHeartbeatGap,
   INITIAL_HEARTBEAT,
 } from '@stillwell/domain';
@@ -27,6 +29,19 @@ export const HEARTBEAT_FIELD =
     .inlineParams()
     .mapWith(json => JSON.parse(json) ?? INITIAL_HEARTBEAT);
 
+// The last heartbeat that this instance wrote, keyed by its injected clock.
+const ownHeartbeats = new WeakMap();
+
+// Otherwise two instances would each record the other's beats as clock steps.
+const assertNoClockConflict = (heartbeat, clock, now) => {
+  if (hasClockConflict(heartbeat, ownHeartbeats.get(clock) ?? heartbeat, now)) {
+    throw new DomainError(
+      'unhealthy',
+      `The clock is ${now - heartbeat.lastBeatAt} ms ahead of another instance's`,
+    );
+  }
+};
+
 /** Records a beat, with the outage or clock step that it ends, and returns {heartbeat, now}. */
 export const recordHeartbeat = async ({ clock, config }, tx) => {
   // Also locks an existing row, so each gap is recorded by one instance.
@@ -36,6 +51,7 @@ export const recordHeartbeat = async ({ clock, config }, tx) => {
     .onDuplicateKeyUpdate({ set: { id: HEARTBEAT_ID } });
   const [previous] = await tx.select().from(heartbeats).where(IS_HEARTBEAT_ROW);
   const now = clock.now();
+  assertNoClockConflict(previous, clock, now);
   const heartbeat = {
     ...advanceHeartbeat(previous, config.outageHoldMs, now),
     ...(hasHeartbeatGap(previous, now) && {
@@ -43,6 +59,7 @@ export const recordHeartbeat = async ({ clock, config }, tx) => {
     }),
   };
   await tx.update(heartbeats).set(heartbeat).where(IS_HEARTBEAT_ROW);
+  ownHeartbeats.set(clock, heartbeat);
   return { heartbeat, now };
 };
 
