@@ -110,7 +110,7 @@ describe('a rejected push token', () => {
 
   beforeEach(async () => {
     client = await createUserWithPushToken();
-    server.pushGateway.refuseToken('device-1');
+    server.pushGateway.rejectToken('device-1');
     await runSchedulerAt(DEADLINE_TIME);
     server.pushGateway.reset();
   });
