@@ -120,5 +120,3 @@ export const getPhoneNumberDetails = phoneE164 => {
     mayNotReceiveTexts: !MOBILE_TYPES.includes(number.getType()),
   };
 };
-
-export const describePhoneNumber = getPhoneNumberDetails;
