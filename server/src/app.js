@@ -19,6 +19,7 @@ import { registerDeviceRoutes } from './routes/devices.js';
 import { registerEventRoutes } from './routes/events.js';
 import { registerHealthRoutes } from './routes/health.js';
 import { registerOperatorRoutes } from './routes/operator.js';
+import { registerPageRoutes } from './routes/pages.js';
 import { registerPushTokenRoutes } from './routes/pushToken.js';
 import { registerReceiptRoutes } from './routes/receipts.js';
 import { registerSettingsRoutes } from './routes/settings.js';
@@ -33,6 +34,7 @@ const ROUTE_PLUGINS = [
   registerAccountRoutes,
   registerDeviceRoutes,
   registerOperatorRoutes,
+  registerPageRoutes,
   registerSettingsRoutes,
   registerContactRoutes,
   registerContactRemovalRoutes,

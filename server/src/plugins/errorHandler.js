@@ -31,14 +31,13 @@ const OVERLOADED_ERROR = new DomainError(
   { retryAfterMs: 5 * SECOND_MS },
 );
 
-export const getErrorStatus = ({ code }) => STATUSES_BY_CODE[code] ?? 400;
-
-const sendDomainError = (reply, error) => {
+const prepareDomainErrorReply = (reply, error) => {
   const { code, message, field, retryAfterMs } = error;
   if (retryAfterMs) {
     reply.header('retry-after', Math.ceil(retryAfterMs / SECOND_MS));
   }
-  return reply.code(getErrorStatus(error)).send({ code, message, field });
+  reply.code(STATUSES_BY_CODE[code] ?? 400);
+  return { code, message, field };
 };
 
 const getInvalidField = ({ instancePath, params }) =>
@@ -46,25 +45,29 @@ const getInvalidField = ({ instancePath, params }) =>
   params.additionalProperty ??
   instancePath.split('/')[1];
 
-export const handleError = (error, request, reply) => {
+/** Sets the status and headers of `reply` for `error`, and returns the JSON body. */
+export const prepareErrorReply = (error, request, reply) => {
   if (error instanceof DomainError) {
-    return sendDomainError(reply, error);
+    return prepareDomainErrorReply(reply, error);
   }
   if (isPoolQueueFullError(error)) {
-    return sendDomainError(reply, OVERLOADED_ERROR);
+    return prepareDomainErrorReply(reply, OVERLOADED_ERROR);
   }
   if (error.statusCode < 500) {
-    return reply.code(error.statusCode).send({
+    reply.code(error.statusCode);
+    return {
       code: error.statusCode === 413 ? 'bodyTooLarge' : 'requestInvalid',
       message: error.message,
       field: error.validation && getInvalidField(error.validation[0]),
-    });
+    };
   }
   request.log.error(
     { err: error, route: request.routeOptions.url },
     'Request failed',
   );
-  return reply
-    .code(500)
-    .send({ code: 'internalError', message: 'Internal server error' });
+  reply.code(500);
+  return { code: 'internalError', message: 'Internal server error' };
 };
+
+export const handleError = (error, request, reply) =>
+  reply.send(prepareErrorReply(error, request, reply));
