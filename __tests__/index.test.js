@@ -1,9 +1,10 @@
-import { DAY_MS, MINUTE_MS } from '@stillwell/domain';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@stillwell/domain';
 
 import { createApiFetch } from '../test/native/apiFetch.js';
 import {
   APNS_TOKEN,
   installNativeModules,
+  pressNotificationAction,
   runHeadlessTask,
 } from '../test/native/nativeModules.js';
 
@@ -26,11 +27,15 @@ const installSignedInDevice = async platform => {
     'state',
     JSON.stringify({ formatVersion: 1, state }),
   );
+  modules.StillwellWidget.store.writeSnapshot({
+    accountId: USER.id,
+    cycle: state.cycle,
+  });
   return modules;
 };
 
-const flushUpdates = () =>
-  testingLibrary.act(() => jest.advanceTimersByTimeAsync(100));
+const flushUpdates = (durationMs = 100) =>
+  testingLibrary.act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 const launchApp = async () => {
   require('react-native-gesture-handler/jestSetup');
@@ -38,6 +43,7 @@ const launchApp = async () => {
   // Loading the testing library resets the fake clock.
   jest.setSystemTime(NOW);
   const { createElement } = require('react');
+  require('react-native').AppState.currentState = 'active';
   const registerComponent = jest.spyOn(
     require('react-native').AppRegistry,
     'registerComponent',
@@ -56,14 +62,30 @@ const launchHeadlessTask = (name, data) => {
   return runHeadlessTask(name, data);
 };
 
-const pressCheckInAction = () =>
-  launchHeadlessTask('app.notifee.notification-event', {
-    type: require('@notifee/react-native').EventType.ACTION_PRESS,
-    detail: {
-      notification: { data: { kind: 'deadline' } },
-      pressAction: { id: 'checkIn' },
-    },
-  });
+/** Returns a device that displays the deadline reminder, with no app process. */
+const installDeviceWithReminder = async platform => {
+  jest.setSystemTime(NOW - 2 * MINUTE_MS);
+  const modules = await installSignedInDevice(platform);
+  await launchHeadlessTask('StillwellSync');
+  jest.clearAllTimers();
+  jest.setSystemTime(NOW);
+  modules.NotifeeApiModule.fireTrigger('deadline');
+  api.requests.length = 0;
+  return installNativeModules(platform, modules);
+};
+
+const pressCheckInAction = async () => {
+  require('../index.js');
+  pressNotificationAction('deadline', 'checkIn');
+  await jest.advanceTimersByTimeAsync(0);
+};
+
+const rejectRequest = () =>
+  Promise.reject(new TypeError('Network request failed'));
+
+const listDisplayedIds = modules => [
+  ...modules.NotifeeApiModule.displayed.keys(),
+];
 
 const listRequests = route =>
   api.requests.filter(request => request.route === route);
@@ -93,20 +115,25 @@ describe.each(['android', 'ios'])('on %s', platform => {
     await flushUpdates();
 
     const { deadlineAt } = api.getCycle();
-    const { saveToken, writeSnapshot } = modules.StillwellWidget;
+    const widgetStore = modules.StillwellWidget.store;
     expect(screen.getByText('Active')).toBeTruthy();
     expect(listRequests('POST /checkins')).toMatchObject([
       { authorization: 'Bearer sign-in-token' },
     ]);
     expect(getReminderTime(modules, 'deadline')).toBe(Date.parse(deadlineAt));
-    expect(saveToken).toHaveBeenCalledWith('widget-token');
-    expect(JSON.parse(writeSnapshot.mock.lastCall[0])).toEqual({
+    expect(widgetStore.readToken()).toBe('widget-token');
+    expect(widgetStore.readSnapshot()).toEqual({
       formatVersion: 1,
       accountId: USER.id,
       theme: 'system',
       clockOffsetMs: 0,
       hasUnsentCheckIn: false,
-      cycle: expect.objectContaining({ deadlineAt }),
+      hasUnconfirmedChange: false,
+      cycle: expect.objectContaining({
+        deadlineAt,
+        reminders: expect.any(Array),
+      }),
+      texts: expect.objectContaining({ checkIn: "I'm OK" }),
       writtenAt: expect.any(Number),
     });
     expect(modules.RNBackgroundFetch.configure).toHaveBeenCalledTimes(1);
@@ -116,7 +143,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 });
 
-test('an iOS reinstall discards the old token and starts at sign-in', async () => {
+test('an iOS reinstall discards the old sign-in token and starts at sign-in', async () => {
   installNativeModules('ios');
   const keychain = require('../src/adapters/keychain.js').createKeychain();
   await keychain.saveToken('old-token');
@@ -133,31 +160,70 @@ test('iOS registers its push token at launch', async () => {
   });
 });
 
+test("the reminders and the widget use the native zone and clock, not Date's", async () => {
+  const modules = await installSignedInDevice('android');
+  await launchApp();
+  modules.RNLocalize.getTimeZone.mockReturnValue('GMT+05:45');
+  modules.RNLocalize.uses24HourClock.mockReturnValue(true);
+  modules.StillwellTimeZone.getUtcOffsetMin.mockReturnValue(345);
+  await flushUpdates(MINUTE_MS);
+  const { notification } = modules.NotifeeApiModule.triggers.get('final');
+  const { texts } = modules.StillwellWidget.store.readSnapshot();
+  expect(notification.body).toContain('20:44');
+  expect(texts.timePattern).toBe('HH:mm');
+});
+
 test('an offline launch uses the cycle that the widget received', async () => {
   const modules = await installSignedInDevice('ios');
-  modules.StillwellWidget.readResponse.mockResolvedValue(
-    JSON.stringify({ accountId: USER.id, cycle: api.recordCheckIn(NOW) }),
-  );
-  api.fetch.mockRejectedValue(new TypeError('Network request failed'));
+  modules.StillwellWidget.store.saveCycle(USER.id, api.recordCheckIn(NOW));
+  global.fetch = rejectRequest;
   const screen = await launchApp();
   expect(screen.getByText('Active')).toBeTruthy();
   expect(getReminderTime(modules, 'deadline')).toBe(NOW + DAY_MS);
 });
 
 describe('with the app closed', () => {
-  test('a notification action checks in and moves the reminders', async () => {
-    const modules = await installSignedInDevice('android');
-    await pressCheckInAction();
-    expect(listRequests('POST /checkins')).toHaveLength(1);
-    expect(getReminderTime(modules, 'deadline')).toBe(NOW + DAY_MS);
-  });
+  test.each(['android', 'ios'])(
+    'on %s, an action checks in with the first request and moves the reminders',
+    async platform => {
+      const modules = await installDeviceWithReminder(platform);
+      await pressCheckInAction();
+      expect(listRequests('POST /checkins')).toEqual([api.requests[0]]);
+      expect(getReminderTime(modules, 'deadline')).toBe(NOW + DAY_MS);
+      expect(listDisplayedIds(modules)).toEqual([]);
+    },
+  );
 
-  test('an offline action shows a notice, and a later background fetch sends it', async () => {
-    const modules = await installSignedInDevice('android');
-    global.fetch = () =>
-      Promise.reject(new TypeError('Network request failed'));
+  test.each(['android', 'ios'])(
+    'on %s, an action with no response keeps the reminder and warns within 3 s',
+    async platform => {
+      const modules = await installDeviceWithReminder(platform);
+      let releaseRequests;
+      const release = new Promise(resolve => {
+        releaseRequests = resolve;
+      });
+      global.fetch = (url, options) =>
+        release.then(() => api.fetch(url, options));
+      await pressCheckInAction();
+      expect(listDisplayedIds(modules)).toEqual(['deadline']);
+
+      await jest.advanceTimersByTimeAsync(3 * SECOND_MS);
+      expect(listDisplayedIds(modules)).toEqual(['deadline', 'error']);
+      expect(modules.NotifeeApiModule.displayed.get('error').title).toContain(
+        'has not reached us',
+      );
+
+      releaseRequests();
+      await jest.advanceTimersByTimeAsync(0);
+      expect(listDisplayedIds(modules)).toEqual([]);
+    },
+  );
+
+  test('an offline action shows an error notification, and a later background fetch sends it', async () => {
+    const modules = await installDeviceWithReminder('android');
+    global.fetch = rejectRequest;
     await pressCheckInAction();
-    expect(modules.NotifeeApiModule.displayed.has('notice')).toBe(true);
+    expect(listDisplayedIds(modules)).toEqual(['deadline', 'error']);
     expect(getReminderTime(modules, 'final')).toBe(
       Date.parse(api.getCycle().graceEndsAt) - 30 * MINUTE_MS,
     );
@@ -166,17 +232,16 @@ describe('with the app closed', () => {
     global.fetch = api.fetch;
     await launchHeadlessTask('BackgroundFetch', { taskId: 'task' });
     expect(listRequests('POST /checkins')).toHaveLength(1);
-    expect(modules.NotifeeApiModule.displayed.size).toBe(0);
+    expect(listDisplayedIds(modules)).toEqual([]);
     expect(modules.RNBackgroundFetch.finish).toHaveBeenCalledWith('task');
     expect(modules.RNBackgroundFetch.configure).not.toHaveBeenCalled();
   });
 
   test('an offline action requests the worker, which retries until it is sent', async () => {
-    const modules = await installSignedInDevice('android');
+    const modules = await installDeviceWithReminder('android');
     const { reportQueueState, requestExecution } =
       modules.StillwellBackgroundSync;
-    global.fetch = () =>
-      Promise.reject(new TypeError('Network request failed'));
+    global.fetch = rejectRequest;
     await pressCheckInAction();
 
     installNativeModules('android', modules);
@@ -194,15 +259,14 @@ describe('with the app closed', () => {
 
   test("the worker's task sends the widget's queued check-in and moves the reminders", async () => {
     const modules = await installSignedInDevice('android');
-    const { listOperations, removeOperation } = modules.StillwellWidget;
-    listOperations.mockResolvedValueOnce([
-      { id: 'tap-1', at: NOW, accountId: USER.id },
-    ]);
+    const { listOperations, store } = modules.StillwellWidget;
+    store.addOperation();
+    const [{ id }] = await listOperations();
     await launchHeadlessTask('StillwellSync');
     expect(listRequests('POST /checkins')).toMatchObject([
-      { body: { id: 'tap-1', source: 'widget' } },
+      { body: { id, source: 'widget' } },
     ]);
-    expect(removeOperation).toHaveBeenCalledWith('tap-1');
+    expect(await listOperations()).toEqual([]);
     expect(getReminderTime(modules, 'deadline')).toBe(NOW + DAY_MS);
   });
 });

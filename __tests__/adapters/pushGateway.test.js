@@ -17,7 +17,12 @@ const PAUSE_ENDING = buildReminder('pauseEnding', 1);
 const buildEvent = (type, actionId, data = { kind: 'deadline' }) => ({
   type,
   detail: {
-    notification: { id: 'deadline', data, ios: { categoryId: 'checkIn' } },
+    notification: {
+      id: 'deadline',
+      body: 'Body',
+      data,
+      ios: { categoryId: 'checkIn' },
+    },
     pressAction: { id: actionId },
   },
 });

@@ -1,5 +1,5 @@
 // Hermes lacks Intl.PluralRules, and the Intl.Locale that its polyfill needs to
-// match a tag such as pt-BR. There is one locale-data import per language.
+// match a tag such as zh-Hans. There is one locale-data import per language.
 import '@formatjs/intl-locale/polyfill-force.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';

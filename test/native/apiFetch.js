@@ -37,7 +37,9 @@ export const createApiFetch = lastCheckInAt => {
   const handlers = {
     'GET /contacts': () => [],
     'GET /cycle': getCycle,
+    'GET /events': () => [],
     'GET /settings': () => SETTINGS,
+    'PATCH /settings': () => ({ ...SETTINGS, cycle: getCycle() }),
     'POST /auth/widget-token': () => ({ token: 'widget-token' }),
     'POST /checkins': ({ at }) => recordCheckIn(Date.parse(at)),
     'PUT /push-token': () => null,

@@ -84,10 +84,7 @@ export const createNativeDevice = platform => {
       notifee.settings.ios.sound = 0;
       notifee.channel.importance = 2;
     },
-    deliverReminder: ({ id }) => {
-      notifee.displayed.set(id, notifee.triggers.get(id).notification);
-      notifee.triggers.delete(id);
-    },
+    deliverReminder: ({ id }) => notifee.fireTrigger(id),
     pressAction: ({ id }, actionId) => pressNotificationAction(id, actionId),
     getOutputs: () => ({
       urls: Linking.openURL.mock.calls.flat(),

@@ -17,6 +17,11 @@ export const createNotifeeModule = () => {
     displayed,
     settings,
     channel,
+    fireTrigger: id => {
+      displayed.set(id, triggers.get(id).notification);
+      triggers.delete(id);
+    },
+
     ANDROID_API_LEVEL: 36,
     cancelAllNotificationsWithIds: (ids, type) =>
       deleteEntries(type === DISPLAYED_TYPE ? displayed : triggers, ids),

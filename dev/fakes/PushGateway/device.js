@@ -76,9 +76,6 @@ export const createFakePushGateway = (
       })),
     dismissNotifications: async ids =>
       setState({ displayedNotifications: listDisplayedExcept(ids) }),
-    dismissReminders: async () => setState({ displayedNotifications: [] }),
-    showNotice: async notice =>
-      displayNotification({ id: 'notice', ...notice }),
     getStatus: async () => ({
       ...Object.fromEntries(
         Object.values(STATUS_KEYS_BY_SETTING).map(key => [
