@@ -12,7 +12,7 @@ const readResponse = async response => ({
   payload: response.status === 204 ? null : await response.json(),
 });
 
-/** `sendRequest` rejects with an error that has `code`, and `status` if the API answered. */
+/** `sendRequest` rejects with an error that has `code`, and `status` if the API responded. */
 export const createApiClient = ({
   apiUrl,
   fetch,

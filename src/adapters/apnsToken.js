@@ -5,7 +5,7 @@ const REGISTRATION_TIMEOUT_MS = 3000;
 
 /**
  * Resolves to the APNs device token, or to null if registration fails or times
- * out. Shows the permission prompt unless the user has already answered it.
+ * out. Shows the permission prompt if the permission is undetermined.
  */
 export const requestApnsToken = () =>
   new Promise(resolve => {
