@@ -81,7 +81,10 @@ test('no timer runs in the background, and Home is current on return', async () 
 
 test('reaching the deadline asks the server for the current cycle', async () => {
   const { adapters } = await renderHome(DEADLINE_AT - 1.5 * SECOND_MS);
-  const sendRequest = jest.spyOn(adapters.apiClient, 'sendRequest');
+  // The first request is the locale report, which format version 1 lacks.
+  const sendRequest = jest
+    .spyOn(adapters.apiClient, 'sendRequest')
+    .mockResolvedValueOnce({ cycle: storedState.state.cycle });
   await advanceTime(0.4 * SECOND_MS);
   expect(sendRequest).not.toHaveBeenCalled();
 

@@ -49,7 +49,7 @@ test('main job: set up, miss a check-in, alert the contacts, recover', async ({
     await expect(panel.getSms(phoneE164).locator('p')).toHaveText([
       /^\[Mina\] All is well\./,
       /^\[Mina\] Please knock on my door\. \(Last check-in: \w+ \d+, 2:0\d PM UTC\+9\)$/,
-      /^Mina added you/,
+      /^Mina \(\+12015550177\) added you/,
     ]);
   }
 });
@@ -103,7 +103,7 @@ test('4. Missed check-in alert', async ({ app, panel }) => {
     await expect(
       panel.getSms(
         phoneE164,
-        '[Grandma] I missed my check-in. Please call me.',
+        '[Grandma] I missed my Stillwell check-in. Call me at',
       ),
     ).toHaveCount(1);
   }

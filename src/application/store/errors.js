@@ -1,7 +1,7 @@
 import { DomainError } from '@stillwell/domain';
 
 /** True if the API answered with a 4xx status, so the request had no effect. */
-export const isRejection = ({ status, code }) =>
+const isRejection = ({ status, code }) =>
   status >= 400 && status < 500 && code !== 'unreachable';
 
 /** True if the API would reject the same request again, whenever it is sent. */

@@ -23,7 +23,7 @@ const drainQueue = async dispatch => {
   }
 };
 
-// The status is stored first, so that a restart during the request is noticed.
+// The status is stored first, so that a restart during the request is detected.
 const sendMutation =
   (id, request) =>
   (dispatch, getState, { enqueueMutation }) =>
