@@ -11,6 +11,8 @@ import {
   listIndexes,
   seedUsers,
 } from '../../bench/seedUsers.js';
+import { deleteAccountByNumber } from '../../server/src/application/account/deletion.js';
+import { unblockNumber } from '../../server/src/application/contacts/blockList.js';
 import { blockNumber } from '../../server/src/application/contacts/contactRemovals.js';
 import {
   buildDelivery,
@@ -226,6 +228,26 @@ describe('no table is scanned by', () => {
     expect(
       await listScans(() => blockNumber(server.context, phoneE164)),
     ).toEqual([]);
+  });
+
+  test.each([
+    ['unblocking a number', unblockNumber],
+    ['deleting an account by its number', deleteAccountByNumber],
+  ])('%s', async (_, runCommand) => {
+    const { phoneE164 } = getSeededUser(unusedUserIndexes.pop());
+    expect(
+      await listScans(() => runCommand(server.context, phoneE164)),
+    ).toEqual([]);
+  });
+
+  test('a sign-in to an account that was unused for 46 days', async () => {
+    const userIndex = ROW_COUNT;
+    await seedUsers(server.db, {
+      userIndexes: [userIndex],
+      getLastCheckInAt: () => START_TIME - 46 * DAY_MS,
+    });
+    const { phoneE164 } = getSeededUser(userIndex);
+    expect(await listScans(() => signIn(server, phoneE164))).toEqual([]);
   });
 
   test('collecting metrics, except to fill the cache of account counts', async () => {
