@@ -11,7 +11,6 @@ export const createFakeServerPushGateway = () => {
     },
 
     rejectToken: deviceToken => rejectedTokens.add(deviceToken),
-    refuseToken: deviceToken => rejectedTokens.add(deviceToken),
     drainQueue: () => queue.splice(0),
     reset: () => {
       queue.length = 0;
