@@ -80,7 +80,7 @@ describe('consent', () => {
     );
   });
 
-  test('given twice leaves a running cycle alone', async () => {
+  test('given twice does not change a running cycle', async () => {
     const client = await createMonitoredUser(server);
     const cycle = await client.getBody('/cycle');
     await client.giveConsent();

@@ -121,6 +121,15 @@ describe('POST /delete-account', () => {
     expect(html).toContain('This number has no account');
   });
 
+  test('reports no error for a form that is submitted twice', async () => {
+    await createMonitoredUser(server);
+    const code = await requestCode(server);
+    await submitForm({ code });
+    expect((await submitForm({ code })).html).toContain(
+      'may already be deleted',
+    );
+  });
+
   test('shows the form again after a database error, and the code still works', async () => {
     await createMonitoredUser(server);
     const code = await requestCode(server);

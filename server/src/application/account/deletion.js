@@ -8,6 +8,9 @@ import { updateAccount } from './accounts.js';
 import { applyWithdrawal } from './consent.js';
 import { lockAccountByNumber } from './users.js';
 
+// Makes a form that is submitted twice a retry. No `id` of the API can equal it.
+const DELETION_REQUEST_ID = '#deletion';
+
 /** Frees the number, signs out every device and leaves the rest to the erasure job. */
 export const applyDeletion = async (tx, account) => {
   const { user, now } = account;
@@ -39,6 +42,8 @@ export const deleteAccountByNumber = (context, phoneInput) =>
 
 /** For the holder of a sign-in code. Returns false if the number has no account. */
 export const deleteAccountByCode = (context, phoneE164, code) =>
-  runWithSignInCode(context, { phoneE164, code }, tx =>
-    deleteAccountIfExists(context, tx, phoneE164),
+  runWithSignInCode(
+    context,
+    { phoneE164, code, requestId: DELETION_REQUEST_ID },
+    tx => deleteAccountIfExists(context, tx, phoneE164),
   );
