@@ -12,6 +12,7 @@ import {
   selectConfirmedCycle,
   selectCycleView,
 } from '../../src/application/store/selectors/cycle.js';
+import { selectPendingOperations } from '../../src/application/store/selectors/operations.js';
 import { selectOutlook } from '../../src/application/store/selectors/outlook.js';
 import { selectProtectionChecks } from '../../src/application/store/selectors/protection.js';
 import { selectToast } from '../../src/application/store/selectors/toast.js';
@@ -169,6 +170,17 @@ test.each([
     expect(listToastOutcomes()).toEqual([expectedOutcome]);
   },
 );
+
+test('a snooze replayed after the alert is not shown as confirmed', async () => {
+  await server.advanceTime(12 * HOUR_MS);
+  phone.fetch = NETWORK_FAULTS.lostResponse;
+  await phone.dispatch(submitOperation('snooze'));
+  await server.advanceTime(2 * HOUR_MS);
+  phone.fetch = fetch;
+  await phone.openApp();
+  expect(phone.select(selectPendingOperations)).toEqual([]);
+  expect(listToastOutcomes()).toEqual([]);
+});
 
 test('an unsent check-in shows its own deadline only until the confirmed one', async () => {
   server.clock.advanceBy(11 * HOUR_MS);

@@ -36,7 +36,7 @@ const StatusRow = ({ state, problems }) => {
           style={styles.link}
         >
           <Icon name="warning" color="warning" />
-          <AppText variant="label" color="warning">
+          <AppText variant="label" color="warning" style={styles.linkText}>
             {formatMessage(message, { count: problems.length })}
           </AppText>
         </Touchable>
@@ -58,8 +58,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.small,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
   },
+  linkText: { flexShrink: 1 },
 });
 
 export default StatusRow;

@@ -8,13 +8,18 @@ import { selectPendingOperations } from './operations.js';
 const SUCCESS_OUTCOMES = ['sending', 'confirmed', 'superseded'];
 const MONITORED_STATES = ['Active', 'Due', 'InGrace'];
 
-const isResultCurrent = ({ id, outcome }, operations, cycleState) =>
-  ({
-    sending: operations.some(operation => operation.id === id),
-    unsent: operations.some(operation => operation.id === id),
+const isResultCurrent = ({ id, outcome }, operations, cycleState) => {
+  const isPending = operations.some(operation => operation.id === id);
+  return {
+    sending: isPending,
+    unsent: isPending,
+    confirmed: MONITORED_STATES.includes(cycleState),
+    superseded: cycleState === 'Active',
     tooOld: !['Active', 'Paused'].includes(cycleState),
     beforePause: cycleState === 'Paused',
-  })[outcome] ?? true;
+    rejected: true,
+  }[outcome];
+};
 
 /** Returns the toast with `isError`, without the results that are no longer true. */
 export const selectToast = createSelector(
