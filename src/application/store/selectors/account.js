@@ -37,11 +37,11 @@ export const selectPhase = ({ runtime, account }) => {
 };
 
 /**
- * Returns checkIn, endPauseAndCheckIn, or null where monitoring is known to be
- * off. It reads only stored fields, so it works where other selectors throw.
+ * Returns checkIn, endPauseAndCheckIn, or null unless monitoring is on or the
+ * stored state was unreadable. It works where other selectors throw.
  */
 export const selectFallbackAction = ({ account: { user, cycle } }) => {
-  if (!user || cycle?.state === null) {
+  if (!cycle?.state && user?.id !== null) {
     return null;
   }
   return cycle?.state === 'Paused' ? 'endPauseAndCheckIn' : 'checkIn';
