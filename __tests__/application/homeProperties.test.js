@@ -105,10 +105,12 @@ const createActions = phone => {
       return syncPhone();
     },
     restartApp: phone.launchApp,
-    changeConnection: connection => {
+    changeConnection: async connection => {
       phone.fetch = FETCHES_BY_CONNECTION[connection];
       phone.device.setState({ isOnline: connection !== 'offline' });
-      return syncPhone();
+      // Only an open app receives the event, and only a closed one has no retry timer.
+      await phone.openApp();
+      phone.device.setState({ isAppActive: false });
     },
     advanceTime,
     advanceToDeadline: () =>

@@ -106,6 +106,7 @@ test('a restart during a mutation leaves it unconfirmed, despite an overlapping 
 });
 
 test('a mutation made offline is not unconfirmed', async () => {
+  await phone.openApp();
   phone.device.setState({ isOnline: false });
   await expect(phone.dispatch(pauseMonitoring(2))).rejects.toMatchObject({
     code: 'unreachable',

@@ -12,7 +12,10 @@ import { selectClockOffset } from '../../src/application/store/selectors/device.
 import { selectPendingOperations } from '../../src/application/store/selectors/operations.js';
 import { selectToast } from '../../src/application/store/selectors/toast.js';
 import { setCycle } from '../../src/application/store/slices/account.js';
-import { syncAccount } from '../../src/application/sync/syncAccount.js';
+import {
+  cancelSyncRetry,
+  syncAccount,
+} from '../../src/application/sync/syncAccount.js';
 import { NETWORK_FAULTS } from '../../test/app/networkFaults.js';
 import { createSignedInPhone } from '../../test/app/testPhone.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
@@ -82,13 +85,16 @@ test.each(Object.keys(NETWORK_FAULTS))(
 );
 
 test.each([
-  ['on reconnecting', { isOnline: true }],
-  ['on coming to the foreground', { isAppActive: true }],
-])('the queue is sent %s', async (_, deviceChange) => {
+  ['on reconnecting', 'isOnline'],
+  ['on coming to the foreground', 'isAppActive'],
+])('the queue is sent %s', async (_, stateKey) => {
+  await phone.openApp();
+  phone.device.setState({ [stateKey]: false });
   phone.fetch = NETWORK_FAULTS.connectionError;
   await phone.dispatch(submitOperation('checkIn'));
   phone.fetch = fetch;
-  phone.device.setState(deviceChange);
+  phone.dispatch(cancelSyncRetry());
+  phone.device.setState({ [stateKey]: true });
   await waitUntilSynced();
   expect(await listEventTimes('checkIn')).toHaveLength(2);
 });
