@@ -1,5 +1,6 @@
 import { createApiClient } from '../../src/adapters/apiClient.js';
 import { createFakeAddressBook } from './addressBook.js';
+import { subscribeWhileActive } from './deviceState.js';
 import { createFakeLocale } from './locale.js';
 import { createFakePushGateway } from './PushGateway/device.js';
 import { createFakeWidget } from './widget/index.js';
@@ -7,8 +8,6 @@ import { createFakeWidget } from './widget/index.js';
 /** Returns the app's adapters for the simulated phone `device`, with the real API client. */
 export const createFakeAdapters = (device, { clock, fetch, ...apiOptions }) => {
   const { getState, setState, subscribe } = device;
-  const subscribeToKey = (key, listener) =>
-    subscribe(changes => key in changes && listener(changes[key]));
   const appendEntry = (key, entry) =>
     setState({ [key]: [...getState()[key], entry] });
   const apiClient = createApiClient({
@@ -31,12 +30,16 @@ export const createFakeAdapters = (device, { clock, fetch, ...apiOptions }) => {
     backgroundSync: { requestBackgroundExecution: () => {} },
     appState: {
       isActive: () => getState().isAppActive,
-      subscribe: listener => subscribeToKey('isAppActive', listener),
+      subscribe: listener =>
+        subscribe(
+          changes => 'isAppActive' in changes && listener(changes.isAppActive),
+        ),
     },
     network: {
       subscribe: listener => {
-        listener(getState().isOnline);
-        return subscribeToKey('isOnline', listener);
+        const reportState = () => listener(getState().isOnline);
+        reportState();
+        return subscribeWhileActive(device, ['isOnline'], reportState);
       },
     },
     keychain: {

@@ -30,6 +30,22 @@ const INITIAL_STATE = {
   loggedErrors: [],
 };
 
+/** Calls `listener` when one of `keys` changes. A closed app is told on reopening. */
+export const subscribeWhileActive = (
+  { getState, subscribe },
+  keys,
+  listener,
+) => {
+  let hasChanged = false;
+  return subscribe(changes => {
+    hasChanged ||= keys.some(key => key in changes);
+    if (hasChanged && getState().isAppActive) {
+      hasChanged = false;
+      listener();
+    }
+  });
+};
+
 /** The observable state of the simulated phone, which outlives the app. */
 export const createDeviceState = savedState => {
   let state = { ...INITIAL_STATE, ...savedState };

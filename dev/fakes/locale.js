@@ -1,3 +1,5 @@
+import { subscribeWhileActive } from './deviceState.js';
+
 const LOCALE_KEYS = ['timeZone', 'locale', 'hourCycle'];
 // Android reports a zone in this form when the network gives only an offset.
 const GMT_OFFSET_PATTERN = /^GMT(?:([+-])(\d\d):(\d\d))?/;
@@ -21,7 +23,8 @@ const getZoneOffsetMin = (timeZone, time) => {
 };
 
 /** Reports the device state's settings, and the host's for those that are null. */
-export const createFakeLocale = ({ getState, subscribe }) => {
+export const createFakeLocale = device => {
+  const { getState } = device;
   const host = new Intl.DateTimeFormat().resolvedOptions();
   const getLocale = () =>
     getState().locale ?? globalThis.navigator?.language ?? host.locale;
@@ -38,9 +41,6 @@ export const createFakeLocale = ({ getState, subscribe }) => {
     getHourCycle: () => getState().hourCycle ?? getDefaultHourCycle(),
     getTimeZone,
     getUtcOffsetMin: time => getZoneOffsetMin(getTimeZone(), time),
-    subscribe: listener =>
-      subscribe(
-        changes => LOCALE_KEYS.some(key => key in changes) && listener(),
-      ),
+    subscribe: listener => subscribeWhileActive(device, LOCALE_KEYS, listener),
   };
 };

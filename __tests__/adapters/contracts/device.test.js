@@ -21,6 +21,17 @@ test('each member of a real adapter has a stand-in', () => {
   );
 });
 
+test('the stand-in reports no change to a closed app until it reopens', () => {
+  const { adapters, setAppActive, setOnline } = createStandInDevice();
+  const listener = jest.fn();
+  adapters.network.subscribe(listener);
+  setAppActive(false);
+  setOnline(false);
+  expect(listener.mock.calls).toEqual([[true]]);
+  setAppActive(true);
+  expect(listener.mock.calls).toEqual([[true], [false]]);
+});
+
 describe.each(DEVICE_FACTORIES)('%s', (_, createDevice) => {
   let device;
   let adapters;
