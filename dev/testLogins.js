@@ -5,6 +5,8 @@ export const SET_UP_USER_SETTINGS = {
   senderName: 'Grandma',
   cycleHours: 12,
   graceHours: 1,
+  sleepStartHour: 22,
+  sleepEndHour: 8,
 };
 
 export const SET_UP_USER_CONTACTS = [

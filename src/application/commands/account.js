@@ -1,5 +1,8 @@
+import { refetchQuery } from '../store/queryApi.js';
 import { sendRequest } from '../store/requests.js';
 import { selectUser } from '../store/selectors/account.js';
+import { selectFormatter } from '../store/selectors/locale.js';
+import { selectOtherDevices } from '../store/selectors/otherDevices.js';
 import { discardOperations, signOutLocally } from '../sync/localAccount.js';
 import { runMutation } from '../sync/runMutation.js';
 import { dismissToast } from './toasts.js';
@@ -27,3 +30,24 @@ export const deleteAccount = () =>
     await dispatch(sendRequest({ method: 'POST', path: '/account/deletion' }));
     dispatch(discardOperations());
   });
+
+/** Succeeds without a response if the refetched list shows no other device. */
+export const signOutOtherDevices = () => (dispatch, getState) =>
+  dispatch(sendRequest({ method: 'DELETE', path: '/devices/others' }))
+    .finally(() => dispatch(refetchQuery('/devices')))
+    .catch(error => {
+      if (selectOtherDevices(getState())?.length !== 0) {
+        throw error;
+      }
+    });
+
+/** Needs no sign-in. */
+export const openPrivacyPolicy =
+  () =>
+  async (dispatch, getState, { apiClient, linking }) => {
+    const { privacyPolicyUrl } = await apiClient.sendRequest({
+      path: '/operator',
+    });
+    const { language } = selectFormatter(getState());
+    await linking.openUrl(`${privacyPolicyUrl}?lang=${language}`);
+  };

@@ -39,13 +39,19 @@ export const queryApi = createApi({
 
 const { getResource } = queryApi.endpoints;
 
-const STORED_QUERY_SELECTORS = Object.fromEntries(
-  STORED_PATHS.map(path => [path, getResource.select(path)]),
+/** Returns a selector of the last response to GET `path`, or undefined. */
+export const createResourceSelector = path => {
+  const selectQuery = getResource.select(path);
+  return state => selectQuery(state).data;
+};
+
+const STORED_LIST_SELECTORS = Object.fromEntries(
+  STORED_PATHS.map(path => [path, createResourceSelector(path)]),
 );
 
 /** Returns the list at `path`, one of STORED_PATHS, or undefined before its first response. */
 export const selectStoredList = (state, path) =>
-  STORED_QUERY_SELECTORS[path](state).data;
+  STORED_LIST_SELECTORS[path](state);
 
 export const restoreQueries = listsByPath =>
   queryApi.util.upsertQueryEntries(

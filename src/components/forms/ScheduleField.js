@@ -3,6 +3,7 @@ import {
   CYCLE_HOURS_OPTIONS,
   GRACE_HOURS_OPTIONS,
   REMINDER_LEAD_MIN_OPTIONS,
+  SLEEP_HOUR_OPTIONS,
 } from '@stillwell/domain';
 import { useController } from 'react-hook-form';
 
@@ -23,12 +24,25 @@ const LABEL_MESSAGES = defineMessages({
     id: 'schedule.reminderLeadMin',
     defaultMessage: 'Reminder before the deadline',
   },
+  sleepStartHour: {
+    id: 'schedule.sleepStartHour',
+    defaultMessage: 'In bed by',
+    description: 'The label of a picker with times of day.',
+  },
+  sleepEndHour: {
+    id: 'schedule.sleepEndHour',
+    defaultMessage: 'Up by, even at weekends',
+    description: 'The label of a picker with times of day.',
+  },
 });
 
+// Options without a `unit` are hours of the day.
 const PICKERS = {
   cycleHours: { options: CYCLE_HOURS_OPTIONS, unit: 'hour' },
   graceHours: { options: GRACE_HOURS_OPTIONS, unit: 'hour' },
   reminderLeadMin: { options: REMINDER_LEAD_MIN_OPTIONS, unit: 'minute' },
+  sleepStartHour: { options: SLEEP_HOUR_OPTIONS },
+  sleepEndHour: { options: SLEEP_HOUR_OPTIONS },
 };
 
 /** The form's picker for the setting `name`. */
@@ -40,7 +54,11 @@ const ScheduleField = ({ control, name }) => {
     <SelectField
       label={formatter.formatMessage(LABEL_MESSAGES[name])}
       options={options}
-      formatOption={count => formatDuration(count, unit, formatter)}
+      formatOption={option =>
+        unit
+          ? formatDuration(option, unit, formatter)
+          : formatter.formatHour(option)
+      }
       value={field.value}
       onChange={field.onChange}
       disabled={formState.isSubmitting}

@@ -1,0 +1,23 @@
+import { defineMessages } from '@formatjs/intl';
+
+export const SETTINGS_MESSAGES = defineMessages({
+  changeNumber: {
+    id: 'settings.changeNumber',
+    defaultMessage: 'Change my number',
+  },
+  requestDeletion: {
+    id: 'settings.requestDeletion',
+    defaultMessage: 'Request data deletion',
+  },
+  sameAsPhone: {
+    id: 'settings.sameAsPhone',
+    defaultMessage: 'Same as the phone',
+    description: 'A choice of language, and of widget theme. Keep it short.',
+  },
+  signOut: { id: 'settings.signOut', defaultMessage: 'Sign out' },
+  signOutOthers: {
+    id: 'settings.signOutOthers',
+    defaultMessage: 'Sign out other phones',
+  },
+  title: { id: 'settings.title', defaultMessage: 'Settings' },
+});
