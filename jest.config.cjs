@@ -34,6 +34,7 @@ module.exports = {
         '<rootDir>/__tests__/{adapters,components,hooks,screens}/**/*.test.js',
       ],
       modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+      transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`node_modules/(?!${REACT_NATIVE_PACKAGES})`],
     },
     createNodeProject('node', [

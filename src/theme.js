@@ -34,6 +34,7 @@ export const spacing = { tiny: 4, small: 8, medium: 12, large: 16, huge: 24 };
 export const sizes = {
   radius: 12,
   pillRadius: 999,
+  icon: 24,
   touchTarget: 48,
   control: 56,
   maxContentWidth: 560,

@@ -1,5 +1,6 @@
 import { defineMessages } from '@formatjs/intl';
 import { SECOND_MS } from '@stillwell/domain';
+import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -63,7 +64,7 @@ const Toast = () => {
           onPress={dismissToast}
           style={styles.dismiss}
         >
-          <Icon name="close" />
+          <Icon icon={X} />
         </Touchable>
       </View>
       {onRetry && (

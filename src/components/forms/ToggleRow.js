@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../theme.js';
@@ -16,7 +17,7 @@ const ToggleRow = ({ role, label, isOn, onChange, disabled }) => (
     style={[styles.row, role === 'switch' && styles.reversed]}
   >
     <View style={[styles.control, styles[role], isOn && styles.on]}>
-      {isOn && <Icon name="check" />}
+      {isOn && <Icon icon={Check} />}
       {role === 'switch' && <View style={styles.thumb} />}
     </View>
     <AppText style={styles.label}>{label}</AppText>

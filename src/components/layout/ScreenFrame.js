@@ -3,6 +3,7 @@ import {
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
@@ -29,7 +30,7 @@ const ScreenFrame = ({ footer, onBack, children }) => {
       {goBack && (
         <View style={styles.header}>
           <Touchable onPress={goBack} style={styles.back}>
-            <Icon name="back" color="link" />
+            <Icon icon={ChevronLeft} color="link" />
             <AppText variant="label" color="link">
               {formatMessage(COMMON_MESSAGES.back)}
             </AppText>

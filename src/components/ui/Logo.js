@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing, stateColors } from '../../theme.js';
@@ -7,7 +8,7 @@ import Rings from './Rings.js';
 const Logo = () => (
   <Rings color={colors.success} gap={spacing.small} style={styles.logo}>
     <View style={styles.center}>
-      <Icon name="check" color="success" size={36} />
+      <Icon icon={Check} color="success" size={36} />
     </View>
   </Rings>
 );
