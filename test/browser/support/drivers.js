@@ -96,6 +96,14 @@ export const createPanelDriver = page => {
     pressButton,
     setOption: (label, isChecked) =>
       root.getByLabel(label, { exact: true }).setChecked(isChecked),
+    /** Sets the phone's locale to the first one of `language`. */
+    setLanguage: async language => {
+      const select = root.getByLabel('Language', { exact: true });
+      const locales = await select.locator('option').allTextContents();
+      await select.selectOption(
+        locales.find(locale => locale.startsWith(language)),
+      );
+    },
     pressForNumber: (name, phoneE164) =>
       pressButton(name, getItem('Gateway and operator', phoneE164)),
     getSms: (phoneE164, hasText) =>
