@@ -1,6 +1,7 @@
 import {
   cancelDelivery,
   createDelivery,
+  MAX_CLOCK_SKEW_MS,
   MAX_SMS_TEXT_LENGTH,
   SMS_KINDS,
 } from '@stillwell/domain';
@@ -101,7 +102,7 @@ export const rescheduleFutureDeliveries = (db, now) =>
       and(
         inArray(deliveries.kind, SMS_KINDS),
         gt(deliveries.nextAttemptAt, now),
-        gt(deliveries.updatedAt, now),
+        gt(deliveries.updatedAt, now + MAX_CLOCK_SKEW_MS),
       ),
     );
 
