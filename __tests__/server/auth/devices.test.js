@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@stillwell/domain';
-import { Connection } from 'mysql2';
 
 import { authenticateDevice } from '../../../server/src/application/auth/devices.js';
 import { dumpDatabase } from '../../../test/support/databaseDump.js';
+import { recordStatements } from '../../../test/support/recordStatements.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,
@@ -80,12 +80,12 @@ describe('sign-out', () => {
 test('authentication within a day of the stored use is one SELECT', async () => {
   const { token } = await signIn(server);
   server.clock.advanceBy(DAY_MS - 1);
-  const querySpy = jest.spyOn(Connection.prototype, 'query');
-  await authenticateDevice(server.context, token, false);
-  const statements = querySpy.mock.results.map(({ value }) => value.sql);
-  expect(statements.filter(statement => !statement.startsWith('SET '))).toEqual(
-    [expect.stringMatching(/^select .* from `devices`/)],
+  const statements = await recordStatements(() =>
+    authenticateDevice(server.context, token, false),
   );
+  expect(statements).toEqual([
+    expect.stringMatching(/^select .* from `devices`/),
+  ]);
 });
 
 describe('other devices', () => {

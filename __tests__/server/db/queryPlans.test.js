@@ -1,9 +1,12 @@
 import { DAY_MS, HOUR_MS } from '@stillwell/domain';
 import { and, eq, getTableName } from 'drizzle-orm';
-import { Connection } from 'mysql2';
 
-import { prepareRequest, ROUTES } from '../../../bench/endpoints.js';
-import { JOB_WORKLOADS } from '../../../bench/schedulerPasses.js';
+import {
+  listMissingRoutes,
+  prepareRequest,
+  ROUTES,
+} from '../../../bench/endpoints.js';
+import { JOB_WORKLOADS } from '../../../bench/jobWorkloads.js';
 import {
   backdateCheckIns,
   getSeededContact,
@@ -21,6 +24,7 @@ import {
 } from '../../../server/src/application/sms/deliveries.js';
 import { isGatewayFailing } from '../../../server/src/application/sms/outboxHealth.js';
 import * as tables from '../../../server/src/db/schema.js';
+import { recordStatements } from '../../../test/support/recordStatements.js';
 import { ACCOUNT_RECEIPT_ENVIRONMENT } from '../../../test/support/smsGatewayServer.js';
 import { createTestClient, signIn } from '../../../test/support/testClient.js';
 import {
@@ -31,7 +35,13 @@ import {
 // The optimizer prefers a scan on a small table, so every table gets this many rows.
 const ROW_COUNT = 2000;
 const MAX_EXAMINED_ROW_COUNT = 100;
-const ROUTE_WITHOUT_QUERY = 'GET /operator';
+const ROUTES_WITHOUT_QUERY = [
+  'GET /operator',
+  'GET /privacy',
+  'GET /delete-account',
+];
+// It visits every account, in batches along the primary key.
+const SCANNING_JOB = 'reconciliation';
 const SCAN_TYPES = ['ALL', 'index'];
 
 const unusedUserIndexes = listIndexes(ROW_COUNT);
@@ -59,7 +69,7 @@ const fillTables = async db => {
     expiresAt,
   }));
   await insertRows(tables.rateLimits, id => ({
-    keyHash: id,
+    keyHash: `key-${id}`,
     hitCount: 1,
     expiresAt,
   }));
@@ -88,12 +98,9 @@ const fillTables = async db => {
 
 /** Returns the plan steps that scan, among the statements that `callback()` sends. */
 const listScans = async callback => {
-  const querySpy = jest.spyOn(Connection.prototype, 'query');
-  await callback();
-  const statements = querySpy.mock.results
-    .map(({ value }) => value.sql)
-    .filter(statement => /^(select|update|delete)/i.test(statement));
-  querySpy.mockRestore();
+  const statements = (await recordStatements(callback)).filter(statement =>
+    /^(select|update|delete)/i.test(statement),
+  );
   expect(statements).not.toEqual([]);
 
   const scans = [];
@@ -128,15 +135,11 @@ test('listScans reports a query without an index', async () => {
 });
 
 test('ROUTES lists every route of the API', async () => {
-  const { paths } = await createTestClient(server).getBody('/openapi.json');
-  const routes = Object.entries(paths).flatMap(([path, operations]) =>
-    Object.keys(operations).map(method => `${method.toUpperCase()} ${path}`),
-  );
-  expect(ROUTES.toSorted()).toEqual(routes.sort());
+  expect(await listMissingRoutes(server)).toEqual([]);
 });
 
 describe('no table is scanned by', () => {
-  test.each(ROUTES.filter(route => route !== ROUTE_WITHOUT_QUERY))(
+  test.each(ROUTES.filter(route => !ROUTES_WITHOUT_QUERY.includes(route)))(
     '%s',
     async route => {
       const sendRequest = await prepareRequest(
@@ -152,19 +155,13 @@ describe('no table is scanned by', () => {
     expect(await listScans(() => signIn(server))).toEqual([]);
   });
 
-  test.each(JOB_WORKLOADS)('job $jobName', async ({ makeDue }) => {
-    await makeDue(server.db, unusedUserIndexes.splice(0, 3), START_TIME);
-    expect(await listScans(server.runScheduler)).toEqual([]);
-  });
-
-  test('job consentExpiry', async () => {
-    const { id } = getSeededUser(unusedUserIndexes.pop());
-    await server.db
-      .update(tables.consents)
-      .set({ version: '2000-01-01' })
-      .where(eq(tables.consents.userId, id));
-    expect(await listScans(server.runScheduler)).toEqual([]);
-  });
+  test.each(JOB_WORKLOADS.filter(({ jobName }) => jobName !== SCANNING_JOB))(
+    'job $jobName: $label',
+    async ({ makeDue }) => {
+      await makeDue(server.db, unusedUserIndexes.splice(0, 3), START_TIME);
+      expect(await listScans(server.runScheduler)).toEqual([]);
+    },
+  );
 
   test('a rejected push', async () => {
     const userIndex = unusedUserIndexes.pop();
