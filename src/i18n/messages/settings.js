@@ -19,5 +19,10 @@ export const SETTINGS_MESSAGES = defineMessages({
     id: 'settings.signOutOthers',
     defaultMessage: 'Sign out other phones',
   },
+  testSmsHint: {
+    id: 'settings.testSmsHint',
+    defaultMessage:
+      'See the alert on your own phone. Your contacts get nothing.',
+  },
   title: { id: 'settings.title', defaultMessage: 'Settings' },
 });
