@@ -38,6 +38,7 @@ export const sizes = {
   touchTarget: 48,
   control: 56,
   maxContentWidth: 560,
+  maxDialogWidth: 358,
 };
 
 export const typography = {
@@ -49,9 +50,24 @@ export const typography = {
   caption: { fontSize: 16, lineHeight: 22 },
 };
 
-export const doubleTap = { intervalMs: 500, distance: 24 };
+// The largest text size at which the layouts are tested. iOS goes up to 3.57.
+export const MAX_TEXT_SCALE = 2;
+
+export const doubleTap = {
+  intervalMs: 500,
+  slowIntervalMs: 1500,
+  distance: 24,
+};
 
 export const pressedStyle = { opacity: 0.7 };
+
+export const footerStyle = {
+  borderTopColor: colors.border,
+  borderTopWidth: 1,
+  gap: spacing.small,
+  paddingHorizontal: spacing.large,
+  paddingVertical: spacing.medium,
+};
 
 export const controlStyle = {
   backgroundColor: colors.background,

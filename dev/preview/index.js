@@ -2,6 +2,7 @@ import { useLayoutEffect, useSyncExternalStore } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import App from '../../src/App.js';
+import { MAX_TEXT_SCALE } from '../../src/theme.js';
 import DevPanel from './panel/DevPanel.js';
 import { startSimulator } from './simulator.js';
 import { enableTextScaling, setTextScale } from './textScale.js';
@@ -15,7 +16,10 @@ const Phone = ({ simulator: { adapters, device, store } }) => {
     device.subscribe,
     () => device.getState().isTextLarge,
   );
-  useLayoutEffect(() => setTextScale(isTextLarge ? 2 : 1), [isTextLarge]);
+  useLayoutEffect(
+    () => setTextScale(isTextLarge ? MAX_TEXT_SCALE : 1),
+    [isTextLarge],
+  );
   return isAppActive ? (
     <App store={store} adapters={adapters} />
   ) : (

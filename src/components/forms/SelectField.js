@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import {
   colors,
@@ -9,6 +9,7 @@ import {
   typography,
 } from '../../theme.js';
 import Field from './Field.js';
+import WheelDisclosure from './WheelDisclosure.js';
 
 /** A picker over `options`, each labelled by `formatOption`. */
 const SelectField = ({
@@ -19,30 +20,45 @@ const SelectField = ({
   value,
   onChange,
   disabled,
-}) => (
-  <Field label={label} hint={hint}>
-    <View style={styles.box}>
-      <Picker
-        accessibilityLabel={label}
-        selectedValue={String(value)}
-        onValueChange={(_, index) => onChange(options[index])}
-        enabled={!disabled}
-        prompt={label}
-        dropdownIconColor={colors.text}
-        style={styles.picker}
-        itemStyle={styles.wheel}
-      >
-        {options.map(option => (
-          <Picker.Item
-            key={option}
-            value={String(option)}
-            label={formatOption(option)}
-          />
-        ))}
-      </Picker>
-    </View>
-  </Field>
-);
+}) => {
+  const picker = (
+    <Picker
+      accessibilityLabel={label}
+      selectedValue={String(value)}
+      onValueChange={(_, index) => onChange(options[index])}
+      enabled={!disabled}
+      prompt={label}
+      dropdownIconColor={colors.text}
+      style={styles.picker}
+      itemStyle={styles.wheel}
+    >
+      {options.map(option => (
+        <Picker.Item
+          key={option}
+          value={String(option)}
+          label={formatOption(option)}
+        />
+      ))}
+    </Picker>
+  );
+  return (
+    <Field label={label} hint={hint}>
+      <View style={styles.box}>
+        {Platform.OS === 'ios' ? (
+          <WheelDisclosure
+            label={label}
+            valueText={formatOption(value)}
+            disabled={disabled}
+          >
+            {picker}
+          </WheelDisclosure>
+        ) : (
+          picker
+        )}
+      </View>
+    </Field>
+  );
+};
 
 const styles = StyleSheet.create({
   box: {

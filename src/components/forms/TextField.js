@@ -4,7 +4,13 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { formatError } from '../../i18n/messages/errors/index.js';
-import { colors, controlStyle, spacing, typography } from '../../theme.js';
+import {
+  colors,
+  controlStyle,
+  MAX_TEXT_SCALE,
+  spacing,
+  typography,
+} from '../../theme.js';
 import Field from './Field.js';
 
 /** Turns a domain parser into a form rule that returns true or the error's text. */
@@ -42,6 +48,7 @@ const TextField = ({ control, name, parse, label, hint, ...inputProps }) => {
         value={field.value}
         onChangeText={field.onChange}
         readOnly={formState.isSubmitting}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         keyboardAppearance="dark"
         style={[
           styles.input,

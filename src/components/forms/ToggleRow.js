@@ -1,28 +1,61 @@
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../theme.js';
 import AppText from '../ui/AppText.js';
 import Icon from '../ui/Icon.js';
 import Touchable from '../ui/Touchable.js';
 
-/** A checkbox or a switch, by `role`, whose whole row is the touch target. */
-const ToggleRow = ({ role, label, isOn, onChange, disabled }) => (
+const CHECKBOX_SIZE = 32;
+const TRACK_COLORS = { false: colors.controlBorder, true: colors.primary };
+
+const CheckboxRow = ({ label, isOn, onChange, disabled }) => (
   <Touchable
-    role={role}
+    role="checkbox"
     aria-label={label}
     aria-checked={isOn}
     disabled={disabled}
     onPress={() => onChange(!isOn)}
-    style={[styles.row, role === 'switch' && styles.reversed]}
+    style={styles.row}
   >
-    <View style={[styles.control, styles[role], isOn && styles.on]}>
-      {isOn && <Icon icon={Check} />}
-      {role === 'switch' && <View style={styles.thumb} />}
+    <View style={[styles.checkbox, isOn && styles.checked]}>
+      {isOn && <Icon icon={Check} strokeWidth={3} />}
     </View>
-    <AppText style={styles.label}>{label}</AppText>
+    <AppText style={styles.fill}>{label}</AppText>
   </Touchable>
 );
+
+// The label extends the touch target; a screen reader gets only the Switch.
+const SwitchRow = ({ label, isOn, onChange, disabled }) => (
+  <View testID="switch-row" style={styles.row}>
+    <Touchable
+      aria-hidden
+      role="none"
+      tabIndex={-1}
+      disabled={disabled}
+      onPress={() => onChange(!isOn)}
+      style={[styles.row, styles.fill]}
+    >
+      <AppText variant="label" style={styles.fill}>
+        {label}
+      </AppText>
+    </Touchable>
+    <Switch
+      accessibilityLabel={label}
+      value={isOn}
+      onValueChange={onChange}
+      disabled={disabled}
+      thumbColor={colors.text}
+      trackColor={TRACK_COLORS}
+      ios_backgroundColor={TRACK_COLORS.false}
+      style={styles.switch}
+    />
+  </View>
+);
+
+/** A checkbox or the platform's switch, by `role`, with a label that also toggles it. */
+const ToggleRow = ({ role, ...props }) =>
+  role === 'switch' ? <SwitchRow {...props} /> : <CheckboxRow {...props} />;
 
 const styles = StyleSheet.create({
   row: {
@@ -31,25 +64,18 @@ const styles = StyleSheet.create({
     gap: spacing.medium,
     minHeight: sizes.touchTarget,
   },
-  reversed: { flexDirection: 'row-reverse' },
-  label: { flex: 1 },
-  control: {
+  fill: { flex: 1 },
+  checkbox: {
     alignItems: 'center',
     borderColor: colors.controlBorder,
+    borderRadius: spacing.small,
     borderWidth: 2,
-    flexDirection: 'row',
-    height: 34,
-    paddingHorizontal: 3,
+    height: CHECKBOX_SIZE,
+    justifyContent: 'center',
+    width: CHECKBOX_SIZE,
   },
-  checkbox: { borderRadius: spacing.small, width: 34 },
-  switch: { borderRadius: sizes.pillRadius, width: 58 },
-  on: { backgroundColor: colors.primary, borderColor: colors.link },
-  thumb: {
-    backgroundColor: colors.text,
-    borderRadius: sizes.pillRadius,
-    height: 24,
-    width: 24,
-  },
+  checked: { backgroundColor: colors.primary, borderColor: colors.link },
+  switch: { alignSelf: 'center' },
 });
 
 export default ToggleRow;

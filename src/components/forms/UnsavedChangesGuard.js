@@ -1,11 +1,30 @@
+import { defineMessages } from '@formatjs/intl';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import Dialog from '../feedback/Dialog.js';
+
+const MESSAGES = defineMessages({
+  title: {
+    id: 'unsavedChanges.title',
+    defaultMessage: 'Leave without saving?',
+  },
+  text: {
+    id: 'unsavedChanges.text',
+    defaultMessage: 'Your changes have not been saved.',
+  },
+  discard: { id: 'unsavedChanges.discard', defaultMessage: 'Discard changes' },
+  keepEditing: {
+    id: 'unsavedChanges.keepEditing',
+    defaultMessage: 'Keep editing',
+  },
+});
 
 /** Asks before a form's edits are discarded; `closesOnSave` leaves once they are saved. */
 const UnsavedChangesGuard = ({ control, closesOnSave = false }) => {
+  const { formatMessage } = useFormatter();
   const navigation = useNavigation();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control,
@@ -26,10 +45,10 @@ const UnsavedChangesGuard = ({ control, closesOnSave = false }) => {
   return (
     blockedAction && (
       <Dialog
-        title="Leave without saving?"
-        text="Your changes have not been saved."
-        confirmLabel="Discard changes"
-        cancelLabel="Keep editing"
+        title={formatMessage(MESSAGES.title)}
+        text={formatMessage(MESSAGES.text)}
+        confirmLabel={formatMessage(MESSAGES.discard)}
+        cancelLabel={formatMessage(MESSAGES.keepEditing)}
         onConfirm={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />

@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 
-import { colors, typography } from '../../theme.js';
+import { colors, MAX_TEXT_SCALE, typography } from '../../theme.js';
 
 const HEADING_LEVELS = { title: 1, heading: 2 };
 
@@ -14,6 +14,8 @@ const AppText = ({
   <Text
     role={variant in HEADING_LEVELS ? 'heading' : undefined}
     aria-level={HEADING_LEVELS[variant]}
+    maxFontSizeMultiplier={MAX_TEXT_SCALE}
+    lineBreakStrategyIOS="hangul-word"
     style={[
       styles[variant],
       styles.text,

@@ -2,11 +2,16 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { colors, sizes, spacing } from '../../theme.js';
 import AppText from './AppText.js';
+import Icon from './Icon.js';
 import Touchable from './Touchable.js';
+
+const getLabelColor = variant =>
+  variant === 'dangerOutline' ? 'error' : 'text';
 
 /** `variant` is primary, danger, outline or dangerOutline. */
 const Button = ({
   label,
+  icon,
   onPress,
   variant = 'primary',
   isBusy,
@@ -25,9 +30,10 @@ const Button = ({
     {...props}
   >
     {isBusy && <ActivityIndicator aria-hidden color={colors.text} />}
+    {icon && !isBusy && <Icon icon={icon} color={getLabelColor(variant)} />}
     <AppText
       variant="label"
-      color={variant === 'dangerOutline' ? 'error' : 'text'}
+      color={getLabelColor(variant)}
       isCentered
       style={styles.label}
     >

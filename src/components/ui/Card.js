@@ -2,10 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { cardTones, sizes, spacing } from '../../theme.js';
 import AppText from './AppText.js';
+import Icon from './Icon.js';
 
-const Card = ({ title, tone = 'neutral', style, children }) => (
+const Card = ({ icon, title, tone = 'neutral', style, children }) => (
   <View style={[styles.card, cardTones[tone], style]}>
-    {title && <AppText variant="heading">{title}</AppText>}
+    {title && (
+      <View style={styles.header}>
+        {icon && <Icon icon={icon} color="link" />}
+        <AppText variant="heading">{title}</AppText>
+      </View>
+    )}
     {children}
   </View>
 );
@@ -16,6 +22,14 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     gap: spacing.medium,
     padding: spacing.large,
+  },
+  // A title that does not fit beside the icon gets the full width below it.
+  header: {
+    alignItems: 'center',
+    columnGap: spacing.medium,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.tiny,
   },
 });
 

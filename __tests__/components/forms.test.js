@@ -1,0 +1,86 @@
+import { Picker } from '@react-native-picker/picker';
+import {
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
+
+import SelectField from '../../src/components/forms/SelectField.js';
+import TextField from '../../src/components/forms/TextField.js';
+import ToggleRow from '../../src/components/forms/ToggleRow.js';
+import { doubleTap } from '../../src/theme.js';
+
+jest.useFakeTimers();
+
+const pressElement = element => {
+  jest.advanceTimersByTime(doubleTap.intervalMs);
+  return userEvent.press(element);
+};
+
+describe('SelectField on iOS', () => {
+  const createField = props => (
+    <SelectField
+      label="Cycle"
+      options={[12, 24, 48]}
+      formatOption={hours => `${hours} hours`}
+      value={24}
+      {...props}
+    />
+  );
+  const getButton = () => screen.getByRole('button', { name: 'Cycle' });
+  const queryWheel = () => screen.UNSAFE_queryByType(Picker);
+
+  test('shows the value, and the wheel only between two presses', async () => {
+    expect(Platform.OS).toBe('ios');
+    const onChange = jest.fn();
+    render(createField({ onChange }));
+    expect(getButton()).toHaveAccessibilityValue({ text: '24 hours' });
+    expect(queryWheel()).toBeNull();
+
+    await pressElement(getButton());
+    expect(getButton()).toBeExpanded();
+    fireEvent(screen.UNSAFE_getByType('RNCPicker'), 'change', {
+      nativeEvent: { newValue: '48', newIndex: 2 },
+    });
+    expect(onChange.mock.calls).toEqual([[48]]);
+
+    await pressElement(getButton());
+    expect(queryWheel()).toBeNull();
+  });
+
+  test('takes no touches while disabled', async () => {
+    render(createField());
+    await pressElement(getButton());
+    screen.rerender(createField({ disabled: true }));
+    expect(getButton()).toBeDisabled();
+    expect(queryWheel().parent).toHaveProp('pointerEvents', 'none');
+  });
+});
+
+test('a switch changes by itself and by its label', async () => {
+  const onChange = jest.fn();
+  render(<ToggleRow role="switch" label="Reminder" isOn onChange={onChange} />);
+  fireEvent(
+    screen.getByRole('switch', { name: 'Reminder' }),
+    'valueChange',
+    false,
+  );
+  await pressElement(
+    screen.getByText('Reminder', { includeHiddenElements: true }),
+  );
+  expect(onChange.mock.calls).toEqual([[false], [false]]);
+});
+
+const NameForm = () => {
+  const { control } = useForm({ defaultValues: { name: '' } });
+  return <TextField control={control} name="name" label="Name" />;
+};
+
+test('text and inputs scale to 200% at most', () => {
+  render(<NameForm />);
+  expect(screen.getByText('Name')).toHaveProp('maxFontSizeMultiplier', 2);
+  expect(screen.getByLabelText('Name')).toHaveProp('maxFontSizeMultiplier', 2);
+});
