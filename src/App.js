@@ -8,9 +8,8 @@ import {
 import { Provider } from 'react-redux';
 
 import AppErrorBoundary from './components/feedback/AppErrorBoundary.js';
-import OfflineBanner from './components/feedback/OfflineBanner.js';
-import Toast from './components/feedback/Toast.js';
 import FormatterProvider from './components/layout/FormatterProvider.js';
+import ModalHost from './components/layout/ModalHost.js';
 import { AdaptersContext } from './hooks/useAdapters.js';
 import Navigator from './screens/Navigator.js';
 import { colors } from './theme.js';
@@ -25,9 +24,9 @@ const App = ({ store, adapters }) => (
             <SafeAreaView style={styles.fill}>
               <FormatterProvider>
                 <AppErrorBoundary>
-                  <OfflineBanner />
-                  <Navigator />
-                  <Toast />
+                  <ModalHost>
+                    <Navigator />
+                  </ModalHost>
                 </AppErrorBoundary>
               </FormatterProvider>
             </SafeAreaView>

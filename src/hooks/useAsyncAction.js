@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef, useState } from 'react';
 
-import { isRetryableError } from '../application/store/errors.js';
 import { useCommands } from './useCommands.js';
 
 /**
@@ -8,37 +8,41 @@ import { useCommands } from './useCommands.js';
  * double tap submits once. An error shows a toast, with Retry where it can help.
  */
 export const useAsyncAction = action => {
-  const { dismissToast, showErrorToast } = useCommands();
+  const { dismissRetryToast, showErrorToast, showLateErrorToast } =
+    useCommands();
+  const navigation = useContext(NavigationContext);
   const [isRunning, setIsRunning] = useState(false);
   const actionState = useRef({
     action,
     isRunning: false,
-    canRetry: false,
+    onRetry: null,
   }).current;
 
   useEffect(() => {
     actionState.action = action;
   });
-  // Retry must not remain after the unmounting of the screen that it acts on.
+  // Retry must not remain after the unmounting of the control that it acts on.
   useEffect(
-    () => () => actionState.canRetry && dismissToast(),
-    [actionState, dismissToast],
+    () => () => dismissRetryToast(actionState.onRetry),
+    [actionState, dismissRetryToast],
   );
 
   const runAction = async (...parameters) => {
     if (actionState.isRunning) {
       return;
     }
-    if (actionState.canRetry) {
-      dismissToast();
-    }
-    Object.assign(actionState, { isRunning: true, canRetry: false });
+    dismissRetryToast(actionState.onRetry);
+    const onRetry = () => runAction(...parameters);
+    Object.assign(actionState, { isRunning: true, onRetry });
     setIsRunning(true);
     try {
       await actionState.action(...parameters);
     } catch (error) {
-      actionState.canRetry = isRetryableError(error);
-      showErrorToast(error, () => runAction(...parameters));
+      if (navigation && !navigation.isFocused()) {
+        showLateErrorToast(error);
+      } else {
+        showErrorToast(error, onRetry);
+      }
     }
     actionState.isRunning = false;
     setIsRunning(false);

@@ -1,3 +1,5 @@
+import { defineMessages } from '@formatjs/intl';
+
 import { selectToast } from '../application/store/selectors/toast.js';
 import { formatError } from '../i18n/messages/errors/index.js';
 import { formatOperationResult } from '../i18n/messages/operations.js';
@@ -5,15 +7,30 @@ import { useFormatter } from './ui/useFormatter.js';
 import { useCommands } from './useCommands.js';
 import { useTimedSelector } from './useNow.js';
 
-const formatToast = ({ message, values, error, results }, formatter, now) => {
+const MESSAGES = defineMessages({
+  lateError: {
+    id: 'toast.lateError',
+    defaultMessage:
+      'There was a problem on the screen that you just left. {errorText}',
+    description:
+      '{errorText} is one or two whole sentences that name the problem.',
+  },
+});
+
+const formatToast = (toast, formatter, now) => {
+  const { message, values, error, isFromPreviousScreen, results } = toast;
   if (results) {
     return results
       .map(result => formatOperationResult(result, formatter, now))
       .join('\n');
   }
-  return error
-    ? formatError(error, formatter)
-    : formatter.formatMessage(message, values);
+  if (message) {
+    return formatter.formatMessage(message, values);
+  }
+  const errorText = formatError(error, formatter);
+  return isFromPreviousScreen
+    ? formatter.formatMessage(MESSAGES.lateError, { errorText })
+    : errorText;
 };
 
 /** Returns the current toast's {text, isError, onRetry}, or null. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import FallbackCheckInButton from '../components/cycle/FallbackCheckInButton.js';
 import Warning from '../components/feedback/Warning.js';
+import FeedbackOverlay from '../components/layout/FeedbackOverlay.js';
 import Logo from '../components/ui/Logo.js';
 import Page from '../components/ui/Page.js';
 import Spinner from '../components/ui/Spinner.js';
@@ -25,26 +26,28 @@ const StartupScreen = () => {
   const formatter = useFormatter();
   const syncError = useSyncError();
   return (
-    <Page>
-      <View style={styles.center}>
-        {syncError ? (
-          <>
-            <Warning
-              title={formatter.formatMessage(MESSAGES.failed)}
-              text={formatError(syncError, formatter)}
-              fixLabel={formatter.formatMessage(COMMON_MESSAGES.tryAgain)}
-              onFix={syncAccount}
-            />
-            <FallbackCheckInButton />
-          </>
-        ) : (
-          <>
-            <Logo />
-            <Spinner />
-          </>
-        )}
-      </View>
-    </Page>
+    <FeedbackOverlay>
+      <Page>
+        <View style={styles.center}>
+          {syncError ? (
+            <>
+              <Warning
+                title={formatter.formatMessage(MESSAGES.failed)}
+                text={formatError(syncError, formatter)}
+                fixLabel={formatter.formatMessage(COMMON_MESSAGES.tryAgain)}
+                onFix={syncAccount}
+              />
+              <FallbackCheckInButton />
+            </>
+          ) : (
+            <>
+              <Logo />
+              <Spinner />
+            </>
+          )}
+        </View>
+      </Page>
+    </FeedbackOverlay>
   );
 };
 

@@ -1,20 +1,22 @@
 import { useState } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { useHasElapsed } from '../../hooks/ui/useHasElapsed.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { COMMON_MESSAGES } from '../../i18n/messages/common.js';
 import { formatError } from '../../i18n/messages/errors/index.js';
-import { colors, sizes, spacing } from '../../theme.js';
-import FieldError from '../forms/FieldError.js';
+import { doubleTap } from '../../theme.js';
 import SubmitButton from '../forms/SubmitButton.js';
+import DialogFrame from '../layout/DialogFrame.js';
+import { ModalPortal } from '../layout/ModalHost.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
-import Card from '../ui/Card.js';
 
-/** Asks before running `onConfirm`, and stays open to show its error. */
+/**
+ * Asks before running `onConfirm`, and stays open to show its error. A danger
+ * button starts disabled, so that a repeat of the opening tap cannot confirm.
+ */
 const Dialog = ({
   title,
   text,
@@ -27,56 +29,48 @@ const Dialog = ({
 }) => {
   const formatter = useFormatter();
   const { logError } = useCommands();
-  const [errorMessage, setErrorMessage] = useState(null);
+  const [confirmError, setConfirmError] = useState(null);
+  const isPastDoubleTap = useHasElapsed(doubleTap.slowIntervalMs);
   const confirmation = useAsyncAction(async () => {
-    setErrorMessage(null);
+    setConfirmError(null);
     try {
       await onConfirm();
       onClose();
     } catch (error) {
       logError(error, 'dialog');
-      setErrorMessage(formatError(error, formatter));
+      setConfirmError(error);
     }
   });
   // A request in flight cannot be cancelled.
-  const cancel = () => confirmation.isRunning || onClose();
+  const cancelDialog = () => confirmation.isRunning || onClose();
+  const footer = (
+    <>
+      <SubmitButton
+        variant={confirmVariant}
+        label={confirmLabel}
+        submission={confirmation}
+        disabled={confirmVariant === 'danger' && !isPastDoubleTap}
+      />
+      <Button
+        variant="outline"
+        label={cancelLabel ?? formatter.formatMessage(COMMON_MESSAGES.cancel)}
+        onPress={cancelDialog}
+        disabled={confirmation.isRunning}
+      />
+    </>
+  );
   return (
-    <Modal transparent aria-label={title} onRequestClose={cancel}>
-      <SafeAreaView style={styles.backdrop}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <Card title={title} style={styles.card}>
-            {text && <AppText color="secondaryText">{text}</AppText>}
-            {children}
-            <FieldError message={errorMessage} />
-            <SubmitButton
-              variant={confirmVariant}
-              label={confirmLabel}
-              submission={confirmation}
-            />
-            <Button
-              variant="outline"
-              label={
-                cancelLabel ?? formatter.formatMessage(COMMON_MESSAGES.cancel)
-              }
-              onPress={cancel}
-              disabled={confirmation.isRunning}
-            />
-          </Card>
-        </ScrollView>
-      </SafeAreaView>
-    </Modal>
+    <ModalPortal label={title} onRequestClose={cancelDialog}>
+      <DialogFrame
+        title={title}
+        errorMessage={confirmError && formatError(confirmError, formatter)}
+        footer={footer}
+      >
+        {text && <AppText color="secondaryText">{text}</AppText>}
+        {children}
+      </DialogFrame>
+    </ModalPortal>
   );
 };
-
-const styles = StyleSheet.create({
-  backdrop: { backgroundColor: colors.backdrop, flex: 1 },
-  content: {
-    alignItems: 'center',
-    flexGrow: 1,
-    justifyContent: 'center',
-    padding: spacing.medium,
-  },
-  card: { maxWidth: sizes.maxContentWidth, width: '100%' },
-});
 
 export default Dialog;

@@ -42,9 +42,9 @@ const OfflineBanner = () => {
 const styles = StyleSheet.create({
   banner: {
     ...cardTones.warning,
-    borderBottomWidth: 1,
+    borderTopWidth: 1,
     fontWeight: '700',
-    padding: spacing.small,
+    padding: spacing.tiny,
   },
 });
 

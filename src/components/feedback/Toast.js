@@ -6,10 +6,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { useScreenExit } from '../../hooks/ui/useScreenExit.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useIsAppActive } from '../../hooks/useStoreState.js';
 import { useToast } from '../../hooks/useToast.js';
-import { sizes, spacing, stateColors } from '../../theme.js';
+import { colors, sizes, spacing, stateColors } from '../../theme.js';
 import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 import Icon from '../ui/Icon.js';
@@ -21,20 +22,23 @@ const MESSAGES = defineMessages({
   dismiss: {
     id: 'toast.dismiss',
     defaultMessage: 'Dismiss',
+    description: 'The spoken name of the button that closes a short message.',
   },
   retry: {
     id: 'toast.retry',
     defaultMessage: 'Retry',
+    description: 'A button under an error. One short word.',
   },
 });
 
-/** A confirmation times out; an error stays until it is dismissed. */
+/** A confirmation times out; an error stays until it is dismissed or its screen is left. */
 const Toast = () => {
   const { formatMessage } = useFormatter();
   const { text, isError, onRetry } = useToast() ?? {};
   const isAppActive = useIsAppActive();
-  const { dismissToast } = useCommands();
+  const { dismissErrorToast, dismissToast } = useCommands();
   useAnnouncement(text);
+  useScreenExit(dismissErrorToast);
 
   useEffect(() => {
     if (text && !isError) {
@@ -56,7 +60,12 @@ const Toast = () => {
   return (
     <View style={[styles.toast, isError && styles.error]}>
       <View style={styles.row}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.message}>
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          contentContainerStyle={styles.message}
+        >
           <AppText role="alert">{text}</AppText>
         </ScrollView>
         <Touchable
@@ -69,6 +78,7 @@ const Toast = () => {
       </View>
       {onRetry && (
         <Button
+          variant="outline"
           label={formatMessage(MESSAGES.retry)}
           onPress={retryAction}
           style={styles.retry}
@@ -82,19 +92,26 @@ const styles = StyleSheet.create({
   toast: {
     backgroundColor: stateColors.Active.background,
     borderRadius: sizes.radius,
+    boxShadow: `0 0 16px 8px ${colors.background}`,
+    flexShrink: 1,
     margin: spacing.small,
-    maxHeight: '45%',
   },
   error: { backgroundColor: stateColors.InGrace.background },
-  row: { flexDirection: 'row', flexShrink: 1 },
-  message: { padding: spacing.large, paddingRight: 0 },
+  row: { flexDirection: 'row', flexShrink: 1, minHeight: sizes.touchTarget },
+  message: { paddingLeft: spacing.large, paddingVertical: spacing.medium },
   dismiss: {
     alignItems: 'center',
-    height: sizes.control,
+    height: sizes.touchTarget,
     justifyContent: 'center',
-    width: sizes.control,
+    width: sizes.touchTarget,
   },
-  retry: { margin: spacing.small, marginTop: 0 },
+  retry: {
+    borderColor: stateColors.InGrace.foreground,
+    margin: spacing.small,
+    marginTop: 0,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 0,
+  },
 });
 
 export default Toast;

@@ -1,16 +1,27 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
+import { useOverlayInset } from '../../hooks/ui/useOverlayInset.js';
 import { spacing } from '../../theme.js';
 import AppText from '../ui/AppText.js';
 import ScreenFrame from './ScreenFrame.js';
 
 const Separator = () => <View style={styles.separator} />;
 
+const InsetList = props => {
+  const paddingBottom = spacing.large + useOverlayInset();
+  return (
+    <FlashList
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      {...props}
+    />
+  );
+};
+
 /** A screen for a long list of `items`; `children` stand between title and list. */
 const ListScreen = ({ title, items, renderItem, children }) => (
   <ScreenFrame>
-    <FlashList
+    <InsetList
       tabIndex={0}
       data={items}
       keyExtractor={({ id }) => id}
@@ -24,7 +35,7 @@ const ListScreen = ({ title, items, renderItem, children }) => (
       }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      indicatorStyle="white"
     />
   </ScreenFrame>
 );

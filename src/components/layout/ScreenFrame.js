@@ -1,4 +1,5 @@
 import {
+  useIsFocused,
   useNavigation,
   useNavigationState,
   useRoute,
@@ -9,11 +10,12 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { usePhase } from '../../hooks/useStoreState.js';
 import { COMMON_MESSAGES } from '../../i18n/messages/common.js';
-import { colors, sizes, spacing } from '../../theme.js';
+import { footerStyle, sizes, spacing } from '../../theme.js';
 import CheckInShortcut from '../cycle/CheckInShortcut.js';
 import AppText from '../ui/AppText.js';
 import Icon from '../ui/Icon.js';
 import Touchable from '../ui/Touchable.js';
+import FeedbackOverlay from './FeedbackOverlay.js';
 
 /** The parts of a screen that never scroll: Back at the top and `footer` below. */
 const ScreenFrame = ({ footer, onBack, children }) => {
@@ -23,6 +25,7 @@ const ScreenFrame = ({ footer, onBack, children }) => {
   const isFirstScreen = useNavigationState(
     state => state.routes[0].key === key,
   );
+  const isFocused = useIsFocused();
   const isMainPhase = usePhase() === 'main';
   const goBack = onBack ?? (isFirstScreen ? null : navigation.goBack);
   return (
@@ -38,8 +41,8 @@ const ScreenFrame = ({ footer, onBack, children }) => {
           {isMainPhase && <CheckInShortcut />}
         </View>
       )}
-      {children}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      <FeedbackOverlay isVisible={isFocused}>{children}</FeedbackOverlay>
+      {footer && <View style={footerStyle}>{footer}</View>}
     </View>
   );
 };
@@ -54,6 +57,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     justifyContent: 'space-between',
+    // Includes CheckInShortcut, so that its removal moves nothing.
+    minHeight: sizes.touchTarget + 2 * spacing.tiny,
     paddingRight: spacing.large,
   },
   back: {
@@ -62,13 +67,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.small,
     paddingRight: spacing.huge,
-  },
-  footer: {
-    borderTopColor: colors.border,
-    borderTopWidth: 1,
-    gap: spacing.small,
-    paddingHorizontal: spacing.large,
-    paddingVertical: spacing.medium,
   },
 });
 

@@ -47,6 +47,7 @@ export const createAppDriver = page => {
     pressButton,
     expectTitle,
     submitContact,
+    waitForDoubleTapInterval: () => doubleTapInterval,
     getDeviceState: () => getDeviceState(page),
     pressDialogButton: name =>
       pressControl(dialog.getByRole('button', { name, exact: true })),

@@ -1,6 +1,6 @@
 // The toast holds no text, which is formatted at each render. It is null or:
 // - {message, values}: a confirmation, with a FormatJS descriptor;
-// - {error, onRetry}: a serialized error;
+// - {error, onRetry, isFromPreviousScreen}: a serialized error;
 // - {results}: the {id, kind, outcome, error} of check-ins and snoozes.
 import { createSlice } from '@reduxjs/toolkit';
 

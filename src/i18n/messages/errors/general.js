@@ -23,6 +23,10 @@ export const GENERAL_ERROR_MESSAGES = defineMessages({
     id: 'error.smsUnavailable',
     defaultMessage: 'We could not send the text just now.',
   },
+  overloaded: {
+    id: 'error.overloaded',
+    defaultMessage: 'Stillwell is very busy. Please try again in a moment.',
+  },
   notFound: {
     id: 'error.notFound',
     defaultMessage: 'This is no longer on your account.',
