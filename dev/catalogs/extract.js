@@ -1,0 +1,3 @@
+import { writeEnglishCatalog } from './catalogs.js';
+
+writeEnglishCatalog(process.cwd());
