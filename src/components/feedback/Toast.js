@@ -6,7 +6,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
-import { useScreenExit } from '../../hooks/ui/useScreenExit.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useIsAppActive } from '../../hooks/useStoreState.js';
 import { useToast } from '../../hooks/useToast.js';
@@ -36,9 +35,8 @@ const Toast = () => {
   const { formatMessage } = useFormatter();
   const { text, isError, onRetry } = useToast() ?? {};
   const isAppActive = useIsAppActive();
-  const { dismissErrorToast, dismissToast } = useCommands();
+  const { dismissToast } = useCommands();
   useAnnouncement(text);
-  useScreenExit(dismissErrorToast);
 
   useEffect(() => {
     if (text && !isError) {

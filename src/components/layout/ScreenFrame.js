@@ -8,6 +8,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { useScreenExit } from '../../hooks/ui/useScreenExit.js';
+import { useCommands } from '../../hooks/useCommands.js';
 import { usePhase } from '../../hooks/useStoreState.js';
 import { COMMON_MESSAGES } from '../../i18n/messages/common.js';
 import { footerStyle, sizes, spacing } from '../../theme.js';
@@ -28,6 +30,7 @@ const ScreenFrame = ({ footer, onBack, children }) => {
   const isFocused = useIsFocused();
   const isMainPhase = usePhase() === 'main';
   const goBack = onBack ?? (isFirstScreen ? null : navigation.goBack);
+  useScreenExit(useCommands().dismissErrorToast);
   return (
     <View style={styles.frame}>
       {goBack && (
