@@ -18,6 +18,7 @@ export * from './retention.js';
 export * from './reminderTimes.js';
 export * from './schedule.js';
 export * from './settings.js';
+export * from './sleepHours.js';
 export * from './signInCode.js';
 export * from './smsEncoding.js';
 export * from './smsNumbers.js';
