@@ -12,7 +12,13 @@ export const SMS_KINDS = [
 ];
 export const DELIVERY_STATUSES = ['queued', 'sent', 'delivered', 'failed'];
 export const GATEWAY_FAILURE_CAUSES = ['gateway', 'unknown'];
-export const FAILURE_CAUSES = ['number', ...GATEWAY_FAILURE_CAUSES];
+// Either the number or the gateway may be at fault: a wrong gateway URL returns
+// the status of a bad number, and a rejection inside a 2xx is unclassified.
+export const AMBIGUOUS_FAILURE_CAUSES = ['number', 'unclassified'];
+export const FAILURE_CAUSES = [
+  ...AMBIGUOUS_FAILURE_CAUSES,
+  ...GATEWAY_FAILURE_CAUSES,
+];
 
 export const createDelivery = now => ({
   status: 'queued',

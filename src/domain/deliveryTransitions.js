@@ -7,12 +7,13 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from './time.js';
 const MAX_ATTEMPT_COUNT = 4;
 export const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 const MIN_THROTTLING_DELAY_MS = SECOND_MS;
-const MAX_RETRY_AGE_MS = 72 * HOUR_MS;
+export const MAX_RETRY_AGE_MS = 72 * HOUR_MS;
 // In the past on any clock.
 const CANCELLED_EXPIRY_TIME = 0;
 // By failureCause. After an unknown outcome, every retry may be a duplicate.
 const EXTENDED_RETRY_INTERVALS_MS = {
   gateway: 15 * MINUTE_MS,
+  unclassified: 15 * MINUTE_MS,
   unknown: 2 * HOUR_MS,
 };
 
@@ -97,7 +98,10 @@ export const applySendResult = (delivery, result, now) => {
   const failure =
     outcome === 'unknown'
       ? { failureCause: 'unknown', hasUnknownOutcome: true }
-      : { failureCause: rejectionCause === 'number' ? 'number' : 'gateway' };
+      : {
+          failureCause:
+            rejectionCause === 'throttling' ? 'gateway' : rejectionCause,
+        };
   return scheduleRetry({ ...attempted, ...failure }, now);
 };
 
@@ -147,6 +151,23 @@ export const stopRetries = (delivery, now) =>
 /** Lets a send in flight finish, and allows no other. */
 export const cancelDelivery = (delivery, now) =>
   stopRetries({ ...delivery, expiresAt: CANCELLED_EXPIRY_TIME }, now);
+
+/** Moves a fast clock's times to `now`, and resumes the retries that it ended early. */
+export const correctDeliveryTimes = (delivery, now) => {
+  const { createdAt, lastAttemptAt, status, nextAttemptAt } = delivery;
+  const corrected = {
+    ...delivery,
+    createdAt: Math.min(createdAt, now),
+    lastAttemptAt: lastAttemptAt && Math.min(lastAttemptAt, now),
+    updatedAt: now,
+  };
+  if (status !== 'failed' || nextAttemptAt !== null) {
+    return corrected;
+  }
+  return lastAttemptAt === null
+    ? requeueDelivery(corrected, now, now)
+    : scheduleRetry(corrected, now);
+};
 
 /**
  * An alert has extended retries only while it has reached no contact. `alerts`

@@ -155,7 +155,11 @@ describe('outcome', () => {
 
   test.each([
     [200, 'OK 17', { outcome: 'sent' }],
-    [200, 'quota exceeded', { outcome: 'rejected', rejectionCause: 'gateway' }],
+    [
+      200,
+      'quota exceeded',
+      { outcome: 'rejected', rejectionCause: 'unclassified' },
+    ],
     [500, 'OK', { outcome: 'rejected', rejectionCause: 'gateway' }],
     [200, 'too fast', { outcome: 'rejected', rejectionCause: 'throttling' }],
     [400, 'too fast', { outcome: 'rejected', rejectionCause: 'throttling' }],

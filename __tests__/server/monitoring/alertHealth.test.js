@@ -1,8 +1,13 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
+import { DAY_MS, MINUTE_MS } from '@stillwell/domain';
 
 import { advanceDueCycles } from '../../../server/src/scheduler/dueCycles.js';
 import { createPushQueue } from '../../../server/src/scheduler/pushQueue.js';
+import {
+  advanceMinutes,
+  GRACE_END_MS,
+} from '../../../test/support/alertScenario.js';
 import { withConstraint } from '../../../test/support/constraints.js';
+import { setUpHttpGateway } from '../../../test/support/setUpHttpGateway.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,
@@ -11,7 +16,8 @@ import {
 } from '../../../test/support/testClient.js';
 
 const server = setUpTestServer();
-const GRACE_END_MS = 13 * HOUR_MS;
+const connectGateway = setUpHttpGateway(server);
+const NEW_PHONES = ['+12015550150', '+12015550151'];
 let client;
 
 const getAlertHealth = () => createTestClient(server).get('/health/alerts');
@@ -93,4 +99,61 @@ test('succeeds when the gateway rejects only one number', async () => {
   await server.advanceTime(GRACE_END_MS);
   await server.advanceTime(2 * MINUTE_MS);
   await expectHealthy();
+});
+
+describe.each([
+  [400, ''],
+  [404, ''],
+  [200, 'error'],
+])('with a gateway that rejects by %i "%s"', (status, body) => {
+  let isRejected;
+
+  beforeEach(() => {
+    isRejected = () => true;
+    const gateway = connectGateway({ SMS_GATEWAY_SUCCESS_PATTERN: '^OK$' });
+    gateway.respond = (response, { query }) =>
+      isRejected(query.to)
+        ? response.writeHead(status).end(body)
+        : response.end('OK');
+    server.clock.advanceBy(MINUTE_MS);
+  });
+
+  test('fails from the second rejected number until an SMS is accepted', async () => {
+    await client.addContact(NEW_PHONES[0]);
+    await advanceMinutes(server, 20);
+    await expectHealthy();
+    await client.addContact(NEW_PHONES[1]);
+    await server.runScheduler();
+    await expectUnhealthy('gateway');
+    await advanceMinutes(server, 20);
+    await expectUnhealthy('gateway');
+
+    isRejected = phoneE164 => NEW_PHONES.includes(phoneE164);
+    await client.post('/sms/test');
+    await advanceMinutes(server, 20);
+    await expectHealthy();
+  });
+
+  test('fails for the alert to an only contact whose notice was sent', async () => {
+    await client.delete(`/contacts/${client.contacts[1].id}`);
+    await server.advanceTime(GRACE_END_MS);
+    await expectUnhealthy('gateway');
+  });
+
+  test('fails when the rejections start within a burst of alerts', async () => {
+    await client.addContact(NEW_PHONES[0]);
+    isRejected = phoneE164 => phoneE164 !== NEW_PHONES[0];
+    await server.advanceTime(GRACE_END_MS);
+    await advanceMinutes(server, 5);
+    await expectUnhealthy('gateway');
+  });
+
+  test('succeeds throughout the retries of an alert to one rejected number', async () => {
+    isRejected = phoneE164 => phoneE164 === CONTACT_PHONES[0];
+    server.clock.advanceBy(GRACE_END_MS);
+    for (let passIndex = 0; passIndex < 5; passIndex += 1) {
+      await server.advanceTime(5 * MINUTE_MS);
+      await expectHealthy();
+    }
+  });
 });

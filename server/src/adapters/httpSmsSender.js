@@ -67,6 +67,9 @@ const classifyResponse = (gateway, { statusCode, headers }, text) => {
   if (UNKNOWN_OUTCOME_STATUSES.includes(statusCode)) {
     return { outcome: 'unknown', reason };
   }
+  if (isSuccessStatus(statusCode)) {
+    return createRejection('unclassified', reason);
+  }
   const isNumberInvalid = INVALID_NUMBER_STATUSES.includes(statusCode);
   return createRejection(isNumberInvalid ? 'number' : 'gateway', reason);
 };
@@ -90,8 +93,8 @@ export const createHttpSmsSender = gateway => ({
   /**
    * Resolves to a result whose `outcome` is one of:
    * - sent, with `messageId`;
-   * - rejected, with `reason` and a `rejectionCause` of number, gateway or
-   *   throttling, the last with `retryAfterMs`;
+   * - rejected, with `reason` and a `rejectionCause` of number, gateway,
+   *   unclassified or throttling, the last with `retryAfterMs`;
    * - unknown, with `reason`.
    */
   send: async message => {

@@ -13,6 +13,8 @@ CREATE TABLE `heartbeats` (
 	`clock_step_ms` bigint NOT NULL DEFAULT 0,
 	`slow_clock_from_at` bigint,
 	`slow_clock_until_at` bigint,
+	`unconfirmed_gap_ms` bigint NOT NULL DEFAULT 0,
+	`gap_confirmed_at` bigint,
 	`reconciliation_cursor` varchar(36) character set ascii collate ascii_bin,
 	CONSTRAINT `heartbeats_id` PRIMARY KEY(`id`)
 );
@@ -30,7 +32,7 @@ ALTER TABLE `check_cycles` ADD `is_still_alerted_sms_pending` boolean DEFAULT fa
 ALTER TABLE `check_cycles` ADD `held_at` bigint;--> statement-breakpoint
 ALTER TABLE `check_cycles` ADD `hold_duration_ms` bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE `sms_deliveries` ADD `accepted_at` bigint;--> statement-breakpoint
-ALTER TABLE `sms_deliveries` ADD `failure_cause` enum('number','gateway','unknown');--> statement-breakpoint
+ALTER TABLE `sms_deliveries` ADD `failure_cause` enum('number','unclassified','gateway','unknown');--> statement-breakpoint
 ALTER TABLE `sms_deliveries` ADD `receipt_lease_count` int DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE `sms_deliveries` ADD `contact_change` enum('deleted','numberChanged');--> statement-breakpoint
 ALTER TABLE `settings` ADD `reminder_sms_enabled` boolean DEFAULT true NOT NULL;--> statement-breakpoint
@@ -44,7 +46,7 @@ ALTER TABLE `users` ADD `utc_offset_min` smallint;--> statement-breakpoint
 ALTER TABLE `users` ADD `locale` varchar(64) character set ascii collate ascii_bin;--> statement-breakpoint
 ALTER TABLE `users` ADD `hour_cycle` enum('h12','h23');--> statement-breakpoint
 ALTER TABLE `users` ADD `last_used_at` bigint;--> statement-breakpoint
-CREATE INDEX `sms_deliveries_accepted` ON `sms_deliveries` (`accepted_at`);--> statement-breakpoint
+CREATE INDEX `sms_deliveries_accepted` ON `sms_deliveries` (`accepted_at`,`created_at`);--> statement-breakpoint
 CREATE INDEX `sms_deliveries_message` ON `sms_deliveries` (`message_id`);--> statement-breakpoint
 CREATE INDEX `users_erase` ON `users` (`erase_at`,`last_used_at`);--> statement-breakpoint
 -- Earlier use was stored only every 30 days, and not at all for a device that signed out.

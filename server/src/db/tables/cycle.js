@@ -95,6 +95,8 @@ export const heartbeats = mysqlTable('heartbeats', {
   clockStepMs: durationMs(),
   slowClockFromAt: epochMs(),
   slowClockUntilAt: epochMs(),
+  unconfirmedGapMs: durationMs(),
+  gapConfirmedAt: epochMs(),
   // The last user id that was reconciled with the last gap, or null when all are.
   reconciliationCursor: uuid(),
 });

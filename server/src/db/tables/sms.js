@@ -52,7 +52,7 @@ export const deliveries = mysqlTable(
   table => [
     index('sms_deliveries_user').on(table.userId),
     index('sms_deliveries_due').on(table.kind, table.nextAttemptAt),
-    index('sms_deliveries_accepted').on(table.acceptedAt),
+    index('sms_deliveries_accepted').on(table.acceptedAt, table.createdAt),
     index('sms_deliveries_message').on(table.messageId),
   ],
 );
