@@ -4,6 +4,7 @@ import { DAY_MS, MINUTE_MS } from './time.js';
 
 const MAX_HEARTBEAT_GAP_MS = 5 * MINUTE_MS;
 const CLOCK_STEP_RETENTION_MS = 7 * DAY_MS;
+const LONG_GAP_MS = DAY_MS;
 
 const NO_CLOCK_STEP = {
   // Negative after a step back, and positive after the step that reverses it.
@@ -20,6 +21,9 @@ export const INITIAL_HEARTBEAT = {
   // A grace end between these two times moves to the second.
   outageStartedAt: null,
   holdEndsAt: null,
+  // The signed sum of the recent gaps, and when it starts to count as elapsed time.
+  unconfirmedGapMs: 0,
+  gapConfirmedAt: null,
 };
 
 export const hasHeartbeatGap = ({ lastBeatAt }, now) =>
@@ -81,7 +85,26 @@ const buildStepReversalFields = ({ lastBeatAt, clockStepMs }, now) => {
     : {};
 };
 
-/** Returns `heartbeat` after a beat at `now`. A `maxHoldMs` of 0 holds nothing. */
+const getUnconfirmedGap = ({ lastBeatAt, unconfirmedGapMs, gapConfirmedAt }) =>
+  lastBeatAt < gapConfirmedAt ? unconfirmedGapMs : 0;
+
+const buildUnconfirmedGapFields = (heartbeat, maxHoldMs, now) => {
+  const gapMs = now - heartbeat.lastBeatAt;
+  const previousGapMs = getUnconfirmedGap(heartbeat);
+  const totalGapMs = previousGapMs + gapMs;
+  // Otherwise frequent short outages would postpone the confirmation forever.
+  const isPeriodRestarted =
+    previousGapMs === 0 || Math.abs(gapMs) >= LONG_GAP_MS;
+  return {
+    unconfirmedGapMs: maxHoldMs === 0 ? Math.min(totalGapMs, 0) : totalGapMs,
+    ...(isPeriodRestarted && { gapConfirmedAt: now + CLOCK_STEP_RETENTION_MS }),
+  };
+};
+
+/**
+ * Returns `heartbeat` after a beat at `now`. With a `maxHoldMs` of 0, a gap
+ * forward is ordinary elapsed time.
+ */
 export const advanceHeartbeat = (heartbeat, maxHoldMs, now) => {
   if (!hasHeartbeatGap(heartbeat, now)) {
     const isStepExpired =
@@ -100,5 +123,25 @@ export const advanceHeartbeat = (heartbeat, maxHoldMs, now) => {
           ...buildOutageFields(heartbeat, maxHoldMs, now),
           ...buildStepReversalFields(heartbeat, now),
         };
-  return { ...heartbeat, ...gapFields, lastBeatAt: now, lastGapEndedAt: now };
+  return {
+    ...heartbeat,
+    ...gapFields,
+    ...buildUnconfirmedGapFields(heartbeat, maxHoldMs, now),
+    lastBeatAt: now,
+    lastGapEndedAt: now,
+  };
+};
+
+/**
+ * Returns the bounds {earliestAt, latestAt} of the true time at the last beat, if
+ * any recent gap may be a clock error. Without such a gap, both are `lastBeatAt`.
+ */
+export const getTimeBounds = heartbeat => {
+  const { lastBeatAt, clockStepMs } = heartbeat;
+  const gapMs = getUnconfirmedGap(heartbeat);
+  return {
+    // Rows written under a slow clock look older by the step that corrects it.
+    earliestAt: lastBeatAt - Math.max(0, gapMs, clockStepMs),
+    latestAt: lastBeatAt - Math.min(0, gapMs),
+  };
 };

@@ -22,6 +22,14 @@ export const formatElapsedTime = elapsedMs =>
 export const generateDatabaseName = () =>
   `stillwell_test_${randomUUID().slice(0, 8)}`;
 
+/** Runs each of `jobs` in turn until it is idle. */
+export const runJobs = async jobs => {
+  for (const job of jobs) {
+    while (await job.runPass());
+    await job.stop?.();
+  }
+};
+
 const createManualClock = () => {
   let time = START_TIME;
   return {
@@ -63,12 +71,7 @@ export const startTestServer = async (environment = {}) => {
   config.publicUrl = await app.listen({ host: '127.0.0.1', port: 0 });
   const initialConfig = { ...config };
 
-  const runScheduler = async () => {
-    for (const job of createJobs(context)) {
-      while (await job.runPass());
-      await job.stop?.();
-    }
-  };
+  const runScheduler = () => runJobs(createJobs(context));
 
   return {
     ...context,

@@ -1,8 +1,12 @@
 import { DAY_MS, formatIsoTime, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
-import { createCyclePass } from '../../../server/src/scheduler/dueCycles.js';
-import { createPushQueue } from '../../../server/src/scheduler/pushQueue.js';
+import { reconcileAccounts } from '../../../server/src/scheduler/reconciliation.js';
 import { advanceUptime } from '../../../test/support/advanceUptime.js';
+import {
+  advanceMinutes,
+  ALERT,
+  RECOVERY,
+} from '../../../test/support/alertScenario.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,
@@ -115,30 +119,49 @@ test('an alert that failed under a fast clock is retried after the correction', 
   expect(listContactTexts()).toHaveLength(1);
 });
 
-describe('a second instance whose clock stays a year ahead', () => {
-  let runFastPass;
+test('a cycle that only the reconciliation reached under a fast clock is alerted on time', async () => {
+  server.clock.advanceBy(YEAR_MS);
+  await client.get('/cycle');
+  await reconcileAccounts(server.context);
+  server.clock.advanceBy(-YEAR_MS);
+  await expectAlertAt(13 * HOUR_MS);
+});
 
-  beforeEach(async () => {
-    const context = {
-      ...server.context,
-      clock: { now: () => server.clock.now() + YEAR_MS },
-    };
-    runFastPass = createCyclePass(context, createPushQueue(context));
-    await runFastPass();
+describe('after the correction of a fast clock, the outbox retries', () => {
+  const listTextsAfterCorrection = async () => {
+    server.smsSender.setGatewayFailure(null);
+    await advanceMinutes(server, 20);
+    return listContactTexts();
+  };
+
+  test('an alert whose 72 hours that clock had ended', async () => {
+    server.smsSender.setGatewayFailure('rejected');
+    await advanceUptime(server, 12 * HOUR_MS);
+    await advanceMinutes(server, 15);
+    await runWithClockError(YEAR_MS);
+    expect(await listTextsAfterCorrection()).toEqual([ALERT]);
+  });
+
+  test('an "all is well" that had expired on that clock', async () => {
+    await advanceUptime(server, 12 * HOUR_MS);
+    await client.checkIn();
+    await runWithClockError(YEAR_MS);
+    expect(await listTextsAfterCorrection()).toEqual([ALERT, RECOVERY]);
+  });
+
+  test('an alert sent under that clock whose failure receipt arrives later', async () => {
+    await runWithClockError(YEAR_MS, null, HOUR_MS);
     await server.runScheduler();
-    await server.advanceTime(MINUTE_MS);
+    const [{ receiptUrl }] = server.smsSender.listAttempts(CONTACT_PHONES[0]);
+    await fetch(`${receiptUrl}?status=failed`);
+    expect(await listTextsAfterCorrection()).toEqual([ALERT, ALERT]);
   });
+});
 
-  test('fails its passes, and the first instance alerts on time', async () => {
-    await advanceUptime(server, 11.9 * HOUR_MS);
-    await expect(runFastPass()).rejects.toThrow(
-      `The clock is ${YEAR_MS} ms ahead`,
-    );
-    await expectAlertAt(13 * HOUR_MS);
-  });
-
-  test('takes over 5 minutes after the first instance has stopped', async () => {
-    server.clock.advanceBy(5 * MINUTE_MS + 1);
-    await expect(runFastPass()).resolves.toBe(false);
-  });
+test('a clock that steps back in error resends no expired "all is well"', async () => {
+  await advanceUptime(server, 12 * HOUR_MS);
+  await client.checkIn();
+  await advanceUptime(server, 12 * HOUR_MS);
+  await runWithClockError(-9 * HOUR_MS);
+  expect(listContactTexts()).toEqual([ALERT]);
 });

@@ -5,6 +5,10 @@ import { isDatabaseUnavailableError } from '../db/errors.js';
 
 export const FAILED_ROW_DELAY_MS = 10 * SECOND_MS;
 
+// These errors would occur for any row.
+const isInstanceError = error =>
+  error.code === 'unhealthy' || isDatabaseUnavailableError(error);
+
 /**
  * Runs `selectIds(tx)` and `processIds(tx, ids)` in one transaction. If that
  * throws, each id is processed in a transaction of its own, so that a failing
@@ -20,7 +24,7 @@ export const runBatch = async (
   const failedIds = [];
 
   const recordRowError = (id, error) => {
-    if (isDatabaseUnavailableError(error)) {
+    if (isInstanceError(error)) {
       throw error;
     }
     failedIds.push(id);

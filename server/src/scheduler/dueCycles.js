@@ -1,11 +1,12 @@
 import { SECOND_MS } from '@stillwell/domain';
-import { and, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 
 import { advanceAccounts } from '../application/cycle/advanceAccounts.js';
 import { recordHeartbeat } from '../application/cycle/heartbeat.js';
 import { prepareQuery, runTransaction } from '../db/client.js';
-import { consents, cycles } from '../db/schema.js';
+import { cycles } from '../db/schema.js';
 import { FAILED_ROW_DELAY_MS, runBatch } from '../lib/batches.js';
+import { listUserIds } from '../lib/rows.js';
 
 const BATCH_SIZE = 100;
 const LOCKED_BATCH_SIZE = 10;
@@ -32,22 +33,20 @@ const queryDueCycles = prepareQuery(db =>
 );
 
 const listDueUserIds = async (runQuery, db, dueAt) =>
-  [
+  listUserIds([
     ...(await runQuery(db, { dueAt, isAlertNext: true })),
     ...(await runQuery(db, { dueAt, isAlertNext: false })),
-  ].map(({ userId }) => userId);
+  ]);
 
-const postponeCycles = (context, userIds) =>
-  runTransaction(context.db, async tx => {
-    // Throws if the rows failed because this instance's clock is ahead.
-    const { now } = await recordHeartbeat(context, tx);
-    await tx
+const postponeCycles = (db, userIds, now) =>
+  runTransaction(db, tx =>
+    tx
       .update(cycles)
       .set({ nextActionAt: now + FAILED_ROW_DELAY_MS })
       .where(
         and(inArray(cycles.userId, userIds), lte(cycles.nextActionAt, now)),
-      );
-  });
+      ),
+  );
 
 const advanceBatch = async (context, pushQueue, jobName, selectIds) => {
   const { selectedCount, failedIds } = await runBatch(context, jobName, {
@@ -56,7 +55,7 @@ const advanceBatch = async (context, pushQueue, jobName, selectIds) => {
     onCommit: pushQueue.enqueuePushes,
   });
   if (failedIds.length > 0) {
-    await postponeCycles(context, failedIds);
+    await postponeCycles(context.db, failedIds, context.clock.now());
   }
   return selectedCount;
 };
@@ -91,42 +90,9 @@ export const createCyclePass = (context, pushQueue) => {
  */
 export const advanceLockedCycles = async (context, pushQueue) => {
   const dueAt = context.clock.now() - MAX_SKIP_DURATION_MS;
-  for (const userId of await listDueUserIds(
-    queryDueCycles,
-    context.db,
-    dueAt,
-  )) {
+  const userIds = await listDueUserIds(queryDueCycles, context.db, dueAt);
+  for (const userId of userIds) {
     await advanceBatch(context, pushQueue, 'lockedCycles', () => [userId]);
   }
   return false;
-};
-
-/** Stops one batch of accounts whose consent is older than the current version. */
-export const expireOutdatedConsents = async context => {
-  const isOutdated = and(
-    isNull(consents.expiredAt),
-    lt(consents.version, context.config.consentVersion),
-  );
-  const { selectedCount, failedIds } = await runBatch(
-    context,
-    'consentExpiry',
-    {
-      selectIds: async tx => {
-        const rows = await tx
-          .select({ userId: consents.userId })
-          .from(consents)
-          .where(isOutdated)
-          .limit(BATCH_SIZE);
-        return rows.map(({ userId }) => userId);
-      },
-      processIds: async (tx, userIds) => {
-        await advanceAccounts(context, tx, userIds);
-        await tx
-          .update(consents)
-          .set({ expiredAt: context.clock.now() })
-          .where(and(inArray(consents.userId, userIds), isOutdated));
-      },
-    },
-  );
-  return selectedCount - failedIds.length === BATCH_SIZE;
 };

@@ -1,15 +1,11 @@
 import { SECOND_MS } from '@stillwell/domain';
 
-import {
-  eraseDueAccounts,
-  purgeDueAccounts,
-  purgeExpiredRows,
-} from '../application/account/retention.js';
-import {
-  advanceLockedCycles,
-  createCyclePass,
-  expireOutdatedConsents,
-} from './dueCycles.js';
+import { eraseDueAccounts } from '../application/account/erasure.js';
+import { purgeDueAccounts } from '../application/account/retention.js';
+import { purgeExpiredRows } from '../application/auth/expiry.js';
+import { isInstanceFenced } from '../application/cycle/heartbeat.js';
+import { expireOutdatedConsents } from './consentExpiry.js';
+import { advanceLockedCycles, createCyclePass } from './dueCycles.js';
 import { createOutboxJobs } from './outboxJobs.js';
 import { createPushQueue } from './pushQueue.js';
 import { reconcileAccounts } from './reconciliation.js';
@@ -26,6 +22,11 @@ const MAINTENANCE_PASSES = {
   expiredRows: purgeExpiredRows,
 };
 
+const skipWhileFenced = (context, job) => ({
+  ...job,
+  runPass: async () => !isInstanceFenced(context) && job.runPass(),
+});
+
 /**
  * A job's `runPass` returns true to run again at once, or false to wait
  * `intervalMs`. An `isAuxiliary` job does not affect /health: it would fail on
@@ -33,13 +34,14 @@ const MAINTENANCE_PASSES = {
  */
 export const createJobs = context => {
   const pushQueue = createPushQueue(context);
-  return [
-    {
-      name: 'cycles',
-      intervalMs: CYCLES_INTERVAL_MS,
-      runPass: createCyclePass(context, pushQueue),
-      stop: pushQueue.stop,
-    },
+  // It writes the heartbeat, so it also runs while fenced, to end that state.
+  const cycleJob = {
+    name: 'cycles',
+    intervalMs: CYCLES_INTERVAL_MS,
+    runPass: createCyclePass(context, pushQueue),
+    stop: pushQueue.stop,
+  };
+  const otherJobs = [
     {
       name: 'lockedCycles',
       intervalMs: LOCKED_CYCLES_INTERVAL_MS,
@@ -55,4 +57,5 @@ export const createJobs = context => {
     })),
     ...createOutboxJobs(context),
   ];
+  return [cycleJob, ...otherJobs.map(job => skipWhileFenced(context, job))];
 };

@@ -1,6 +1,5 @@
 import {
   DomainError,
-  isAccountDormant,
   parsePhoneInput,
   replaceNumberInMessage,
 } from '@stillwell/domain';
@@ -35,10 +34,7 @@ const releaseNumber = async (context, tx, phoneE164) => {
   if (!account) {
     return;
   }
-  if (
-    !isAccountDormant(account.user, account.now) &&
-    !(await isAccountEmpty(tx, account))
-  ) {
+  if (!account.isDormant && !(await isAccountEmpty(tx, account))) {
     throw new DomainError('phoneInUse', 'phoneE164 has an account in use', {
       field: 'phoneE164',
     });

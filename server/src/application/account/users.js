@@ -4,12 +4,14 @@ import {
   DomainError,
   formatIsoTime,
   INITIAL_CYCLE,
+  isAccountDormant,
 } from '@stillwell/domain';
 import { eq } from 'drizzle-orm';
 import { v7 as createId } from 'uuid';
 
 import { cycles, settings, users } from '../../db/schema.js';
 import { getUserFormatter } from '../../lib/formatter.js';
+import { readTimeBounds } from '../cycle/heartbeat.js';
 import { lockAccount, lockCycles } from './accounts.js';
 import { PURGE_INTERVAL_MS, UNCONSENTED_RETENTION_MS } from './retention.js';
 
@@ -21,7 +23,7 @@ export const findUser = async (db, phoneE164) => {
   return user;
 };
 
-/** Locks and returns the account of `phoneE164` with its whole user row, or null. */
+/** Locks and returns the account of `phoneE164` with `isDormant` set, or null. */
 export const lockAccountByNumber = async (context, tx, phoneE164) => {
   const userId = (await findUser(tx, phoneE164))?.id;
   if (!userId) {
@@ -30,7 +32,12 @@ export const lockAccountByNumber = async (context, tx, phoneE164) => {
   await lockCycles(tx, [userId]);
   // The number may have been changed or deleted during the wait for the lock.
   const user = await findUser(tx, phoneE164);
-  return user ? { ...(await lockAccount(context, tx, user.id)), user } : null;
+  if (!user) {
+    return null;
+  }
+  const account = await lockAccount(context, tx, user.id);
+  const { earliestAt } = await readTimeBounds(context, tx);
+  return { ...account, isDormant: isAccountDormant(user, earliestAt) };
 };
 
 export const getUser = async ({ db }, userId) => {

@@ -1,4 +1,4 @@
-import { isAccountDormant, parsePhoneInput } from '@stillwell/domain';
+import { parsePhoneInput } from '@stillwell/domain';
 
 import { computeKeyedHash } from '../../lib/hashing.js';
 import { lockAccount } from '../account/accounts.js';
@@ -11,7 +11,7 @@ import { runWithSignInCode } from './signInCodes.js';
 /** Locks the account of `phoneE164`, after creating or, if dormant, replacing it. */
 const ensureAccount = async (context, tx, phoneE164, locale) => {
   const account = await lockAccountByNumber(context, tx, phoneE164);
-  if (account && !isAccountDormant(account.user, account.now)) {
+  if (account && !account.isDormant) {
     return account;
   }
   if (account) {

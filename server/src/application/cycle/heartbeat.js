@@ -1,6 +1,7 @@
 import {
   advanceHeartbeat,
   DomainError,
+  getTimeBounds,
   hasClockConflict,
   hasHeartbeatGap,
   INITIAL_HEARTBEAT,
@@ -29,12 +30,31 @@ export const HEARTBEAT_FIELD =
     .inlineParams()
     .mapWith(json => JSON.parse(json) ?? INITIAL_HEARTBEAT);
 
-// The last heartbeat that this instance wrote, keyed by its injected clock.
+export const findHeartbeat = async db =>
+  (await db.select().from(heartbeats).where(IS_HEARTBEAT_ROW))[0];
+
+/**
+ * Returns {earliestAt, latestAt}, also for a gap that is not recorded yet.
+ * Erasure is irreversible, so it measures every age at `earliestAt`.
+ */
+export const readTimeBounds = async ({ clock, config }, db) => {
+  const heartbeat = (await findHeartbeat(db)) ?? INITIAL_HEARTBEAT;
+  return getTimeBounds(
+    advanceHeartbeat(heartbeat, config.outageHoldMs, clock.now()),
+  );
+};
+
+// The state of this instance, keyed by its injected clock.
 const ownHeartbeats = new WeakMap();
+const fencedClocks = new WeakSet();
+
+/** Returns true from a clock conflict until this instance next records a beat. */
+export const isInstanceFenced = ({ clock }) => fencedClocks.has(clock);
 
 // Otherwise two instances would each record the other's beats as clock steps.
 const assertNoClockConflict = (heartbeat, clock, now) => {
   if (hasClockConflict(heartbeat, ownHeartbeats.get(clock) ?? heartbeat, now)) {
+    fencedClocks.add(clock);
     throw new DomainError(
       'unhealthy',
       `The clock is ${now - heartbeat.lastBeatAt} ms ahead of another instance's`,
@@ -49,7 +69,7 @@ export const recordHeartbeat = async ({ clock, config }, tx) => {
     .insert(heartbeats)
     .values({ id: HEARTBEAT_ID })
     .onDuplicateKeyUpdate({ set: { id: HEARTBEAT_ID } });
-  const [previous] = await tx.select().from(heartbeats).where(IS_HEARTBEAT_ROW);
+  const previous = await findHeartbeat(tx);
   const now = clock.now();
   assertNoClockConflict(previous, clock, now);
   const heartbeat = {
@@ -60,6 +80,7 @@ export const recordHeartbeat = async ({ clock, config }, tx) => {
   };
   await tx.update(heartbeats).set(heartbeat).where(IS_HEARTBEAT_ROW);
   ownHeartbeats.set(clock, heartbeat);
+  fencedClocks.delete(clock);
   return { heartbeat, now };
 };
 

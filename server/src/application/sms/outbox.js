@@ -10,6 +10,7 @@ import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 import { prepareQuery, runTransaction } from '../../db/client.js';
 import { contacts, deliveries } from '../../db/schema.js';
 import { FAILED_ROW_DELAY_MS, runBatch } from '../../lib/batches.js';
+import { listIds } from '../../lib/rows.js';
 import { reconcileAlerts, releaseRecoveries } from './alerts.js';
 import { lockDeliveries, saveDeliveries } from './deliveries.js';
 import { limitDelayedNotices } from './notices.js';
@@ -28,8 +29,6 @@ const claimDueDeliveries = prepareQuery(db =>
     .limit(sql.placeholder('maxCount'))
     .for('update', { skipLocked: true }),
 );
-
-const listIds = rows => rows.map(({ id }) => id);
 
 /**
  * Replaces each row of `ids` by `getNextRow(row, now)`, and returns the changed

@@ -1,0 +1,108 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
+
+import { advanceUptime } from '../../../test/support/advanceUptime.js';
+import { dumpDatabase } from '../../../test/support/databaseDump.js';
+import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
+import {
+  createMonitoredUser,
+  OTHER_USER_PHONE,
+  requestCode,
+  signIn,
+  USER_PHONE,
+} from '../../../test/support/testClient.js';
+
+const server = setUpTestServer({ OUTAGE_HOLD_MIN: 30 });
+const STEP_MS = 3650 * DAY_MS;
+let client;
+
+const isAccountKeptAtSignIn = async () =>
+  (await signIn(server)).user.id === client.user.id;
+
+beforeEach(async () => {
+  client = await createMonitoredUser(server);
+});
+
+describe('after an outage or a clock step of 10 years', () => {
+  test('a sign-in before any scheduler pass keeps the account', async () => {
+    server.clock.advanceBy(STEP_MS);
+    expect(await isAccountKeptAtSignIn()).toBe(true);
+  });
+
+  test('a sign-in keeps the account for 7 days, also after a second outage', async () => {
+    await server.advanceTime(STEP_MS);
+    await advanceUptime(server, DAY_MS);
+    await server.advanceTime(HOUR_MS);
+    await advanceUptime(server, 6 * DAY_MS - HOUR_MS - 1);
+    expect(await isAccountKeptAtSignIn()).toBe(true);
+  });
+
+  test('the account is dormant after 7 days, also with a short outage in between', async () => {
+    await server.advanceTime(STEP_MS);
+    await server.advanceTime(HOUR_MS);
+    await advanceUptime(server, 7 * DAY_MS - HOUR_MS);
+    expect(await isAccountKeptAtSignIn()).toBe(false);
+  });
+
+  test('another user cannot change to the number', async () => {
+    server.clock.advanceBy(STEP_MS);
+    const otherClient = await signIn(server, OTHER_USER_PHONE);
+    const { body } = await otherClient.put('/account/phone', {
+      phoneE164: USER_PHONE,
+      code: await requestCode(server),
+    });
+    expect(body.code).toBe('phoneInUse');
+  });
+
+  test('recent SMS rows and a new account without consent are kept', async () => {
+    const otherClient = await signIn(server, OTHER_USER_PHONE);
+    await server.advanceTime(STEP_MS);
+    expect((await dumpDatabase(server.db)).sms_deliveries).toHaveLength(2);
+    expect((await otherClient.get('/account')).status).toBe(200);
+  });
+
+  test('a deleted account is erased at once', async () => {
+    await server.advanceTime(STEP_MS);
+    await client.post('/account/deletion');
+    await server.runScheduler();
+    expect((await dumpDatabase(server.db)).users).toEqual([]);
+  });
+});
+
+describe.each([
+  ['ahead', STEP_MS],
+  ['behind', -STEP_MS],
+])('after a request while the clock was 10 years %s', (_, errorMs) => {
+  let secondDevice;
+
+  beforeEach(async () => {
+    secondDevice = await signIn(server);
+    await server.advanceTime(errorMs);
+    await client.get('/cycle');
+    await server.advanceTime(MINUTE_MS - errorMs);
+  });
+
+  test('a second device is still signed in, and a sign-in keeps the account', async () => {
+    await advanceUptime(server, 44 * DAY_MS);
+    expect(await isAccountKeptAtSignIn()).toBe(true);
+    expect((await secondDevice.get('/cycle')).status).toBe(200);
+  });
+
+  test('the account is dormant after 45 unused days', async () => {
+    await advanceUptime(server, 46 * DAY_MS);
+    expect(await isAccountKeptAtSignIn()).toBe(false);
+  });
+
+  test('later use is recorded', async () => {
+    await advanceUptime(server, 40 * DAY_MS);
+    await client.get('/cycle');
+    await advanceUptime(server, 40 * DAY_MS);
+    expect(await isAccountKeptAtSignIn()).toBe(true);
+  });
+});
+
+test('an account created while the clock was behind is kept at its correction', async () => {
+  await server.advanceTime(-STEP_MS);
+  const { user } = await signIn(server, OTHER_USER_PHONE);
+  await server.advanceTime(STEP_MS);
+  expect((await signIn(server, OTHER_USER_PHONE)).user.id).toBe(user.id);
+});

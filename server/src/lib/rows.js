@@ -1,0 +1,3 @@
+export const listIds = rows => rows.map(({ id }) => id);
+
+export const listUserIds = rows => rows.map(({ userId }) => userId);
