@@ -95,7 +95,8 @@ export const listObsoleteSmsKinds = (previousCycle, cycle, settings) => {
     isStateChanged ||
     cycle.graceEndsAt !== previousCycle.graceEndsAt ||
     !settings.reminderSmsEnabled;
-  return previousCycle.isReminderSmsQueued && isReminderObsolete
-    ? ['reminder']
-    : [];
+  // A hold resets isReminderSmsQueued, also if the earlier SMS is still unsent.
+  const mayHaveReminder =
+    previousCycle.isReminderSmsQueued || previousCycle.heldAt !== null;
+  return mayHaveReminder && isReminderObsolete ? ['reminder'] : [];
 };

@@ -113,6 +113,16 @@ test('an outage of 10 minutes holds for 10 minutes, and a new SMS names the new 
   await expectAlertAfter(10 * MINUTE_MS);
 });
 
+test('a check-in that is the first request after an outage cancels an unsent reminder SMS', async () => {
+  server.smsSender.setGatewayFailure('rejected');
+  await advanceUptime(server, 12.75 * HOUR_MS);
+  server.smsSender.setGatewayFailure(null);
+  server.clock.advanceBy(10 * MINUTE_MS);
+  await client.checkIn();
+  await server.runScheduler();
+  expect(listUserTexts()).toEqual([]);
+});
+
 test('reconciliation reaches the accounts beyond its first batch', async () => {
   const lastIndex = 500;
   await seedUsers(server.db, {
