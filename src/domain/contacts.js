@@ -15,18 +15,14 @@ export const assertContactAllowed = (
     throw new DomainError(
       'contactOwnNumber',
       "phoneE164 is the user's own number",
-      {
-        field: 'phoneE164',
-      },
+      { field: 'phoneE164' },
     );
   }
   if (otherContacts.some(contact => contact.phoneE164 === phoneE164)) {
     throw new DomainError(
       'contactDuplicate',
       'phoneE164 belongs to another contact',
-      {
-        field: 'phoneE164',
-      },
+      { field: 'phoneE164' },
     );
   }
   if (otherContacts.length >= MAX_CONTACT_COUNT) {

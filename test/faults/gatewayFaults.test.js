@@ -62,7 +62,7 @@ const runBacklog = async (outcome, respond, variables, minutes) => {
 };
 
 test.each([
-  ['answers 500', 'rejected', respondWith(500), {}],
+  ['returns 500', 'rejected', respondWith(500), {}],
   ['resets', 'unknown', response => response.socket.resetAndDestroy(), {}],
   [
     'hangs',
@@ -75,7 +75,7 @@ test.each([
   expect((await auditAlerts(cluster)).failed).toBe(OVERDUE_USER_COUNT / 5);
 });
 
-test('the gateway answers 429', async () => {
+test('the gateway returns 429', async () => {
   await runBacklog('rejected', respondWith(429), {}, [0, 1, 2, 3, 4]);
   expect((await auditAlerts(cluster)).texted).toBe(ALERT_COUNT);
 });

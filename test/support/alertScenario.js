@@ -1,6 +1,9 @@
 // Shared by the tests of an alert for a user from createMonitoredUser.
 import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
+import { advanceDueCycles } from '../../server/src/scheduler/dueCycles.js';
+import { createPushQueue } from '../../server/src/scheduler/pushQueue.js';
+import { createMonitoredUser } from './testClient.js';
 import { START_TIME } from './testServer.js';
 
 export const GRACE_END_MS = 13 * HOUR_MS;
@@ -26,3 +29,16 @@ export const listAttemptMinutes = (server, phoneE164) =>
   server.smsSender
     .listAttempts(phoneE164)
     .map(({ at }) => (at - START_TIME - GRACE_END_MS) / MINUTE_MS);
+
+/** Advances the due cycles, which queues their SMS without sending them. */
+export const runCyclePass = ({ context }) =>
+  advanceDueCycles(context, createPushQueue(context));
+
+/** Returns the client of a user whose alert has had the gateway `failure` for 15 minutes. */
+export const failAlert = async (server, failure) => {
+  const client = await createMonitoredUser(server);
+  server.smsSender.setGatewayFailure(failure);
+  await server.advanceTime(GRACE_END_MS);
+  await advanceMinutes(server, 15);
+  return client;
+};

@@ -57,17 +57,20 @@ export const requestCode = async (server, phoneE164 = USER_PHONE) => {
 
 export const getWrongCode = code => (code === '000000' ? '000001' : '000000');
 
+export const verifyCode = (server, code, fields) =>
+  createTestClient(server).post('/auth/verify', {
+    phoneE164: USER_PHONE,
+    code,
+    ...fields,
+  });
+
 export const signIn = async (
   server,
   phoneE164 = USER_PHONE,
   timezone = 'UTC',
 ) => {
   const code = await requestCode(server, phoneE164);
-  const { body } = await createTestClient(server).post('/auth/verify', {
-    phoneE164,
-    code,
-    timezone,
-  });
+  const { body } = await verifyCode(server, code, { phoneE164, timezone });
   return { ...createTestClient(server, body.token), user: body.user };
 };
 

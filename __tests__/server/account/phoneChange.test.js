@@ -130,7 +130,7 @@ describe('a change of number is rejected', () => {
     ).toBe('codeExpired');
   });
 
-  test('for the number of an account in use, which stays whole', async () => {
+  test('for the number of an account in use, which is unchanged', async () => {
     const otherClient = await createMonitoredUser(server, {
       phoneE164: NEW_PHONE,
     });

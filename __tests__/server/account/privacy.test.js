@@ -62,7 +62,7 @@ const createUserWithActivity = async () => {
   return client;
 };
 
-test('only the numbers of deleted and blocked contacts are gone from a live account', async () => {
+test('only the numbers of deleted and blocked contacts are erased from an account in use', async () => {
   await createUserWithActivity();
   const storedValues = await findStoredValues(ACCOUNT_DATA);
   expect(ACCOUNT_DATA.filter(value => !storedValues.includes(value))).toEqual([
@@ -112,7 +112,7 @@ test('a sign-in to a dormant account leaves nothing of it', async () => {
 });
 
 describe('deletion', () => {
-  test("also leaves no trace of the user's number, at once", async () => {
+  test("also erases the user's number from every column at once", async () => {
     await (await createUserWithActivity()).post('/account/deletion');
     expect(await findStoredValues(ACCOUNT_DATA)).toEqual([]);
   });

@@ -1,7 +1,6 @@
 import {
   buildDefaultMessage,
   formatIsoTime,
-  HOUR_MS,
   MINUTE_MS,
 } from '@stillwell/domain';
 
@@ -18,22 +17,16 @@ import {
   requestCode,
   signIn,
   USER_PHONE,
+  verifyCode,
 } from '../../../test/support/testClient.js';
 import { START_TIME } from '../../../test/support/testServer.js';
 
 const server = setUpTestServer();
 const anonymousClient = createTestClient(server);
 
-const verifyCode = (code, fields) =>
-  anonymousClient.post('/auth/verify', {
-    phoneE164: USER_PHONE,
-    code,
-    ...fields,
-  });
-
 describe('sign-in code', () => {
   test('is exchanged for a token and a new account', async () => {
-    const { body } = await verifyCode(await requestCode(server), {
+    const { body } = await verifyCode(server, await requestCode(server), {
       timezone: 'Asia/Seoul',
     });
     expect(body.user).toEqual({
@@ -58,7 +51,8 @@ describe('sign-in code', () => {
   test('is accepted when pasted with spaces', async () => {
     const code = await requestCode(server);
     expect(
-      (await verifyCode(` ${code.slice(0, 3)} ${code.slice(3)}\n`)).status,
+      (await verifyCode(server, ` ${code.slice(0, 3)} ${code.slice(3)}\n`))
+        .status,
     ).toBe(200);
   });
 
@@ -79,7 +73,7 @@ describe('sign-in code', () => {
 
   test('works once, also when sent in parallel', async () => {
     const code = await requestCode(server);
-    expect(await countStatuses(10, () => verifyCode(code))).toEqual({
+    expect(await countStatuses(10, () => verifyCode(server, code))).toEqual({
       200: 1,
       400: 9,
     });
@@ -91,12 +85,12 @@ describe('sign-in code', () => {
   ])('aged %i ms gives the error %s', async (ageMs, errorCode) => {
     const code = await requestCode(server);
     server.clock.advanceBy(ageMs);
-    expect((await verifyCode(code)).body.code).toBe(errorCode);
+    expect((await verifyCode(server, code)).body.code).toBe(errorCode);
   });
 
   test('does not work for another number', async () => {
     const code = await requestCode(server, OTHER_USER_PHONE);
-    expect((await verifyCode(code)).status).toBe(400);
+    expect((await verifyCode(server, code)).status).toBe(400);
   });
 
   test('is stored and logged neither in clear nor with its number', async () => {
@@ -135,17 +129,17 @@ describe('of several codes', () => {
     [1, 200],
     [2, 200],
   ])('index %i of 3 gives %i', async (index, status) => {
-    expect((await verifyCode((await requestCodes(3))[index])).status).toBe(
-      status,
-    );
+    expect(
+      (await verifyCode(server, (await requestCodes(3))[index])).status,
+    ).toBe(status);
   });
 
   test.each([undefined, 'request-1'])(
     'using one with id %s invalidates the other',
     async id => {
       const [firstCode, secondCode] = await requestCodes(2);
-      await verifyCode(secondCode, { id });
-      expect((await verifyCode(firstCode, { id })).body.code).toBe(
+      await verifyCode(server, secondCode, { id });
+      expect((await verifyCode(server, firstCode, { id })).body.code).toBe(
         'codeExpired',
       );
     },
@@ -156,20 +150,22 @@ describe('of several codes', () => {
     server.clock.advanceBy(9 * MINUTE_MS);
     const secondCode = await requestCode(server);
     await server.advanceTime(MINUTE_MS);
-    expect((await verifyCode(firstCode)).status).toBe(400);
-    expect((await verifyCode(secondCode)).status).toBe(200);
+    expect((await verifyCode(server, firstCode)).status).toBe(400);
+    expect((await verifyCode(server, secondCode)).status).toBe(200);
   });
 
   test('those that the gateway rejected are invalid and replace none', async () => {
     const [firstCode] = await requestCodes(2);
     const rejectedCode = await requestFailingCode('rejected');
-    expect((await verifyCode(rejectedCode)).body.code).toBe('codeIncorrect');
-    expect((await verifyCode(firstCode)).status).toBe(200);
+    expect((await verifyCode(server, rejectedCode)).body.code).toBe(
+      'codeIncorrect',
+    );
+    expect((await verifyCode(server, firstCode)).status).toBe(200);
   });
 
   test('one with an unknown send outcome is valid', async () => {
     const code = await requestFailingCode('unknown');
-    expect((await verifyCode(code)).status).toBe(200);
+    expect((await verifyCode(server, code)).status).toBe(200);
   });
 });
 
@@ -179,8 +175,8 @@ describe('a repeated POST /auth/verify', () => {
   test('with the same id returns the same token and adds no device', async () => {
     const code = await requestCode(server);
     const [first, second] = await Promise.all([
-      verifyCode(code, { id }),
-      verifyCode(code, { id }),
+      verifyCode(server, code, { id }),
+      verifyCode(server, code, { id }),
     ]);
     expect(second.body).toEqual(first.body);
     expect(
@@ -194,18 +190,20 @@ describe('a repeated POST /auth/verify', () => {
     ['an expired code', id, 10 * MINUTE_MS],
   ])('with %s is rejected', async (_, retryId, delayMs) => {
     const code = await requestCode(server);
-    await verifyCode(code, { id });
+    await verifyCode(server, code, { id });
     server.clock.advanceBy(delayMs);
-    expect((await verifyCode(code, { id: retryId })).body.code).toBe(
+    expect((await verifyCode(server, code, { id: retryId })).body.code).toBe(
       'codeExpired',
     );
   });
 
   test('counts a guess of the code as a wrong code', async () => {
     const code = await requestCode(server);
-    await verifyCode(code, { id });
+    await verifyCode(server, code, { id });
     expect(
-      await countStatuses(6, () => verifyCode(getWrongCode(code), { id })),
+      await countStatuses(6, () =>
+        verifyCode(server, getWrongCode(code), { id }),
+      ),
     ).toEqual({ 400: 5, 429: 1 });
   });
 });
@@ -226,11 +224,15 @@ describe('the locale of the device', () => {
     });
     const [text] = server.smsSender.listTexts(USER_PHONE);
     expect(formatSpy).toHaveLastReturnedWith(text);
-    expect((await verifyCode(text)).status).toBe(200);
+    expect((await verifyCode(server, text)).status).toBe(200);
   });
 
   test('is stored for a new account, with the default message in its language', async () => {
-    const { body } = await verifyCode(await requestCode(server), DEVICE_LOCALE);
+    const { body } = await verifyCode(
+      server,
+      await requestCode(server),
+      DEVICE_LOCALE,
+    );
     expect(
       await createTestClient(server, body.token).getBody('/settings'),
     ).toMatchObject({
@@ -241,83 +243,10 @@ describe('the locale of the device', () => {
 
   test('is stored for a returning user, whose message stays', async () => {
     const client = await createMonitoredUser(server);
-    await verifyCode(await requestCode(server), DEVICE_LOCALE);
+    await verifyCode(server, await requestCode(server), DEVICE_LOCALE);
     expect(await client.getBody('/settings')).toMatchObject({
       ...DEVICE_LOCALE,
       messageBody: MESSAGE_BODY,
-    });
-  });
-});
-
-describe('wrong codes', () => {
-  const sendWrongCodes = async attemptCount => {
-    const code = await requestCode(server);
-    const statuses = await countStatuses(attemptCount, () =>
-      verifyCode(getWrongCode(code)),
-    );
-    return { code, statuses };
-  };
-
-  test('name the field and leave the right code usable', async () => {
-    const code = await requestCode(server);
-    expect((await verifyCode(getWrongCode(code))).body).toMatchObject({
-      code: 'codeIncorrect',
-      field: 'code',
-    });
-    expect((await verifyCode(code)).status).toBe(200);
-  });
-
-  test('sent in parallel are checked 5 times', async () => {
-    expect((await sendWrongCodes(40)).statuses).toEqual({ 400: 5, 429: 35 });
-  });
-
-  test('block the right code too, with Retry-After', async () => {
-    const { code } = await sendWrongCodes(5);
-    server.clock.advanceBy(MINUTE_MS);
-    const { status, headers } = await verifyCode(code);
-    expect([status, headers.get('retry-after')]).toEqual([429, '3540']);
-  });
-
-  test('are counted across new codes', async () => {
-    await sendWrongCodes(2);
-    await sendWrongCodes(2);
-    expect((await sendWrongCodes(2)).statuses).toEqual({ 400: 1, 429: 1 });
-  });
-
-  test('block a new code SMS for the same time', async () => {
-    await sendWrongCodes(5);
-    server.clock.advanceBy(MINUTE_MS);
-    const { status, headers } = await anonymousClient.post('/auth/code', {
-      phoneE164: USER_PHONE,
-    });
-    expect([status, headers.get('retry-after')]).toEqual([429, '3540']);
-    expect(server.smsSender.listAttempts()).toHaveLength(1);
-  });
-
-  test('block no other number', async () => {
-    await sendWrongCodes(6);
-    expect((await signIn(server, OTHER_USER_PHONE)).user.phoneE164).toBe(
-      OTHER_USER_PHONE,
-    );
-  });
-
-  test('stop blocking after an hour', async () => {
-    await sendWrongCodes(6);
-    server.clock.advanceBy(HOUR_MS);
-    expect((await verifyCode(await requestCode(server))).status).toBe(200);
-  });
-
-  test('spread over hours are checked 20 times a day', async () => {
-    for (let hour = 0; hour < 4; hour += 1) {
-      expect((await sendWrongCodes(5)).statuses).toEqual({ 400: 5 });
-      server.clock.advanceBy(HOUR_MS);
-    }
-    expect((await sendWrongCodes(1)).statuses).toEqual({ 429: 1 });
-  });
-
-  test('sent in parallel for a number without a code are all rejected', async () => {
-    expect(await countStatuses(60, () => verifyCode('123456'))).toEqual({
-      400: 60,
     });
   });
 });

@@ -24,7 +24,7 @@ const runSchedulerAt = async time => {
   return server.pushGateway.drainQueue();
 };
 
-/** Lists [minutes after the deadline, kind], looking at and 1 ms before each half hour. */
+/** Lists [minutes after the deadline, kind], sampled at and 1 ms before each half hour. */
 const listPushTimes = async (firstMinute, lastMinute) => {
   const pushTimes = [];
   for (let minute = firstMinute; minute <= lastMinute; minute += 30) {

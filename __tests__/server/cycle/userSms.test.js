@@ -7,8 +7,7 @@ import {
   MINUTE_MS,
 } from '@stillwell/domain';
 
-import { advanceDueCycles } from '../../../server/src/scheduler/dueCycles.js';
-import { createPushQueue } from '../../../server/src/scheduler/pushQueue.js';
+import { runCyclePass } from '../../../test/support/alertScenario.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,
@@ -24,10 +23,6 @@ const SMS_DELAY_MS = 12 * HOUR_MS + 40 * MINUTE_MS;
 
 const listUserTexts = () => server.smsSender.listTexts(USER_PHONE);
 const countAlerts = () => server.smsSender.listTexts(CONTACT_PHONES[0]).length;
-
-/** Queues the due SMS without sending them. */
-const runCyclePass = () =>
-  advanceDueCycles(server.context, createPushQueue(server.context));
 
 describe('the reminder SMS', () => {
   let client;
@@ -93,7 +88,7 @@ describe('the reminder SMS', () => {
     ],
   ])('is cancelled in the outbox by %s', async (_, changeCycle) => {
     server.clock.advanceBy(SMS_DELAY_MS);
-    await runCyclePass();
+    await runCyclePass(server);
     await changeCycle();
     await server.runScheduler();
     expect(listUserTexts()).not.toContainEqual(
@@ -109,7 +104,7 @@ describe('the reminder SMS', () => {
       // The delay varies which of the two takes the row lock first.
       await Promise.all([
         client.checkIn(),
-        sleep(raceIndex / 2).then(runCyclePass),
+        sleep(raceIndex / 2).then(() => runCyclePass(server)),
       ]);
       await server.runScheduler();
     }
@@ -170,7 +165,7 @@ describe('the SMS after a day in Alerted', () => {
 
   test('is cancelled in the outbox by a check-in', async () => {
     server.clock.advanceBy(1);
-    await runCyclePass();
+    await runCyclePass(server);
     await client.checkIn();
     await server.runScheduler();
     expect(listUserTexts()).toEqual([]);

@@ -4,7 +4,7 @@
 // id or a text whose wording may change.
 import { readFileSync } from 'node:fs';
 
-import { MINUTE_MS } from '@stillwell/domain';
+import { DAY_MS, MINUTE_MS } from '@stillwell/domain';
 
 import { initializeBlockList } from '../../../server/src/application/contacts/blockList.js';
 import { closeDatabase, openDatabase } from '../../../server/src/db/client.js';
@@ -17,7 +17,7 @@ import {
 } from '../../../test/support/alertScenario.js';
 import { dumpDatabase } from '../../../test/support/databaseDump.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
-import { createTestClient } from '../../../test/support/testClient.js';
+import { createTestClient, signIn } from '../../../test/support/testClient.js';
 import { formatElapsedTime } from '../../../test/support/testServer.js';
 
 const readProjectFile = path =>
@@ -170,6 +170,13 @@ test('a blocked number stays blocked after a rotation of AUTH_SECRET', async () 
     phoneNumbers['noContacts.contact1'],
   );
   expect(body.code).toBe('contactBlocked');
+});
+
+test('a sign-in keeps an unused account for 45 days from the migration', async () => {
+  // The migration reads the database's clock.
+  server.clock.setTime(Date.now() + 45 * DAY_MS);
+  const client = await signIn(server, phoneNumbers.alertedFor60Days);
+  expect(await client.getBody('/contacts')).toHaveLength(2);
 });
 
 test('the sleep hours have their defaults and are unconfirmed', async () => {

@@ -1,10 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '@stillwell/domain';
 
-import { advanceDueCycles } from '../../../server/src/scheduler/dueCycles.js';
-import { createPushQueue } from '../../../server/src/scheduler/pushQueue.js';
 import {
   advanceMinutes,
   GRACE_END_MS,
+  runCyclePass,
 } from '../../../test/support/alertScenario.js';
 import { withConstraint } from '../../../test/support/constraints.js';
 import { setUpHttpGateway } from '../../../test/support/setUpHttpGateway.js';
@@ -76,7 +75,7 @@ test.each([
 
 test('fails when a queued alert SMS waits for over a minute', async () => {
   server.clock.advanceBy(GRACE_END_MS);
-  await advanceDueCycles(server.context, createPushQueue(server.context));
+  await runCyclePass(server);
   await expectHealthy();
   server.clock.advanceBy(MINUTE_MS + 1);
   await expectUnhealthy('alert SMS');

@@ -10,9 +10,11 @@ import { lockCycles } from '../../../server/src/application/account/accounts.js'
 import { leaseDueDeliveries } from '../../../server/src/application/sms/outbox.js';
 import { runTransaction } from '../../../server/src/db/client.js';
 import { deliveries, users } from '../../../server/src/db/schema.js';
-import { advanceDueCycles } from '../../../server/src/scheduler/dueCycles.js';
-import { createPushQueue } from '../../../server/src/scheduler/pushQueue.js';
 import { createScheduler } from '../../../server/src/scheduler/scheduler.js';
+import {
+  GRACE_END_MS,
+  runCyclePass,
+} from '../../../test/support/alertScenario.js';
 import { withConstraint } from '../../../test/support/constraints.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
@@ -23,7 +25,6 @@ import { START_TIME } from '../../../test/support/testServer.js';
 import { waitUntil } from '../../../test/support/waitUntil.js';
 
 const server = setUpTestServer();
-const GRACE_END_MS = 13 * HOUR_MS;
 const CONTACT_PHONES = [0, 1, 2].map(
   index => getSeededContact(index, 0).phoneE164,
 );
@@ -120,7 +121,7 @@ test('a worker that stalled past its leases does not send the waiting alerts twi
 
 describe('a crashed worker', () => {
   const abandonLeases = async () => {
-    await advanceDueCycles(server.context, createPushQueue(server.context));
+    await runCyclePass(server);
     await leaseDueDeliveries(
       server.context,
       { kind: 'alert', maxCount: 3, leaseDurationMs: MINUTE_MS },
@@ -256,7 +257,7 @@ test('an alert is claimed ahead of reminders that fell due earlier', async () =>
     getLastCheckInAt: () => START_TIME + HOUR_MS,
   });
   server.clock.advanceBy(MINUTE_MS);
-  await advanceDueCycles(server.context, createPushQueue(server.context));
+  await runCyclePass(server);
   expect(await server.db.$count(deliveries, eq(deliveries.kind, 'alert'))).toBe(
     3,
   );

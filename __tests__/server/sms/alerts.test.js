@@ -3,8 +3,6 @@ import { DAY_MS, formatIsoTime, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 import { readAccount } from '../../../server/src/application/account/accounts.js';
 import { settings } from '../../../server/src/db/schema.js';
 import { getUserFormatter } from '../../../server/src/lib/formatter.js';
-import { advanceDueCycles } from '../../../server/src/scheduler/dueCycles.js';
-import { createPushQueue } from '../../../server/src/scheduler/pushQueue.js';
 import {
   advanceMinutes,
   ALERT,
@@ -12,6 +10,7 @@ import {
   listAlertDeliveries,
   listAttemptMinutes,
   RECOVERY,
+  runCyclePass,
 } from '../../../test/support/alertScenario.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
@@ -27,7 +26,7 @@ const listTexts = phoneE164 => server.smsSender.listTexts(phoneE164);
 
 const queueAlertsWithoutSending = () => {
   server.clock.advanceBy(GRACE_END_MS);
-  return advanceDueCycles(server.context, createPushQueue(server.context));
+  return runCyclePass(server);
 };
 
 describe('alert', () => {

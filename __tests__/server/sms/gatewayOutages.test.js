@@ -7,14 +7,12 @@ import {
   seedUsers,
 } from '../../../bench/seedUsers.js';
 import { rescheduleFutureDeliveries } from '../../../server/src/application/sms/deliveries.js';
-import {
-  hasLateAlertSms,
-  isGatewayFailing,
-} from '../../../server/src/application/sms/outboxHealth.js';
+import { isGatewayFailing } from '../../../server/src/application/sms/outboxHealth.js';
 import { deliveries } from '../../../server/src/db/schema.js';
 import {
   advanceMinutes,
   ALERT,
+  failAlert,
   GRACE_END_MS,
   listAlertDeliveries,
   listAttemptMinutes,
@@ -28,7 +26,6 @@ import {
   CONTACT_PHONES,
   createConsentedUser,
   createMonitoredUser,
-  USER_PHONE,
 } from '../../../test/support/testClient.js';
 import { START_TIME } from '../../../test/support/testServer.js';
 
@@ -38,19 +35,7 @@ const [FIRST_PHONE, SECOND_PHONE] = CONTACT_PHONES;
 
 const listTexts = phoneE164 => server.smsSender.listTexts(phoneE164);
 
-const getHealth = async () => ({
-  isLate: await hasLateAlertSms(server.db, server.clock.now()),
-  isFailing: await isGatewayFailing(server.db, server.clock.now()),
-});
-
-/** Returns the client of a user whose alert met the gateway `failure` for 15 minutes. */
-const failAlert = async failure => {
-  const client = await createMonitoredUser(server);
-  server.smsSender.setGatewayFailure(failure);
-  await server.advanceTime(GRACE_END_MS);
-  await advanceMinutes(server, 15);
-  return client;
-};
+const isFailureReported = () => isGatewayFailing(server.db, server.clock.now());
 
 test.each([
   [402, ''],
@@ -69,7 +54,7 @@ test.each([
     await server.advanceTime(GRACE_END_MS);
     await advanceMinutes(server, 15);
     await advanceMinutes(server, 165, 15);
-    expect((await getHealth()).isFailing).toBe(true);
+    expect(await isFailureReported()).toBe(true);
 
     gateway.respond = respondWith(200, 'OK');
     gateway.requests.length = 0;
@@ -80,7 +65,7 @@ test.each([
     expect(gateway.requests.map(({ query }) => query.to).sort()).toEqual(
       expectedPhones,
     );
-    expect((await getHealth()).isFailing).toBe(false);
+    expect(await isFailureReported()).toBe(false);
   },
 );
 
@@ -91,7 +76,7 @@ describe('extended retries of an alert', () => {
   ])(
     'after outcome %s come every %i minutes, with status failed',
     async (failure, intervalMin) => {
-      const client = await failAlert(failure);
+      const client = await failAlert(server, failure);
       await advanceMinutes(server, 2 * intervalMin, intervalMin / 3);
       expect(listAttemptMinutes(server, FIRST_PHONE)).toEqual([
         0,
@@ -114,7 +99,7 @@ describe('extended retries of an alert', () => {
   );
 
   test('end after 72 hours and 291 attempts', async () => {
-    const client = await failAlert('rejected');
+    const client = await failAlert(server, 'rejected');
     await server.db.update(deliveries).set({ attempts: 289 });
     await server.advanceTime(72 * HOUR_MS - 30 * MINUTE_MS);
     await advanceMinutes(server, 45, 15);
@@ -129,7 +114,7 @@ describe('extended retries of an alert', () => {
     ['rejected', []],
     ['unknown', [RECOVERY]],
   ])('after outcome %s end with a check-in', async (failure, expectedTexts) => {
-    const client = await failAlert(failure);
+    const client = await failAlert(server, failure);
     server.smsSender.setGatewayFailure(null);
     await client.checkIn();
     await server.advanceTime(3 * HOUR_MS);
@@ -140,7 +125,7 @@ describe('extended retries of an alert', () => {
     ['a rejected number', { failureCause: 'number' }],
     ['a row stored before migration 0001', { failureCause: null }],
   ])('are not resumed for %s when another contact fails', async (_, fields) => {
-    await failAlert('rejected');
+    await failAlert(server, 'rejected');
     await server.db
       .update(deliveries)
       .set({ ...fields, nextAttemptAt: null })
@@ -228,75 +213,12 @@ test('a notice is sent after a gateway outage', async () => {
   server.smsSender.setGatewayFailure('rejected');
   await client.addContact(FIRST_PHONE);
   await advanceMinutes(server, 20);
-  expect((await getHealth()).isFailing).toBe(true);
+  expect(await isFailureReported()).toBe(true);
 
   server.smsSender.setGatewayFailure(null);
   await client.post('/sms/test');
   await server.advanceTime(SECOND_MS);
-  expect((await getHealth()).isFailing).toBe(false);
+  expect(await isFailureReported()).toBe(false);
   await server.advanceTime(15 * MINUTE_MS);
   expect(listTexts(FIRST_PHONE)).toEqual([NOTICE]);
-});
-
-describe('throttling', () => {
-  test('to one SMS a second reaches 5 contacts in 5 seconds, ahead of other SMS', async () => {
-    const contactPhones = listIndexes(5).map(index => `+1201555012${index}`);
-    const client = await createMonitoredUser(server, { contactPhones });
-    const recipientsByTime = new Map();
-    connectGateway().respond = (response, { query }) => {
-      const now = server.clock.now();
-      response.writeHead(recipientsByTime.has(now) ? 429 : 200).end();
-      recipientsByTime.set(now, recipientsByTime.get(now) ?? query.to);
-    };
-    await client.post('/sms/test');
-    await server.advanceTime(GRACE_END_MS);
-    expect(server.smsSender.send).not.toHaveBeenCalledWith(
-      expect.objectContaining({ to: USER_PHONE }),
-    );
-    for (let second = 0; second < 5; second += 1) {
-      await server.advanceTime(SECOND_MS);
-    }
-    const recipients = [...recipientsByTime.values()];
-    expect([recipients.slice(0, 5).sort(), recipients[5]]).toEqual([
-      contactPhones,
-      USER_PHONE,
-    ]);
-    expect(await listAlertDeliveries(client)).toMatchObject(
-      Array(5).fill({ status: 'sent', attempts: 1 }),
-    );
-  });
-
-  test('of every SMS for over a minute counts as a gateway failure', async () => {
-    const client = await createConsentedUser(server);
-    server.smsSender.setGatewayFailure('throttled');
-    await client.post('/sms/test');
-    await server.advanceTime(SECOND_MS);
-    expect(await getHealth()).toEqual({ isLate: false, isFailing: false });
-    await server.advanceTime(MINUTE_MS);
-    expect(await getHealth()).toEqual({ isLate: false, isFailing: true });
-  });
-
-  test('until a check-in has expired sends no alert without its "all is well"', async () => {
-    const client = await failAlert('throttled');
-    await client.checkIn();
-    server.smsSender.setGatewayFailure(null);
-    await server.advanceTime(12 * HOUR_MS);
-    expect(listTexts(FIRST_PHONE)).toEqual([]);
-  });
-
-  test('consumes no attempt, and the alert counts as late', async () => {
-    const client = await failAlert('throttled');
-    await advanceMinutes(server, 10);
-    expect((await listAlertDeliveries(client))[0]).toMatchObject({
-      status: 'queued',
-      attempts: 0,
-    });
-    expect((await getHealth()).isLate).toBe(true);
-
-    server.smsSender.setGatewayFailure(null);
-    await client.checkIn();
-    await server.advanceTime(SECOND_MS);
-    expect(listTexts(FIRST_PHONE)).toEqual([ALERT, RECOVERY]);
-    expect((await getHealth()).isLate).toBe(false);
-  });
 });

@@ -4,9 +4,11 @@ const PLACEHOLDER =
   /\{(?:(to|toDigits|text|textHex|receiptUrl)|toNational:([A-Z]{2}))\}/g;
 
 // One pass, so a placeholder inside a user's text stays text.
-const fillTemplate = (template, values, escape = String) =>
+const fillTemplate = (template, values, escapeValue = String) =>
   template.replace(PLACEHOLDER, (_, name, country) =>
-    escape(country ? formatNationalDigits(values.to, country) : values[name]),
+    escapeValue(
+      country ? formatNationalDigits(values.to, country) : values[name],
+    ),
   );
 
 const BODY_FORMATS = {

@@ -19,12 +19,14 @@ const parseCountry = text => {
   return country;
 };
 
-export const readAccountConfig = read => ({
+export const readAccountConfig = readVariable => ({
   operatorName:
-    read('OPERATOR_NAME') ?? read('PUBLIC_URL', url => new URL(url).hostname),
+    readVariable('OPERATOR_NAME') ??
+    readVariable('PUBLIC_URL', url => new URL(url).hostname),
   signUpCountries:
-    read('SIGN_UP_COUNTRIES', text => parseList(text).map(parseCountry)) ??
-    null,
-  smsLimitPerIpPerHour: read('SMS_LIMIT_PER_IP_PER_HOUR'),
-  smsLimitPerDay: read('SMS_LIMIT_PER_DAY'),
+    readVariable('SIGN_UP_COUNTRIES', text =>
+      parseList(text).map(parseCountry),
+    ) ?? null,
+  smsLimitPerIpPerHour: readVariable('SMS_LIMIT_PER_IP_PER_HOUR'),
+  smsLimitPerDay: readVariable('SMS_LIMIT_PER_DAY'),
 });

@@ -21,14 +21,14 @@ export const APNS_CREDENTIALS = [
 const readPrivateKey = path =>
   createPrivateKey(readFileSync(path)).export({ type: 'pkcs8', format: 'pem' });
 
-export const readApns = read =>
-  read('APNS_KEY_FILE') && {
+export const readApns = readVariable =>
+  readVariable('APNS_KEY_FILE') && {
     token: {
-      key: read('APNS_KEY_FILE', readPrivateKey),
-      keyId: read('APNS_KEY_ID'),
-      teamId: read('APNS_TEAM_ID'),
+      key: readVariable('APNS_KEY_FILE', readPrivateKey),
+      keyId: readVariable('APNS_KEY_ID'),
+      teamId: readVariable('APNS_TEAM_ID'),
     },
-    topic: read('APNS_TOPIC'),
-    address: read('APNS_HOST'),
-    port: read('APNS_PORT'),
+    topic: readVariable('APNS_TOPIC'),
+    address: readVariable('APNS_HOST'),
+    port: readVariable('APNS_PORT'),
   };

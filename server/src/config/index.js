@@ -58,7 +58,7 @@ const DATABASE_SCHEMA = {
   required: ['DATABASE_URL'],
 };
 
-/** Validates `environment` and returns `read(name, parse)` for its variables. */
+/** Validates `environment` and returns `readVariable(name, parseValue)` for its variables. */
 const createReader = (environment, schema) => {
   const values = envSchema({
     schema: { type: 'object', ...schema },
@@ -68,9 +68,9 @@ const createReader = (environment, schema) => {
       Object.entries(environment).filter(([, value]) => value !== ''),
     ),
   });
-  return (name, parse = value => value) => {
+  return (name, parseValue = value => value) => {
     try {
-      return values[name] === undefined ? undefined : parse(values[name]);
+      return values[name] === undefined ? undefined : parseValue(values[name]);
     } catch (error) {
       // A JSON syntax error quotes the value, which can hold a credential.
       const cause =
@@ -96,23 +96,23 @@ export const readDatabaseUrl = environment =>
 
 /** Returns the configuration, or throws an error that names the bad variable. */
 export const readConfig = environment => {
-  const read = createReader(environment, SERVER_SCHEMA);
+  const readVariable = createReader(environment, SERVER_SCHEMA);
   return {
-    databaseUrl: read('DATABASE_URL', parseDatabaseUrl),
-    databasePoolSize: read('DATABASE_POOL_SIZE'),
-    host: read('HOST'),
-    port: read('PORT'),
-    authSecret: read('AUTH_SECRET'),
-    publicUrl: read('PUBLIC_URL', parseHttpUrl).replace(/\/$/, ''),
-    supportContact: read('SUPPORT_CONTACT'),
-    trustedProxies: read('TRUSTED_PROXIES', parseNetworkList),
-    logLevel: read('LOG_LEVEL'),
-    metricsHost: read('METRICS_HOST'),
-    metricsPort: read('METRICS_PORT'),
-    ...readAccountConfig(read),
-    ...readOutageConfig(read),
-    smsGateway: readSmsGateway(read),
-    apns: readApns(read),
+    databaseUrl: readVariable('DATABASE_URL', parseDatabaseUrl),
+    databasePoolSize: readVariable('DATABASE_POOL_SIZE'),
+    host: readVariable('HOST'),
+    port: readVariable('PORT'),
+    authSecret: readVariable('AUTH_SECRET'),
+    publicUrl: readVariable('PUBLIC_URL', parseHttpUrl).replace(/\/$/, ''),
+    supportContact: readVariable('SUPPORT_CONTACT'),
+    trustedProxies: readVariable('TRUSTED_PROXIES', parseNetworkList),
+    logLevel: readVariable('LOG_LEVEL'),
+    metricsHost: readVariable('METRICS_HOST'),
+    metricsPort: readVariable('METRICS_PORT'),
+    ...readAccountConfig(readVariable),
+    ...readOutageConfig(readVariable),
+    smsGateway: readSmsGateway(readVariable),
+    apns: readApns(readVariable),
     consentVersion: CONSENT_VERSION,
   };
 };

@@ -5,6 +5,6 @@ export const OUTAGE_VARIABLES = {
   OUTAGE_HOLD_MIN: { type: 'integer', minimum: 0, maximum: 360, default: 30 },
 };
 
-export const readOutageConfig = read => ({
-  outageHoldMs: read('OUTAGE_HOLD_MIN') * MINUTE_MS,
+export const readOutageConfig = readVariable => ({
+  outageHoldMs: readVariable('OUTAGE_HOLD_MIN') * MINUTE_MS,
 });

@@ -69,9 +69,9 @@ const parsePattern = text => {
   }
 };
 
-const assertPlaceholdersValid = read => {
+const assertPlaceholdersValid = readVariable => {
   const subject = 'env/SMS_GATEWAY_URL or env/SMS_GATEWAY_BODY';
-  const templates = `${read('SMS_GATEWAY_URL')} ${read('SMS_GATEWAY_BODY')}`;
+  const templates = `${readVariable('SMS_GATEWAY_URL')} ${readVariable('SMS_GATEWAY_BODY')}`;
   const recipient = templates.match(RECIPIENT_PLACEHOLDER);
   if (!recipient || !/\{text(Hex)?\}/.test(templates)) {
     throw new Error(
@@ -86,12 +86,12 @@ const assertPlaceholdersValid = read => {
   }
 };
 
-const assertAccountReceiptsComplete = read => {
-  const setName = ACCOUNT_RECEIPT_VARIABLES.find(name => read(name));
+const assertAccountReceiptsComplete = readVariable => {
+  const setName = ACCOUNT_RECEIPT_VARIABLES.find(name => readVariable(name));
   const missingName = [
     ...ACCOUNT_RECEIPT_VARIABLES,
     'SMS_GATEWAY_MESSAGE_ID_FIELD',
-  ].find(name => !read(name));
+  ].find(name => !readVariable(name));
   if (setName && missingName) {
     throw new Error(
       `env/${missingName} is required when env/${setName} is set`,
@@ -99,26 +99,26 @@ const assertAccountReceiptsComplete = read => {
   }
 };
 
-export const readSmsGateway = read => {
-  assertPlaceholdersValid(read);
-  assertAccountReceiptsComplete(read);
+export const readSmsGateway = readVariable => {
+  assertPlaceholdersValid(readVariable);
+  assertAccountReceiptsComplete(readVariable);
   return {
-    url: read('SMS_GATEWAY_URL', parseHttpUrl),
-    headers: read('SMS_GATEWAY_HEADERS', parseHeaders),
-    body: read('SMS_GATEWAY_BODY', parseJsonObject),
-    bodyFormat: read('SMS_GATEWAY_BODY_FORMAT'),
-    unicodeQuery: read('SMS_GATEWAY_UNICODE_QUERY'),
-    successPattern: read('SMS_GATEWAY_SUCCESS_PATTERN', parsePattern),
-    throttlePattern: read('SMS_GATEWAY_THROTTLE_PATTERN', parsePattern),
-    messageIdField: read('SMS_GATEWAY_MESSAGE_ID_FIELD'),
-    timeoutMs: read('SMS_GATEWAY_TIMEOUT_MS'),
-    concurrency: read('SMS_GATEWAY_CONCURRENCY'),
-    receiptQuery: read('SMS_GATEWAY_RECEIPT_QUERY'),
-    receiptStatusField: read('SMS_GATEWAY_RECEIPT_STATUS_FIELD'),
-    deliveredStatuses: read('SMS_GATEWAY_RECEIPT_DELIVERED', parseList),
-    failedStatuses: read('SMS_GATEWAY_RECEIPT_FAILED', parseList),
-    receiptResponse: read('SMS_GATEWAY_RECEIPT_RESPONSE'),
-    receiptSecret: read('SMS_GATEWAY_RECEIPT_SECRET'),
-    receiptIdField: read('SMS_GATEWAY_RECEIPT_ID_FIELD'),
+    url: readVariable('SMS_GATEWAY_URL', parseHttpUrl),
+    headers: readVariable('SMS_GATEWAY_HEADERS', parseHeaders),
+    body: readVariable('SMS_GATEWAY_BODY', parseJsonObject),
+    bodyFormat: readVariable('SMS_GATEWAY_BODY_FORMAT'),
+    unicodeQuery: readVariable('SMS_GATEWAY_UNICODE_QUERY'),
+    successPattern: readVariable('SMS_GATEWAY_SUCCESS_PATTERN', parsePattern),
+    throttlePattern: readVariable('SMS_GATEWAY_THROTTLE_PATTERN', parsePattern),
+    messageIdField: readVariable('SMS_GATEWAY_MESSAGE_ID_FIELD'),
+    timeoutMs: readVariable('SMS_GATEWAY_TIMEOUT_MS'),
+    concurrency: readVariable('SMS_GATEWAY_CONCURRENCY'),
+    receiptQuery: readVariable('SMS_GATEWAY_RECEIPT_QUERY'),
+    receiptStatusField: readVariable('SMS_GATEWAY_RECEIPT_STATUS_FIELD'),
+    deliveredStatuses: readVariable('SMS_GATEWAY_RECEIPT_DELIVERED', parseList),
+    failedStatuses: readVariable('SMS_GATEWAY_RECEIPT_FAILED', parseList),
+    receiptResponse: readVariable('SMS_GATEWAY_RECEIPT_RESPONSE'),
+    receiptSecret: readVariable('SMS_GATEWAY_RECEIPT_SECRET'),
+    receiptIdField: readVariable('SMS_GATEWAY_RECEIPT_ID_FIELD'),
   };
 };

@@ -26,7 +26,7 @@ const offsetLookups = new LRUCache({
   memoMethod: createOffsetLookup,
 });
 
-export const isKnownTimeZone = timezone => {
+const isKnownTimeZone = timezone => {
   try {
     return (
       ZONE_NAME.test(timezone ?? '') && Boolean(offsetLookups.memo(timezone))

@@ -9,6 +9,7 @@ import {
   createSmsLimitPerDay,
   createSmsLimitPerIp,
   lockRateLimits,
+  tryConsumeRateLimits,
 } from './rateLimits.js';
 import { listWrongCodeLimits } from './signInCodes.js';
 
@@ -28,7 +29,7 @@ const listSignUpLimits = (config, country) => {
   return config.signUpCountries ? [totalLimit] : [totalLimit, countryLimit];
 };
 
-/** Consumes the server-wide limits for `phoneE164`, and returns {limits} or {error}. */
+/** Consumes the server-wide limits for `phoneE164`, and returns {limits, error}. */
 const consumeGlobalLimits = async (tx, config, phoneE164, now) => {
   const { country } = getPhoneNumberDetails(phoneE164);
   const isSignUp = !(await findUser(tx, phoneE164));
@@ -44,12 +45,7 @@ const consumeGlobalLimits = async (tx, config, phoneE164, now) => {
   const limits = isSignUp
     ? listSignUpLimits(config, country)
     : [createSmsLimitPerDay(config, 'userCode')];
-  const { error, recordHit } = await lockRateLimits(tx, config, limits, now);
-  if (error) {
-    return { error };
-  }
-  await recordHit();
-  return { limits };
+  return { limits, error: await tryConsumeRateLimits(tx, config, limits, now) };
 };
 
 /**

@@ -44,12 +44,6 @@ export const createSmsLimitPerIp = (config, smsCategory, ipAddress) =>
 export const createSmsLimitPerDay = (config, smsCategory) =>
   createDailyLimit(config.smsLimitPerDay, smsCategory);
 
-/** Lists the per-IP limit and the server-wide limit of one `smsCategory`. */
-export const listSharedSmsLimits = (config, smsCategory, ipAddress) => [
-  createSmsLimitPerIp(config, smsCategory, ipAddress),
-  createSmsLimitPerDay(config, smsCategory),
-];
-
 const lockCounters = async (tx, config, limits, now) => {
   const limitsByHash = new Map(
     limits.map(limit => [
@@ -125,24 +119,22 @@ export const lockRateLimits = async (tx, config, limits, now) => {
   };
 };
 
-/** Counts one use of each of `limits`, or throws if any of them is exhausted. */
-export const consumeRateLimits = async (tx, config, limits, now) => {
-  const { error, recordHit } = await lockRateLimits(tx, config, limits, now);
-  if (error) {
-    throw error;
-  }
-  await recordHit();
-};
-
 /**
- * Counts one use of each of `limits` and returns 0. If any is exhausted, counts
- * nothing and returns the milliseconds until all exhausted windows have ended.
+ * Counts one use of each of `limits` and returns null. If any is exhausted,
+ * counts nothing and returns the rateLimited error.
  */
 export const tryConsumeRateLimits = async (tx, config, limits, now) => {
   const { error, recordHit } = await lockRateLimits(tx, config, limits, now);
-  if (error) {
-    return error.retryAfterMs;
+  if (!error) {
+    await recordHit();
   }
-  await recordHit();
-  return 0;
+  return error;
+};
+
+/** Like tryConsumeRateLimits, but throws the error. */
+export const consumeRateLimits = async (tx, config, limits, now) => {
+  const error = await tryConsumeRateLimits(tx, config, limits, now);
+  if (error) {
+    throw error;
+  }
 };

@@ -69,7 +69,7 @@ const buildWrites = (plan, contacts, logger) => {
   return { cycleRow: buildCycleRow(account, cycle), events, deliveries };
 };
 
-const listUserIds = plans => plans.map(({ account }) => account.user.id);
+const listPlanUserIds = plans => plans.map(({ account }) => account.user.id);
 
 const hasObsoleteSms = ({ account, cycle }) =>
   listObsoleteSmsKinds(account.cycle, cycle, account.settings).length > 0;
@@ -99,7 +99,7 @@ export const advanceAccounts = async (context, tx, userIds) => {
   const plans = accounts.map(account =>
     planAdvance({ ...account, now }, heartbeat, context.config.consentVersion),
   );
-  const alertedUserIds = listUserIds(plans.filter(plan => plan.isAlertDue));
+  const alertedUserIds = listPlanUserIds(plans.filter(plan => plan.isAlertDue));
   const contacts = await listContactRows(tx, alertedUserIds);
   const writes = plans.map(plan => buildWrites(plan, contacts, context.logger));
   await saveCycleRows(
@@ -110,7 +110,7 @@ export const advanceAccounts = async (context, tx, userIds) => {
     tx,
     writes.flatMap(({ events }) => events),
   );
-  await cancelUnsentSms(tx, listUserIds(plans.filter(hasObsoleteSms)), [
+  await cancelUnsentSms(tx, listPlanUserIds(plans.filter(hasObsoleteSms)), [
     'reminder',
     'stillAlerted',
   ]);

@@ -3,6 +3,7 @@ import { gt } from 'drizzle-orm';
 
 import { runTransaction } from '../../db/client.js';
 import { cycles } from '../../db/schema.js';
+import { listUserIds } from '../../lib/rows.js';
 import {
   buildCycleRow,
   listAccounts,
@@ -22,7 +23,7 @@ const restartBatch = async (tx, afterUserId, now) => {
     .orderBy(cycles.userId)
     .limit(BATCH_SIZE)
     .for('update');
-  const userIds = rows.map(({ userId }) => userId);
+  const userIds = listUserIds(rows);
   const accounts = await listAccounts(tx, userIds);
   await saveCycleRows(
     tx,

@@ -8,6 +8,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 
 import { deliveries, users } from '../../db/schema.js';
 import { getUserFormatter } from '../../lib/formatter.js';
+import { listUserIds } from '../../lib/rows.js';
 import {
   createDailyLimit,
   createSmsLimitPerDay,
@@ -24,6 +25,10 @@ import {
 const MAX_NOTICES_PER_PAIR_PER_DAY = 3;
 const MAX_NOTICES_PER_SENDER_PER_DAY = 20;
 const MAX_NOTICES_PER_RECIPIENT_PER_DAY = 10;
+
+/** Consumes `limits` and returns 0, or returns the milliseconds until they allow a notice. */
+const consumeOrGetDelay = async (tx, config, limits, now) =>
+  (await tryConsumeRateLimits(tx, config, limits, now))?.retryAfterMs ?? 0;
 
 // Keyed by the user's number, so that recreating the account resets nothing.
 const listNoticeLimits = (config, senderPhoneE164, recipientPhoneE164) => [
@@ -65,7 +70,7 @@ export const queueNotice = async (tx, config, account, contact, ipAddress) => {
     ...listNoticeLimits(config, user.phoneE164, contact.phoneE164),
     createSmsLimitPerIp(config, 'notice', ipAddress),
   ];
-  const delayMs = await tryConsumeRateLimits(tx, config, limits, now);
+  const delayMs = await consumeOrGetDelay(tx, config, limits, now);
   await saveDeliveries(tx, [
     ...earlierNotices.map(notice => cancelDelivery(notice, now)),
     buildDelivery(account, {
@@ -98,17 +103,12 @@ export const limitDelayedNotices = async ({ clock, config }, tx, ids) => {
   const senders = await tx
     .select()
     .from(users)
-    .where(
-      inArray(
-        users.id,
-        notices.map(({ userId }) => userId),
-      ),
-    );
+    .where(inArray(users.id, listUserIds(notices)));
   const updatedNotices = [];
   for (const notice of notices) {
     const sender = senders.find(({ id }) => id === notice.userId);
     const limits = listNoticeLimits(config, sender.phoneE164, notice.phoneE164);
-    const delayMs = await tryConsumeRateLimits(tx, config, limits, now);
+    const delayMs = await consumeOrGetDelay(tx, config, limits, now);
     updatedNotices.push({
       ...notice,
       nextAttemptAt: now + delayMs,

@@ -13,7 +13,8 @@ import { updateConsentedAccount } from '../account/accounts.js';
 import {
   consumeRateLimits,
   createDailyLimit,
-  listSharedSmsLimits,
+  createSmsLimitPerDay,
+  createSmsLimitPerIp,
 } from '../auth/rateLimits.js';
 import { buildUserDelivery, saveDeliveries } from './deliveries.js';
 
@@ -31,7 +32,8 @@ export const queueTestSms = (context, userId, ipAddress) =>
     assertSenderNameSet(settings);
     const limits = [
       createDailyLimit(MAX_TESTS_PER_DAY, 'test', user.phoneE164),
-      ...listSharedSmsLimits(context.config, 'test', ipAddress),
+      createSmsLimitPerIp(context.config, 'test', ipAddress),
+      createSmsLimitPerDay(context.config, 'test'),
     ];
     await consumeRateLimits(tx, context.config, limits, now);
     const delivery = buildUserDelivery(account, {
