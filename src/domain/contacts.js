@@ -32,3 +32,17 @@ export const assertContactAllowed = (
     );
   }
 };
+
+/**
+ * Throws if the user's new number `phoneE164` is in `contacts`. Removing that
+ * contact automatically could stop monitoring.
+ */
+export const assertNumberIsNoContact = (phoneE164, contacts) => {
+  if (contacts.some(contact => contact.phoneE164 === phoneE164)) {
+    throw new DomainError(
+      'phoneIsContact',
+      "phoneE164 belongs to one of the user's contacts",
+      { field: 'phoneE164' },
+    );
+  }
+};

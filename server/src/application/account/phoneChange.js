@@ -1,4 +1,5 @@
 import {
+  assertNumberIsNoContact,
   DomainError,
   parsePhoneInput,
   replaceNumberInMessage,
@@ -12,18 +13,6 @@ import { replaceNumberInDeliveries } from '../sms/numberChange.js';
 import { lockAccount } from './accounts.js';
 import { applyDeletion } from './deletion.js';
 import { getUser, lockAccountByNumber } from './users.js';
-
-// Removing that contact unasked could stop monitoring, so the user decides.
-const assertNumberIsNoContact = async (tx, userId, phoneE164) => {
-  const contacts = await listContactRows(tx, [userId]);
-  if (contacts.some(contact => contact.phoneE164 === phoneE164)) {
-    throw new DomainError(
-      'phoneIsContact',
-      "phoneE164 belongs to one of the user's contacts",
-      { field: 'phoneE164' },
-    );
-  }
-};
 
 const isAccountEmpty = async (tx, { user, cycle }) =>
   cycle.lastCheckInAt === null && !(await hasContacts(tx, user.id));
@@ -73,7 +62,7 @@ export const changePhoneNumber = async (context, device, input) => {
   return runWithSignInCode(context, attempt, async tx => {
     const account = await lockAccount(context, tx, userId);
     if (account.user.phoneE164 !== phoneE164) {
-      await assertNumberIsNoContact(tx, userId, phoneE164);
+      assertNumberIsNoContact(phoneE164, await listContactRows(tx, [userId]));
       await releaseNumber(context, tx, phoneE164);
       await replaceNumber(tx, account, phoneE164);
     }
