@@ -42,7 +42,7 @@ describe('npm run block-number', () => {
   test('fails for a number without a country code', async () => {
     expect(await runScript('block-number', '2015550111')).toEqual({
       code: 1,
-      output: expect.stringContaining('INVALID_COUNTRY'),
+      output: expect.stringMatching(/INVALID_COUNTRY.*with country code/),
     });
   });
 });

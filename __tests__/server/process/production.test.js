@@ -73,7 +73,7 @@ afterEach(async () => {
 
 afterAll(() => dropDatabase(databaseName));
 
-test('npm start rejects an empty database, which npm run migrate sets up', async () => {
+test('npm start and a command reject an empty database, which npm run migrate sets up', async () => {
   await dropDatabase(databaseName);
   const serverDb = openDatabase(
     environment.DATABASE_URL.replace(databaseName, ''),
@@ -81,10 +81,15 @@ test('npm start rejects an empty database, which npm run migrate sets up', async
   await serverDb.$client.query('CREATE DATABASE ??', [databaseName]);
   await closeDatabase(serverDb);
 
-  expect(await runProcess(NPM_START, environment)).toEqual({
-    code: 1,
-    output: expect.stringContaining('Run "npm run migrate"'),
-  });
+  for (const command of [
+    NPM_START,
+    ['npm', 'run', 'block-number', '+12015550111'],
+  ]) {
+    expect(await runProcess(command, environment)).toEqual({
+      code: 1,
+      output: expect.stringContaining('Run "npm run migrate"'),
+    });
+  }
   expect(
     (await runProcess(NPM_MIGRATE, { DATABASE_URL: environment.DATABASE_URL }))
       .code,

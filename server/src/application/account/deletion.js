@@ -1,4 +1,3 @@
-import { parsePossibleNumber } from '@stillwell/domain';
 import { eq } from 'drizzle-orm';
 
 import { runTransaction } from '../../db/client.js';
@@ -35,9 +34,9 @@ const deleteAccountIfExists = async (context, tx, phoneE164) => {
 };
 
 /** For the operator. Returns false if the number has no account. */
-export const deleteAccountByNumber = (context, phoneInput) =>
+export const deleteAccountByNumber = (context, phoneE164) =>
   runTransaction(context.db, tx =>
-    deleteAccountIfExists(context, tx, parsePossibleNumber(phoneInput)),
+    deleteAccountIfExists(context, tx, phoneE164),
   );
 
 /** For the holder of a sign-in code. Returns false if the number has no account. */

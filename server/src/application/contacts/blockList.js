@@ -1,4 +1,4 @@
-import { DomainError, parsePossibleNumber } from '@stillwell/domain';
+import { DomainError } from '@stillwell/domain';
 import { eq, min } from 'drizzle-orm';
 
 import { blockedNumbers, hashKeys } from '../../db/schema.js';
@@ -48,8 +48,7 @@ export const addToBlockList = async ({ db, clock, config }, phoneE164) => {
 };
 
 /** Returns false if the number was not blocked. */
-export const unblockNumber = async ({ db, config }, phoneInput) => {
-  const phoneE164 = parsePossibleNumber(phoneInput);
+export const unblockNumber = async ({ db, config }, phoneE164) => {
   const phoneHash = await hashBlockedNumber(db, config, phoneE164);
   const [{ affectedRows }] = await db
     .delete(blockedNumbers)

@@ -1,8 +1,4 @@
-import {
-  buildLastContactRemovedText,
-  formatIsoTime,
-  parsePossibleNumber,
-} from '@stillwell/domain';
+import { buildLastContactRemovedText, formatIsoTime } from '@stillwell/domain';
 import { and, eq } from 'drizzle-orm';
 
 import { contactRemovals, contacts } from '../../db/schema.js';
@@ -37,8 +33,7 @@ const removeNumber = (context, userId, phoneE164) =>
   });
 
 /** Blocks a number, removes it from every list and returns how many held it. */
-export const blockNumber = async (context, phoneInput) => {
-  const phoneE164 = parsePossibleNumber(phoneInput);
+export const blockNumber = async (context, phoneE164) => {
   await addToBlockList(context, phoneE164);
   const owners = await context.db
     .select({ userId: contacts.userId })
