@@ -1,4 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
+<!-- From Android 8, each text shrinks to fit. That needs bounds that do not depend on the text, and a minimum in dp. -->
 <LinearLayout xmlns:android="http://schemas.android.com/apk/res/android"
     android:id="@android:id/background"
     android:layout_width="match_parent"
@@ -7,57 +8,55 @@
     android:orientation="vertical"
     android:padding="10dp">
 
-    <!-- The weight gives the button its full height first when text is enlarged. -->
-    <LinearLayout
+    <TextView
+        android:id="@+id/status"
+        style="@style/WidgetText"
+        android:layout_width="match_parent"
+        android:layout_height="28dp"
+        android:autoSizeMaxTextSize="16sp"
+        android:background="@drawable/pill_off"
+        android:maxLines="1"
+        android:paddingEnd="8dp"
+        android:paddingStart="8dp"
+        android:text="@string/app_name"
+        android:textColor="@color/off"
+        android:textSize="16sp"
+        android:textStyle="bold" />
+
+    <Chronometer
+        android:id="@+id/countdown"
+        style="@style/WidgetText"
         android:layout_width="match_parent"
         android:layout_height="0dp"
-        android:layout_weight="1"
-        android:gravity="center"
-        android:orientation="vertical">
+        android:layout_weight="2"
+        android:autoSizeMaxTextSize="32sp"
+        android:fontFeatureSettings="tnum"
+        android:maxLines="1"
+        android:textSize="24sp"
+        android:textStyle="bold"
+        android:visibility="gone" />
 
-        <TextView
-            android:id="@+id/status"
-            android:layout_width="wrap_content"
-            android:layout_height="wrap_content"
-            android:background="@drawable/pill_off"
-            android:paddingBottom="2dp"
-            android:paddingEnd="12dp"
-            android:paddingStart="12dp"
-            android:paddingTop="2dp"
-            android:text="@string/app_name"
-            android:textColor="@color/off"
-            android:textSize="16sp"
-            android:textStyle="bold" />
-
-        <Chronometer
-            android:id="@+id/countdown"
-            android:layout_width="wrap_content"
-            android:layout_height="wrap_content"
-            android:fontFeatureSettings="tnum"
-            android:maxLines="1"
-            android:textColor="?android:attr/textColorPrimary"
-            android:textSize="28sp"
-            android:textStyle="bold"
-            android:visibility="gone" />
-
-        <TextView
-            android:id="@+id/caption"
-            android:layout_width="wrap_content"
-            android:layout_height="wrap_content"
-            android:gravity="center"
-            android:textColor="?android:attr/textColorPrimary"
-            android:textSize="14sp" />
-    </LinearLayout>
+    <TextView
+        android:id="@+id/caption"
+        style="@style/WidgetText"
+        android:layout_width="match_parent"
+        android:layout_height="0dp"
+        android:layout_weight="3"
+        android:autoSizeMaxTextSize="16sp"
+        android:textSize="14sp" />
 
     <Button
         android:id="@+id/button"
+        style="@style/WidgetText"
         android:layout_width="match_parent"
-        android:layout_height="wrap_content"
+        android:layout_height="56dp"
+        android:autoSizeMaxTextSize="20sp"
         android:background="@drawable/widget_button"
-        android:minHeight="56dp"
+        android:maxLines="2"
+        android:padding="4dp"
         android:text="@string/widget_checkIn"
         android:textAllCaps="false"
         android:textColor="@android:color/white"
-        android:textSize="20sp"
+        android:textSize="18sp"
         android:textStyle="bold" />
 </LinearLayout>

@@ -21,4 +21,12 @@
     </style>
 
     <style name="SystemWidgetTheme" parent="@style/LightWidgetTheme" />
+
+    <style name="WidgetText">
+        <item name="android:autoSizeMinTextSize">10dp</item>
+        <item name="android:autoSizeTextType">uniform</item>
+        <item name="android:gravity">center</item>
+        <item name="android:includeFontPadding">false</item>
+        <item name="android:textColor">?android:attr/textColorPrimary</item>
+    </style>
 </resources>
