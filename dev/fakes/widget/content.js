@@ -5,7 +5,7 @@ import { createFormatter } from '@stillwell/i18n';
 import { formatWidgetTexts } from '../../../src/i18n/messages/widget.js';
 
 const CONFIRMATION_DURATION_MS = MINUTE_MS;
-const OVERDUE_STATES = ['Due', 'InGrace', 'Alerted'];
+export const OVERDUE_STATES = ['Due', 'InGrace', 'Alerted'];
 const COUNTDOWN_KEYS = {
   Active: 'deadlineAt',
   Due: 'graceEndsAt',

@@ -1,6 +1,8 @@
 // Mirrors CheckInSender.swift and ReminderSchedule.swift, which run no app code.
 import { formatIsoTime } from '@stillwell/domain';
 
+import { OVERDUE_STATES } from './content.js';
+
 const OUTCOMES_BY_STATUS = {
   400: 'rejected',
   401: 'unauthorized',
@@ -13,7 +15,7 @@ export const createCheckInSender = (
   store,
   { apiClient, clock, locale },
 ) => {
-  const replaceReminders = ({ cycle, clockOffsetMs }) =>
+  const replaceReminders = ({ cycle, clockOffsetMs }, isOverdue) =>
     device.setState({
       scheduledReminders: (cycle?.reminders ?? [])
         .map(reminder => ({
@@ -21,7 +23,7 @@ export const createCheckInSender = (
           at: Date.parse(reminder.at) - clockOffsetMs,
         }))
         .filter(({ at }) => at > clock.now()),
-      ...(cycle?.state !== 'Alerted' && { displayedNotifications: [] }),
+      ...(!isOverdue && { displayedNotifications: [] }),
     });
 
   const requestCycle = async (accountId, request) => {
@@ -31,7 +33,10 @@ export const createCheckInSender = (
     }
     store.saveCycle(accountId, cycle);
     if (store.readSnapshot()) {
-      replaceReminders(store.readSnapshot());
+      replaceReminders(
+        store.readSnapshot(),
+        OVERDUE_STATES.includes(cycle.state),
+      );
     }
   };
 
