@@ -1,5 +1,3 @@
-import { MINUTE_MS } from '@stillwell/domain';
-
 import {
   buildReminderNotification,
   parseReminderNotification,
@@ -12,39 +10,17 @@ import {
   listTriggerNotifications,
 } from './notifications.js';
 import { getNotificationSettings } from './notificationSettings.js';
-
-// `at` includes the server's clock offset, which varies from sync to sync.
-const TIME_TOLERANCE_MS = MINUTE_MS;
-
-const isSameReminder = (first, second) =>
-  first.id === second.id && Math.abs(first.at - second.at) < TIME_TOLERANCE_MS;
-
-/**
- * Returns the latest reminder that is due but has not fired, provided that the
- * schedule has not moved. An inexact alarm can be an hour late, and a sync in
- * that hour would otherwise cancel it unseen.
- */
-const findOverdueReminder = async futureReminders => {
-  const scheduled = (await listTriggerNotifications())
-    .map(parseReminderNotification)
-    .sort((first, second) => first.at - second.at);
-  const isScheduleUnchanged = futureReminders.every(reminder =>
-    scheduled.some(other => isSameReminder(reminder, other)),
-  );
-  if (futureReminders.length === 0 || !isScheduleUnchanged) {
-    return undefined;
-  }
-  return scheduled.findLast(
-    ({ id, at }) =>
-      at < Date.now() + TIME_TOLERANCE_MS &&
-      !futureReminders.some(reminder => reminder.id === id),
-  );
-};
+import { findOverdueReminder } from './overdueReminder.js';
 
 /** Replaces all scheduled reminders. Calls must not overlap. */
 export const replaceReminders = async (reminders, labels) => {
-  const futureReminders = reminders.filter(({ at }) => at > Date.now());
-  const overdueReminder = await findOverdueReminder(futureReminders);
+  const now = Date.now();
+  const futureReminders = reminders.filter(({ at }) => at > now);
+  const overdueReminder = findOverdueReminder(
+    (await listTriggerNotifications()).map(parseReminderNotification),
+    futureReminders,
+    now,
+  );
   if (overdueReminder) {
     await displayNotification(
       buildReminderNotification(overdueReminder, labels),

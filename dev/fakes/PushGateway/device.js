@@ -1,6 +1,10 @@
-import { ERROR_NOTIFICATION_ID } from '../../../src/adapters/notificationContent.js';
+import { HOUR_MS } from '@stillwell/domain';
+
+import { findOverdueReminder } from '../../../src/adapters/overdueReminder.js';
 
 export const FAKE_DEVICE_TOKEN = 'preview-device';
+
+const MAX_INEXACT_ALARM_DELAY_MS = HOUR_MS;
 
 const STATUS_KEYS_BY_SETTING = {
   permission: 'isPermissionGranted',
@@ -24,6 +28,16 @@ export const createFakePushGateway = (
 
   const canDisplay = () =>
     getState().isPermissionGranted && getState().isChannelEnabled;
+
+  // Android's worst case. It defers a restricted app's alarms until it is opened.
+  const getAlarmDelayMs = () => {
+    const { isAppActive, isBackgroundAllowed, isExactAlarmAllowed } =
+      getState();
+    if (!isBackgroundAllowed && !isAppActive) {
+      return Infinity;
+    }
+    return isExactAlarmAllowed ? 0 : MAX_INEXACT_ALARM_DELAY_MS;
+  };
 
   const listDisplayedExcept = ids =>
     getState().displayedNotifications.filter(({ id }) => !ids.includes(id));
@@ -55,18 +69,21 @@ export const createFakePushGateway = (
     onReminder: handler => {
       reminderHandler = handler;
     },
-    scheduleReminders: async (reminders, notificationLabels) =>
-      setState({
-        notificationLabels,
-        scheduledReminders: reminders.filter(({ at }) => at > clock.now()),
-      }),
+    scheduleReminders: async (reminders, notificationLabels) => {
+      const now = clock.now();
+      const scheduledReminders = reminders.filter(({ at }) => at > now);
+      const overdueReminder = findOverdueReminder(
+        getState().scheduledReminders,
+        scheduledReminders,
+        now,
+      );
+      if (overdueReminder && getAlarmDelayMs() > 0) {
+        displayNotification(overdueReminder);
+      }
+      setState({ notificationLabels, scheduledReminders });
+    },
     showErrorNotification: async ({ title, body }) =>
-      displayNotification({
-        id: ERROR_NOTIFICATION_ID,
-        kind: null,
-        title,
-        body,
-      }),
+      displayNotification({ id: 'error', kind: null, title, body }),
     listDisplayedNotifications: async () =>
       getState().displayedNotifications.map(({ id, kind, title, body }) => ({
         id,
@@ -97,15 +114,20 @@ export const createFakePushGateway = (
     /** Displays the server's `pushes` and the scheduled reminders due by `now`. */
     deliverReminders: async (now, pushes) => {
       const { scheduledReminders, isAppActive } = getState();
+      const delayMs = getAlarmDelayMs();
+      const isDue = ({ at }) => at + delayMs <= now;
       const dueReminders = [
-        ...pushes,
-        ...scheduledReminders.filter(({ at }) => at <= now),
+        // Only Android delays alarms, and it receives no push.
+        ...(delayMs === 0 ? pushes : []),
+        ...scheduledReminders.filter(isDue),
       ];
       if (dueReminders.length === 0) {
         return;
       }
       setState({
-        scheduledReminders: scheduledReminders.filter(({ at }) => at > now),
+        scheduledReminders: scheduledReminders.filter(
+          reminder => !isDue(reminder),
+        ),
       });
       dueReminders.forEach(displayNotification);
       // iOS reports a delivery only to an app in the foreground.

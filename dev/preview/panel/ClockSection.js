@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
-import dayjs from 'dayjs';
+import { createFormatter } from '@stillwell/i18n';
 
 import { CommandButton, Section } from './controls.js';
 
@@ -10,7 +10,14 @@ const DURATIONS_MS = {
   '+24 hours': 24 * HOUR_MS,
 };
 
-const ClockSection = ({ adapters: { clock, widget }, state, sendCommand }) => {
+const ClockSection = ({
+  adapters: { clock, locale, widget },
+  state,
+  sendCommand,
+}) => {
+  const formatter = createFormatter({
+    getUtcOffsetMin: locale.getUtcOffsetMin,
+  });
   const advanceClock = durationMs =>
     sendCommand('/dev/advance-clock', { durationMs });
 
@@ -28,7 +35,7 @@ const ClockSection = ({ adapters: { clock, widget }, state, sendCommand }) => {
   };
   return (
     <Section title="Clock">
-      <p>{dayjs(clock.now()).format('ddd, MMM D, h:mm:ss A')}</p>
+      <p>{formatter.formatZonedTime(clock.now())}</p>
       {Object.entries(DURATIONS_MS).map(([label, durationMs]) => (
         <CommandButton
           key={label}
