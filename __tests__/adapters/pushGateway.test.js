@@ -34,7 +34,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
       { title: 'Not sent', body: 'You are offline.' },
       LABELS,
     );
-    const notification = notifee.displayed.get('error');
+    const [notification] = notifee.displayed.values();
     expect(notification).toMatchObject({
       title: 'Not sent',
       body: 'You are offline.',

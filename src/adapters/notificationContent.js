@@ -1,5 +1,6 @@
 export const CHANNEL_ID = 'reminders';
-export const ERROR_NOTIFICATION_ID = 'error';
+// A displayed notification outlasts an app update, and only its id replaces it.
+const ERROR_NOTIFICATION_ID = 'notice';
 
 // The server's APNs payload and the iOS widget's reminders use these category ids.
 export const ACTION_IDS_BY_CATEGORY = {
