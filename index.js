@@ -10,7 +10,6 @@ import {
 } from './src/adapters/backgroundFetch.js';
 import { registerSyncTask } from './src/adapters/backgroundSync.js';
 import { createAdapters } from './src/adapters/index.js';
-import App from './src/App.js';
 import { selectPendingOperations } from './src/application/store/selectors/operations.js';
 import { createAppStore } from './src/application/store/store.js';
 import { startApp } from './src/application/sync/lifecycle.js';
@@ -32,6 +31,8 @@ const Root = () => {
       adapters.logger.logError(error, 'scheduleBackgroundFetch'),
     );
   }, []);
+  // An import would evaluate every screen before a reminder action's request.
+  const App = require('./src/App.js').default;
   return <App store={store} adapters={adapters} />;
 };
 
