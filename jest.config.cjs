@@ -30,8 +30,7 @@ module.exports = {
       displayName: 'react-native',
       preset: '@react-native/jest-preset',
       testMatch: [
-        '<rootDir>/__tests__/*.test.js',
-        '<rootDir>/__tests__/{adapters,components,hooks,screens}/**/*.test.js',
+        '<rootDir>/__tests__/{adapters,components,hooks,index,screens}/**/*.test.js',
       ],
       modulePathIgnorePatterns: ['<rootDir>/.cache/'],
       transform: { '\\.mjs$': 'babel-jest' },

@@ -5,6 +5,11 @@ export const API_URL = 'https://api.stillwell.test';
 export const APNS_TOKEN = 'a1b2c3';
 export const NOTIFICATION_EVENT = 'app.notifee.notification-event';
 
+// Jest resolves the iOS file of every other module, whatever Platform.OS is.
+const ANDROID_MODULE_PATHS = [
+  'react-native/Libraries/Utilities/BackHandler',
+  '@react-native-picker/picker/dist/commonjs/PickerAndroid',
+];
 const EVENT_EMITTER = { addListener: () => {}, removeListeners: () => {} };
 const DEVICE_CONTACT = {
   recordID: '1',
@@ -28,6 +33,7 @@ const createStorageModule = () => {
 const createKeychainModule = () => {
   const items = new Map();
   return {
+    items,
     getGenericPasswordForOptions: jest.fn(
       async ({ service }) => items.get(service) ?? false,
     ),
@@ -59,6 +65,7 @@ const createNativeModules = platform => ({
     getAllWithoutPhotos: jest.fn().mockResolvedValue([DEVICE_CONTACT]),
     requestPermission: jest.fn().mockResolvedValue('authorized'),
   },
+  DeviceEventManager: { invokeDefaultBackPressHandler: jest.fn() },
   HeadlessJsTaskSupport: { notifyTaskFinished: jest.fn() },
   NotifeeApiModule: { ...EVENT_EMITTER, ...createNotifeeModule() },
   PermissionsAndroid: {
@@ -104,13 +111,17 @@ const createNativeModules = platform => ({
 /**
  * Starts a new module registry for `platform`, so the code under test must be
  * loaded afterwards. Pass an earlier result as `modules` to simulate a restart.
- * Only Platform.OS changes: Jest still resolves a library's .ios.js files.
  */
 export const installNativeModules = (
   platform,
   modules = createNativeModules(platform),
 ) => {
   jest.resetModules();
+  for (const path of ANDROID_MODULE_PATHS) {
+    jest.doMock(path, () =>
+      jest.requireActual(platform === 'android' ? `${path}.android.js` : path),
+    );
+  }
   const { NativeModules, Platform } = require('react-native');
   Platform.OS = platform;
   Object.assign(NativeModules, modules);

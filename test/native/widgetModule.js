@@ -1,11 +1,12 @@
 import { createDeviceState } from '../../dev/fakes/deviceState.js';
 import { createWidgetStore } from '../../dev/fakes/widget/store.js';
 
-/** Mocks the StillwellWidget module. Tests act as the widget through its `store`. */
+/** Mocks the StillwellWidget module. Tests act as the widget through `device` or `store`. */
 export const createWidgetModule = () => {
-  const device = createDeviceState();
+  const device = createDeviceState({ timeZone: 'UTC', locale: 'en-US' });
   const store = createWidgetStore(device, { now: () => Date.now() });
   return {
+    device,
     store,
     saveToken: async widgetToken => store.saveToken(widgetToken),
     hasToken: async () => store.readToken() !== null,

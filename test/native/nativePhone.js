@@ -1,0 +1,209 @@
+import { createFakeLocale } from '../../dev/fakes/locale.js';
+import { createFakeWidget } from '../../dev/fakes/widget/index.js';
+import { createApiClient } from '../../src/adapters/apiClient.js';
+import { createClock } from '../../src/adapters/clock.js';
+import { USER_PHONE } from '../support/testClient.js';
+import { installHermesIntl } from './hermesIntl.js';
+import {
+  API_URL,
+  emitNativeEvent,
+  installNativeModules,
+  pressNotificationAction,
+  runHeadlessTask,
+} from './nativeModules.js';
+import { createServerNetwork } from './serverNetwork.js';
+
+// Notifee's native code delays an event by this much before JavaScript gets it.
+const EVENT_DELAYS_MS = { android: 500, ios: 1000 };
+const RENDER_DURATION_MS = 100;
+// A shorter interval would count as a double tap.
+const PRESS_INTERVAL_MS = 1000;
+
+let testingLibrary;
+
+const killProcess = () => {
+  testingLibrary?.cleanup();
+  testingLibrary = undefined;
+  jest.clearAllTimers();
+};
+
+afterEach(killProcess);
+
+// Both jest.clearAllTimers and loading the testing library reset the fake clock.
+const preserveTime = callback => {
+  const now = Date.now();
+  callback();
+  jest.setSystemTime(now);
+};
+
+/** Evaluates index.js, and returns its `store` and its `Root` component. */
+const loadEntryPoint = () => {
+  const { AppRegistry } = require('react-native');
+  const storeModule = require('../../src/application/store/store.js');
+  const createAppStore = jest.spyOn(storeModule, 'createAppStore');
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../../index.js');
+  const [, getRoot] = registerComponent.mock.calls.find(
+    ([name]) => name === 'Stillwell',
+  );
+  return { store: createAppStore.mock.results[0].value, Root: getRoot() };
+};
+
+/** Copies the reminder changes of the stand-in widget, which mirrors the iOS one. */
+const forwardWidgetReminders = (device, { triggers, displayed }) =>
+  device.subscribe(({ scheduledReminders, displayedNotifications }) => {
+    if (displayedNotifications) {
+      displayed.clear();
+    }
+    if (scheduledReminders) {
+      triggers.clear();
+      // Notifee lists a request that it did not create with no notification.
+      scheduledReminders.forEach(({ id, at }) =>
+        triggers.set(id, { trigger: { timestamp: at } }),
+      );
+    }
+  });
+
+/** Runs index.js on mocked native modules, against the real `server`. */
+export const createNativePhone = (server, platform) => {
+  const modules = installNativeModules(platform);
+  const { triggers, displayed, fireTrigger } = modules.NotifeeApiModule;
+  const { device } = modules.StillwellWidget;
+  const network = createServerNetwork(server);
+  const widget = createFakeWidget(device, {
+    apiClient: createApiClient({ apiUrl: API_URL, fetch: network.fetch }),
+    clock: createClock(),
+    locale: createFakeLocale(device),
+  });
+  if (platform === 'ios') {
+    forwardWidgetReminders(device, modules.NotifeeApiModule);
+  }
+  let entryPoint;
+
+  const closeApp = () => preserveTime(killProcess);
+
+  const startProcess = appState => {
+    closeApp();
+    installNativeModules(platform, modules);
+    installHermesIntl();
+    require('react-native').AppState.currentState = appState;
+    network.requests = [];
+    global.fetch = network.fetch;
+    if (appState === 'active') {
+      preserveTime(() => {
+        require('react-native-gesture-handler/jestSetup');
+        testingLibrary = require('@testing-library/react-native/pure');
+      });
+    }
+    entryPoint = loadEntryPoint();
+  };
+
+  /** Runs `callback`, then waits for every request and render that follows. */
+  const runUntilIdle = callback => {
+    const runCallback = async () => {
+      await Promise.all([callback(), network.waitUntilIdle()]);
+      await network.waitUntilIdle();
+    };
+    return testingLibrary ? testingLibrary.act(runCallback) : runCallback();
+  };
+
+  const advanceTimers = durationMs =>
+    runUntilIdle(() => jest.advanceTimersByTimeAsync(durationMs));
+
+  const launchHeadlessTask = (name, data) => {
+    startProcess('background');
+    return runUntilIdle(() => runHeadlessTask(name, data));
+  };
+
+  const phone = {
+    modules,
+    network,
+    widget,
+    advanceTimers,
+    closeApp,
+    runUntilIdle,
+    runSyncWorker: () => launchHeadlessTask('StillwellSync'),
+    runBackgroundFetch: () =>
+      launchHeadlessTask('BackgroundFetch', { taskId: 'fetch' }),
+
+    /** Starts the app in the foreground, and returns the testing library's screen. */
+    openApp: async () => {
+      startProcess('active');
+      const { createElement } = require('react');
+      const screen = testingLibrary.render(createElement(entryPoint.Root));
+      await advanceTimers(0);
+      await advanceTimers(RENDER_DURATION_MS);
+      return screen;
+    },
+
+    pressButton: async label => {
+      const { fireEvent, screen } = testingLibrary;
+      await advanceTimers(PRESS_INTERVAL_MS);
+      await runUntilIdle(() =>
+        fireEvent.press(screen.getByText(label), { nativeEvent: {} }),
+      );
+    },
+
+    pressBackButton: () =>
+      runUntilIdle(() => emitNativeEvent('hardwareBackPress')),
+
+    /** Runs the command `name` of commands/`fileName` in a new process, then ends it. */
+    runCommand: async (fileName, name, ...args) => {
+      startProcess('background');
+      const commands = require(`../../src/application/commands/${fileName}`);
+      await advanceTimers(0);
+      await runUntilIdle(() =>
+        entryPoint.store.dispatch(commands[name](...args)),
+      );
+      closeApp();
+    },
+
+    signIn: async () => {
+      const code = await server.runCommand('requestCode');
+      await phone.runCommand('auth.js', 'signIn', USER_PHONE, code);
+    },
+
+    /** Starts the app by the "I'm OK" action of the displayed reminder `id`. */
+    pressCheckInAction: async id => {
+      closeApp();
+      jest.advanceTimersByTime(EVENT_DELAYS_MS[platform]);
+      startProcess('background');
+      pressNotificationAction(id, 'checkIn');
+      await advanceTimers(0);
+    },
+
+    pressWidgetButton: async () => {
+      closeApp();
+      await widget.pressCheckIn();
+      if (platform === 'android' && network.mode === 'online') {
+        await phone.runSyncWorker();
+      }
+    },
+
+    /** With the app closed, advances the clock, the scheduler and the reminders. */
+    advanceTime: async durationMs => {
+      closeApp();
+      jest.advanceTimersByTime(durationMs);
+      await server.runCommand('runScheduler');
+      Object.entries(phone.getReminderTimes())
+        .filter(([, at]) => at <= Date.now())
+        .forEach(([id]) => fireTrigger(id));
+    },
+
+    getReminderTimes: () =>
+      Object.fromEntries(
+        [...triggers].map(([id, { trigger }]) => [id, trigger.timestamp]),
+      ),
+    listDisplayedTitles: () =>
+      [...displayed.values()].map(({ title }) => title),
+  };
+  return phone;
+};
+
+/** Returns a phone of a user who has just checked in, with a 12-hour cycle and 1 hour of grace. */
+export const createMonitoredPhone = async (server, platform) => {
+  await server.runCommand('createMonitoredUser');
+  const phone = createNativePhone(server, platform);
+  await phone.signIn();
+  return phone;
+};
