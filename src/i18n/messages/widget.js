@@ -68,7 +68,8 @@ const MESSAGES = defineMessages({
   captionDue: {
     id: 'widget.captionDue',
     defaultMessage: 'We will text your contacts at {time}.',
-    description: 'Under a countdown, in two short lines. {time} is "5:00 PM".',
+    description:
+      'Under a countdown, in at most 55 characters. {time} is "5:00 PM".',
   },
   captionAlerted: {
     id: 'widget.captionAlerted',
