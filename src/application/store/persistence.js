@@ -7,7 +7,13 @@ import { updateRuntime } from './slices/runtime.js';
 import { parseDocument, serializeDocument } from './storedDocument.js';
 
 const STORAGE_KEY = 'state';
-const STORED_SLICE_NAMES = ['account', 'device', 'drafts', 'operations'];
+const STORED_SLICE_NAMES = [
+  'account',
+  'device',
+  'drafts',
+  'operations',
+  'prompts',
+];
 
 // The keychain still holds the sign-in token, so the next sync fetches the user.
 const RECOVERY_STATE = { account: { user: { id: null } } };

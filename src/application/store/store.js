@@ -9,6 +9,7 @@ import { accountSlice } from './slices/account.js';
 import { deviceSlice } from './slices/device.js';
 import { draftsSlice } from './slices/drafts.js';
 import { operationsSlice } from './slices/operations.js';
+import { promptsSlice } from './slices/prompts.js';
 import { restoreState } from './slices/restoreState.js';
 import { runtimeSlice } from './slices/runtime.js';
 import { toastSlice } from './slices/toast.js';
@@ -18,6 +19,7 @@ const reduceSlices = combineSlices(
   deviceSlice,
   draftsSlice,
   operationsSlice,
+  promptsSlice,
   queryApi,
   runtimeSlice,
   toastSlice,

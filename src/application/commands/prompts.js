@@ -1,0 +1,1 @@
+export { completeFirstStep, dismissPrompt } from '../store/slices/prompts.js';
