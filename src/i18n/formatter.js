@@ -8,7 +8,12 @@ import {
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 
-import { DEFAULT_LANGUAGE, LANGUAGES, resolveLanguage } from './languages.js';
+import {
+  DEFAULT_LANGUAGE,
+  getPrimarySubtag,
+  LANGUAGES,
+  resolveLanguage,
+} from './languages.js';
 
 dayjs.extend(utc);
 
@@ -62,7 +67,8 @@ export const createFormatter = ({
     LANGUAGES[language];
   const { formatMessage } = createIntl(
     {
-      locale: language,
+      // An exact match for the PluralRules polyfill, which otherwise needs Intl.Locale.
+      locale: getPrimarySubtag(language),
       defaultLocale: DEFAULT_LANGUAGE,
       messages: getCatalog(),
       onError,
@@ -96,12 +102,15 @@ export const createFormatter = ({
     /** "10:00 PM" for the `hour` 22. */
     formatHour: hour => formatWallTime(hour * HOUR_MS, timePattern),
     /** "9:05 PM", "9:05 PM tomorrow" or "9:05 PM on Sat, Jan 9" */
-    formatClockTime: (time, now) =>
-      formatMessage(MESSAGES.clockTime, {
-        relativeDay: getRelativeDay(time, now),
+    formatClockTime: (time, now) => {
+      const relativeDay = getRelativeDay(time, now);
+      return formatMessage(MESSAGES.clockTime, {
+        relativeDay,
         time: formatLocalTime(time, timePattern),
-        day: formatLocalTime(time, patterns.shortDay),
-      }),
+        day:
+          relativeDay === 'other' && formatLocalTime(time, patterns.shortDay),
+      });
+    },
     /** "Today", "Yesterday" or "Saturday, January 9" */
     formatDay: (time, now) =>
       formatMessage(MESSAGES.day, {

@@ -152,7 +152,7 @@ export const LANGUAGES = {
   },
 };
 
-const getPrimarySubtag = locale => locale.split(/[-_]/)[0].toLowerCase();
+export const getPrimarySubtag = locale => locale.split(/[-_]/)[0].toLowerCase();
 
 const LANGUAGES_BY_PRIMARY_SUBTAG = new Map(
   Object.keys(LANGUAGES).map(language => [
