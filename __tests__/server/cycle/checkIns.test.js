@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
-import { Connection } from 'mysql2';
 
+import { recordStatements } from '../../../test/support/recordStatements.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,
@@ -103,12 +103,12 @@ test('an ordinary check-in sends 6 statements', async () => {
     reminderSmsEnabled: true,
   });
   await server.advanceTime(MINUTE_MS);
-  const querySpy = jest.spyOn(Connection.prototype, 'query');
-  await client.checkIn({ id: 'operation-1', timezone: 'UTC', utcOffsetMin: 0 });
-  const verbs = querySpy.mock.results
-    .map(({ value }) => value.sql.split(' ')[0].toUpperCase())
-    // A new connection sets its session variables.
-    .filter(verb => verb !== 'SET');
+  const statements = await recordStatements(() =>
+    client.checkIn({ id: 'operation-1', timezone: 'UTC', utcOffsetMin: 0 }),
+  );
+  const verbs = statements.map(statement =>
+    statement.split(' ')[0].toUpperCase(),
+  );
   expect(verbs).toEqual([
     'SELECT',
     'START',

@@ -1,6 +1,7 @@
 import { connect } from 'node:net';
 
 import { SECOND_MS } from '@stillwell/domain';
+import { drizzle as drizzleProxy } from 'drizzle-orm/mysql-proxy';
 import { drizzle } from 'drizzle-orm/mysql2';
 import { createPool } from 'mysql2/promise';
 import pRetry from 'p-retry';
@@ -117,12 +118,35 @@ export const runTransaction = (db, callback) =>
     }
   }, TRANSACTION_RETRY_OPTIONS);
 
+// Drizzle's mysql2 driver prepares nothing on the database, and passes every
+// value through a typeCast function. Its proxy driver leaves both to the caller.
+const createProxyDatabase = (client, driverMethod) =>
+  drizzleProxy(
+    async (sql, values, resultType) => ({
+      rows:
+        resultType === 'all'
+          ? (await client[driverMethod]({ sql, rowsAsArray: true }, values))[0]
+          : await client[driverMethod](sql, values),
+    }),
+    DRIZZLE_OPTIONS,
+  );
+
+const createPreparer = driverMethod => buildQuery => {
+  const getPreparedQuery = memoizeByObject(db =>
+    buildQuery(createProxyDatabase(db.$client, driverMethod)).prepare(),
+  );
+  return (db, placeholderValues) =>
+    getPreparedQuery(db).execute(placeholderValues);
+};
+
 /**
  * Returns `(db, placeholderValues) => result` for a frequent query, whose SQL
  * `buildQuery(db)` then builds once per connection instead of once per call.
  */
-export const prepareQuery = buildQuery => {
-  const getPreparedQuery = memoizeByObject(db => buildQuery(db).prepare());
-  return (db, placeholderValues) =>
-    getPreparedQuery(db).execute(placeholderValues);
-};
+export const prepareQuery = createPreparer('query');
+
+/**
+ * Like prepareQuery, and the database too parses the SQL once per connection.
+ * No placeholder value may be an array or undefined.
+ */
+export const prepareStatement = createPreparer('execute');

@@ -14,7 +14,7 @@ import {
 } from '@stillwell/domain';
 import { eq, inArray, sql } from 'drizzle-orm';
 
-import { prepareQuery, runTransaction } from '../../db/client.js';
+import { prepareStatement, runTransaction } from '../../db/client.js';
 import {
   consents,
   cycles,
@@ -51,8 +51,8 @@ const selectAccounts = (db, condition) =>
 
 const selectAccount = db =>
   selectAccounts(db, eq(cycles.userId, sql.placeholder('userId')));
-const queryAccount = prepareQuery(selectAccount);
-const queryAccountForUpdate = prepareQuery(db =>
+const queryAccount = prepareStatement(selectAccount);
+const queryAccountForUpdate = prepareStatement(db =>
   selectAccount(db).for('update'),
 );
 
@@ -70,13 +70,13 @@ export const lockCycles = (tx, userIds) =>
     .for('update');
 
 const resolveAccount = ({ config }, row, { heartbeat, now }) => ({
+  now,
   ...row,
   cycle: enforceConsentVersion(
     reconcileCycle(row.cycle, heartbeat, now),
     row.consent,
     config.consentVersion,
   ),
-  now,
 });
 
 const requireAccountRow = ([row]) => {
@@ -156,10 +156,10 @@ export const saveCycle = async (tx, account, cycle) => {
 export const serializeAccountCycle = ({ cycle, settings, user, now }) => {
   const formatter = getUserFormatter(user);
   return {
-    ...serializeCycle(cycle, settings, now, formatter),
     reminderSmsAt: formatIsoTime(
       getReminderSmsTime(cycle, settings, formatter.getUtcOffsetMin),
     ),
+    ...serializeCycle(cycle, settings, now, formatter),
   };
 };
 

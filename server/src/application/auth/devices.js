@@ -5,7 +5,7 @@ import {
 } from '@stillwell/domain';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
-import { prepareQuery, runTransaction } from '../../db/client.js';
+import { prepareStatement, runTransaction } from '../../db/client.js';
 import { devices } from '../../db/schema.js';
 import { generateSecret, hashToken } from '../../lib/hashing.js';
 import { recordAccountUse } from '../account/retention.js';
@@ -13,7 +13,7 @@ import { recordAccountUse } from '../account/retention.js';
 const WIDGET_TOKEN_PREFIX = 'widget.';
 
 const prepareDeviceQuery = column =>
-  prepareQuery(db =>
+  prepareStatement(db =>
     db
       .select()
       .from(devices)

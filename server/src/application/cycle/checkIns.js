@@ -96,6 +96,6 @@ export const recordCheckIn = (context, userId, operation) =>
     }
     return processCheckIn(context, tx, account, operation);
   }).then(({ account, outcome }) => ({
-    ...serializeAccountCycle(account),
     outcome,
+    ...serializeAccountCycle(account),
   }));
