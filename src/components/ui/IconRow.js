@@ -5,7 +5,7 @@ import Icon from './Icon.js';
 
 const IconRow = ({ icon, color, children }) => (
   <View style={styles.row}>
-    <Icon name={icon} color={color} />
+    <Icon icon={icon} color={color} />
     <View style={styles.content}>{children}</View>
   </View>
 );

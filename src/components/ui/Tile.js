@@ -8,7 +8,7 @@ import Touchable from './Touchable.js';
 /** Navigation button with `icon`, `label` and an optional `detail`. */
 const Tile = ({ icon, label, detail, onPress, style }) => (
   <Touchable onPress={onPress} style={[styles.tile, style]}>
-    <Icon name={icon} color="link" />
+    <Icon icon={icon} color="link" />
     <View style={styles.text}>
       <AppText variant="label">{label}</AppText>
       {detail && <AppText color="secondaryText">{detail}</AppText>}
