@@ -25,7 +25,7 @@ test.each([
   expect(await loadAddressBook().requestPermission()).toBe(expected);
 });
 
-test('lists the contacts that have a number, sorted by the best available name', async () => {
+test('lists the contacts that have a number, under the best available name', async () => {
   const phoneNumbers = [{ label: 'mobile', number: '010-2345-6789' }];
   installNativeModules('ios').Contacts.getAllWithoutPhotos.mockResolvedValue([
     { recordID: '1', givenName: 'Mina', familyName: 'Park', phoneNumbers },
@@ -35,9 +35,9 @@ test('lists the contacts that have a number, sorted by the best available name',
     { recordID: '5', givenName: null, phoneNumbers },
   ]);
   expect(await loadAddressBook().listDeviceContacts()).toEqual([
-    { id: '5', name: '010-2345-6789', phoneNumbers },
-    { id: '4', name: 'Care Home', phoneNumbers },
-    { id: '2', name: 'Dr Lee', phoneNumbers },
     { id: '1', name: 'Mina Park', phoneNumbers },
+    { id: '2', name: 'Dr Lee', phoneNumbers },
+    { id: '4', name: 'Care Home', phoneNumbers },
+    { id: '5', name: '010-2345-6789', phoneNumbers },
   ]);
 });

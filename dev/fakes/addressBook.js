@@ -1,10 +1,10 @@
-// Numbers from the ranges that are reserved for fiction.
+// Numbers from the ranges that are reserved for fiction, unsorted as on a phone.
 const NUMBERS_BY_NAME = {
-  'Café downstairs': { work: '201-555-0144' },
   Daughter: { mobile: '(201) 555-0121', work: '(201) 555-0122' },
   'Friend in London': { home: '+44 20 7946 0123' },
   Neighbour: { mobile: '201.555.0131' },
   Son: { mobile: '+1 201 555 0151' },
+  'Café downstairs': { work: '201-555-0144' },
 };
 
 export const createFakeAddressBook = ({ getState }) => ({

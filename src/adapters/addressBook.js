@@ -34,8 +34,7 @@ const convertContact = contact => ({
 const listDeviceContacts = async () =>
   (await Contacts.getAllWithoutPhotos())
     .filter(({ phoneNumbers }) => phoneNumbers.length > 0)
-    .map(convertContact)
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .map(convertContact);
 
 export const createAddressBook = () => ({
   requestPermission,

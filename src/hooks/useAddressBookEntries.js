@@ -1,15 +1,17 @@
+import { canonicalizeCharacters } from '@stillwell/domain';
 import { useEffect, useState } from 'react';
 
+import { useFormatter } from './ui/useFormatter.js';
 import { useAdapters } from './useAdapters.js';
 
-// Ignores case, accents and the punctuation of phone numbers.
+// Ignores case, accents, the script of digits and the punctuation of phone numbers.
 const toSearchKey = text =>
-  text
+  canonicalizeCharacters(text)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f\s().'’-]/g, '')
     .toLowerCase();
 
-const listEntries = deviceContacts =>
+const listEntries = (deviceContacts, collator) =>
   deviceContacts
     .flatMap(({ id, name, phoneNumbers }) =>
       phoneNumbers.map((phoneNumber, index) => ({
@@ -19,22 +21,26 @@ const listEntries = deviceContacts =>
         searchKey: `${toSearchKey(name)} ${toSearchKey(phoneNumber.number)}`,
       })),
     )
-    .sort((first, second) => (first.searchKey < second.searchKey ? -1 : 1));
+    .sort((first, second) => collator.compare(first.name, second.name));
 
 /** Lists one entry per number that matches `searchText`; undefined while loading. */
 export const useAddressBookEntries = searchText => {
   const { addressBook, logger } = useAdapters();
+  const { language } = useFormatter();
   const [{ entries, hasFailed }, setResult] = useState({});
 
   useEffect(() => {
     addressBook.listDeviceContacts().then(
-      deviceContacts => setResult({ entries: listEntries(deviceContacts) }),
+      deviceContacts =>
+        setResult({
+          entries: listEntries(deviceContacts, new Intl.Collator(language)),
+        }),
       error => {
         logger.logError(error, 'listDeviceContacts');
         setResult({ hasFailed: true });
       },
     );
-  }, [addressBook, logger]);
+  }, [addressBook, language, logger]);
 
   const terms = searchText.split(/\s+/).map(toSearchKey);
   return {

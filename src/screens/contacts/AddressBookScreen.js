@@ -1,3 +1,5 @@
+import { defineMessages } from '@formatjs/intl';
+import User from 'lucide-react-native/icons/user';
 import { useForm, useWatch } from 'react-hook-form';
 
 import Warning from '../../components/feedback/Warning.js';
@@ -6,9 +8,31 @@ import ListScreen from '../../components/layout/ListScreen.js';
 import AppText from '../../components/ui/AppText.js';
 import Spinner from '../../components/ui/Spinner.js';
 import Tile from '../../components/ui/Tile.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useAddressBookEntries } from '../../hooks/useAddressBookEntries.js';
 
+const MESSAGES = defineMessages({
+  title: { id: 'addressBook.title', defaultMessage: 'Address book' },
+  search: { id: 'addressBook.search', defaultMessage: 'Search' },
+  unreadable: {
+    id: 'addressBook.unreadable',
+    defaultMessage:
+      'We could not read your address book. Go back and type the number.',
+  },
+  empty: {
+    id: 'addressBook.empty',
+    defaultMessage: 'Nobody found. You can go back and type the number.',
+  },
+  labelledNumber: {
+    id: 'addressBook.labelledNumber',
+    defaultMessage:
+      '{label, select, mobile {{number} (mobile)} home {{number} (home)} work {{number} (work)} other {{number}}}',
+    description: "A number in the phone's address book, with its kind.",
+  },
+});
+
 const AddressBookScreen = ({ navigation }) => {
+  const { formatMessage } = useFormatter();
   const { control } = useForm({ defaultValues: { searchText: '' } });
   const { entries, hasFailed } = useAddressBookEntries(
     useWatch({ control, name: 'searchText' }),
@@ -16,9 +40,9 @@ const AddressBookScreen = ({ navigation }) => {
 
   const renderEntry = ({ name, label, number }) => (
     <Tile
-      icon="person"
+      icon={User}
       label={name}
-      detail={label ? `${number} (${label})` : number}
+      detail={formatMessage(MESSAGES.labelledNumber, { label, number })}
       onPress={() =>
         navigation.popTo(
           'ContactForm',
@@ -29,22 +53,22 @@ const AddressBookScreen = ({ navigation }) => {
     />
   );
   return (
-    <ListScreen title="Address book" items={entries} renderItem={renderEntry}>
+    <ListScreen
+      title={formatMessage(MESSAGES.title)}
+      items={entries}
+      renderItem={renderEntry}
+    >
       <TextField
         control={control}
         name="searchText"
-        label="Search"
+        label={formatMessage(MESSAGES.search)}
         inputMode="search"
         autoCorrect={false}
       />
-      {hasFailed && (
-        <Warning text="We could not read your address book. Go back and type the number." />
-      )}
+      {hasFailed && <Warning text={formatMessage(MESSAGES.unreadable)} />}
       {!entries && !hasFailed && <Spinner />}
       {entries?.length === 0 && (
-        <AppText color="secondaryText">
-          Nobody found. You can go back and type the number.
-        </AppText>
+        <AppText color="secondaryText">{formatMessage(MESSAGES.empty)}</AppText>
       )}
     </ListScreen>
   );
