@@ -6,21 +6,15 @@ import {
   NEIGHBOUR_PHONE,
   test,
 } from './support/fixtures.js';
+import { readCode, requestCode, submitCode } from './support/signIn.js';
 
 const getHoursUntil = (isoTime, { serverTime }) =>
   (Date.parse(isoTime) - Date.parse(serverTime)) / HOUR_MS;
 
 const signInAndConsent = async (app, panel) => {
-  await app.getField('Your mobile number').fill('(201) 555-0177');
-  await app.pressButton('Text me a code');
-  const smsText = await panel
-    .getSms('+12015550177', 'sign-in code')
-    .locator('p')
-    .innerText();
-  await app
-    .getField('Code')
-    .fill(` ${smsText.slice(0, 3)} ${smsText.slice(3, 6)} `);
-  await app.pressButton('Sign in');
+  await requestCode(app);
+  const code = await readCode(panel);
+  await submitCode(app, ` ${code.slice(0, 3)} ${code.slice(3)} `);
   await app.giveConsent();
 };
 

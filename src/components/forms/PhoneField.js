@@ -1,77 +1,98 @@
+import { defineMessages } from '@formatjs/intl';
 import {
   CALLING_CODES_BY_COUNTRY,
   getPhoneNumberDetails,
   parsePhoneInput,
 } from '@stillwell/domain';
-import { countries } from 'countries-list';
-import { useController, useWatch } from 'react-hook-form';
+import { memo, useEffect, useMemo } from 'react';
+import { useController } from 'react-hook-form';
 
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { usePhoneInput } from '../../hooks/ui/usePhoneInput.js';
+import { FORM_MESSAGES } from '../../i18n/messages/forms.js';
+import {
+  formatCountryName,
+  formatPhoneNumber,
+  listCountries,
+} from '../../i18n/phoneNumbers.js';
 import SelectField from './SelectField.js';
 import TextField from './TextField.js';
 
-const getCountryName = country => countries[country]?.name ?? 'International';
+const MESSAGES = defineMessages({
+  country: { id: 'phoneField.country', defaultMessage: 'Country' },
+  abroad: {
+    id: 'phoneField.abroad',
+    defaultMessage: 'For a number abroad, choose its country or start with +.',
+  },
+  result: {
+    id: 'phoneField.result',
+    defaultMessage: 'We will text {phoneNumber} ({country}).',
+  },
+});
 
-const COUNTRY_OPTIONS = Object.keys(CALLING_CODES_BY_COUNTRY).sort(
-  (first, second) => (getCountryName(first) < getCountryName(second) ? -1 : 1),
-);
-
-const formatCountry = country =>
-  `${getCountryName(country)} (+${CALLING_CODES_BY_COUNTRY[country]})`;
-
-const formatPhoneHint = (input, defaultCountry) => {
-  try {
-    const { formattedNumber, country, mayNotReceiveTexts } =
-      getPhoneNumberDetails(parsePhoneInput(input, defaultCountry));
-    const caution = mayNotReceiveTexts
-      ? ' This number may not receive texts.'
-      : '';
-    return `We will text ${formattedNumber} (${getCountryName(country)}).${caution}`;
-  } catch {
-    return 'For a number abroad, choose its country or start with +.';
+const formatPhoneHint = (phoneE164, { formatMessage, language }) => {
+  if (!phoneE164) {
+    return formatMessage(MESSAGES.abroad);
   }
+  const { country, mayNotReceiveTexts } = getPhoneNumberDetails(phoneE164);
+  const resultText = formatMessage(MESSAGES.result, {
+    phoneNumber: formatPhoneNumber(phoneE164),
+    country: formatCountryName(country, language),
+  });
+  return mayNotReceiveTexts
+    ? `${resultText}\n${formatMessage(FORM_MESSAGES.mayNotReceiveTexts)}`
+    : resultText;
 };
 
-const CountryField = ({ control }) => {
-  const { field, formState } = useController({
-    control,
-    name: 'country',
-    rules: { deps: 'phoneE164' },
-  });
+// Memoized, so that a keystroke in the number does not render every option.
+const CountryField = memo(props => {
+  const { formatMessage, language } = useFormatter();
   return (
     <SelectField
-      label="Country"
-      options={COUNTRY_OPTIONS}
-      formatOption={formatCountry}
-      value={field.value}
-      onChange={field.onChange}
-      disabled={formState.isSubmitting}
+      label={formatMessage(MESSAGES.country)}
+      options={useMemo(() => listCountries(language), [language])}
+      formatOption={country =>
+        `${formatCountryName(country, language)} (+${CALLING_CODES_BY_COUNTRY[country]})`
+      }
+      {...props}
     />
   );
-};
-
-const NumberField = ({ control, ...inputProps }) => {
-  const [input, country] = useWatch({
-    control,
-    name: ['phoneE164', 'country'],
-  });
-  return (
-    <TextField
-      control={control}
-      name="phoneE164"
-      parse={(text, values) => parsePhoneInput(text, values.country)}
-      hint={formatPhoneHint(input, country)}
-      inputMode="tel"
-      {...inputProps}
-    />
-  );
-};
+});
 
 /** The form fields `country` and `phoneE164`, with the number that they make. */
-const PhoneField = props => (
-  <>
-    <CountryField control={props.control} />
-    <NumberField {...props} />
-  </>
-);
+const PhoneField = ({ control, ...inputProps }) => {
+  const formatter = useFormatter();
+  const {
+    field: { value: country, onChange: setCountry },
+    formState: { errors, isSubmitting },
+  } = useController({ control, name: 'country', rules: { deps: 'phoneE164' } });
+  const { phoneE164, internationalE164 } = usePhoneInput(control);
+
+  useEffect(() => {
+    const numberCountry =
+      internationalE164 && getPhoneNumberDetails(internationalE164).country;
+    if (numberCountry) {
+      setCountry(numberCountry);
+    }
+  }, [internationalE164, setCountry]);
+
+  return (
+    <>
+      <CountryField
+        value={country}
+        onChange={setCountry}
+        disabled={isSubmitting}
+      />
+      <TextField
+        control={control}
+        name="phoneE164"
+        parse={(text, values) => parsePhoneInput(text, values.country)}
+        hint={formatPhoneHint(errors.phoneE164 ? null : phoneE164, formatter)}
+        inputMode="tel"
+        {...inputProps}
+      />
+    </>
+  );
+};
 
 export default PhoneField;

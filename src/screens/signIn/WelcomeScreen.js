@@ -1,52 +1,71 @@
-import { parsePhoneInput } from '@stillwell/domain';
-import { useForm } from 'react-hook-form';
+import { defineMessages } from '@formatjs/intl';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import PhoneField from '../../components/forms/PhoneField.js';
-import SubmitButton from '../../components/forms/SubmitButton.js';
-import Screen from '../../components/layout/Screen.js';
+import PrivacyPolicyLink from '../../components/account/PrivacyPolicyLink.js';
+import NumberEntry from '../../components/forms/NumberEntry.js';
 import AppText from '../../components/ui/AppText.js';
-import Card from '../../components/ui/Card.js';
-import Logo from '../../components/ui/Logo.js';
-import { useCommands } from '../../hooks/useCommands.js';
-import { useFormSubmit } from '../../hooks/useFormSubmit.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useDeviceCountry } from '../../hooks/useLocale.js';
+import { useCodeRequest } from '../../hooks/useSignInCode.js';
+import { colors, spacing } from '../../theme.js';
+import WelcomeHeader from './WelcomeHeader.js';
+
+const MESSAGES = defineMessages({
+  purpose: {
+    id: 'welcome.purpose',
+    defaultMessage:
+      "For people who live alone. One tap says “I'm\u00a0OK”. If you miss a check-in, we text the people you choose.",
+  },
+  number: { id: 'welcome.number', defaultMessage: 'Your mobile number' },
+  disclaimer: {
+    id: 'welcome.disclaimer',
+    defaultMessage:
+      'Stillwell is not a medical device or a rescue service, and it does not track your location. In an emergency, call your local emergency number.',
+  },
+});
 
 const WelcomeScreen = ({ navigation }) => {
-  const { requestSignInCode } = useCommands();
-  const form = useForm({
-    defaultValues: { country: useDeviceCountry(), phoneE164: '' },
-  });
-  const submission = useFormSubmit(form, async values => {
-    const phoneE164 = parsePhoneInput(values.phoneE164, values.country);
-    await requestSignInCode(phoneE164);
-    navigation.navigate('Code', { phoneE164 });
-  });
+  const { formatMessage } = useFormatter();
+  const [restoredPhoneE164] = useState(useCodeRequest()?.phoneE164);
+
+  useEffect(() => {
+    if (restoredPhoneE164) {
+      navigation.navigate('Code', { phoneE164: restoredPhoneE164 });
+    }
+  }, [navigation, restoredPhoneE164]);
+
   return (
-    <Screen
-      footer={<SubmitButton label="Text me a code" submission={submission} />}
+    <NumberEntry
+      label={formatMessage(MESSAGES.number)}
+      defaultCountry={useDeviceCountry()}
+      openCodeEntry={phoneE164 => navigation.navigate('Code', { phoneE164 })}
+      header={
+        <>
+          <WelcomeHeader />
+          <AppText color="secondaryText">
+            {formatMessage(MESSAGES.purpose)}
+          </AppText>
+        </>
+      }
     >
-      <Logo />
-      <AppText variant="title" isCentered>
-        Stillwell
-      </AppText>
-      <AppText color="secondaryText" isCentered>
-        For people who live alone. One tap says “I'm&nbsp;OK”. If you miss a
-        check-in, we text the people you choose.
-      </AppText>
-      <Card>
-        <PhoneField
-          control={form.control}
-          label="Your mobile number"
-          autoComplete="tel"
-          onSubmitEditing={submission.run}
-        />
-      </Card>
-      <AppText variant="caption" color="secondaryText" isCentered>
-        Stillwell is not a medical device or a rescue service, and it does not
-        track your location. In an emergency, call your local emergency number.
-      </AppText>
-    </Screen>
+      <View style={styles.disclaimer}>
+        <AppText variant="caption" color="secondaryText">
+          {formatMessage(MESSAGES.disclaimer)}
+        </AppText>
+        <PrivacyPolicyLink />
+      </View>
+    </NumberEntry>
   );
 };
+
+const styles = StyleSheet.create({
+  disclaimer: {
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+    marginTop: 'auto',
+    paddingTop: spacing.medium,
+  },
+});
 
 export default WelcomeScreen;

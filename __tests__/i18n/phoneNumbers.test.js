@@ -1,0 +1,37 @@
+import { CALLING_CODES_BY_COUNTRY } from '@stillwell/domain';
+import { LANGUAGES } from '@stillwell/i18n';
+
+import {
+  formatCountryName,
+  listCountries,
+} from '../../src/i18n/phoneNumbers.js';
+
+const NAMES_OF_GERMANY = {
+  en: 'Germany',
+  ko: '독일',
+  ja: 'ドイツ',
+  'zh-Hans': '德国',
+  es: 'Alemania',
+  de: 'Deutschland',
+  fr: 'Allemagne',
+  it: 'Germania',
+  'pt-BR': 'Alemanha',
+};
+
+test.each(Object.keys(LANGUAGES))('%s names every country', language => {
+  const unnamedCountries = Object.keys(CALLING_CODES_BY_COUNTRY).filter(
+    country => !formatCountryName(country, language),
+  );
+  expect(unnamedCountries).toEqual([]);
+  expect(formatCountryName('DE', language)).toBe(NAMES_OF_GERMANY[language]);
+});
+
+test.each([
+  ['en', ['AT', 'EG', 'DE']],
+  ['de', ['EG', 'DE', 'AT']],
+  ['ko', ['DE', 'AT', 'EG']],
+])('listCountries(%s) has the order %j', (language, expectedOrder) => {
+  expect(
+    listCountries(language).filter(country => expectedOrder.includes(country)),
+  ).toEqual(expectedOrder);
+});

@@ -1,0 +1,85 @@
+import { defineMessages } from '@formatjs/intl';
+import { parsePhoneInput } from '@stillwell/domain';
+import { useForm } from 'react-hook-form';
+
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { usePhoneInput } from '../../hooks/ui/usePhoneInput.js';
+import { useCommands } from '../../hooks/useCommands.js';
+import { useFormSubmit } from '../../hooks/useFormSubmit.js';
+import { useCodeRequest } from '../../hooks/useSignInCode.js';
+import { formatPhoneNumber } from '../../i18n/phoneNumbers.js';
+import Screen from '../layout/Screen.js';
+import Button from '../ui/Button.js';
+import CodeCountdown from './CodeCountdown.js';
+import PhoneField from './PhoneField.js';
+import SubmitButton from './SubmitButton.js';
+
+const MESSAGES = defineMessages({
+  requestCode: { id: 'code.request', defaultMessage: 'Text me a code' },
+  enterCode: { id: 'code.enter', defaultMessage: 'I already have a code' },
+});
+
+/**
+ * The screen before CodeEntry, with `header` above its PhoneField and `children`
+ * below. `assertAllowed(phoneE164)` can throw to prevent the code request.
+ */
+const NumberEntry = ({
+  label,
+  defaultCountry,
+  assertAllowed,
+  openCodeEntry,
+  header,
+  children,
+  ...screenProps
+}) => {
+  const { formatMessage } = useFormatter();
+  const { requestSignInCode, trackCodeRateLimit } = useCommands();
+  const codeRequest = useCodeRequest();
+  const form = useForm({
+    defaultValues: {
+      country: defaultCountry,
+      phoneE164: codeRequest ? formatPhoneNumber(codeRequest.phoneE164) : '',
+    },
+  });
+  const input = usePhoneInput(form.control);
+  const submission = useFormSubmit(form, values => {
+    const phoneE164 = parsePhoneInput(values.phoneE164, values.country);
+    assertAllowed?.(phoneE164);
+    return trackCodeRateLimit(phoneE164, async () => {
+      await requestSignInCode(phoneE164);
+      openCodeEntry(phoneE164);
+    });
+  });
+  return (
+    <Screen
+      {...screenProps}
+      footer={
+        <>
+          <CodeCountdown phoneE164={input.phoneE164} />
+          <SubmitButton
+            label={formatMessage(MESSAGES.requestCode)}
+            submission={submission}
+          />
+        </>
+      }
+    >
+      {header}
+      <PhoneField
+        control={form.control}
+        label={label}
+        autoComplete="tel"
+        onSubmitEditing={submission.run}
+      />
+      {codeRequest?.phoneE164 === input.phoneE164 && !submission.isRunning && (
+        <Button
+          variant="outline"
+          label={formatMessage(MESSAGES.enterCode)}
+          onPress={() => openCodeEntry(input.phoneE164)}
+        />
+      )}
+      {children}
+    </Screen>
+  );
+};
+
+export default NumberEntry;

@@ -1,0 +1,9 @@
+import { defineMessages } from '@formatjs/intl';
+
+export const FORM_MESSAGES = defineMessages({
+  mayNotReceiveTexts: {
+    id: 'form.mayNotReceiveTexts',
+    defaultMessage: 'This number may not receive texts.',
+  },
+  save: { id: 'form.save', defaultMessage: 'Save' },
+});
