@@ -40,7 +40,7 @@ beforeEach(async () => {
   phone = await createSignedInPhone(server);
 });
 
-const NEW_CONTACT = { name: ' Son ', phoneE164: '201 555 0151', country: 'US' };
+const NEW_CONTACT = { name: ' Son ', phoneE164: '+12015550151' };
 
 const MUTATIONS = [
   ['POST /pause', () => pauseMonitoring(2)],

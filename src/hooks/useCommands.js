@@ -10,6 +10,7 @@ import * as notificationSettings from '../application/commands/notificationSetti
 import * as operations from '../application/commands/operations.js';
 import * as pause from '../application/commands/pause.js';
 import * as preferences from '../application/commands/preferences.js';
+import * as prompts from '../application/commands/prompts.js';
 import * as settings from '../application/commands/settings.js';
 import * as toasts from '../application/commands/toasts.js';
 import { logError } from '../application/store/errors.js';
@@ -27,6 +28,7 @@ const COMMANDS = {
   ...operations,
   ...pause,
   ...preferences,
+  ...prompts,
   ...settings,
   ...toasts,
   logError,

@@ -1,8 +1,15 @@
+import { isNoticeDelayed } from '@stillwell/domain';
+
+import { useNow } from './useNow.js';
 import { useResource } from './useResource.js';
 
 // A delayed notice can wait for a day.
-const isSmsInProgress = ({ lastSmsStatus, noticeDelayedUntil }) =>
-  lastSmsStatus === 'queued' && !noticeDelayedUntil;
+const isSmsInProgress = (contact, now) =>
+  contact.lastSmsStatus === 'queued' && !isNoticeDelayed(contact, now);
 
-export const useContactsQuery = () =>
-  useResource('/contacts', contacts => contacts.some(isSmsInProgress));
+export const useContactsQuery = () => {
+  const now = useNow();
+  return useResource('/contacts', contacts =>
+    contacts.some(contact => isSmsInProgress(contact, now)),
+  );
+};

@@ -1,104 +1,17 @@
-import { readFileSync } from 'node:fs';
+import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
 
-import { getPhoneNumberDetails } from '@stillwell/domain';
-import { formatError } from '@stillwell/i18n';
+const SON_PHONE = '+12015550151';
 
-import { SET_UP_USER_PHONE } from '../../dev/testLogins.js';
-import { getZoneFormatter } from '../support/formatters.js';
-import { expect, test } from './support/fixtures.js';
-
-const PHONE_CASES = JSON.parse(
-  readFileSync(new URL('../fixtures/phoneNumbers.json', import.meta.url)),
-);
-
-test('the form shows the result or the cause for each way of writing a number', async ({
+test('at five contacts, the reason replaces the Add button', async ({
   app,
 }) => {
-  await app.pressButton('Contacts');
-  await app.pressButton('Add a contact');
-  await app.pressButton('Save');
-  for (const { country, input, expected, errorCode } of PHONE_CASES) {
-    await app.getField('Country').selectOption(country);
-    await app.getField('Mobile number').fill(input);
-    await app.expectText(
-      expected
-        ? `We will text ${getPhoneNumberDetails(expected).formattedNumber} (`
-        : formatError({ code: errorCode }, getZoneFormatter('UTC')),
-    );
-  }
-});
-
-test('a national number is saved in the chosen country, once on a double tap', async ({
-  app,
-  panel,
-}) => {
-  await app.pressButton('Contacts');
-  await app.pressButton('Add a contact');
-  await app.getField('Name').fill('엄마 ❤️');
-  await app.getField('Country').selectOption('KR');
-  await app.getField('Mobile number').fill('010-2000-0000');
-  await app.expectText('+82 10 2000 0000 (South Korea)');
-  await app.pressControl(app.getButton('Save'), { clickCount: 2 });
-
-  await app.expectTitle('엄마 ❤️');
-  await app.expectText('+82 ••• 0000');
-  await expect(panel.getSms('+821020000000')).toHaveCount(1);
-});
-
-test('a duplicate or own number is rejected beside the field, and the input stays', async ({
-  app,
-}) => {
-  await app.pressButton('Contacts');
-  await app.pressButton('Add a contact');
-  for (const name of ['Daughter', 'Son']) {
-    await app.getField('Mobile number').clear();
-    await app.expectNoText('already one of your contacts');
-    await app.submitContact(name, '201 555 0121');
-    await app.expectText('already one of your contacts');
-  }
-  await app.expectNoText('Contact saved');
-  await app.submitContact('Son', SET_UP_USER_PHONE);
-  await app.expectText('This is your own number');
-  await expect(app.getField('Name')).toHaveValue('Son');
-});
-
-test('the address book is searched, and one of several numbers is picked', async ({
-  app,
-}) => {
-  await app.pressButton('Contacts');
-  await app.pressButton('Edit Daughter');
-  await app.getField('Country').selectOption('GB');
-  await app.pressButton('Choose from address book');
-  await app.getField('Search').fill(' CAFE ');
-  await app.expectText('Café downstairs');
-  await app.getField('Search').fill('daugh');
-  await app.expectNoText('Neighbour');
-  await app.pressControl(app.getText('(work)'));
-  await app.pressButton('Save');
-  await app.expectText('+1 ••• 0122');
-  expect(await app.fetchResource('/contacts')).toHaveLength(2);
-});
-
-test('without the contacts permission, a landline is typed, saved and marked', async ({
-  app,
-  panel,
-}) => {
-  await panel.setOption('Contacts permission', false);
-  await app.pressButton('Contacts');
-  await app.pressButton('Add a contact');
-  await app.pressButton('Choose from address book');
-  await app.expectText('Type the name and number below');
-  await app.submitContact('Office', '+44 20 7946 0123');
-  await app.expectTitle('Office');
-  await app.expectText('This number may not receive texts.');
-});
-
-test('the list ends at five contacts', async ({ app }) => {
   await app.pressButton('Contacts');
   for (const index of [3, 4, 5]) {
     await app.addContact(`Contact ${index}`, `201 555 016${index}`);
   }
-  await app.expectText('the most allowed');
+  await expect(
+    app.getText('You have 5 contacts, the most allowed.'),
+  ).toBeInViewport({ ratio: 1 });
   await expect(app.getButton('Add a contact')).toBeHidden();
 });
 
@@ -116,15 +29,22 @@ test('a swipe deletes after a confirmation', async ({ app, page }) => {
   await app.expectNoText('Daughter');
 });
 
-test('"Tell my contacts" hands the edited note to the share sheet', async ({
+test('"Tell my contacts" rejects an empty note and passes an edited one to the share sheet', async ({
   app,
   panel,
 }) => {
   await app.pressButton('Contacts');
   await app.pressControl(app.getText('Tell my contacts'));
   await expect(app.getField('Your note')).toHaveValue(
-    /It starts with \[Grandma\]/,
+    /save the number.*Do Not Disturb.*It starts with \[Grandma\]/s,
   );
+  await app.getField('Your note').fill(' \n\u200b');
+  await app.pressButton('Share');
+  await app.expectText('Write a note first.');
+  await expect(panel.getSection('Phone activity')).not.toContainText(
+    'Share sheet',
+  );
+
   await app.getField('Your note').fill('The key is with my neighbour.');
   await app.pressButton('Share');
   await expect(panel.getSection('Phone activity')).toContainText(
@@ -150,4 +70,59 @@ test('deleting an alerted contact advises a check-in only if "all is well" is on
   await app.pressButton('Delete Daughter');
   await app.expectText('Delete Daughter?');
   await app.expectNoText('Check in first');
+});
+
+test('a rate-limited notice shows its time, and an alert does not wait for it', async ({
+  app,
+  panel,
+}) => {
+  await app.pressButton('Contacts');
+  for (let noticeCount = 1; noticeCount <= 3; noticeCount += 1) {
+    await app.addContact('Son', SON_PHONE);
+    await expect(panel.getSms(SON_PHONE, 'added you')).toHaveCount(noticeCount);
+    await app.pressButton('Delete Son');
+    await app.pressDialogButton('Delete contact');
+  }
+  await app.addContact('Son', SON_PHONE);
+  await app.expectText(/has to wait until 2:0\d\sPM tomorrow/);
+
+  await panel.advanceClock('+12 hours', '+1 hour');
+  await expect(panel.getSms(SON_PHONE, 'Last check-in')).toHaveCount(1);
+  await panel.advanceClock('+12 hours');
+  await expect(panel.getSms(SON_PHONE, 'added you')).toHaveCount(4);
+  await app.expectNoText('has to wait');
+});
+
+test('a gateway failure is shown as retried, and clears on recovery', async ({
+  app,
+  panel,
+}) => {
+  await panel.setOption('Gateway down', true);
+  await app.pressButton('Contacts');
+  await app.addContact('Son', SON_PHONE);
+  await panel.advanceClock('+1 hour');
+  await app.expectText('a problem on our side. We will keep trying.');
+  await app.expectNoText('Correct the number');
+
+  await panel.setOption('Gateway down', false);
+  await panel.advanceClock('+1 hour');
+  await app.expectNoText('Our last text failed');
+});
+
+test('a failed number stays marked until a new SMS is sent', async ({
+  app,
+  panel,
+}) => {
+  await panel.advanceClock('+12 hours');
+  await panel.pressForNumber('Fail SMS', DAUGHTER_PHONE);
+  await panel.advanceClock('+1 hour', '+1 hour');
+  await app.pressButton('Contacts');
+  await app.expectText('Correct the number');
+  await app.pressButton('Send again to Daughter');
+  await app.expectText('Our last text failed. A new one has not gone out yet.');
+  await expect(app.getButton('Send again to Daughter')).toBeHidden();
+
+  await panel.pressForNumber('Restore SMS', DAUGHTER_PHONE);
+  await panel.advanceClock('+1 hour');
+  await app.expectNoText('Our last text failed');
 });

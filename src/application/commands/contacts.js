@@ -1,16 +1,21 @@
-import { normalizeText, parsePhoneInput } from '@stillwell/domain';
+import { normalizeText } from '@stillwell/domain';
 
 import { selectStoredList } from '../store/queryApi.js';
 import { sendRequest } from '../store/requests.js';
 import { selectContacts } from '../store/selectors/account.js';
 import { runMutation } from '../sync/runMutation.js';
 
-const isContactSaved = (state, id, { name, phoneE164, country }) =>
+const isContactSaved = (
+  state,
+  id,
+  { name, phoneE164, numberConfirmed = false },
+) =>
   selectContacts(state).some(
     contact =>
       contact.id === id &&
       contact.name === normalizeText(name) &&
-      contact.phoneE164 === parsePhoneInput(phoneE164, country),
+      contact.phoneE164 === phoneE164 &&
+      contact.numberConfirmed === numberConfirmed,
   );
 
 /** A retry must repeat `id`, by which the server tells it from a duplicate. */

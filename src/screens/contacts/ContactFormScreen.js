@@ -1,6 +1,10 @@
 import { defineMessages } from '@formatjs/intl';
 import { nanoid } from '@reduxjs/toolkit';
-import { getPhoneNumberDetails, parseTextField } from '@stillwell/domain';
+import {
+  getPhoneNumberDetails,
+  parsePhoneInput,
+  parseTextField,
+} from '@stillwell/domain';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -12,14 +16,43 @@ import TextField from '../../components/forms/TextField.js';
 import UnsavedChangesGuard from '../../components/forms/UnsavedChangesGuard.js';
 import Screen from '../../components/layout/Screen.js';
 import AppText from '../../components/ui/AppText.js';
+import Card from '../../components/ui/Card.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useDeviceCountry } from '../../hooks/useLocale.js';
 import { useUser } from '../../hooks/useStoreState.js';
+import { FORM_MESSAGES } from '../../i18n/messages/forms.js';
+import { formatPhoneNumber } from '../../i18n/phoneNumbers.js';
+import DoubtfulNumberDialog from './DoubtfulNumberDialog.js';
+import { useNumberConfirmation } from './useNumberConfirmation.js';
 
 const MESSAGES = defineMessages({
+  newTitle: { id: 'contactForm.newTitle', defaultMessage: 'New contact' },
+  editTitle: { id: 'contactForm.editTitle', defaultMessage: 'Edit contact' },
+  addressBook: {
+    id: 'contactForm.addressBook',
+    defaultMessage: 'Choose from address book',
+  },
+  addressBookDenied: {
+    id: 'contactForm.addressBookDenied',
+    defaultMessage:
+      'Stillwell is not allowed to open your address book. Type the name and number below.',
+  },
+  name: { id: 'contactForm.name', defaultMessage: 'Name' },
+  number: { id: 'contactForm.number', defaultMessage: 'Mobile number' },
+  notice: {
+    id: 'contactForm.notice',
+    defaultMessage:
+      'A new number gets one text to say that you added it. That text includes your name and your number, {phoneNumber}.',
+  },
+  restartsMonitoring: {
+    id: 'contactForm.restartsMonitoring',
+    defaultMessage:
+      'Saving also checks you in and starts monitoring again, even if it was paused.',
+  },
   saved: {
     id: 'contactForm.saved',
     defaultMessage: 'Contact saved.',
@@ -43,11 +76,14 @@ const getDefaultValues = (contact, userCountry) => ({
 
 const ContactFormScreen = ({ navigation, route }) => {
   const { contact, addressBookEntry } = route.params ?? {};
+  const { formatMessage } = useFormatter();
   const { addressBook } = useAdapters();
   const { addContact, showToast, updateContact } = useCommands();
   const [isAddressBookDenied, setIsAddressBookDenied] = useState(false);
   const [newContactId] = useState(nanoid);
-  const userCountry = getCountry(useUser(), useDeviceCountry());
+  const { confirmNumber, dialogProps } = useNumberConfirmation(contact);
+  const user = useUser();
+  const userCountry = getCountry(user, useDeviceCountry());
   const form = useForm({
     defaultValues: getDefaultValues(contact, userCountry),
   });
@@ -65,9 +101,12 @@ const ContactFormScreen = ({ navigation, route }) => {
   }, [addressBookEntry, setValue, userCountry]);
 
   const submission = useFormSubmit(form, async values => {
+    const phoneE164 = parsePhoneInput(values.phoneE164, values.country);
+    const numberConfirmed = await confirmNumber(phoneE164);
+    const fields = { name: values.name, phoneE164, numberConfirmed };
     await (contact
-      ? updateContact(contact.id, values)
-      : addContact(newContactId, values));
+      ? updateContact(contact.id, fields)
+      : addContact(newContactId, fields));
     showToast(restartsMonitoring ? MESSAGES.savedAndRestarted : MESSAGES.saved);
   });
   const openAddressBook = async () => {
@@ -79,34 +118,47 @@ const ContactFormScreen = ({ navigation, route }) => {
   };
   return (
     <Screen
-      title={contact ? 'Edit contact' : 'New contact'}
-      footer={<SubmitButton label="Save" submission={submission} />}
+      title={formatMessage(contact ? MESSAGES.editTitle : MESSAGES.newTitle)}
+      footer={
+        <SubmitButton
+          label={formatMessage(FORM_MESSAGES.save)}
+          submission={submission}
+        />
+      }
     >
       <ActionButton
         variant="outline"
-        label="Choose from address book"
+        label={formatMessage(MESSAGES.addressBook)}
         action={openAddressBook}
       />
       {isAddressBookDenied && (
-        <Warning text="Stillwell is not allowed to open your address book. Type the name and number below." />
+        <Warning text={formatMessage(MESSAGES.addressBookDenied)} />
       )}
       <TextField
         control={control}
         name="name"
         parse={text => parseTextField('name', text)}
-        label="Name"
+        label={formatMessage(MESSAGES.name)}
         autoCapitalize="words"
       />
       <PhoneField
         control={control}
-        label="Mobile number"
+        label={formatMessage(MESSAGES.number)}
         onSubmitEditing={submission.run}
       />
-      <AppText variant="caption" color="secondaryText">
-        A new number gets one text to say that you added it.
-        {restartsMonitoring &&
-          ' Saving also checks you in and starts monitoring again, even if it was paused.'}
-      </AppText>
+      <Card>
+        <AppText variant="caption">
+          {formatMessage(MESSAGES.notice, {
+            phoneNumber: formatPhoneNumber(user.phoneE164),
+          })}
+        </AppText>
+        {restartsMonitoring && (
+          <AppText variant="caption">
+            {formatMessage(MESSAGES.restartsMonitoring)}
+          </AppText>
+        )}
+      </Card>
+      {dialogProps && <DoubtfulNumberDialog {...dialogProps} />}
       <UnsavedChangesGuard control={control} closesOnSave />
     </Screen>
   );

@@ -1,34 +1,50 @@
-import { MAX_CONTACT_COUNT } from '@stillwell/domain';
+import { defineMessages } from '@formatjs/intl';
+import Send from 'lucide-react-native/icons/send';
 
 import QueryStatus from '../../components/feedback/QueryStatus.js';
 import Warning from '../../components/feedback/Warning.js';
 import Screen from '../../components/layout/Screen.js';
-import AppText from '../../components/ui/AppText.js';
-import Button from '../../components/ui/Button.js';
 import Tile from '../../components/ui/Tile.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useContactsQuery } from '../../hooks/useContacts.js';
+import { TITLE_MESSAGES } from '../../i18n/messages/titles.js';
+import AddContactButton from './AddContactButton.js';
 import ContactCard from './ContactCard.js';
 
+const MESSAGES = defineMessages({
+  introduction: {
+    id: 'contacts.introduction',
+    defaultMessage: 'We will text these people if you miss a check-in.',
+  },
+  empty: {
+    id: 'contacts.empty',
+    defaultMessage: 'Add at least one contact to stay protected',
+  },
+  tellDetail: {
+    id: 'contacts.tellDetail',
+    defaultMessage: 'So they know an alert is not spam.',
+  },
+});
+
 const ContactsScreen = ({ navigation }) => {
+  const { formatMessage } = useFormatter();
   const query = useContactsQuery();
   const contacts = query.data ?? [];
-  const isFull = contacts.length >= MAX_CONTACT_COUNT;
+  const hasContacts = contacts.length > 0;
   return (
     <Screen
-      title="Contacts"
-      introduction="We text these people if you miss a check-in."
+      title={formatMessage(TITLE_MESSAGES.contacts)}
+      introduction={hasContacts && formatMessage(MESSAGES.introduction)}
       footer={
-        !isFull && (
-          <Button
-            label="Add a contact"
-            onPress={() => navigation.navigate('ContactForm')}
-          />
-        )
+        <AddContactButton
+          contactCount={contacts.length}
+          onPress={() => navigation.navigate('ContactForm')}
+        />
       }
     >
       <QueryStatus query={query} />
       {query.data?.length === 0 && (
-        <Warning text="Add at least one contact to stay protected" />
+        <Warning text={formatMessage(MESSAGES.empty)} />
       )}
       {contacts.map(contact => (
         <ContactCard
@@ -37,16 +53,11 @@ const ContactsScreen = ({ navigation }) => {
           isLastContact={contacts.length === 1}
         />
       ))}
-      {isFull && (
-        <AppText color="secondaryText">
-          You have {MAX_CONTACT_COUNT} contacts, which is the most allowed.
-        </AppText>
-      )}
-      {contacts.length > 0 && (
+      {hasContacts && (
         <Tile
-          icon="message"
-          label="Tell my contacts"
-          detail="So they know an alert is not spam."
+          icon={Send}
+          label={formatMessage(TITLE_MESSAGES.tellContacts)}
+          detail={formatMessage(MESSAGES.tellDetail)}
           onPress={() => navigation.navigate('TellContacts')}
         />
       )}

@@ -19,6 +19,14 @@ export const CONTACT_ERROR_MESSAGES = defineMessages({
     defaultMessage:
       '{maxContactCount, plural, one {You can have up to # contact.} other {You can have up to # contacts.}}',
   },
+  noteEmpty: {
+    id: 'error.noteEmpty',
+    defaultMessage: 'Write a note first.',
+  },
+  numberUnconfirmed: {
+    id: 'error.numberUnconfirmed',
+    defaultMessage: 'Check this number and its country.',
+  },
   senderNameRequired: {
     id: 'error.senderNameRequired',
     defaultMessage: 'Save your sender name first.',
