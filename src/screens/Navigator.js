@@ -26,25 +26,26 @@ const THEME = {
 };
 
 const CONTACT_FORM_SCREENS = {
-  ContactForm: ContactFormScreen,
-  AddressBook: AddressBookScreen,
+  ContactForm: () => ContactFormScreen,
+  AddressBook: () => AddressBookScreen,
 };
 
-// Each phase opens on its first screen.
+// Each phase opens on its first screen. The getters defer a screen's module
+// until it is opened.
 const SCREENS_BY_PHASE = {
-  signIn: { Welcome: WelcomeScreen, Code: CodeScreen },
-  consent: { Consent: ConsentScreen },
-  setup: { Setup: SetupScreen, ...CONTACT_FORM_SCREENS },
+  signIn: { Welcome: () => WelcomeScreen, Code: () => CodeScreen },
+  consent: { Consent: () => ConsentScreen },
+  setup: { Setup: () => SetupScreen, ...CONTACT_FORM_SCREENS },
   main: {
-    Home: HomeScreen,
-    Contacts: ContactsScreen,
+    Home: () => HomeScreen,
+    Contacts: () => ContactsScreen,
     ...CONTACT_FORM_SCREENS,
-    TellContacts: TellContactsScreen,
-    Message: MessageScreen,
-    Settings: SettingsScreen,
-    History: HistoryScreen,
-    Protection: ProtectionScreen,
-    ConsentRenewal: ConsentScreen,
+    TellContacts: () => TellContactsScreen,
+    Message: () => MessageScreen,
+    Settings: () => SettingsScreen,
+    History: () => HistoryScreen,
+    Protection: () => ProtectionScreen,
+    ConsentRenewal: () => ConsentScreen,
   },
 };
 
@@ -60,8 +61,8 @@ const Navigator = () => {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {Object.entries(SCREENS_BY_PHASE[phase]).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(SCREENS_BY_PHASE[phase]).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,43 +1,89 @@
+import { defineMessages } from '@formatjs/intl';
 import { useNavigation } from '@react-navigation/native';
-import { MAX_CONTACT_COUNT } from '@stillwell/domain';
+import { StyleSheet, View } from 'react-native';
 
 import QueryStatus from '../../components/feedback/QueryStatus.js';
-import Field from '../../components/forms/Field.js';
-import MessageFields from '../../components/forms/MessageFields.js';
-import SubmitButton from '../../components/forms/SubmitButton.js';
-import Page from '../../components/ui/Page.js';
+import {
+  AlertPreview,
+  MessageBodyField,
+  SenderNameField,
+} from '../../components/forms/MessageFields.js';
+import AppText from '../../components/ui/AppText.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
+import { colors, spacing } from '../../theme.js';
+import AddContactButton from '../contacts/AddContactButton.js';
 import ContactCard from '../contacts/ContactCard.js';
+import SetupStep from './SetupStep.js';
+
+const MESSAGES = defineMessages({
+  title: { id: 'setup.contactsTitle', defaultMessage: 'You and your contacts' },
+  introduction: {
+    id: 'setup.contactsIntroduction',
+    defaultMessage: 'When you are done, tap Start to begin monitoring.',
+  },
+  contacts: {
+    id: 'setup.contactsHeading',
+    defaultMessage: 'Who should we text?',
+  },
+  message: {
+    id: 'setup.messageHeading',
+    defaultMessage: 'What should we tell them?',
+  },
+});
+
+const Section = ({ title, children }) => (
+  <View style={styles.section}>
+    <AppText variant="heading">{title}</AppText>
+    {children}
+  </View>
+);
 
 const ContactsStep = ({ form, contactsQuery }) => {
+  const { formatMessage } = useFormatter();
   const navigation = useNavigation();
   const { saveSettings } = useCommands();
   const contacts = contactsQuery.data ?? [];
-  // The text that a new contact gets names the sender, so the name is saved first.
+  // The notice names the sender, so senderName is saved before the contact.
   const addContactSubmission = useFormSubmit(form, async values => {
     await saveSettings(values);
     navigation.navigate('ContactForm');
   });
   return (
-    <Page title="Who should we text?">
-      <MessageFields control={form.control}>
-        <Field label="Your contacts">
-          <QueryStatus query={contactsQuery} />
-          {contacts.map(contact => (
-            <ContactCard key={contact.id} contact={contact} />
-          ))}
-          {contacts.length < MAX_CONTACT_COUNT && (
-            <SubmitButton
-              variant="outline"
-              label="Add a contact"
-              submission={addContactSubmission}
-            />
-          )}
-        </Field>
-      </MessageFields>
-    </Page>
+    <SetupStep
+      title={formatMessage(MESSAGES.title)}
+      introduction={formatMessage(MESSAGES.introduction)}
+    >
+      <SenderNameField control={form.control} />
+      <Section title={formatMessage(MESSAGES.contacts)}>
+        <QueryStatus query={contactsQuery} />
+        {contacts.map(contact => (
+          <ContactCard key={contact.id} contact={contact} />
+        ))}
+        <AddContactButton
+          contactCount={contacts.length}
+          variant="outline"
+          onPress={addContactSubmission.run}
+          isBusy={addContactSubmission.isRunning}
+        />
+      </Section>
+      <Section title={formatMessage(MESSAGES.message)}>
+        <MessageBodyField control={form.control} />
+        <AlertPreview control={form.control} />
+      </Section>
+    </SetupStep>
   );
 };
+
+const styles = StyleSheet.create({
+  section: {
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+    gap: spacing.large,
+    marginTop: spacing.small,
+    paddingTop: spacing.huge,
+  },
+});
 
 export default ContactsStep;

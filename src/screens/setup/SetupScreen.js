@@ -1,33 +1,42 @@
+import { defineMessages } from '@formatjs/intl';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 
 import FieldError from '../../components/forms/FieldError.js';
 import ScreenFrame from '../../components/layout/ScreenFrame.js';
 import Button from '../../components/ui/Button.js';
 import { useAndroidBackButton } from '../../hooks/ui/useAndroidBackButton.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useContactsQuery } from '../../hooks/useContacts.js';
+import { useDraft } from '../../hooks/useDraft.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
-import { useSettings } from '../../hooks/useStoreState.js';
-import CancelSetupButton from './CancelSetupButton.js';
 import ContactsStep from './ContactsStep.js';
-import ScheduleStep from './ScheduleStep.js';
+import CycleStep from './CycleStep.js';
+import GraceStep from './GraceStep.js';
 import StepIndicator from './StepIndicator.js';
+import { useSetupForm } from './useSetupForm.js';
 
 const STEP_COUNT = 3;
 
+const MESSAGES = defineMessages({
+  next: { id: 'setup.next', defaultMessage: 'Next' },
+  start: { id: 'setup.start', defaultMessage: 'Start' },
+  noContacts: {
+    id: 'setup.noContacts',
+    defaultMessage: 'Add at least one contact',
+  },
+});
+
 const SetupScreen = () => {
+  const { formatMessage } = useFormatter();
   const { Pager } = useAdapters();
   const { submitOperation, requestReminderPermission, saveSettings } =
     useCommands();
-  const { cycleHours, graceHours, senderName, messageBody } = useSettings();
-  const form = useForm({
-    defaultValues: { cycleHours, graceHours, senderName, messageBody },
-  });
+  const form = useSetupForm();
+  const [stepIndex = 0, setStepIndex] = useDraft('setupStepIndex');
   const contactsQuery = useContactsQuery();
   const hasNoContacts = contactsQuery.data?.length === 0;
-  const [stepIndex, setStepIndex] = useState(0);
   const [hasTriedToStart, setHasTriedToStart] = useState(false);
 
   const submission = useFormSubmit(form, async values => {
@@ -46,42 +55,38 @@ const SetupScreen = () => {
 
   const footer =
     stepIndex < STEP_COUNT - 1 ? (
-      <Button label="Next" onPress={() => setStepIndex(stepIndex + 1)} />
+      <Button
+        label={formatMessage(MESSAGES.next)}
+        onPress={() => setStepIndex(stepIndex + 1)}
+      />
     ) : (
       <>
         <FieldError
           message={
-            hasTriedToStart && hasNoContacts && 'Add at least one contact'
+            hasTriedToStart &&
+            hasNoContacts &&
+            formatMessage(MESSAGES.noContacts)
           }
         />
         <Button
-          label="Start"
+          label={formatMessage(MESSAGES.start)}
           onPress={startMonitoring}
           isBusy={submission.isRunning}
         />
       </>
     );
+  // The indicator is above the frame, whose Back button is absent on step 1.
   return (
-    <ScreenFrame onBack={goBack} footer={footer}>
+    <>
       <StepIndicator stepIndex={stepIndex} stepCount={STEP_COUNT} />
-      <Pager pageIndex={stepIndex}>
-        <ScheduleStep
-          control={form.control}
-          name="cycleHours"
-          title="How often will you check in?"
-          introduction="Each check-in starts the clock again. Once a day suits most people."
-        >
-          <CancelSetupButton />
-        </ScheduleStep>
-        <ScheduleStep
-          control={form.control}
-          name="graceHours"
-          title="How long should we wait?"
-          introduction="If you miss a check-in, you get this much extra time before we text anyone."
-        />
-        <ContactsStep form={form} contactsQuery={contactsQuery} />
-      </Pager>
-    </ScreenFrame>
+      <ScreenFrame onBack={goBack} footer={footer}>
+        <Pager pageIndex={stepIndex}>
+          <CycleStep control={form.control} />
+          <GraceStep control={form.control} />
+          <ContactsStep form={form} contactsQuery={contactsQuery} />
+        </Pager>
+      </ScreenFrame>
+    </>
   );
 };
 

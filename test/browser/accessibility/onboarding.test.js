@@ -1,16 +1,47 @@
 import { defineAuditTests } from '../support/audit.js';
+import { DAUGHTER_PHONE } from '../support/fixtures.js';
+import { requestCode, submitCode } from '../support/signIn.js';
 
-defineAuditTests(test => {
-  test('sign-in, consent and setup', async ({
-    newApp: app,
-    panel,
-    auditScreen,
-  }) => {
-    await auditScreen('welcome');
-    await app.getField('Your mobile number').fill('201 555 0177');
-    await app.pressButton('Text me a code');
+const RATE_LIMITED_RESPONSE = {
+  status: 429,
+  headers: { 'retry-after': '2940' },
+  json: { code: 'rateLimited' },
+};
+
+defineAuditTests((test, displayName) => {
+  const requireInView = (...locators) => ({
+    inView: displayName === 'large' ? [] : locators,
+  });
+
+  test('sign-in', async ({ newApp: app, page, auditScreen }) => {
+    await auditScreen(
+      'welcome',
+      requireInView(
+        app.getField('Your mobile number'),
+        app.getText('not a medical device'),
+      ),
+    );
+    await app.pressButton('Language: English');
+    await auditScreen('welcome-language');
+    await app.pressButton('Language: English');
+    await page.route('/auth/code', route => route.abort());
+    await requestCode(app);
+    await app.expectText('Retry');
+    await auditScreen(
+      'welcome-unreachable',
+      requireInView(app.getButton('I already have a code')),
+    );
+    await app.pressButton('I already have a code');
     await app.pressButton('Sign in');
     await auditScreen('code');
+    await page.route('/auth/verify', route =>
+      route.fulfill(RATE_LIMITED_RESPONSE),
+    );
+    await submitCode(app, '123456');
+    await auditScreen('code-wait', { inView: [app.getText('Please wait')] });
+  });
+
+  test('consent and setup', async ({ newApp: app, panel, auditScreen }) => {
     await panel.pressButton('New user');
     await auditScreen('consent');
     await app.giveConsent();
@@ -21,9 +52,35 @@ defineAuditTests(test => {
     await app.pressButton('Next');
     await app.pressButton('Start');
     await auditScreen('setup-contacts');
+    await app.pressButton('Sign out');
+    await auditScreen('dialog-setup-sign-out');
+    await app.pressDialogButton('Continue setup');
+    await app.pressButton('Cancel setup');
+    await auditScreen('dialog-setup-cancel');
+    await app.pressDialogButton('Withdraw consent');
+    await app.expectText('Monitoring has stopped');
+    await auditScreen('consent-withdrawn');
   });
 
-  test('contacts', async ({ app, auditScreen }) => {
+  test('contact form and message', async ({ app, auditScreen }) => {
+    await app.pressButton('Message');
+    await auditScreen('message');
+    await app.pressButton('Back');
+    await app.pressButton('Contacts');
+    await app.pressButton('Add a contact');
+    await app.pressButton('Choose from address book');
+    await auditScreen('address-book');
+    await app.pressControl(app.getText('Café'));
+    await auditScreen('contact-form');
+    await app.submitContact('Office', '+44 20 7946 0123');
+    await app.expectText('Is this the right number?');
+    await auditScreen('dialog-doubtful-number');
+    await app.pressDialogButton('Correct it');
+    await app.pressButton('Back');
+    await auditScreen('dialog-unsaved');
+  });
+
+  test('contact list', async ({ app, panel, auditScreen }) => {
     await app.pressButton('Contacts');
     await app.expectNoText('still sending');
     await auditScreen('contacts');
@@ -32,14 +89,10 @@ defineAuditTests(test => {
     );
     await auditScreen('tell-contacts');
     await app.pressButton('Back');
-    await app.pressButton('Add a contact');
-    await app.pressButton('Choose from address book');
-    await auditScreen('address-book');
-    await app.pressControl(app.getText('Café'));
-    await auditScreen('contact-form');
-    await app.pressButton('Back');
-    await auditScreen('dialog-unsaved');
-    await app.pressDialogButton('Discard changes');
+    await panel.pressForNumber('Fail SMS', DAUGHTER_PHONE);
+    await panel.advanceClock('+24 hours');
+    await app.expectText('Our last text failed');
+    await auditScreen('contacts-failed');
     for (const name of ['Daughter', 'Neighbour']) {
       await app.pressButton(`Delete ${name}`);
       await auditScreen('dialog-delete-contact');
