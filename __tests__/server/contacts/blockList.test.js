@@ -4,7 +4,8 @@ import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
 import { initializeBlockList } from '../../../server/src/application/contacts/blockList.js';
 import { blockNumber } from '../../../server/src/application/contacts/contactRemovals.js';
-import { blockedNumbers } from '../../../server/src/db/schema.js';
+import { runTransaction } from '../../../server/src/db/client.js';
+import { blockedNumbers, hashKeys } from '../../../server/src/db/schema.js';
 import { dumpDatabase } from '../../../test/support/databaseDump.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
@@ -14,6 +15,7 @@ import {
   USER_PHONE,
 } from '../../../test/support/testClient.js';
 import { formatElapsedTime } from '../../../test/support/testServer.js';
+import { waitUntil } from '../../../test/support/waitUntil.js';
 
 const server = setUpTestServer();
 const [BLOCKED_PHONE, SECOND_PHONE] = CONTACT_PHONES;
@@ -114,4 +116,25 @@ describe('after a rotation of AUTH_SECRET', () => {
       'contactBlocked',
     );
   });
+});
+
+test('two instances that deadlock on storing the key both start', async () => {
+  const countWaitingInserts = async () => {
+    const [rows] = await server.db.$client.query(
+      "SELECT 1 FROM information_schema.processlist WHERE db = database() AND info LIKE 'insert%'",
+    );
+    return rows.length;
+  };
+  let startUps;
+  // The rollback of a row deadlocks the inserts that wait for its lock.
+  await runTransaction(server.db, async tx => {
+    await tx.insert(hashKeys).values({ purpose: 'blockedNumber', secret: '' });
+    startUps = Promise.all(
+      [server.context, server.context].map(initializeBlockList),
+    );
+    await waitUntil(async () => (await countWaitingInserts()) === 2);
+    await tx.execute('ROLLBACK');
+  });
+  await startUps;
+  expect(await server.db.$count(hashKeys)).toBe(1);
 });

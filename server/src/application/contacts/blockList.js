@@ -1,6 +1,7 @@
 import { DomainError } from '@stillwell/domain';
 import { eq, min } from 'drizzle-orm';
 
+import { runTransaction } from '../../db/client.js';
 import { blockedNumbers, hashKeys } from '../../db/schema.js';
 import { computeHmac, generateSecret } from '../../lib/hashing.js';
 
@@ -29,7 +30,8 @@ const ensureBlockListKey = async (db, config) => {
 
 /** Runs at start-up, so that the key is stored before any rotation of AUTH_SECRET. */
 export const initializeBlockList = async ({ db, config, logger }) => {
-  if ((await ensureBlockListKey(db, config)) === config.authSecret) {
+  const secret = await runTransaction(db, tx => ensureBlockListKey(tx, config));
+  if (secret === config.authSecret) {
     logger.warn(
       'The database holds the current AUTH_SECRET as the block list key. Rotate AUTH_SECRET.',
     );
