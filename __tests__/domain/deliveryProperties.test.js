@@ -19,6 +19,7 @@ const LEASE_DURATION_MS = 25 * SECOND_MS;
 const SEND_ARBITRARY = fc.constantFrom(
   { outcome: 'rejected', rejectionCause: 'number', isDelivered: false },
   { outcome: 'rejected', rejectionCause: 'gateway', isDelivered: false },
+  { outcome: 'rejected', rejectionCause: 'unclassified', isDelivered: false },
   { outcome: 'rejected', rejectionCause: 'throttling', isDelivered: false },
   { outcome: 'sent', isDelivered: false },
   { outcome: 'unknown', isDelivered: false },
@@ -114,7 +115,12 @@ test('a delivery fails only after 4 attempts, or 1 attempt and a check-in', () =
 });
 
 test('retries keep their interval, and none follows a check-in or a fourth rejection of the number', () => {
-  const extendedIntervalsMin = { gateway: 15, unknown: 120, number: Infinity };
+  const extendedIntervalsMin = {
+    gateway: 15,
+    unclassified: 15,
+    unknown: 120,
+    number: Infinity,
+  };
   assertEveryState(({ sends }) => {
     for (const { at, previousState } of listRetries(sends)) {
       const { attempts, failureCause } = previousState.delivery;

@@ -45,7 +45,7 @@ test.each([
   ['Korean', '문을두드려주세요.', 4],
   ['emoji', '🏠👵🚪', 8],
 ])(
-  'the longest alert in %s arrives whole and is marked delivered',
+  'the longest alert in %s arrives intact and is marked delivered',
   async (_, sample, segmentCount) => {
     const senderName = repeatToLength(sample, 20);
     const messageBody = repeatToLength(sample, 200);

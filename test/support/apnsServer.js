@@ -10,7 +10,7 @@ import { listenOnLoopback } from './ports.js';
 
 /**
  * Starts an HTTP/2 server on loopback in place of APNs. It appends each request
- * to `requests` and answers it with `respond(response)`, which a test may
+ * to `requests` and handles it with `respond(response)`, which a test may
  * replace. `environment` makes a server process use and trust it.
  */
 export const startApnsServer = async () => {

@@ -17,7 +17,7 @@ export const respondWith = (status, body) => response =>
 
 /**
  * Starts an HTTP SMS gateway on loopback. It appends each request to `requests`
- * and answers it with `respond(response, request)`, which a test may replace.
+ * and handles it with `respond(response, request)`, which a test may replace.
  */
 export const startSmsGatewayServer = async () => {
   const server = createServer();

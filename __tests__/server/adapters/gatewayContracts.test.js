@@ -135,7 +135,7 @@ const CONTRACTS = [
   },
 ];
 
-/** Sends one alert through the gateway of `contract`, which answers with `respond`. */
+/** Sends one alert through the gateway of `contract`, which responds with `respond`. */
 const sendAlert = async (contract, respond, messageBody = KOREAN_BODY) => {
   const client = await createMonitoredUser(server, {
     contactPhones: [CONTACT_PHONE],

@@ -21,7 +21,7 @@ const PUBLIC_ROUTES = [
   'POST /auth/verify',
 ];
 
-/** Calls every route, and lists those that answer neither 401 nor 403. */
+/** Calls every route, and lists those that return neither 401 nor 403. */
 const listAccessibleRoutes = async token => {
   const routes = [];
   for (const { method, path } of await listApiOperations(server)) {
@@ -37,7 +37,7 @@ const listAccessibleRoutes = async token => {
 };
 
 test.each([undefined, 'unknown-token', 'widget.unknown-token'])(
-  'the token %s opens only the public routes',
+  'the token %s is accepted only by the public routes',
   async token => {
     expect(await listAccessibleRoutes(token)).toEqual(PUBLIC_ROUTES);
   },

@@ -74,7 +74,7 @@ describe('sign-in codes', () => {
   });
 
   test.each([USER_PHONE, KOREAN_PHONE])(
-    'get one answer with and without an account, after %s exhausted the per-IP limit',
+    'get the same response with and without an account, after %s exhausted the per-IP limit',
     async phoneE164 => {
       server.config.smsLimitPerIpPerHour = 3;
       await signIn(server);

@@ -93,7 +93,7 @@ describe('POST /delete-account', () => {
     expect(html).toContain('&quot;&#x27;&gt;&lt;script&gt;');
   });
 
-  test('gives one answer to a number with and without an account', async () => {
+  test('gives the same response to a number with and without an account', async () => {
     const { status, html } = await submitForm();
     await createMonitoredUser(server);
     expect(await submitForm()).toMatchObject({ status, html });

@@ -216,7 +216,7 @@ describe("the account's receipt URL", () => {
     ['an unknown id', 200, 'messageId=other', undefined],
     ['no id', 200, '', undefined],
   ])(
-    'answers %s with %i and changes nothing',
+    'responds to %s with %i and changes nothing',
     async (_, status, query, secret) => {
       await server.advanceTime(GRACE_END_MS);
       expect((await sendAccountReceipt(query, secret)).status).toBe(status);

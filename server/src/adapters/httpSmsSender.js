@@ -6,7 +6,7 @@ import { buildGatewayRequest } from './smsGatewayRequest.js';
 const MAX_FIELD_LENGTH = 128;
 const THROTTLING_STATUS = 429;
 const INVALID_NUMBER_STATUSES = [400, 404, 412, 422];
-// A proxy answers these without knowing what the gateway behind it did.
+// A proxy returns these without knowing what the gateway behind it did.
 const UNKNOWN_OUTCOME_STATUSES = [502, 504];
 const CONNECT_ERROR_CODES = [
   'EAI_AGAIN',
