@@ -36,7 +36,7 @@ const Root = () => {
   return <App store={store} adapters={adapters} />;
 };
 
-// Headless tasks and notification actions load this file but never mount Root.
+// Android's headless tasks and notification actions never mount Root.
 store.dispatch(startApp());
 registerBackgroundFetchTask(runSync);
 registerSyncTask(runSync, isQueueEmpty);

@@ -132,7 +132,7 @@ export const installNativeModules = (
 export const runHeadlessTask = (name, data = {}) =>
   new Promise(resolve => {
     const { AppRegistry, NativeModules } = require('react-native');
-    NativeModules.HeadlessJsTaskSupport.notifyTaskFinished.mockImplementationOnce(
+    NativeModules.HeadlessJsTaskSupport.notifyTaskFinished.mockImplementation(
       resolve,
     );
     AppRegistry.startHeadlessTask(1, name, data);

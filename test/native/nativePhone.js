@@ -89,12 +89,6 @@ export const createNativePhone = (server, platform) => {
     require('react-native').AppState.currentState = appState;
     network.requests = [];
     global.fetch = network.fetch;
-    if (appState === 'active') {
-      preserveTime(() => {
-        require('react-native-gesture-handler/jestSetup');
-        testingLibrary = require('@testing-library/react-native/pure');
-      });
-    }
     entryPoint = loadEntryPoint();
   };
 
@@ -110,9 +104,29 @@ export const createNativePhone = (server, platform) => {
   const advanceTimers = durationMs =>
     runUntilIdle(() => jest.advanceTimersByTimeAsync(durationMs));
 
-  const launchHeadlessTask = (name, data) => {
-    startProcess('background');
-    return runUntilIdle(() => runHeadlessTask(name, data));
+  /** Resolves to the testing library's screen. */
+  const launchWithScreens = async appState => {
+    startProcess(appState);
+    preserveTime(() => {
+      require('react-native-gesture-handler/jestSetup');
+      testingLibrary = require('@testing-library/react-native/pure');
+    });
+    const { createElement } = require('react');
+    const screen = testingLibrary.render(createElement(entryPoint.Root));
+    await advanceTimers(0);
+    await advanceTimers(RENDER_DURATION_MS);
+    return screen;
+  };
+
+  // AppDelegate mounts the root component at every launch.
+  const launchInBackground = async () =>
+    platform === 'ios'
+      ? launchWithScreens('background')
+      : startProcess('background');
+
+  const runSyncWorker = async () => {
+    await launchInBackground();
+    await runUntilIdle(() => runHeadlessTask('StillwellSync'));
   };
 
   const phone = {
@@ -122,18 +136,17 @@ export const createNativePhone = (server, platform) => {
     advanceTimers,
     closeApp,
     runUntilIdle,
-    runSyncWorker: () => launchHeadlessTask('StillwellSync'),
-    runBackgroundFetch: () =>
-      launchHeadlessTask('BackgroundFetch', { taskId: 'fetch' }),
+    runSyncWorker,
+    openApp: () => launchWithScreens('active'),
 
-    /** Starts the app in the foreground, and returns the testing library's screen. */
-    openApp: async () => {
-      startProcess('active');
-      const { createElement } = require('react');
-      const screen = testingLibrary.render(createElement(entryPoint.Root));
-      await advanceTimers(0);
-      await advanceTimers(RENDER_DURATION_MS);
-      return screen;
+    runBackgroundFetch: async () => {
+      const event = { taskId: 'fetch' };
+      await launchInBackground();
+      await runUntilIdle(() =>
+        platform === 'ios'
+          ? emitNativeEvent('fetch', event)
+          : runHeadlessTask('BackgroundFetch', event),
+      );
     },
 
     pressButton: async label => {
@@ -165,18 +178,20 @@ export const createNativePhone = (server, platform) => {
 
     /** Starts the app by the "I'm OK" action of the displayed reminder `id`. */
     pressCheckInAction: async id => {
-      closeApp();
-      jest.advanceTimersByTime(EVENT_DELAYS_MS[platform]);
-      startProcess('background');
-      pressNotificationAction(id, 'checkIn');
-      await advanceTimers(0);
+      const deliveryAt = Date.now() + EVENT_DELAYS_MS[platform];
+      await launchInBackground();
+      await advanceTimers(deliveryAt - Date.now());
+      // Not awaited: on Android it resolves only when the request has ended.
+      await runUntilIdle(() => {
+        pressNotificationAction(id, 'checkIn');
+      });
     },
 
     pressWidgetButton: async () => {
       closeApp();
       await widget.pressCheckIn();
       if (platform === 'android' && network.mode === 'online') {
-        await phone.runSyncWorker();
+        await runSyncWorker();
       }
     },
 
