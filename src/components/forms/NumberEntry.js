@@ -50,12 +50,21 @@ const NumberEntry = ({
       openCodeEntry(phoneE164);
     });
   });
+  const mayHaveCode =
+    codeRequest?.phoneE164 === input.phoneE164 && !submission.isRunning;
   return (
     <Screen
       {...screenProps}
       footer={
         <>
           <CodeCountdown phoneE164={input.phoneE164} />
+          {mayHaveCode && (
+            <Button
+              variant="outline"
+              label={formatMessage(MESSAGES.enterCode)}
+              onPress={() => openCodeEntry(input.phoneE164)}
+            />
+          )}
           <SubmitButton
             label={formatMessage(MESSAGES.requestCode)}
             submission={submission}
@@ -70,13 +79,6 @@ const NumberEntry = ({
         autoComplete="tel"
         onSubmitEditing={submission.run}
       />
-      {codeRequest?.phoneE164 === input.phoneE164 && !submission.isRunning && (
-        <Button
-          variant="outline"
-          label={formatMessage(MESSAGES.enterCode)}
-          onPress={() => openCodeEntry(input.phoneE164)}
-        />
-      )}
       {children}
     </Screen>
   );

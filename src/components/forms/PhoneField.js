@@ -5,7 +5,7 @@ import {
   parsePhoneInput,
 } from '@stillwell/domain';
 import { memo, useEffect, useMemo } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { usePhoneInput } from '../../hooks/ui/usePhoneInput.js';
@@ -64,8 +64,8 @@ const PhoneField = ({ control, ...inputProps }) => {
   const formatter = useFormatter();
   const {
     field: { value: country, onChange: setCountry },
-    formState: { errors, isSubmitting },
   } = useController({ control, name: 'country', rules: { deps: 'phoneE164' } });
+  const { errors, isSubmitting } = useFormState({ control });
   const { phoneE164, internationalE164 } = usePhoneInput(control);
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { defineMessages } from '@formatjs/intl';
-import Send from 'lucide-react-native/icons/send';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 
 import QueryStatus from '../../components/feedback/QueryStatus.js';
 import Warning from '../../components/feedback/Warning.js';
@@ -55,7 +55,7 @@ const ContactsScreen = ({ navigation }) => {
       ))}
       {hasContacts && (
         <Tile
-          icon={Send}
+          icon={Megaphone}
           label={formatMessage(TITLE_MESSAGES.tellContacts)}
           detail={formatMessage(MESSAGES.tellDetail)}
           onPress={() => navigation.navigate('TellContacts')}

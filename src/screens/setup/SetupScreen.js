@@ -33,7 +33,7 @@ const SetupScreen = () => {
   const { Pager } = useAdapters();
   const { submitOperation, requestReminderPermission, saveSettings } =
     useCommands();
-  const form = useSetupForm();
+  const { form, clearDraft } = useSetupForm();
   const [stepIndex = 0, setStepIndex] = useDraft('setupStepIndex');
   const contactsQuery = useContactsQuery();
   const hasNoContacts = contactsQuery.data?.length === 0;
@@ -42,6 +42,7 @@ const SetupScreen = () => {
   const submission = useFormSubmit(form, async values => {
     await saveSettings(values);
     await submitOperation('checkIn');
+    clearDraft();
     await requestReminderPermission();
   });
   const startMonitoring = () => {

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     maxWidth: sizes.maxContentWidth,
     paddingHorizontal: spacing.large,
-    paddingVertical: spacing.small,
+    paddingTop: spacing.large,
     width: '100%',
   },
   text: { fontVariant: ['tabular-nums'] },

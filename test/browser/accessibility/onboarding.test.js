@@ -9,28 +9,25 @@ const RATE_LIMITED_RESPONSE = {
 };
 
 defineAuditTests((test, displayName) => {
-  const requireInView = (...locators) => ({
-    inView: displayName === 'large' ? [] : locators,
-  });
-
   test('sign-in', async ({ newApp: app, page, auditScreen }) => {
-    await auditScreen(
-      'welcome',
-      requireInView(
-        app.getField('Your mobile number'),
-        app.getText('not a medical device'),
-      ),
-    );
+    await auditScreen('welcome', {
+      inView:
+        displayName === 'large'
+          ? []
+          : [
+              app.getField('Your mobile number'),
+              app.getText('not a medical device'),
+            ],
+    });
     await app.pressButton('Language: English');
     await auditScreen('welcome-language');
     await app.pressButton('Language: English');
     await page.route('/auth/code', route => route.abort());
     await requestCode(app);
     await app.expectText('Retry');
-    await auditScreen(
-      'welcome-unreachable',
-      requireInView(app.getButton('I already have a code')),
-    );
+    await auditScreen('welcome-unreachable', {
+      inView: [app.getButton('I already have a code')],
+    });
     await app.pressButton('I already have a code');
     await app.pressButton('Sign in');
     await auditScreen('code');
