@@ -4,6 +4,7 @@ import {
   getResumeTime,
   HOUR_MS,
   INITIAL_CYCLE,
+  listPauseDaysOptions,
   pauseCycle,
   resumeCycle,
 } from '@stillwell/domain';
@@ -114,4 +115,14 @@ describe('applySettingsChange', () => {
       expect(cycle.graceEndsAt).toBe(PAUSED_UNTIL + hourCount * HOUR_MS);
     },
   );
+});
+
+test.each([
+  ['no pause', null, [1, 2, 3, 4, 5, 6, 7]],
+  ['a pause that has ended', -DAY_MS, [1, 2, 3, 4, 5, 6, 7]],
+  ['2 hours left', 2 * HOUR_MS, [1, 2, 3, 4, 5, 6, 7]],
+  ['almost 2 days left', 2 * DAY_MS - HOUR_MS, [3, 4, 5, 6, 7]],
+  ['almost 7 days left', 7 * DAY_MS - HOUR_MS, [7]],
+])('listPauseDaysOptions with %s', (_, pausedUntil, expectedOptions) => {
+  expect(listPauseDaysOptions({ pausedUntil }, 0)).toEqual(expectedOptions);
 });

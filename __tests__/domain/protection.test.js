@@ -42,6 +42,23 @@ test.each([
   expect(listCodes(checkContacts(contacts, []))).toEqual(expectedCodes);
 });
 
+test.each([
+  [false, 'sent', 'contactDoubtful'],
+  [false, 'delivered', 'contactTexted'],
+  [true, 'sent', 'contactTexted'],
+  [true, 'failed', 'nobodyReachable'],
+])(
+  'a landline with numberConfirmed %s and status %s gives %s',
+  (numberConfirmed, lastSmsStatus, expectedCode) => {
+    const contact = {
+      mayNotReceiveTexts: true,
+      numberConfirmed,
+      lastSmsStatus,
+    };
+    expect(listCodes(checkContacts([contact], []))).toEqual([expectedCode]);
+  },
+);
+
 test('a gateway fault is not attributed to the number', () => {
   const contacts = [
     { reachable: false, retryPending: true },

@@ -1,5 +1,6 @@
 export * from './characters.js';
 export * from './checkIn.js';
+export * from './checkInConfirmation.js';
 export * from './consent.js';
 export * from './contacts.js';
 export * from './contactStatus.js';

@@ -1,5 +1,6 @@
 import { getCycleState, getCycleTimes, startCycle } from './cycle.js';
 import { DomainError } from './errors.js';
+import { PAUSE_DAYS_OPTIONS } from './settings.js';
 import { DAY_MS } from './time.js';
 
 /**
@@ -21,6 +22,16 @@ export const pauseCycle = (cycle, settings, durationDays, now) => {
     pausedUntil,
     checkInCutoffAt: now,
   };
+};
+
+/**
+ * Lists the `durationDays` to offer. During a pause, these add at least half a
+ * day to it, except that the longest is always listed.
+ */
+export const listPauseDaysOptions = ({ pausedUntil }, now) => {
+  const remainingDays = Math.round(((pausedUntil ?? now) - now) / DAY_MS);
+  const minDays = Math.min(remainingDays + 1, PAUSE_DAYS_OPTIONS.at(-1));
+  return PAUSE_DAYS_OPTIONS.filter(durationDays => durationDays >= minDays);
 };
 
 /** Returns `now`, or the scheduled end of the pause if that has passed. */

@@ -22,11 +22,22 @@ const OTHER_REMINDER_CHECKS = [
   ['isBatteryUnrestricted', 'batteryOptimized', 'advisory'],
 ];
 
+const SYNC_PROBLEM_CODES = [
+  'operationUnsent',
+  'changeUnconfirmed',
+  'saveFailed',
+  'serverUnreachable',
+  'syncFailed',
+];
+
 export const isCheckFailed = ({ severity }) =>
   severity !== 'ok' && severity !== 'pending';
 
 export const isCheckUrgent = ({ severity }) =>
   severity === 'warning' || severity === 'critical';
+
+/** A check-in or snooze can add or remove such a problem. */
+export const isSyncProblem = ({ code }) => SYNC_PROBLEM_CODES.includes(code);
 
 export const checkMonitoring = (cycle, now) => {
   const state = getCycleState(cycle, now);
@@ -92,13 +103,16 @@ export const checkReminders = (status, hasFutureReminders) => {
 const isUnreachable = ({ reachable, lastSmsStatus }) =>
   reachable === false || lastSmsStatus === 'failed';
 
+const isDoubtful = ({ mayNotReceiveTexts, numberConfirmed, lastSmsStatus }) =>
+  mayNotReceiveTexts && !numberConfirmed && lastSmsStatus !== 'delivered';
+
 const checkContact = contact => {
-  const { id, name, lastSmsStatus, mayNotReceiveTexts, retryPending } = contact;
+  const { id, name, lastSmsStatus, retryPending } = contact;
   if (isUnreachable(contact)) {
     const code = retryPending ? 'contactRetrying' : 'contactFailed';
     return { code, severity: 'warning', id, name };
   }
-  if (mayNotReceiveTexts && lastSmsStatus !== 'delivered') {
+  if (isDoubtful(contact)) {
     return { code: 'contactDoubtful', severity: 'advisory', id, name };
   }
   const severity = lastSmsStatus === 'queued' ? 'pending' : 'ok';
