@@ -100,12 +100,25 @@ const listLatestResults = results =>
 export const showResultsToast = results =>
   setToast({ results: listLatestResults(results) });
 
+const isConfirmedCheckIn = ({ kind, outcome }) =>
+  kind === 'checkIn' && outcome === 'confirmed';
+
+const vibrateDevice = () =>
+  runOptionalStep('vibrateDevice', (dispatch, getState, { haptics }) =>
+    haptics.vibrate(),
+  );
+
 /** Reports the `results` of a flush in which the server answered an operation. */
 export const reportResults = results => async (dispatch, getState) => {
   const isAppActive = selectIsAppActive(getState());
-  const failure = listLatestResults(results).findLast(({ outcome }) =>
+  const latestResults = listLatestResults(results);
+  const failure = latestResults.findLast(({ outcome }) =>
     FAILURE_OUTCOMES.includes(outcome),
   );
+  // A background sync can run at night.
+  if (isAppActive && latestResults.some(isConfirmedCheckIn)) {
+    dispatch(vibrateDevice());
+  }
   // A confirmation would be out of date by the next opening.
   dispatch(isAppActive || failure ? showResultsToast(results) : setToast(null));
   await dispatch(
