@@ -129,7 +129,7 @@ const createActions = phone => {
   };
 };
 
-/** Returns the latest future `alertAt` that Home states, and its `reminderAt`. */
+/** Returns the latest future `alertAt` that Home states, and its next reminder. */
 const readHome = phone => {
   const { cycle, state } = phone.select(selectCycleView);
   const outlook = phone.select(selectOutlook);
@@ -144,6 +144,7 @@ const readHome = phone => {
   return {
     alertAt: isExcused || state === 'Alerted' ? null : Math.max(...alertTimes),
     reminderAt: outlook?.reminderAt,
+    reminderSmsAt: isExcused ? null : outlook?.reminderSmsAt,
     isQueueBlocked: phone.select(selectIsQueueBlocked),
   };
 };
@@ -159,11 +160,13 @@ test(
       alerts: 0,
       blockedQueues: 0,
       reminders: 0,
+      reminderSms: 0,
       idleWaits: 0,
     };
 
     const checkHome = async (phone, client) => {
-      const { alertAt, reminderAt, isQueueBlocked } = readHome(phone);
+      const { alertAt, reminderAt, reminderSmsAt, isQueueBlocked } =
+        readHome(phone);
       if (alertAt) {
         const { state, graceEndsAt } = await client.getBody('/cycle');
         expect(state).not.toBe('Alerted');
@@ -175,6 +178,11 @@ test(
         const { scheduledReminders } = phone.device.getState();
         expect(scheduledReminders.map(({ at }) => at)).toContain(reminderAt);
         coverage.reminders += 1;
+      }
+      if (reminderSmsAt) {
+        const cycle = await client.getBody('/cycle');
+        expect(Date.parse(cycle.reminderSmsAt)).toBe(reminderSmsAt);
+        coverage.reminderSms += 1;
       }
     };
 
@@ -193,10 +201,16 @@ test(
     const property = fc.asyncProperty(
       fc.array(STEP_ARBITRARY, { minLength: 1, maxLength: 30, size: 'max' }),
       fc.constantFrom(...CYCLE_HOURS_OPTIONS),
-      async (steps, cycleHours) => {
+      fc.boolean(),
+      async (steps, cycleHours, isPermissionGranted) => {
         await server.reset();
-        const client = await createMonitoredUser(server, { cycleHours });
-        const phone = await createSignedInPhone(server);
+        const client = await createMonitoredUser(server, {
+          cycleHours,
+          reminderSmsEnabled: true,
+        });
+        const phone = await createSignedInPhone(server, {
+          isPermissionGranted,
+        });
         const actions = createActions(phone);
         for (const { type, value } of steps) {
           server.clock.advanceBy(10 * SECOND_MS);

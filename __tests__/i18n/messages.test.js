@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@stillwell/domain';
 import { formatError } from '@stillwell/i18n';
 
+import { formatPauseHeadline } from '../../src/i18n/messages/pause.js';
 import { formatSmsStatus } from '../../src/i18n/messages/statuses.js';
 import { formatCountdown } from '../../src/i18n/messages/times.js';
 import { getZoneFormatter } from '../../test/support/formatters.js';
@@ -25,11 +26,26 @@ test.each([
 });
 
 test.each([
-  [48 * HOUR_MS, '48 h'],
-  [61 * MINUTE_MS, '1 h 1 min'],
-  [65 * SECOND_MS, '1 min 05 s'],
-])('formatCountdown(%i) is "%s"', (remainingMs, expectedText) => {
-  expect(formatCountdown(remainingMs, formatter).text.normalize('NFKC')).toBe(
+  [48 * HOUR_MS, '48 h', '48 hours'],
+  [61 * MINUTE_MS, '1 h 1 min', '1 hour 1 minute'],
+  [65 * SECOND_MS, '1 min 05 s', '1 minute'],
+  [5 * SECOND_MS, '5 s', 'Less than a minute'],
+])(
+  'formatCountdown(%i) is "%s"',
+  (remainingMs, expectedText, expectedSpokenText) => {
+    const { text, spokenText } = formatCountdown(remainingMs, formatter);
+    expect(text.normalize('NFKC')).toBe(expectedText);
+    expect(spokenText).toBe(expectedSpokenText);
+  },
+);
+
+test.each([
+  ['2027-01-08T23:00Z', 'Paused until 11:00 PM'],
+  ['2027-01-09T00:00Z', 'Paused until tomorrow'],
+  ['2027-01-11T12:00Z', 'Paused until Monday'],
+])('formatPauseHeadline(%s) is "%s"', (pausedUntil, expectedText) => {
+  const now = Date.parse('2027-01-08T12:00Z');
+  expect(formatPauseHeadline(Date.parse(pausedUntil), formatter, now)).toBe(
     expectedText,
   );
 });

@@ -1,6 +1,11 @@
-import { getCycleState, listReminders } from '@stillwell/domain';
+import {
+  getCycleState,
+  getReminderSmsTime,
+  listReminders,
+} from '@stillwell/domain';
 import { useSelector } from 'react-redux';
 
+import { selectIsCheckInConfirmed } from '../application/store/selectors/confirmation.js';
 import {
   selectConfirmedCycle,
   selectCycleView,
@@ -26,6 +31,9 @@ export const useConfirmedCycle = () => {
   return { cycle, state: getCycleState(cycle, now), now };
 };
 
+export const useIsCheckInConfirmed = () =>
+  useTimedSelector(selectIsCheckInConfirmed)[0];
+
 /** Says what happens next if the user does nothing, or returns null. */
 export const useOutlookText = () => {
   const formatter = useFormatter();
@@ -41,4 +49,23 @@ export const useCyclePreview = (cycle, settings, now) => {
     : [];
   const outlook = getScheduledOutlook(cycle, reminders, now);
   return { reminders, outlookText: formatOutlook(outlook, formatter, now) };
+};
+
+/** Like useOutlookText, for a `cycle` that a domain function has returned. */
+export const useOutlookPreview = (cycle, settings, now) => {
+  const formatter = useFormatter();
+  const reminders = useSelector(selectCanRemind)
+    ? listReminders(cycle, settings, now, formatter)
+    : [];
+  const reminderSmsAt = getReminderSmsTime(
+    cycle,
+    settings,
+    formatter.getUtcOffsetMin,
+  );
+  const outlook = getScheduledOutlook(
+    { ...cycle, reminderSmsAt },
+    reminders,
+    now,
+  );
+  return formatOutlook(outlook, formatter, now);
 };

@@ -1,19 +1,18 @@
-import { useSelector } from 'react-redux';
-
 import { selectHistory } from '../application/store/selectors/history.js';
+import { useTimedSelector } from './useNow.js';
 import { useResource } from './useResource.js';
 
-const isSmsQueued = ({ status, recoveryStatus }) =>
-  status === 'queued' || recoveryStatus === 'queued';
+const isSmsQueued = ({ status, recoveryStatus, retryPending }) =>
+  status === 'queued' || recoveryStatus === 'queued' || retryPending;
 
 const hasQueuedSms = events =>
   events.some(({ deliveries }) => deliveries?.some(isSmsQueued));
 
-/** Returns the `entries` of selectHistory, and the `query` that fetches them. */
-export const useHistory = () => ({
-  query: useResource('/events', hasQueuedSms),
-  entries: useSelector(selectHistory),
-});
+/** Returns the `entries` of selectHistory, the `query` that fetches them, and `now`. */
+export const useHistory = () => {
+  const [entries, now] = useTimedSelector(selectHistory);
+  return { entries, now, query: useResource('/events', hasQueuedSms) };
+};
 
 /** Returns the latest alert event from `earliestAt` on, and polls until there is one. */
 export const useAlertEvent = earliestAt => {

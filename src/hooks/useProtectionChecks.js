@@ -7,7 +7,7 @@ import { useCommands } from './useCommands.js';
 import { useContactsQuery } from './useContacts.js';
 import { useTimedSelector } from './useNow.js';
 
-const createFixesByCode = (commands, navigate) => {
+const createFixesByCode = (commands, navigate, contacts) => {
   const openContacts = () => navigate('Contacts');
   const enableSetting = name => () => commands.enableNotificationSetting(name);
   return {
@@ -28,7 +28,10 @@ const createFixesByCode = (commands, navigate) => {
     batteryOptimized: enableSetting('battery'),
     remindersNotScheduled: commands.syncAccount,
     contactFailed: openContacts,
-    contactDoubtful: openContacts,
+    contactDoubtful: ({ id }) =>
+      navigate('ContactForm', {
+        contact: contacts.find(contact => contact.id === id),
+      }),
     nobodyReachable: openContacts,
     contactRemoved: ({ id }) =>
       commands.dismissContactRemoval(id).then(openContacts),
@@ -38,10 +41,14 @@ const createFixesByCode = (commands, navigate) => {
 /** Lists the protection checks, each with its `key`, its texts and `onFix`. */
 export const useProtectionChecks = () => {
   const formatter = useFormatter();
-  const fixes = createFixesByCode(useCommands(), useNavigation().navigate);
-  const [checks, now] = useTimedSelector(selectProtectionChecks);
   // Polls while an SMS to a contact is being sent.
-  useContactsQuery();
+  const contacts = useContactsQuery().data;
+  const fixes = createFixesByCode(
+    useCommands(),
+    useNavigation().navigate,
+    contacts,
+  );
+  const [checks, now] = useTimedSelector(selectProtectionChecks);
   return checks.map(check => ({
     ...check,
     ...formatProtectionCheck(check, formatter, now),

@@ -1,4 +1,11 @@
 import { defineMessages } from '@formatjs/intl';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Clock from 'lucide-react-native/icons/clock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
 
 import AlertDeliveries from '../components/cycle/AlertDeliveries.js';
 import QueryStatus from '../components/feedback/QueryStatus.js';
@@ -8,13 +15,10 @@ import Card from '../components/ui/Card.js';
 import IconRow from '../components/ui/IconRow.js';
 import { useFormatter } from '../hooks/ui/useFormatter.js';
 import { useHistory } from '../hooks/useHistory.js';
-import { useNow } from '../hooks/useNow.js';
+import { TITLE_MESSAGES } from '../i18n/messages/titles.js';
+import { spacing } from '../theme.js';
 
 const MESSAGES = defineMessages({
-  title: {
-    id: 'history.title',
-    defaultMessage: 'History',
-  },
   empty: {
     id: 'history.empty',
     defaultMessage: 'No check-ins yet.',
@@ -51,24 +55,26 @@ const EVENT_MESSAGES = defineMessages({
 });
 
 const EVENT_ICONS = {
-  checkIn: { icon: 'check', color: 'success' },
-  snooze: { icon: 'clock', color: 'warning' },
-  alert: { icon: 'warning', color: 'error' },
-  pause: { icon: 'pause', color: 'link' },
-  resume: { icon: 'rings', color: 'link' },
+  checkIn: { icon: CircleCheck, color: 'success' },
+  snooze: { icon: AlarmClock, color: 'warning' },
+  alert: { icon: TriangleAlert, color: 'error' },
+  pause: { icon: CirclePause, color: 'link' },
+  resume: { icon: CirclePlay, color: 'link' },
 };
-const UNSENT_ICON = { icon: 'clock', color: 'warning' };
+const UNSENT_ICON = { icon: Clock, color: 'warning' };
 
-const EventCard = ({ event, now }) => {
-  const { formatMessage, formatClockTime } = useFormatter();
-  const { type, source, at, deliveries, isUnsent } = event;
+const EntryCard = ({ entry: { type, source, at, deliveries, isUnsent } }) => {
+  const { formatMessage, formatTimeOfDay } = useFormatter();
+  const isAlert = type === 'alert';
   return (
-    <Card tone={type === 'alert' ? 'danger' : 'neutral'}>
+    <Card tone={isAlert ? 'danger' : 'neutral'}>
       <IconRow {...(isUnsent ? UNSENT_ICON : EVENT_ICONS[type])}>
-        <AppText variant="label">
-          {formatMessage(EVENT_MESSAGES[type], { source })}
-        </AppText>
-        <AppText color="secondaryText">{formatClockTime(at, now)}</AppText>
+        <View accessible style={styles.summary}>
+          <AppText variant={isAlert ? 'label' : 'body'}>
+            {formatMessage(EVENT_MESSAGES[type], { source })}
+          </AppText>
+          <AppText color="secondaryText">{formatTimeOfDay(at)}</AppText>
+        </View>
         {isUnsent && (
           <AppText color="warning">{formatMessage(MESSAGES.unsent)}</AppText>
         )}
@@ -79,23 +85,49 @@ const EventCard = ({ event, now }) => {
 };
 
 const HistoryScreen = () => {
-  const { formatMessage } = useFormatter();
-  const { query, entries } = useHistory();
-  const now = useNow();
-  // A newer server can send event types that this release does not know.
-  const events = entries.filter(({ type }) => type in EVENT_MESSAGES);
+  const { formatMessage, formatDay } = useFormatter();
+  const { query, entries, now } = useHistory();
+  const renderEntry = entry => (
+    <>
+      {entry.startsDayGroup && (
+        <AppText
+          variant="heading"
+          color="secondaryText"
+          style={[
+            styles.dayHeading,
+            entry !== entries[0] && styles.laterDayHeading,
+          ]}
+        >
+          {formatDay(entry.at, now)}
+        </AppText>
+      )}
+      <EntryCard entry={entry} />
+    </>
+  );
   return (
     <ListScreen
-      title={formatMessage(MESSAGES.title)}
-      items={events}
-      renderItem={event => <EventCard event={event} now={now} />}
+      title={formatMessage(TITLE_MESSAGES.history)}
+      items={entries}
+      renderItem={renderEntry}
     >
       <QueryStatus query={query} />
-      {query.data && events.length === 0 && (
+      {query.data && entries.length === 0 && (
         <AppText color="secondaryText">{formatMessage(MESSAGES.empty)}</AppText>
       )}
     </ListScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  dayHeading: { paddingBottom: spacing.small },
+  laterDayHeading: { paddingTop: spacing.large },
+  summary: {
+    alignItems: 'baseline',
+    columnGap: spacing.medium,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+});
 
 export default HistoryScreen;

@@ -1,9 +1,12 @@
 import { defineMessages } from '@formatjs/intl';
 import { isCheckFailed } from '@stillwell/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, useState } from 'react';
 
+import SmsStatusRow from '../components/cycle/SmsStatusRow.js';
+import WarningList from '../components/cycle/WarningList.js';
 import QueryStatus from '../components/feedback/QueryStatus.js';
-import Warning from '../components/feedback/Warning.js';
 import Screen from '../components/layout/Screen.js';
 import AppText from '../components/ui/AppText.js';
 import Card from '../components/ui/Card.js';
@@ -12,12 +15,9 @@ import { useFormatter } from '../hooks/ui/useFormatter.js';
 import { useCommands } from '../hooks/useCommands.js';
 import { useContactsQuery } from '../hooks/useContacts.js';
 import { useProtectionChecks } from '../hooks/useProtectionChecks.js';
+import { TITLE_MESSAGES } from '../i18n/messages/titles.js';
 
 const MESSAGES = defineMessages({
-  title: {
-    id: 'protection.title',
-    defaultMessage: 'Protection status',
-  },
   question: {
     id: 'protection.question',
     defaultMessage: 'Would it work right now?',
@@ -44,8 +44,22 @@ const SUMMARY_COLORS = {
 };
 
 const ICONS_BY_SEVERITY = {
-  ok: { icon: 'check', color: 'success' },
-  pending: { icon: 'clock', color: 'mutedText' },
+  ok: { icon: CircleCheck, color: 'success' },
+  pending: { icon: Clock, color: 'mutedText' },
+};
+
+const CheckRow = ({ title, text, severity, status }) => {
+  const content = (
+    <>
+      {title && <AppText variant="label">{title}</AppText>}
+      <AppText>{text}</AppText>
+    </>
+  );
+  return status ? (
+    <SmsStatusRow status={status}>{content}</SmsStatusRow>
+  ) : (
+    <IconRow {...ICONS_BY_SEVERITY[severity]}>{content}</IconRow>
+  );
 };
 
 const getSummaryCode = (checks, isDataCurrent) => {
@@ -64,6 +78,7 @@ const ProtectionScreen = () => {
   const contactsQuery = useContactsQuery();
   const checks = useProtectionChecks();
   const failedChecks = checks.filter(isCheckFailed);
+  const otherChecks = checks.filter(check => !isCheckFailed(check));
   const summaryCode = getSummaryCode(
     checks,
     hasSynced && contactsQuery.isSuccess,
@@ -74,7 +89,7 @@ const ProtectionScreen = () => {
   }, [syncAccount]);
 
   return (
-    <Screen title={formatMessage(MESSAGES.title)}>
+    <Screen title={formatMessage(TITLE_MESSAGES.protection)}>
       <Card title={formatMessage(MESSAGES.question)}>
         <AppText
           role="status"
@@ -84,18 +99,15 @@ const ProtectionScreen = () => {
           {formatMessage(MESSAGES[summaryCode], { count: failedChecks.length })}
         </AppText>
       </Card>
-      {failedChecks.map(({ key, ...check }) => (
-        <Warning key={key} {...check} />
-      ))}
+      <WarningList problems={failedChecks} />
       {failedChecks.length === 0 && <QueryStatus query={contactsQuery} />}
-      {checks
-        .filter(check => !isCheckFailed(check))
-        .map(({ key, title, text, severity }) => (
-          <IconRow key={key} {...ICONS_BY_SEVERITY[severity]}>
-            {title && <AppText variant="label">{title}</AppText>}
-            <AppText>{text}</AppText>
-          </IconRow>
-        ))}
+      {otherChecks.length > 0 && (
+        <Card>
+          {otherChecks.map(({ key, ...check }) => (
+            <CheckRow key={key} {...check} />
+          ))}
+        </Card>
+      )}
     </Screen>
   );
 };

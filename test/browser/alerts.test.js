@@ -1,4 +1,10 @@
-import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
+import {
+  DAUGHTER_PHONE,
+  expect,
+  NEIGHBOUR_PHONE,
+  test,
+} from './support/fixtures.js';
+import { getIcon } from './support/icons.js';
 
 const CORRECTED_PHONE = '+12015550151';
 
@@ -21,6 +27,8 @@ test('Home and History say who was told, and "delivered" needs a receipt', async
   ];
   const lines = app.getText(/^(Alert|“All is well”):/);
   await expect(lines).toHaveText(expectedLines);
+  await expect(getIcon(app.root, 'circle-check')).toHaveCount(1);
+  await expect(getIcon(app.root, 'send')).toHaveCount(3);
   await app.pressButton('History');
   await expect(lines).toHaveText(expectedLines);
 });
@@ -72,3 +80,49 @@ for (const [description, isFailing, previousStatus] of [
     );
   });
 }
+
+test('"Who was told" dials each contact, also offline with no details', async ({
+  app,
+  panel,
+}) => {
+  await panel.setOption('Offline', true);
+  await panel.advanceClock('+24 hours');
+  await app.expectText('We have no details yet.');
+  await app.pressButton('Call Neighbour');
+
+  await panel.setOption('Offline', false);
+  await app.expectText('We began texting your contacts');
+  await app.pressButton('Call Daughter');
+  expect((await app.getDeviceState()).dialedNumbers).toEqual([
+    NEIGHBOUR_PHONE,
+    DAUGHTER_PHONE,
+  ]);
+});
+
+test('a retry is promised only while it is pending, and a deleted contact keeps its row', async ({
+  app,
+  panel,
+}) => {
+  const lines = app.getText(/^Alert:/);
+  const retryText = 'Alert: has not got through yet. We will keep trying.';
+  await panel.advanceClock('+12 hours');
+  await panel.setOption('Gateway down', true);
+  await panel.advanceClock('+1 hour', '+1 hour');
+  await expect(lines).toHaveText([retryText, retryText]);
+
+  await app.pressButton('Contacts');
+  await app.pressButton('Delete Daughter');
+  await app.pressDialogButton('Delete contact');
+  await app.pressButton('Back');
+  await expect(lines).toHaveText(['Alert: did not get through', retryText]);
+  await expect(app.getButton('Call Daughter')).toBeHidden();
+
+  await app.pressButton('History');
+  await app.expectText('This person is no longer your contact.');
+  await panel.setOption('Gateway down', false);
+  await panel.advanceClock('+1 hour');
+  await expect(lines).toHaveText([
+    'Alert: did not get through',
+    'Alert: sent, arrival not confirmed',
+  ]);
+});

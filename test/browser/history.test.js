@@ -1,4 +1,6 @@
+import { colors } from '../../src/theme.js';
 import { expect, test } from './support/fixtures.js';
+import { getIcon } from './support/icons.js';
 
 test('a list that failed to load offers to try again', async ({
   app,
@@ -42,4 +44,40 @@ test('an unknown event type or field from a newer server is ignored', async ({
     .toContain('"visit"');
   await expect(app.getText(/^Checked in$/)).toHaveCount(1);
   expect((await app.getDeviceState()).loggedErrors).toEqual([]);
+});
+
+test('events are grouped by local day, and an alert has its own color', async ({
+  app,
+  panel,
+}) => {
+  await panel.advanceClock('+24 hours');
+  await app.pressButton("I'm OK");
+  await app.pressButton('History');
+  const lines = app.getText(
+    /^(Today|Yesterday|Checked in|Alert for a missed check-in)$/,
+  );
+  const alertTitle = 'Alert for a missed check-in';
+  await expect(lines).toHaveText([
+    'Today',
+    'Checked in',
+    alertTitle,
+    'Yesterday',
+    'Checked in',
+  ]);
+  await expect(getIcon(app.root, 'triangle-alert')).toHaveAttribute(
+    'stroke',
+    colors.error,
+  );
+
+  await panel
+    .getSection('Phone')
+    .getByLabel('Time zone')
+    .selectOption('Europe/London');
+  await expect(lines).toHaveText([
+    'Today',
+    'Checked in',
+    'Yesterday',
+    alertTitle,
+    'Checked in',
+  ]);
 });

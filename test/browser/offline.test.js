@@ -40,7 +40,7 @@ test('an unsent check-in does not hide that the grace time has ended', async ({
   await panel.advanceClock('+12 hours');
   await panel.setOption('Offline', true);
   await app.pressButton("I'm OK");
-  await expect(app.getButton('1 problem')).toBeVisible();
+  await app.expectText('Your check-in has not reached us yet');
   await expect(app.root.getByRole('alert')).toContainText(
     'It must reach us by',
   );
@@ -73,28 +73,44 @@ test('two unsent snoozes add no time to the countdown', async ({
 test.describe('at 360 x 640', () => {
   test.use({ viewport: { width: 360, height: 640 } });
 
-  test('an unsent check-in has the alert time in view after a restart', async ({
-    app,
-    page,
-    panel,
-  }) => {
-    await panel.advanceClock('+12 hours', 'Next event', 'Next event');
-    await panel.setOption('Offline', true);
-    await app.pressButton("I'm OK");
-    await page.reload();
-    await app.expectState('In grace');
-    await page.evaluate(() => scrollTo(0, 0));
-    await page.screenshot({
-      path: 'test-results/screenshots/home-unsent-small.png',
+  for (const [kind, buttonName] of [
+    ['check-in', "I'm OK"],
+    ['snooze', 'Snooze 1 hour'],
+  ]) {
+    test(`an unsent ${kind} moves no button, and has the alert time in view after a restart`, async ({
+      app,
+      page,
+      panel,
+    }) => {
+      const getButtonBounds = async () => {
+        await page.evaluate(() => scrollTo(0, 0));
+        return app.getButton(buttonName).boundingBox();
+      };
+      await panel.advanceClock('+12 hours', 'Next event', 'Next event');
+      const initialBounds = await getButtonBounds();
+      await panel.setOption('Offline', true);
+      await app.pressButton(buttonName);
+      await app.expectText(`Your ${kind} has not reached us yet`);
+      expect(await getButtonBounds()).toEqual(initialBounds);
+
+      await page.reload();
+      await app.expectState('In grace');
+      expect(await getButtonBounds()).toEqual(initialBounds);
+      const alertTime = app.getText(/we will text your contacts at 3:0\d\sAM/);
+      for (const locator of [
+        alertTime,
+        app.root.getByRole('timer'),
+        app.getButton("I'm OK"),
+      ]) {
+        await expect(locator).toBeInViewport({ ratio: 1 });
+      }
+      const { y, height } = await alertTime.boundingBox();
+      const bannerBounds = await app
+        .getText('Offline – will sync')
+        .boundingBox();
+      expect(y + height).toBeLessThanOrEqual(bannerBounds.y);
     });
-    for (const locator of [
-      app.getText(/we will text your contacts at 3:0\d\sAM/),
-      app.root.getByRole('timer'),
-      app.getText("I'm OK"),
-    ]) {
-      await expect(locator).toBeInViewport({ ratio: 1 });
-    }
-  });
+  }
 });
 
 test('a check-in that arrives a cycle late is reported as too old', async ({

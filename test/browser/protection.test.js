@@ -1,3 +1,4 @@
+import { sendApiRequest } from './support/accounts.js';
 import {
   DAUGHTER_PHONE,
   expect,
@@ -127,7 +128,7 @@ test('battery optimization shows in Protection status only', async ({
   await app.expectText('Yes. Everything is ready.');
 });
 
-test('the answer is not yes while a text is being retried or a number is a landline', async ({
+test('the answer is not yes while a text is being retried', async ({
   app,
   panel,
 }) => {
@@ -135,13 +136,19 @@ test('the answer is not yes while a text is being retried or a number is a landl
   await app.pressButton('Protection status');
   await app.expectText('Daughter: still sending');
   await app.expectText('Still checking');
+});
 
-  await app.pressButton('Back');
-  await app.pressButton('Contacts');
-  await app.addContact('Office', '+44 20 7946 0123');
-  await app.pressButton('Back');
+test('a landline is a problem until the user confirms it', async ({ app }) => {
+  await sendApiRequest(app, 'POST /contacts', {
+    name: 'Office',
+    phoneE164: '+442079460123',
+  });
   await app.pressButton('Protection status');
   await app.expectText('The number of Office may not receive texts.');
+  await app.pressButton('Check the number');
+  await app.pressButton('Save');
+  await app.pressDialogButton('Save anyway');
+  await app.expectText('Yes. Everything is ready.');
 });
 
 test('Home says that nobody can be reached after texts to both contacts fail', async ({

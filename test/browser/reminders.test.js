@@ -1,4 +1,5 @@
-import { expect, test } from './support/fixtures.js';
+import { SET_UP_USER_PHONE } from '../../dev/testLogins.js';
+import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
 
 test('"I\'m OK" on the evening reminder checks in with the app closed', async ({
   app,
@@ -79,4 +80,41 @@ test('with notifications off, no screen promises a reminder', async ({
   await app.pressButton('Pause monitoring');
   await expect(app.dialog).toContainText('we will text your contacts at');
   await app.expectNoText(/remind(er| you) at \d+:/i);
+});
+
+test('a user with notifications off gets each SMS that Home promises through a missed check-in', async ({
+  app,
+  page,
+  panel,
+}) => {
+  const reminderSms = panel.getSms(SET_UP_USER_PHONE, 'Please open Stillwell');
+  const alertSms = panel.getSms(DAUGHTER_PHONE, 'Last check-in');
+  await panel.setOption('Notification permission', false);
+  await page.reload();
+  await app.expectText(
+    /We will text you at 9:30\sPM to ask you to check in\..* contacts at 3:0\d\sAM tomorrow/,
+  );
+
+  await panel.advanceClock(...Array(7).fill('+1 hour'));
+  await expect(reminderSms).toHaveCount(0);
+  await panel.advanceClock(...Array(6).fill('+5 min'));
+  await expect(reminderSms).toContainText([/contacts at 3:0\d AM tomorrow/]);
+  await app.expectText(/^If you don't check in, we will text your contacts/);
+
+  await panel.advanceClock(...Array(5).fill('+1 hour'));
+  await app.expectState('In grace');
+  await expect(alertSms).toHaveCount(0);
+  await panel.advanceClock('+1 hour');
+  await expect(alertSms).toHaveCount(1);
+  await app.expectText('Nothing is monitored until you check in.');
+
+  await panel.advanceClock('+24 hours');
+  await expect(
+    panel.getSms(SET_UP_USER_PHONE, 'not watching over you'),
+  ).toHaveCount(1);
+  await expect(reminderSms).toHaveCount(1);
+  await expect(panel.getItem('Notifications')).toHaveCount(0);
+  await app.pressButton("I'm OK");
+  await expect(panel.getSms(DAUGHTER_PHONE, 'All is well')).toHaveCount(1);
+  await app.expectText('to ask you to check in');
 });

@@ -1,27 +1,34 @@
 import { defineMessages } from '@formatjs/intl';
-import { View } from 'react-native';
 
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { formatSmsStatus } from '../../i18n/messages/statuses.js';
 import AppText from '../ui/AppText.js';
+import ContactRow from './ContactRow.js';
+import SmsStatusRow from './SmsStatusRow.js';
 
 const MESSAGES = defineMessages({
   alert: {
     id: 'delivery.alert',
     defaultMessage: 'Alert: {status}',
   },
+  alertRetryPending: {
+    id: 'delivery.alertRetryPending',
+    defaultMessage: 'Alert: has not got through yet. We will keep trying.',
+  },
   recovery: {
     id: 'delivery.recovery',
     defaultMessage: '“All is well”: {status}',
   },
-  retryPending: {
-    id: 'delivery.retryPending',
-    defaultMessage: 'We will keep trying.',
+});
+
+const CONTACT_CHANGE_MESSAGES = defineMessages({
+  deleted: {
+    id: 'delivery.contactDeleted',
+    defaultMessage: 'This person is no longer your contact.',
   },
-  contactChange: {
-    id: 'delivery.contactChange',
-    defaultMessage:
-      '{contactChange, select, deleted {This person is no longer your contact.} other {This was for their old number.}}',
+  numberChanged: {
+    id: 'delivery.numberChanged',
+    defaultMessage: 'This was for their old number.',
     description: "Under a contact's name and the status of their alert.",
   },
 });
@@ -29,41 +36,50 @@ const MESSAGES = defineMessages({
 const SmsStatus = ({ message, status }) => {
   const formatter = useFormatter();
   return (
-    <AppText color={status === 'failed' ? 'error' : 'secondaryText'}>
-      {formatter.formatMessage(message, {
-        status: formatSmsStatus(status, formatter),
-      })}
-    </AppText>
+    <SmsStatusRow status={status}>
+      <AppText color={status === 'failed' ? 'error' : 'secondaryText'}>
+        {formatter.formatMessage(message, {
+          status: formatSmsStatus(status, formatter),
+        })}
+      </AppText>
+    </SmsStatusRow>
   );
 };
 
-const Delivery = ({ delivery }) => {
+const Delivery = ({ delivery, contact }) => {
   const { formatMessage } = useFormatter();
   const { contactName, contactChange, status, recoveryStatus, retryPending } =
     delivery;
-  const note = contactChange
-    ? MESSAGES.contactChange
-    : retryPending && MESSAGES.retryPending;
+  const changeMessage = CONTACT_CHANGE_MESSAGES[contactChange];
   return (
-    <View accessible>
-      <AppText variant="label">{contactName}</AppText>
-      <SmsStatus message={MESSAGES.alert} status={status} />
+    <ContactRow name={contactName} phoneE164={contact?.phoneE164}>
+      <SmsStatus
+        message={retryPending ? MESSAGES.alertRetryPending : MESSAGES.alert}
+        status={status}
+      />
       {recoveryStatus && (
         <SmsStatus message={MESSAGES.recovery} status={recoveryStatus} />
       )}
-      {note && (
+      {changeMessage && (
         <AppText variant="caption" color="secondaryText">
-          {formatMessage(note, { contactChange })}
+          {formatMessage(changeMessage)}
         </AppText>
       )}
-    </View>
+    </ContactRow>
   );
 };
 
-/** Says who was told about one alert, and whether "all is well" followed. */
-const AlertDeliveries = ({ deliveries }) =>
+/**
+ * Says who was told about one alert, and whether "all is well" followed. The
+ * `contactId` of a delivery with a `contactChange` is null, so it has no Call button.
+ */
+const AlertDeliveries = ({ deliveries, callableContacts = [] }) =>
   deliveries.map(delivery => (
-    <Delivery key={delivery.id} delivery={delivery} />
+    <Delivery
+      key={delivery.id}
+      delivery={delivery}
+      contact={callableContacts.find(({ id }) => id === delivery.contactId)}
+    />
   ));
 
 export default AlertDeliveries;

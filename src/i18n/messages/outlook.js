@@ -8,10 +8,20 @@ const MESSAGES = defineMessages({
     defaultMessage:
       "We will remind you at {reminderTime}. If you don't check in, we will text your contacts at {alertTime}.",
   },
+  reminderSmsAndAlert: {
+    id: 'outlook.reminderSmsAndAlert',
+    defaultMessage:
+      "We will text you at {reminderTime} to ask you to check in. If you don't, we will text your contacts at {alertTime}.",
+  },
   alertOnly: {
     id: 'outlook.alertOnly',
     defaultMessage:
       "If you don't check in, we will text your contacts at {alertTime}.",
+  },
+  sending: {
+    id: 'outlook.sending',
+    defaultMessage:
+      '{kind, select, snooze {Your snooze is on its way to us.} other {Your check-in is on its way to us.}}',
   },
   alerted: {
     id: 'outlook.alerted',
@@ -24,18 +34,31 @@ const MESSAGES = defineMessages({
   },
 });
 
+const formatScheduledOutlook = (
+  { reminderAt, reminderSmsAt, alertAt },
+  { formatMessage, formatClockTime },
+  now,
+) => {
+  const alertTime = formatClockTime(alertAt, now);
+  if (!reminderAt && !reminderSmsAt) {
+    return formatMessage(MESSAGES.alertOnly, { alertTime });
+  }
+  return formatMessage(
+    reminderAt ? MESSAGES.reminderAndAlert : MESSAGES.reminderSmsAndAlert,
+    {
+      reminderTime: formatClockTime(reminderAt ?? reminderSmsAt, now),
+      alertTime,
+    },
+  );
+};
+
 const FORMATTERS_BY_CODE = {
-  scheduled: (
-    { reminderAt, alertAt },
-    { formatMessage, formatClockTime },
-    now,
-  ) =>
-    formatMessage(reminderAt ? MESSAGES.reminderAndAlert : MESSAGES.alertOnly, {
-      reminderTime: reminderAt && formatClockTime(reminderAt, now),
-      alertTime: formatClockTime(alertAt, now),
-    }),
+  scheduled: formatScheduledOutlook,
   sending: ({ unsentStatus }, formatter, now) =>
-    Object.values(formatUnsentStatus(unsentStatus, formatter, now)).join('\n'),
+    [
+      formatter.formatMessage(MESSAGES.sending, unsentStatus),
+      formatUnsentStatus(unsentStatus, formatter, now).body,
+    ].join('\n'),
   alerted: (outlook, { formatMessage }) => formatMessage(MESSAGES.alerted),
   checkInTooOld: ({ checkInAt }, { formatMessage, formatClockTime }, now) =>
     formatMessage(MESSAGES.checkInTooOld, {

@@ -96,7 +96,9 @@ const MESSAGES = defineMessages({
   },
   sendNow: {
     id: 'check.fix.sendNow',
-    defaultMessage: 'Send it now',
+    defaultMessage:
+      '{state, select, Paused {Send it now and end the pause} other {Send it now}}',
+    description: '"It" is a check-in or a snooze that has not reached us.',
   },
   checkNumber: {
     id: 'check.fix.checkNumber',
@@ -131,7 +133,9 @@ const FIX_MESSAGES = {
 export const formatProtectionCheck = (check, formatter, now) => {
   const { code, name, contactCount, status, time, unsentStatus } = check;
   const { formatMessage, formatClockTime } = formatter;
-  const fixLabel = FIX_MESSAGES[code] && formatMessage(FIX_MESSAGES[code]);
+  const fixLabel =
+    FIX_MESSAGES[code] &&
+    formatMessage(FIX_MESSAGES[code], { state: unsentStatus?.state });
   if (unsentStatus) {
     const { title, body } = formatUnsentStatus(unsentStatus, formatter, now);
     return { title, text: body, fixLabel };

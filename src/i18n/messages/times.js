@@ -33,11 +33,19 @@ const MESSAGES = defineMessages({
     id: 'countdown.minutesAndSeconds',
     defaultMessage: '{minutes}\u00a0min {seconds}\u00a0s',
   },
-  spoken: {
-    id: 'countdown.spoken',
+  seconds: {
+    id: 'countdown.seconds',
+    defaultMessage: '{seconds}\u00a0s',
+  },
+  spokenHoursAndMinutes: {
+    id: 'countdown.spokenHoursAndMinutes',
     defaultMessage:
-      '{hours, plural, =0 {} one {# hour} other {# hours}} {minutes, plural, one {# minute} other {# minutes}}',
+      '{hours, plural, one {# hour} other {# hours}} {minutes, plural, one {# minute} other {# minutes}}',
     description: 'The countdown as a screen reader speaks it.',
+  },
+  spokenSeconds: {
+    id: 'countdown.spokenSeconds',
+    defaultMessage: 'Less than a minute',
   },
 });
 
@@ -45,22 +53,31 @@ const MESSAGES = defineMessages({
 export const formatDuration = (count, unit, { formatMessage }) =>
   formatMessage(DURATION_MESSAGES[unit], { count });
 
-/** Returns the countdown's `text` and `spokenText`. */
+const getCountdownMessages = (hours, minutes) => {
+  if (hours === 0) {
+    return minutes === 0
+      ? [MESSAGES.seconds, MESSAGES.spokenSeconds]
+      : [MESSAGES.minutesAndSeconds, DURATION_MESSAGES.minute];
+  }
+  return minutes === 0
+    ? [MESSAGES.hours, DURATION_MESSAGES.hour]
+    : [MESSAGES.hoursAndMinutes, MESSAGES.spokenHoursAndMinutes];
+};
+
+/** Returns the countdown's `text` and `spokenText`. Neither has 0 hours or 0 minutes. */
 export const formatCountdown = (remainingMs, { formatMessage }) => {
   const remaining = dayjs.duration(remainingMs);
+  const hours = Math.floor(remaining.asHours());
+  const minutes = remaining.minutes();
+  const [message, spokenMessage] = getCountdownMessages(hours, minutes);
   const values = {
-    hours: Math.floor(remaining.asHours()),
-    minutes: remaining.minutes(),
-    seconds: remaining.format('ss'),
+    hours,
+    minutes,
+    seconds: remaining.format(minutes ? 'ss' : 's'),
+    count: hours || minutes,
   };
-  const hoursMessage = values.minutes
-    ? MESSAGES.hoursAndMinutes
-    : MESSAGES.hours;
   return {
-    text: formatMessage(
-      values.hours ? hoursMessage : MESSAGES.minutesAndSeconds,
-      values,
-    ),
-    spokenText: formatMessage(MESSAGES.spoken, values).trim(),
+    text: formatMessage(message, values),
+    spokenText: formatMessage(spokenMessage, values),
   };
 };

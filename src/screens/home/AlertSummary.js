@@ -2,9 +2,11 @@ import { defineMessages } from '@formatjs/intl';
 import { HOUR_MS } from '@stillwell/domain';
 
 import AlertDeliveries from '../../components/cycle/AlertDeliveries.js';
+import ContactRow from '../../components/cycle/ContactRow.js';
 import AppText from '../../components/ui/AppText.js';
 import Card from '../../components/ui/Card.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { useContactsQuery } from '../../hooks/useContacts.js';
 import { useConfirmedCycle } from '../../hooks/useCycle.js';
 import { useAlertEvent } from '../../hooks/useHistory.js';
 
@@ -30,6 +32,7 @@ const SUMMARY_DURATION_MS = 6 * HOUR_MS;
 const AlertCard = ({ dueAt, tone, now }) => {
   const { formatMessage, formatClockTime } = useFormatter();
   const alert = useAlertEvent(dueAt);
+  const contacts = useContactsQuery().data ?? [];
   return (
     <Card title={formatMessage(MESSAGES.title)} tone={tone}>
       <AppText color="secondaryText">
@@ -37,7 +40,16 @@ const AlertCard = ({ dueAt, tone, now }) => {
           time: formatClockTime(alert ? Date.parse(alert.at) : dueAt, now),
         })}
       </AppText>
-      {alert && <AlertDeliveries deliveries={alert.deliveries} />}
+      {alert ? (
+        <AlertDeliveries
+          deliveries={alert.deliveries}
+          callableContacts={contacts}
+        />
+      ) : (
+        contacts.map(({ id, name, phoneE164 }) => (
+          <ContactRow key={id} name={name} phoneE164={phoneE164} />
+        ))
+      )}
     </Card>
   );
 };

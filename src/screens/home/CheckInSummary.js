@@ -3,32 +3,56 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
-import { useOutlookText } from '../../hooks/useCycle.js';
+import {
+  useConfirmedCycle,
+  useIsCheckInConfirmed,
+  useOutlookText,
+} from '../../hooks/useCycle.js';
+import { formatResumeTime } from '../../i18n/messages/pause.js';
 import { spacing } from '../../theme.js';
 
 const MESSAGES = defineMessages({
+  confirmed: {
+    id: 'home.checkInConfirmed',
+    defaultMessage: 'You checked in at {time}',
+  },
   lastCheckIn: {
     id: 'home.lastCheckIn',
-    defaultMessage: 'Last check-in: {time}',
+    defaultMessage:
+      '{relativeDay, select, today {Last check-in: {time} today} other {Last check-in: {time}}}',
   },
 });
 
-/** The last check-in, and what happens next as far as the server knows. */
-const CheckInSummary = ({ cycle, now }) => {
-  const { formatMessage, formatClockTime } = useFormatter();
+const Caption = ({ text }) =>
+  text && (
+    <AppText variant="caption" color="secondaryText" isCentered>
+      {text}
+    </AppText>
+  );
+
+/** The last check-in that the server has, and what happens next. */
+const CheckInSummary = () => {
+  const formatter = useFormatter();
+  const { cycle, state, now } = useConfirmedCycle();
+  const isConfirmed = useIsCheckInConfirmed();
   const outlookText = useOutlookText();
+  const message = isConfirmed ? MESSAGES.confirmed : MESSAGES.lastCheckIn;
   return (
     <View style={styles.summary}>
-      <AppText isCentered>
-        {formatMessage(MESSAGES.lastCheckIn, {
-          time: formatClockTime(cycle.lastCheckInAt, now),
+      <AppText
+        variant="label"
+        color={isConfirmed ? 'success' : 'text'}
+        isCentered
+      >
+        {formatter.formatMessage(message, {
+          relativeDay: formatter.getRelativeDay(cycle.lastCheckInAt, now),
+          time: formatter.formatClockTime(cycle.lastCheckInAt, now),
         })}
       </AppText>
-      {outlookText && (
-        <AppText variant="caption" color="secondaryText" isCentered>
-          {outlookText}
-        </AppText>
+      {state === 'Paused' && (
+        <Caption text={formatResumeTime(cycle.pausedUntil, formatter, now)} />
       )}
+      <Caption text={outlookText} />
     </View>
   );
 };

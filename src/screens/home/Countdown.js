@@ -5,8 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useNow } from '../../hooks/useNow.js';
+import { formatPauseHeadline } from '../../i18n/messages/pause.js';
 import { formatCountdown } from '../../i18n/messages/times.js';
-import { useHeadlineStyle } from './useHeadlineStyle.js';
+import { spacing } from '../../theme.js';
+import PauseMark from './PauseMark.js';
+import { useHomeMetrics } from './useHomeMetrics.js';
 
 const MESSAGES = defineMessages({
   untilDeadline: {
@@ -19,14 +22,10 @@ const MESSAGES = defineMessages({
     defaultMessage: 'until we text your contacts',
     description: 'Under the time left.',
   },
-  untilResume: {
-    id: 'countdown.untilResume',
-    defaultMessage: 'until monitoring starts again',
-    description: 'Under the time left.',
-  },
   alertedHeadline: {
     id: 'countdown.alertedHeadline',
     defaultMessage: 'Are you OK?',
+    description: 'A large headline. Up to 14 characters.',
   },
   alertedCaption: {
     id: 'countdown.alertedCaption',
@@ -40,7 +39,6 @@ const TARGETS = {
   Active: { field: 'deadlineAt', caption: MESSAGES.untilDeadline },
   Due: GRACE_TARGET,
   InGrace: GRACE_TARGET,
-  Paused: { field: 'pausedUntil', caption: MESSAGES.untilResume },
 };
 
 const getTickMs = remainingMs =>
@@ -49,20 +47,24 @@ const getTickMs = remainingMs =>
 const roundUpToTick = remainingMs =>
   Math.ceil(remainingMs / getTickMs(remainingMs)) * getTickMs(remainingMs);
 
-const Headline = ({ text, spokenText = text, caption }) => (
-  <View accessible role="timer" aria-label={`${spokenText} ${caption}`}>
-    <AppText
-      variant="display"
-      isCentered
-      style={[styles.digits, useHeadlineStyle()]}
+// The height is the same in every state, so that the button below does not move.
+const Headline = ({ text, caption, ...accessibilityProps }) => {
+  const { headlineHeight, displayTextProps } = useHomeMetrics();
+  return (
+    <View
+      accessible
+      style={[styles.headline, { minHeight: headlineHeight }]}
+      {...accessibilityProps}
     >
-      {text}
-    </AppText>
-    <AppText color="secondaryText" isCentered>
-      {caption}
-    </AppText>
-  </View>
-);
+      <AppText {...displayTextProps}>{text}</AppText>
+      {caption && (
+        <AppText color="secondaryText" isCentered>
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
+};
 
 // The only component that renders on each tick.
 const TimeLeft = ({ targetAt, caption }) => {
@@ -72,13 +74,30 @@ const TimeLeft = ({ targetAt, caption }) => {
       targetAt - roundUpToTick(targetAt - time) + getTickMs(targetAt - time),
   );
   const remainingMs = Math.max(roundUpToTick(targetAt - now), 0);
+  const { text, spokenText } = formatCountdown(remainingMs, formatter);
   return (
-    <Headline {...formatCountdown(remainingMs, formatter)} caption={caption} />
+    <Headline
+      role="timer"
+      aria-label={`${spokenText} ${caption}`}
+      text={text}
+      caption={caption}
+    />
   );
 };
 
-const Countdown = ({ cycle, state }) => {
-  const { formatMessage } = useFormatter();
+const Countdown = ({ cycle, state, now }) => {
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
+  if (state === 'Paused') {
+    return (
+      <View style={styles.pause}>
+        <PauseMark />
+        <Headline
+          text={formatPauseHeadline(cycle.pausedUntil, formatter, now)}
+        />
+      </View>
+    );
+  }
   return state === 'Alerted' ? (
     <Headline
       text={formatMessage(MESSAGES.alertedHeadline)}
@@ -92,6 +111,9 @@ const Countdown = ({ cycle, state }) => {
   );
 };
 
-const styles = StyleSheet.create({ digits: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  headline: { justifyContent: 'center' },
+  pause: { gap: spacing.small, paddingVertical: spacing.medium },
+});
 
 export default Countdown;

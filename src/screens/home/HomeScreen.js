@@ -1,34 +1,32 @@
 import { useIsFocused } from '@react-navigation/native';
-import { isCheckUrgent } from '@stillwell/domain';
+import { isCheckUrgent, isSyncProblem } from '@stillwell/domain';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Warning from '../../components/feedback/Warning.js';
-import ActionButton from '../../components/forms/ActionButton.js';
+import WarningList from '../../components/cycle/WarningList.js';
 import Screen from '../../components/layout/Screen.js';
-import Button from '../../components/ui/Button.js';
-import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useConfirmedCycle, useCycle } from '../../hooks/useCycle.js';
 import { useProtectionChecks } from '../../hooks/useProtectionChecks.js';
 import { useIsAppActive } from '../../hooks/useStoreState.js';
-import { ACTION_MESSAGES } from '../../i18n/messages/native.js';
 import { spacing } from '../../theme.js';
 import AlertSummary from './AlertSummary.js';
-import CheckInButton from './CheckInButton.js';
 import CheckInSummary from './CheckInSummary.js';
 import Countdown from './Countdown.js';
+import CycleControls from './CycleControls.js';
 import HomeLinks from './HomeLinks.js';
+import Prompt from './prompts/Prompt.js';
 import StatusRow from './StatusRow.js';
 
 const HomeScreen = ({ navigation }) => {
-  const { submitOperation, syncAccount } = useCommands();
-  const { formatMessage } = useFormatter();
+  const { syncAccount } = useCommands();
   const { cycle, state, canSnooze, now } = useCycle();
   const confirmedState = useConfirmedCycle().state;
   const problems = useProtectionChecks().filter(isCheckUrgent);
-  // Shown above the button, so that the alert time is in view on any screen.
-  const unsentProblem = problems.find(({ code }) => code === 'operationUnsent');
+  // These come right below the buttons. Counting them in StatusRow could wrap
+  // that row, and so move the button that the user has just pressed.
+  const syncProblems = problems.filter(isSyncProblem);
+  const otherProblems = problems.filter(problem => !isSyncProblem(problem));
   const scrollRef = useRef(null);
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
@@ -54,46 +52,25 @@ const HomeScreen = ({ navigation }) => {
   return (
     <Screen scrollRef={scrollRef}>
       <View style={styles.main}>
-        <StatusRow state={state} problems={problems} />
-        {unsentProblem && (
-          <Warning title={unsentProblem.title} text={unsentProblem.text} />
-        )}
-        {state && (
-          <>
-            <Countdown cycle={cycle} state={state} />
-            <CheckInButton
-              state={state}
-              onPress={() => submitOperation('checkIn')}
-            />
-            {canSnooze && (
-              <Button
-                variant="outline"
-                label={formatMessage(ACTION_MESSAGES.snooze)}
-                onPress={() => submitOperation('snooze')}
-              />
-            )}
-            <CheckInSummary cycle={cycle} now={now} />
-          </>
-        )}
-        {unsentProblem && (
-          <ActionButton
-            variant="outline"
-            label={unsentProblem.fixLabel}
-            action={unsentProblem.onFix}
-          />
-        )}
-        {problems
-          .filter(problem => problem !== unsentProblem)
-          .map(({ key, ...problem }) => (
-            <Warning key={key} {...problem} />
-          ))}
+        <View style={styles.header}>
+          <StatusRow state={state} problems={otherProblems} />
+          {state && <Countdown cycle={cycle} state={state} now={now} />}
+          {state && <CycleControls state={state} canSnooze={canSnooze} />}
+        </View>
+        <WarningList problems={syncProblems} />
+        {state && <CheckInSummary />}
         <AlertSummary />
+        <WarningList problems={otherProblems} />
+        <Prompt />
       </View>
       <HomeLinks />
     </Screen>
   );
 };
 
-const styles = StyleSheet.create({ main: { flexGrow: 1, gap: spacing.large } });
+const styles = StyleSheet.create({
+  main: { flexGrow: 1, gap: spacing.large },
+  header: { gap: spacing.tiny },
+});
 
 export default HomeScreen;

@@ -1,5 +1,6 @@
 import { defineMessages } from '@formatjs/intl';
 import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import StatusPill from '../../components/cycle/StatusPill.js';
@@ -35,7 +36,7 @@ const StatusRow = ({ state, problems }) => {
           onPress={() => navigation.navigate('Protection')}
           style={styles.link}
         >
-          <Icon name="warning" color="warning" />
+          <Icon icon={CircleAlert} color="warning" />
           <AppText variant="label" color="warning" style={styles.linkText}>
             {formatMessage(message, { count: problems.length })}
           </AppText>

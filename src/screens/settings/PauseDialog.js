@@ -1,7 +1,7 @@
 import { defineMessages } from '@formatjs/intl';
 import {
   INITIAL_CYCLE,
-  PAUSE_DAYS_OPTIONS,
+  listPauseDaysOptions,
   pauseCycle,
   startCycle,
 } from '@stillwell/domain';
@@ -12,62 +12,110 @@ import SelectField from '../../components/forms/SelectField.js';
 import AppText from '../../components/ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
-import { useCyclePreview } from '../../hooks/useCycle.js';
+import { useCycle, useOutlookPreview } from '../../hooks/useCycle.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSettings } from '../../hooks/useStoreState.js';
+import { formatResumeTime, PAUSE_MESSAGES } from '../../i18n/messages/pause.js';
 import { formatDuration } from '../../i18n/messages/times.js';
 
 const MESSAGES = defineMessages({
+  duration: {
+    id: 'pauseDialog.duration',
+    defaultMessage: 'Pause for',
+    description: 'The label of a choice from "1 day" to "7 days".',
+  },
+  startText: {
+    id: 'pauseDialog.startText',
+    defaultMessage:
+      'While paused, you do not need to check in, and we will not text your contacts. You can extend the pause later. Pausing needs a connection.',
+  },
+  extendText: {
+    id: 'pauseDialog.extendText',
+    defaultMessage:
+      'The days are counted from now. You can extend the pause again later. This needs a connection.',
+  },
+  confirmStart: {
+    id: 'pauseDialog.confirmStart',
+    defaultMessage: 'Pause',
+    description: 'A verb: the button that starts a pause.',
+  },
+  confirmExtension: {
+    id: 'pauseDialog.confirmExtension',
+    defaultMessage: 'Extend',
+    description: 'The button that extends a pause.',
+  },
   started: {
-    id: 'pause.started',
+    id: 'pauseDialog.started',
     defaultMessage: 'Monitoring is paused.',
   },
-  endPreview: {
-    id: 'pause.endPreview',
-    defaultMessage: 'Monitoring will start again at {time}.',
+  extended: {
+    id: 'pauseDialog.extended',
+    defaultMessage: 'Your pause is extended.',
   },
 });
 
+const START_MESSAGES = {
+  title: PAUSE_MESSAGES.pause,
+  text: MESSAGES.startText,
+  confirm: MESSAGES.confirmStart,
+  success: MESSAGES.started,
+};
+const EXTENSION_MESSAGES = {
+  title: PAUSE_MESSAGES.extend,
+  text: MESSAGES.extendText,
+  confirm: MESSAGES.confirmExtension,
+  success: MESSAGES.extended,
+};
+
+/** Starts a pause or, in state Paused, extends it. */
 const PauseDialog = ({ onClose }) => {
   const { pauseMonitoring, showToast } = useCommands();
   const formatter = useFormatter();
+  const { formatMessage } = formatter;
   const settings = useSettings();
   const now = useNow();
-  const [durationDays, setDurationDays] = useState(PAUSE_DAYS_OPTIONS[0]);
+  // The cycle changes before the dialog closes, which must not relabel it.
+  const [initialView] = useState(useCycle());
+  const messages =
+    initialView.state === 'Paused' ? EXTENSION_MESSAGES : START_MESSAGES;
+  const options = listPauseDaysOptions(initialView.cycle, initialView.now);
+  const [durationDays, setDurationDays] = useState(options[0]);
   const preview = pauseCycle(
     startCycle(INITIAL_CYCLE, settings, now, now),
     settings,
     durationDays,
     now,
   );
-  const { outlookText } = useCyclePreview(preview, settings, now);
+  const outlookText = useOutlookPreview(preview, settings, now);
 
   const confirmPause = async () => {
     await pauseMonitoring(durationDays);
-    showToast(MESSAGES.started);
+    showToast(messages.success);
   };
   return (
     <Dialog
-      title="Pause monitoring"
-      text="While paused, you get no reminders and nobody is texted. Pausing needs a connection."
-      confirmLabel="Pause"
+      title={formatMessage(messages.title)}
+      confirmLabel={formatMessage(messages.confirm)}
       confirmVariant="primary"
       onConfirm={confirmPause}
       onClose={onClose}
     >
       <SelectField
-        label="Pause for"
-        options={PAUSE_DAYS_OPTIONS}
+        label={formatMessage(MESSAGES.duration)}
+        options={options}
         formatOption={days => formatDuration(days, 'day', formatter)}
         value={durationDays}
         onChange={setDurationDays}
       />
-      <AppText>
-        {formatter.formatMessage(MESSAGES.endPreview, {
-          time: formatter.formatClockTime(preview.pausedUntil, now),
-        })}
+      <AppText variant="label">
+        {formatResumeTime(preview.pausedUntil, formatter, now)}
       </AppText>
-      <AppText>{outlookText}</AppText>
+      <AppText variant="caption" color="secondaryText">
+        {outlookText}
+      </AppText>
+      <AppText variant="caption" color="secondaryText">
+        {formatMessage(messages.text)}
+      </AppText>
     </Dialog>
   );
 };

@@ -1,30 +1,69 @@
+import { startLegacyAccount, startNewAccount } from '../support/accounts.js';
 import { defineAuditTests } from '../support/audit.js';
 import { DAUGHTER_PHONE, expect } from '../support/fixtures.js';
 
+const requireCheckInButton = app => ({ inView: [app.getButton("I'm OK")] });
+
 defineAuditTests(test => {
-  test('Home in each state', async ({ app, panel, auditScreen }) => {
-    await auditScreen('home-active');
-    await panel.advanceClock('+12 hours');
+  test('Home in each state', async ({ app, page, panel, auditScreen }) => {
+    await auditScreen('home-confirmed', requireCheckInButton(app));
+    await panel.advanceClock('Next event', '+5 min');
+    await auditScreen('home-active', requireCheckInButton(app));
+    await panel.advanceClock('Next event', 'Next event');
     await app.expectState('Due');
-    await auditScreen('home-due');
+    await auditScreen('home-due', requireCheckInButton(app));
     await panel.advanceClock('Next event');
     await app.expectState('In grace');
-    await auditScreen('home-in-grace');
+    await auditScreen('home-in-grace', requireCheckInButton(app));
     await panel.advanceClock('+1 hour');
     await app.expectText('We began texting');
-    await auditScreen('home-alerted');
+    await auditScreen('home-alerted', requireCheckInButton(app));
     await panel.setOption('Offline', true);
     await app.pressButton("I'm OK");
     await auditScreen('home-offline');
     await panel.setOption('Offline', false);
     await app.pressButton('Settings');
     await app.pressButton('Pause monitoring');
-    await auditScreen('dialog-pause');
+    await auditScreen('dialog-pause', { inView: [app.getField('Pause for')] });
     await app.pressDialogButton('Pause');
-    await app.pressButton('Back');
-    await auditScreen('home-paused');
+    await expect(app.dialog).toBeHidden();
+    await page.reload();
+    await auditScreen('home-paused', {
+      inView: [app.getButton('End pause and check in')],
+    });
+    await app.pressButton('Extend pause');
+    await auditScreen('dialog-extend-pause', {
+      inView: [app.getField('Pause for')],
+    });
+    await app.pressDialogButton('Cancel');
     await app.pressButton('History');
     await auditScreen('history');
+  });
+
+  test('the card after Start', async ({
+    newApp: app,
+    page,
+    panel,
+    auditScreen,
+  }) => {
+    await startNewAccount(app, panel);
+    await app.pressButton('Add the widget');
+    await auditScreen('dialog-widget');
+    await app.pressDialogButton('I added it');
+    await app.pressButton('Send a test text');
+    await auditScreen('dialog-test-sms');
+    await page.reload();
+    await app.expectText('Three things to do next');
+    await auditScreen('home-first-steps', requireCheckInButton(app));
+  });
+
+  test('the other prompts', async ({ newApp: app, panel, auditScreen }) => {
+    await startLegacyAccount(app, panel);
+    await app.expectText('When do you sleep?');
+    await auditScreen('home-sleep-hours', requireCheckInButton(app));
+    await panel.pressButton('New user');
+    await app.expectText('Is this your new phone?');
+    await auditScreen('home-other-devices', requireCheckInButton(app));
   });
 
   test('warnings and errors', async ({ app, page, panel, auditScreen }) => {
@@ -36,7 +75,7 @@ defineAuditTests(test => {
     await app.expectText('2 things need');
     await auditScreen('protection-problems');
     await app.pressButton('Back');
-    await auditScreen('home-warnings');
+    await auditScreen('home-warnings', requireCheckInButton(app));
     await panel.advanceClock('+1 hour');
     await page.route('/checkins', route => route.abort());
     await app.pressButton("I'm OK");

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getTimeAtLocalHour, listStateTransitions } from '@stillwell/domain';
 
 import { selectEvents } from './account.js';
+import { selectConfirmationEndTime } from './confirmation.js';
 import {
   selectConfirmedCycle,
   selectCycleView,
@@ -21,14 +22,46 @@ const getAlertedOutlook = ({ lastCheckInAt }, events) => {
     : { code: 'alerted' };
 };
 
-/** Returns what follows in `cycle` if the user does nothing. */
-export const getScheduledOutlook = ({ graceEndsAt }, reminders, now) => ({
-  code: 'scheduled',
-  reminderAt: reminders.find(
+/**
+ * Returns what follows if the user does nothing: `alertAt`, and the earlier of
+ * `reminderAt` and `reminderSmsAt`, if any.
+ */
+export const getScheduledOutlook = (
+  { graceEndsAt, reminderSmsAt },
+  reminders,
+  now,
+) => {
+  const reminderAt = reminders.find(
     ({ kind, at }) => kind !== 'pauseEnding' && at > now && at < graceEndsAt,
-  )?.at,
-  alertAt: graceEndsAt,
-});
+  )?.at;
+  const isSmsNext =
+    reminderSmsAt > now && reminderSmsAt < (reminderAt ?? graceEndsAt);
+  return {
+    code: 'scheduled',
+    alertAt: graceEndsAt,
+    ...(isSmsNext ? { reminderSmsAt } : { reminderAt }),
+  };
+};
+
+// The server computes `reminderSmsAt` from the zone, so a pending report can move it.
+const selectReminderSmsTime = state =>
+  state.account.reportedLocale && selectConfirmedCycle(state).reminderSmsAt;
+
+const selectScheduledOutlook = createSelector(
+  [
+    selectConfirmedCycle,
+    selectReminderSmsTime,
+    selectReminders,
+    selectCanRemind,
+    selectNow,
+  ],
+  ({ graceEndsAt }, reminderSmsAt, reminders, canRemind, now) =>
+    getScheduledOutlook(
+      { graceEndsAt, reminderSmsAt },
+      canRemind ? reminders : [],
+      now,
+    ),
+);
 
 /**
  * What Home says will happen next. `code` is scheduled, sending, alerted or
@@ -39,12 +72,10 @@ export const selectOutlook = createSelector(
     selectCycleView,
     selectUnsentStatus,
     selectIsQueueBlocked,
-    selectReminders,
-    selectCanRemind,
+    selectScheduledOutlook,
     selectEvents,
-    selectNow,
   ],
-  (view, unsentStatus, isQueueBlocked, reminders, canRemind, events, now) => {
+  (view, unsentStatus, isQueueBlocked, scheduledOutlook, events) => {
     if (view.state === null || isQueueBlocked) {
       return null;
     }
@@ -53,17 +84,22 @@ export const selectOutlook = createSelector(
     }
     return view.state === 'Alerted'
       ? getAlertedOutlook(view.cycle, events)
-      : getScheduledOutlook(view.cycle, canRemind ? reminders : [], now);
+      : scheduledOutlook;
   },
 );
 
-/** When the text on screen next changes: with the state, a reminder or the day. */
-export const selectNextChangeTime = (state, now) =>
-  Math.min(
+/** When the screen next changes: with the state, a reminder, the confirmation or the day. */
+export const selectNextChangeTime = (state, now) => {
+  const confirmedCycle = selectConfirmedCycle(state);
+  const changeTimes = [
     ...[
-      ...listStateTransitions(selectConfirmedCycle(state), now),
+      ...listStateTransitions(confirmedCycle, now),
       ...listStateTransitions(selectCycleView(state, now).cycle, now),
-      ...selectReminders(state).filter(({ at }) => at > now),
+      ...selectReminders(state),
     ].map(({ at }) => at),
+    confirmedCycle.reminderSmsAt,
+    selectConfirmationEndTime(state),
     getTimeAtLocalHour(now, 1, 0, selectFormatter(state).getUtcOffsetMin),
-  );
+  ];
+  return Math.min(...changeTimes.filter(time => time > now));
+};

@@ -1,0 +1,19 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { getConfirmationEndTime } from '@stillwell/domain';
+
+import { selectSettings } from './account.js';
+import { selectConfirmedCycle, selectHasUnconfirmedChange } from './cycle.js';
+import { selectFormatter } from './locale.js';
+import { selectPendingOperations } from './operations.js';
+
+export const selectConfirmationEndTime = createSelector(
+  [selectConfirmedCycle, selectSettings, selectFormatter],
+  (cycle, settings, { getUtcOffsetMin }) =>
+    settings && getConfirmationEndTime(cycle, settings, getUtcOffsetMin),
+);
+
+/** True while the server has a recent check-in and nothing since is in doubt. */
+export const selectIsCheckInConfirmed = (state, now) =>
+  now < selectConfirmationEndTime(state) &&
+  selectPendingOperations(state).length === 0 &&
+  !selectHasUnconfirmedChange(state);

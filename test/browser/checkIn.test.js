@@ -1,0 +1,162 @@
+import { SECOND_MS } from '@stillwell/domain';
+
+import { expect, test } from './support/fixtures.js';
+import { getIcon } from './support/icons.js';
+
+const DEFAULT_DISC_COLOR = 'rgb(37, 99, 235)';
+const CONFIRMED_DISC_COLOR = 'rgb(6, 78, 59)';
+
+const expectConfirmation = async (app, isConfirmed) => {
+  const button = app.getButton("I'm OK");
+  await expect(button.getByText("I'm OK").locator('..')).toHaveCSS(
+    'background-color',
+    isConfirmed ? CONFIRMED_DISC_COLOR : DEFAULT_DISC_COLOR,
+  );
+  for (const locator of [
+    getIcon(button, 'check'),
+    app.getText('You checked in at'),
+  ]) {
+    await expect(locator).toBeVisible({ visible: isConfirmed });
+  }
+};
+
+const getVibrationCount = async app =>
+  (await app.getDeviceState()).vibrationCount;
+
+test('the tick persists across a restart, and is gone next morning, when overdue and when Alerted', async ({
+  app,
+  page,
+  panel,
+}) => {
+  await panel.advanceClock('Next event');
+  await expectConfirmation(app, false);
+  await app.expectText(/^Last check-in: 2:0\d\sPM today$/);
+  await app.pressButton("I'm OK");
+  await expectConfirmation(app, true);
+  await page.reload();
+  await expectConfirmation(app, true);
+
+  await panel.advanceClock(...Array(9).fill('+1 hour'));
+  await app.expectState('Active');
+  await expectConfirmation(app, false);
+  await app.expectText(/^Last check-in: 9:0\d\sPM yesterday$/);
+  for (const [hourCount, state] of [
+    [3, 'Due'],
+    [1, 'Alerted'],
+  ]) {
+    await panel.advanceClock(...Array(hourCount).fill('+1 hour'));
+    await app.expectState(state);
+    await expectConfirmation(app, false);
+  }
+});
+
+test('the tick ends when a reminder asks for a check-in', async ({
+  app,
+  panel,
+}) => {
+  await panel.advanceClock(...Array(5).fill('+1 hour'));
+  await app.pressButton("I'm OK");
+  await expectConfirmation(app, true);
+  await panel.advanceClock('+1 hour', '+1 hour');
+  await expect(panel.getItem('Notifications', 'before bed')).toHaveCount(1);
+  await expectConfirmation(app, false);
+});
+
+test('a check-in shows at once, but the tick and the vibration wait for the response', async ({
+  app,
+  page,
+  panel,
+}) => {
+  await panel.advanceClock('+12 hours');
+  await app.pressButton('Snooze 1 hour');
+  await app.expectText('Snoozed for 1 hour.');
+  const heldRoutes = [];
+  await page.route('/checkins', route => heldRoutes.push(route));
+  await app.pressButton("I'm OK");
+  await app.expectState('Active');
+  await app.expectText('Your check-in is on its way to us.');
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await expectConfirmation(app, false);
+  expect(await getVibrationCount(app)).toBe(0);
+
+  await heldRoutes[0].continue();
+  await expectConfirmation(app, true);
+  await expect.poll(() => getVibrationCount(app)).toBe(1);
+});
+
+test('an unsent check-in has no tick and is not shown as the last one', async ({
+  app,
+  panel,
+}) => {
+  await panel.advanceClock('+1 hour');
+  await expectConfirmation(app, true);
+  await panel.setOption('Offline', true);
+  await app.pressButton("I'm OK");
+  await expectConfirmation(app, false);
+  await app.expectText(/^Last check-in: 2:0\d\sPM today$/);
+  expect(await getVibrationCount(app)).toBe(0);
+
+  await panel.setOption('Offline', false);
+  await app.expectText(/^You checked in at 3:0\d\sPM$/);
+});
+
+test('a press on the outer ring checks in, and moves neither the button nor the links', async ({
+  app,
+  panel,
+}) => {
+  const listBounds = () =>
+    Promise.all(
+      ["I'm OK", 'Contacts', 'History'].map(name =>
+        app.getButton(name).boundingBox(),
+      ),
+    );
+  await panel.advanceClock('+12 hours');
+  await app.expectState('Due');
+  const initialBounds = await listBounds();
+  await app.pressControl(app.getButton("I'm OK"), {
+    position: { x: 4, y: initialBounds[0].height / 2 },
+  });
+  await app.expectText('Checked in. Thank you.');
+  expect(await listBounds()).toEqual(initialBounds);
+});
+
+for (const [reducedMotion, isAnimated] of [
+  ['no-preference', true],
+  ['reduce', false],
+]) {
+  test(`with reduced motion "${reducedMotion}", isAnimated is ${isAnimated}`, async ({
+    app,
+    page,
+    panel,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await panel.advanceClock('+12 hours');
+    const mutations = await app.root
+      .getByTestId('ripple')
+      .evaluateHandle(ripple => {
+        const records = [];
+        new MutationObserver(batch => records.push(...batch)).observe(ripple, {
+          attributes: true,
+        });
+        return records;
+      });
+    await app.pressButton("I'm OK");
+    await expectConfirmation(app, true);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await expect
+      .poll(() => mutations.evaluate(({ length }) => length > 0))
+      .toBe(isAnimated);
+  });
+}
+
+test('the last minute of the countdown has no "0 min"', async ({
+  app,
+  page,
+}) => {
+  const { deadlineAt, serverTime } = await app.fetchResource('/cycle');
+  const durationMs =
+    Date.parse(deadlineAt) - Date.parse(serverTime) - 59 * SECOND_MS;
+  await page.request.post('/dev/advance-clock', { data: { durationMs } });
+  await page.reload();
+  await expect(app.root.getByRole('timer')).toHaveText(/^\d+\ssuntil/);
+});
