@@ -1,6 +1,7 @@
 // Each check is {code, severity} and the values that its text names. The
 // severities are ok, pending (undecided), advisory (left off Home), warning,
 // and critical (an alert would reach nobody).
+import { getContactFailure } from './contactStatus.js';
 import { getCycleState } from './cycle.js';
 
 const CODES_BY_STOP_REASON = {
@@ -100,8 +101,7 @@ export const checkReminders = (status, hasFutureReminders) => {
   return failedChecks.length > 0 ? failedChecks : [{ code, severity: 'ok' }];
 };
 
-const isUnreachable = ({ reachable, lastSmsStatus }) =>
-  reachable === false || lastSmsStatus === 'failed';
+const isUnreachable = contact => getContactFailure(contact) !== null;
 
 const isDoubtful = ({ mayNotReceiveTexts, numberConfirmed, lastSmsStatus }) =>
   mayNotReceiveTexts && !numberConfirmed && lastSmsStatus !== 'delivered';

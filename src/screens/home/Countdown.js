@@ -22,6 +22,12 @@ const MESSAGES = defineMessages({
     defaultMessage: 'until we text your contacts',
     description: 'Under the time left.',
   },
+  spokenLabel: {
+    id: 'countdown.spokenLabel',
+    defaultMessage: '{duration} {caption}',
+    description:
+      'For a screen reader: "5 hours" and "until we text your contacts", in the order of a sentence.',
+  },
   alertedHeadline: {
     id: 'countdown.alertedHeadline',
     defaultMessage: 'Are you OK?',
@@ -78,7 +84,10 @@ const TimeLeft = ({ targetAt, caption }) => {
   return (
     <Headline
       role="timer"
-      aria-label={`${spokenText} ${caption}`}
+      aria-label={formatter.formatMessage(MESSAGES.spokenLabel, {
+        duration: spokenText,
+        caption,
+      })}
       text={text}
       caption={caption}
     />

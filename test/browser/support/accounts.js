@@ -31,9 +31,10 @@ const prepareAccount = async (app, panel) => {
 export const startNewAccount = async (app, panel) => {
   await prepareAccount(app, panel);
   await app.root.page().reload();
-  for (const buttonName of ['Next', 'Next', 'Start']) {
-    await app.pressButton(buttonName);
-  }
+  await app.pressButton('Next');
+  await app.pressButton('Next');
+  await app.getField('Your name (the sender)').fill('Mina');
+  await app.pressButton('Start');
   await app.expectState('Active');
 };
 
