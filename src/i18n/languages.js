@@ -19,8 +19,8 @@ import zhHansCatalog from './catalogs/zh-Hans.json' with { type: 'json' };
 export const DEFAULT_LANGUAGE = 'en';
 
 // `patterns` are dayjs formats, because Intl.DateTimeFormat differs between
-// Hermes, Node and Chromium. Metro evaluates a catalog on its first use, so
-// `getCatalog` keeps the unused ones out of the app's launch.
+// Hermes, Node and Chromium. The app evaluates a catalog on its first use (see
+// babel.config.cjs), so `getCatalog` keeps the unused ones out of the launch.
 export const LANGUAGES = {
   en: {
     nativeName: 'English',
