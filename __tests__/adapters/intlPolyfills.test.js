@@ -1,5 +1,4 @@
-import { createIntl } from '@formatjs/intl';
-import { LANGUAGES } from '@stillwell/i18n';
+import { createFormatter, LANGUAGES } from '@stillwell/i18n';
 
 const COUNTS = [0, 1, 2, 1000000];
 const MESSAGE = '{count, plural, one {one} many {many} other {other}}';
@@ -21,10 +20,10 @@ beforeAll(() => {
 test.each(Object.keys(LANGUAGES))(
   "selects the plural forms of %s with Hermes's Intl",
   locale => {
-    const { formatMessage } = createIntl({
-      locale,
-      messages: { plural: MESSAGE },
-    });
+    jest
+      .spyOn(LANGUAGES[locale], 'getCatalog')
+      .mockReturnValue({ plural: MESSAGE });
+    const { formatMessage } = createFormatter({ locale });
     const descriptor = { id: 'plural' };
     expect(COUNTS.map(count => formatMessage(descriptor, { count }))).toEqual(
       COUNTS.map(count => new PluralRules(locale).select(count)),

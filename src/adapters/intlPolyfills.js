@@ -1,6 +1,4 @@
-// Hermes lacks Intl.PluralRules, and the Intl.Locale that its polyfill needs to
-// match a tag such as zh-Hans. There is one locale-data import per language.
-import '@formatjs/intl-locale/polyfill-force.js';
+// Hermes lacks Intl.PluralRules. There is one locale-data import per language.
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/ko.js';
