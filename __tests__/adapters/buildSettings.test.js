@@ -1,11 +1,12 @@
 import {
   API_URL,
+  APP_VERSION,
   installNativeModules,
 } from '../../test/native/nativeModules.js';
 
-test('returns the API URL of the native build', () => {
+test('returns the API URL and the version of the native build', () => {
   installNativeModules('android');
-  expect(require('../../src/adapters/buildSettings.js').getApiUrl()).toBe(
-    API_URL,
-  );
+  const buildSettings = require('../../src/adapters/buildSettings.js');
+  expect(buildSettings.getApiUrl()).toBe(API_URL);
+  expect(buildSettings.getAppVersion()).toBe(APP_VERSION);
 });

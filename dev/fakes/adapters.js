@@ -1,3 +1,4 @@
+import packageJson from '../../package.json' with { type: 'json' };
 import { createApiClient } from '../../src/adapters/apiClient.js';
 import { createFakeAddressBook } from './addressBook.js';
 import { subscribeWhileActive } from './deviceState.js';
@@ -28,6 +29,7 @@ export const createFakeAdapters = (device, { clock, fetch, ...apiOptions }) => {
     widget: createFakeWidget(device, { apiClient, clock, locale }),
     // The simulated phone never suspends the app.
     backgroundSync: { requestBackgroundExecution: () => {} },
+    buildSettings: { getAppVersion: () => packageJson.version },
     appState: {
       isActive: () => getState().isAppActive,
       subscribe: listener =>

@@ -2,7 +2,7 @@ import { createAddressBook } from './addressBook.js';
 import { createApiClient } from './apiClient.js';
 import { createAppState } from './appState.js';
 import { requestBackgroundExecution } from './backgroundSync.js';
-import { getApiUrl } from './buildSettings.js';
+import { getApiUrl, getAppVersion } from './buildSettings.js';
 import { createClock } from './clock.js';
 import { createHaptics } from './haptics.js';
 import { createKeychain } from './keychain.js';
@@ -23,6 +23,7 @@ export const createAdapters = () => {
     apiClient,
     appState: createAppState(),
     backgroundSync: { requestBackgroundExecution },
+    buildSettings: { getAppVersion },
     clock: createClock(),
     haptics: createHaptics(),
     keychain: createKeychain(),

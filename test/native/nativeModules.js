@@ -1,6 +1,7 @@
 import { createNotifeeModule } from './notifeeModule.js';
 import { createWidgetModule } from './widgetModule.js';
 
+export const APP_VERSION = '3.2.1';
 export const API_URL = 'https://api.stillwell.test';
 export const APNS_TOKEN = 'a1b2c3';
 export const NOTIFICATION_EVENT = 'app.notifee.notification-event';
@@ -103,7 +104,9 @@ const createNativeModules = platform => ({
     requestExecution: jest.fn(),
     reportQueueState: jest.fn().mockResolvedValue(null),
   },
-  StillwellBuildSettings: { getConstants: () => ({ apiUrl: API_URL }) },
+  StillwellBuildSettings: {
+    getConstants: () => ({ apiUrl: API_URL, appVersion: APP_VERSION }),
+  },
   StillwellTimeZone: { getUtcOffsetMin: jest.fn(() => 0) },
   StillwellWidget: createWidgetModule(),
 });
