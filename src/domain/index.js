@@ -27,6 +27,8 @@ export * from './smsEncoding.js';
 export * from './smsNumbers.js';
 export * from './smsText.js';
 export * from './snooze.js';
+export * from './supportContact.js';
 export * from './text.js';
 export * from './time.js';
+export * from './timeline.js';
 export * from './userSms.js';

@@ -1,12 +1,9 @@
 import { defineMessages } from '@formatjs/intl';
-import { INITIAL_CYCLE, startCycle } from '@stillwell/domain';
-import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
-import { useCyclePreview } from '../../hooks/useCycle.js';
-import { useNow } from '../../hooks/useNow.js';
-import { useSettings } from '../../hooks/useStoreState.js';
+import { useFormSettings } from '../../hooks/useFormSettings.js';
+import { useTimeline } from '../../hooks/useTimeline.js';
 import { colors, sizes, spacing } from '../../theme.js';
 import Field from '../forms/Field.js';
 import AppText from '../ui/AppText.js';
@@ -18,7 +15,7 @@ const MESSAGES = defineMessages({
   },
   evening: {
     id: 'timeline.evening',
-    defaultMessage: 'Evening reminder at {time}',
+    defaultMessage: 'Bedtime reminder at {time}',
   },
   lead: {
     id: 'timeline.lead',
@@ -32,37 +29,48 @@ const MESSAGES = defineMessages({
     id: 'timeline.final',
     defaultMessage: 'Last reminder at {time}',
   },
+  sms: {
+    id: 'timeline.sms',
+    defaultMessage: 'We will text you a reminder at {time}',
+  },
   alert: {
     id: 'timeline.alert',
     defaultMessage: 'We will text your contacts at {time}',
   },
 });
 
-const REMINDER_COLORS = {
+// By the value of selectReminderAvailability.
+const HINT_MESSAGES = defineMessages({
+  awaitingPermission: {
+    id: 'timeline.awaitingPermission',
+    defaultMessage:
+      'This phone will show reminders only if you allow notifications. The texts will be sent either way.',
+  },
+  unavailable: {
+    id: 'timeline.unavailable',
+    defaultMessage: 'This phone cannot show reminders at the moment.',
+  },
+});
+
+const STEP_COLORS = {
   evening: colors.link,
   lead: colors.link,
-  final: colors.warning,
-};
-const STEP_COLORS = {
-  ...REMINDER_COLORS,
   deadline: colors.warning,
+  final: colors.warning,
+  sms: colors.warning,
   alert: colors.error,
 };
 
 /** Draws what would follow a check-in made now, under the settings in a form. */
 const Timeline = ({ control }) => {
   const { formatMessage, formatClockTime } = useFormatter();
-  const settings = { ...useSettings(), ...useWatch({ control }) };
-  const now = useNow();
-  const cycle = startCycle(INITIAL_CYCLE, settings, now, now);
-  const { reminders } = useCyclePreview(cycle, settings, now);
-  const steps = [
-    ...reminders.filter(({ kind }) => kind in REMINDER_COLORS),
-    { kind: 'deadline', at: cycle.deadlineAt },
-    { kind: 'alert', at: cycle.graceEndsAt },
-  ].sort((first, second) => first.at - second.at);
+  const { steps, availability, now } = useTimeline(useFormSettings(control));
+  const hintMessage = HINT_MESSAGES[availability];
   return (
-    <Field label={formatMessage(MESSAGES.title)}>
+    <Field
+      label={formatMessage(MESSAGES.title)}
+      hint={hintMessage && formatMessage(hintMessage)}
+    >
       <View role="list">
         {steps.map(({ kind, at }, index) => (
           <View key={kind} role="listitem" style={styles.step}>
