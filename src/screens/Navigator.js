@@ -12,6 +12,8 @@ import HistoryScreen from './HistoryScreen.js';
 import HomeScreen from './home/HomeScreen.js';
 import MessageScreen from './MessageScreen.js';
 import ProtectionScreen from './ProtectionScreen.js';
+import ChangeNumberScreen from './settings/ChangeNumberScreen.js';
+import ConfirmNumberScreen from './settings/ConfirmNumberScreen.js';
 import SettingsScreen from './settings/SettingsScreen.js';
 import SetupScreen from './setup/SetupScreen.js';
 import CodeScreen from './signIn/CodeScreen.js';
@@ -43,6 +45,8 @@ const SCREENS_BY_PHASE = {
     TellContacts: () => TellContactsScreen,
     Message: () => MessageScreen,
     Settings: () => SettingsScreen,
+    ChangeNumber: () => ChangeNumberScreen,
+    ConfirmNumber: () => ConfirmNumberScreen,
     History: () => HistoryScreen,
     Protection: () => ProtectionScreen,
     ConsentRenewal: () => ConsentScreen,

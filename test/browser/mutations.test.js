@@ -1,11 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-
-const loseResponses = (page, method, path) =>
-  page.route(path, route =>
-    route.request().method() === method
-      ? route.fetch().then(() => route.abort())
-      : route.fallback(),
-  );
+import { loseResponses } from './support/loseResponses.js';
 
 /** Delays the requests to `path` until the returned function is called. */
 const delayRequests = async (page, path) => {
@@ -88,7 +82,7 @@ test('a picker and a switch are locked during their saves', async ({
   page,
 }) => {
   const picker = app.getField('Grace time');
-  const toggle = app.getField('Evening reminder');
+  const toggle = app.getField('Bedtime reminder');
   await app.pressButton('Settings');
   await picker.selectOption('6 hours');
   const releaseRequests = await delayRequests(page, '/settings');
@@ -113,6 +107,7 @@ test('a check-in costs 2 requests, and a Settings switch 1', async ({
   await app.pressButton('Back');
   await app.pressButton('Settings');
   await app.expectText('You agreed on');
+  await expect(app.root.getByRole('progressbar')).toHaveCount(0);
   page.on('request', request => {
     const { pathname } = new URL(request.url());
     if (!pathname.startsWith('/dev/')) {
@@ -120,7 +115,7 @@ test('a check-in costs 2 requests, and a Settings switch 1', async ({
     }
   });
 
-  await app.pressControl(app.getField('Evening reminder'));
+  await app.pressControl(app.getField('Bedtime reminder'));
   await app.pressButton('Back');
   await app.pressButton("I'm OK");
   await app.expectText('Checked in. Thank you.');

@@ -1,8 +1,20 @@
+import {
+  assertNumberIsNoContact,
+  DomainError,
+  replaceNumberInMessage,
+} from '@stillwell/domain';
+
 import { refetchQuery } from '../store/queryApi.js';
 import { sendRequest } from '../store/requests.js';
-import { selectUser } from '../store/selectors/account.js';
+import {
+  selectContacts,
+  selectSettings,
+  selectUser,
+} from '../store/selectors/account.js';
 import { selectFormatter } from '../store/selectors/locale.js';
 import { selectOtherDevices } from '../store/selectors/otherDevices.js';
+import { setDraft } from '../store/slices/drafts.js';
+import { putPhoneNumber } from '../sync/accountRequests.js';
 import { discardOperations, signOutLocally } from '../sync/localAccount.js';
 import { runMutation } from '../sync/runMutation.js';
 import { dismissToast } from './toasts.js';
@@ -30,6 +42,40 @@ export const deleteAccount = () =>
     await dispatch(sendRequest({ method: 'POST', path: '/account/deletion' }));
     dispatch(discardOperations());
   });
+
+const createNumberError = (code, message) =>
+  new DomainError(code, message, { field: 'phoneE164' });
+
+/** Throws what the server would report about `phoneE164` only after a correct code. */
+export const assertNewNumberAllowed = phoneE164 => (dispatch, getState) => {
+  const state = getState();
+  const currentPhoneE164 = selectUser(state).phoneE164;
+  const { messageBody } = selectSettings(state);
+  if (phoneE164 === currentPhoneE164) {
+    throw createNumberError(
+      'phoneUnchanged',
+      'phoneE164 is the current number',
+    );
+  }
+  assertNumberIsNoContact(phoneE164, selectContacts(state));
+  try {
+    replaceNumberInMessage(messageBody, currentPhoneE164, phoneE164);
+  } catch (error) {
+    throw error.code === 'textTooLong'
+      ? createNumberError('phoneExceedsMessage', error.message)
+      : error;
+  }
+};
+
+export const changePhoneNumber = (phoneE164, code) => async dispatch => {
+  await dispatch(
+    runMutation({
+      request: putPhoneNumber({ phoneE164, code }),
+      isApplied: state => selectUser(state)?.phoneE164 === phoneE164,
+    }),
+  );
+  dispatch(setDraft({ name: 'codeRequest', value: null }));
+};
 
 /** Succeeds without a response if the refetched list shows no other device. */
 export const signOutOtherDevices = () => (dispatch, getState) =>

@@ -2,6 +2,7 @@ import { normalizeText } from '@stillwell/domain';
 
 import { sendRequest } from '../store/requests.js';
 import { selectSettings } from '../store/selectors/account.js';
+import { completeFirstStep } from '../store/slices/prompts.js';
 import { patchSettings } from '../sync/accountRequests.js';
 import { runMutation } from '../sync/runMutation.js';
 
@@ -20,5 +21,10 @@ export const saveSettings = changes =>
   });
 
 /** Resolves to the delivery. */
-export const sendTestSms = () =>
-  sendRequest({ method: 'POST', path: '/sms/test' });
+export const sendTestSms = () => async dispatch => {
+  const delivery = await dispatch(
+    sendRequest({ method: 'POST', path: '/sms/test' }),
+  );
+  dispatch(completeFirstStep('testSms'));
+  return delivery;
+};

@@ -78,43 +78,73 @@ export const patchSettings = changes => async dispatch => {
   dispatch(storeCycle(cycle));
 };
 
-const fetchSettings = async (dispatch, getState) => {
-  const previousSettings = getState().account.settings;
-  const settings = await dispatch(
-    sendRequest({ path: '/settings', isValidBody: body => body?.cycleHours }),
+const isUser = body => body?.id;
+
+// An unchanged user keeps its identity, so that a sync renders nothing.
+const storeUser =
+  ({ id, phoneE164 }) =>
+  (dispatch, getState) => {
+    const user = selectUser(getState());
+    if (user.id !== id || user.phoneE164 !== phoneE164) {
+      dispatch(setUser({ id, phoneE164 }));
+    }
+  };
+
+export const putPhoneNumber = body => async dispatch => {
+  const user = await dispatch(
+    sendRequest({
+      method: 'PUT',
+      path: '/account/phone',
+      body,
+      isValidBody: isUser,
+    }),
   );
-  // The response to a PATCH that overlapped this request may be the newer one.
-  if (getState().account.settings === previousSettings) {
-    dispatch(setSettings(settings));
+  dispatch(storeUser(user));
+};
+
+/** Sends `request`, and dispatches `store(body)` unless `select(state)` changed meanwhile. */
+const refreshValue = (request, select, store) => async (dispatch, getState) => {
+  const previousValue = select(getState());
+  const body = await dispatch(sendRequest(request));
+  // The response to a mutation that overlapped `request` may be the newer one.
+  if (select(getState()) === previousValue) {
+    dispatch(store(body));
   }
 };
 
-const fetchUser = async dispatch => {
-  const { id, phoneE164 } = await dispatch(
-    sendRequest({ path: '/account', isValidBody: body => body?.id }),
-  );
-  dispatch(setUser({ id, phoneE164 }));
-};
+const fetchSettings = refreshValue(
+  { path: '/settings', isValidBody: body => body?.cycleHours },
+  state => state.account.settings,
+  setSettings,
+);
+
+// Another device can change the number.
+const fetchUser = refreshValue(
+  { path: '/account', isValidBody: isUser },
+  selectUser,
+  storeUser,
+);
 
 const reportLocale = async (dispatch, getState) => {
   const report = selectLocaleReport(getState());
-  await dispatch(sendSettings(report)).catch(error => {
+  try {
+    // A new zone can move the cycle's `reminderSmsAt`.
+    const { cycle } = await dispatch(sendSettings(report));
+    dispatch(storeCycle(cycle));
+  } catch (error) {
     // A rejected report must not stop every sync.
     if (!isFinalRejection(error)) {
       throw error;
     }
     dispatch(logError(error, 'reportLocale'));
-  });
+  }
   if (selectLocaleReport(getState()) === report) {
     dispatch(setReportedLocale(report));
   }
 };
 
-/** Reports a changed locale or zone, then fetches the cycle and the settings. */
+/** Reports a changed locale or zone, then fetches the user, the settings and the cycle. */
 export const fetchAccountState = () => async (dispatch, getState) => {
-  if (selectUser(getState()).id === null) {
-    await dispatch(fetchUser);
-  }
   if (getState().account.reportedLocale === null) {
     await dispatch(reportLocale);
   }
@@ -123,6 +153,7 @@ export const fetchAccountState = () => async (dispatch, getState) => {
     getState().account.mutationStatuses,
   ).flatMap(([id, status]) => (status === 'sending' ? [] : id));
   await Promise.all([
+    dispatch(fetchUser),
     dispatch(fetchSettings),
     dispatch(requestCycle({ path: '/cycle' })),
   ]);

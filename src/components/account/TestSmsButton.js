@@ -6,6 +6,7 @@ import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useDeliveryQuery } from '../../hooks/useDelivery.js';
 import { formatSmsStatus } from '../../i18n/messages/statuses.js';
+import SmsStatusRow from '../cycle/SmsStatusRow.js';
 import ActionButton from '../forms/ActionButton.js';
 import AppText from '../ui/AppText.js';
 
@@ -21,25 +22,24 @@ const TestSmsStatus = ({ delivery }) => {
     status: formatSmsStatus(status, formatter),
   });
   useAnnouncement(text);
-  return <AppText role="status">{text}</AppText>;
+  return (
+    <SmsStatusRow status={status}>
+      <AppText role="status">{text}</AppText>
+    </SmsStatusRow>
+  );
 };
 
-/** Sends the test SMS and shows its status. Calls `onQueued` once the server has it. */
-const TestSmsButton = ({ onQueued, ...buttonProps }) => {
+/** Sends the test SMS and shows its status. */
+const TestSmsButton = () => {
   const { formatMessage } = useFormatter();
   const { sendTestSms } = useCommands();
   const [delivery, setDelivery] = useState(null);
-  const sendTest = async () => {
-    setDelivery(await sendTestSms());
-    onQueued?.();
-  };
   return (
     <>
       <ActionButton
         variant="outline"
         label={formatMessage(MESSAGES.send)}
-        action={sendTest}
-        {...buttonProps}
+        action={() => sendTestSms().then(setDelivery)}
       />
       {delivery && <TestSmsStatus delivery={delivery} />}
     </>

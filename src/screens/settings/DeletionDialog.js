@@ -1,10 +1,24 @@
 import { defineMessages } from '@formatjs/intl';
+import { RETENTION_DAYS } from '@stillwell/domain';
 
-import AlertedWarning from '../../components/cycle/AlertedWarning.js';
-import Dialog from '../../components/feedback/Dialog.js';
+import AppText from '../../components/ui/AppText.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
+import ErasureDialog from './ErasureDialog.js';
 
 const MESSAGES = defineMessages({
+  title: { id: 'deletion.title', defaultMessage: 'Delete your account?' },
+  effect: {
+    id: 'deletion.effect',
+    defaultMessage:
+      'Monitoring stops now, and you are signed out on every phone. This cannot be undone.',
+  },
+  retention: {
+    id: 'deletion.retention',
+    defaultMessage:
+      'We will erase your data within an hour, and from our backups within {dayCount, plural, one {# day} other {# days}}.',
+  },
+  confirm: { id: 'deletion.confirm', defaultMessage: 'Delete my data' },
   started: {
     id: 'deletion.started',
     defaultMessage: 'Your account is being erased.',
@@ -12,21 +26,24 @@ const MESSAGES = defineMessages({
 });
 
 const DeletionDialog = ({ onClose }) => {
+  const { formatMessage } = useFormatter();
   const { deleteAccount, showToast } = useCommands();
   const confirmDeletion = async () => {
     await deleteAccount();
     showToast(MESSAGES.started);
   };
   return (
-    <Dialog
-      title="Delete your account?"
-      text="Monitoring stops now and you are signed out on every phone. Your account and all its data are erased within the hour. This cannot be undone."
-      confirmLabel="Delete my data"
+    <ErasureDialog
+      title={formatMessage(MESSAGES.title)}
+      confirmLabel={formatMessage(MESSAGES.confirm)}
       onConfirm={confirmDeletion}
       onClose={onClose}
     >
-      <AlertedWarning />
-    </Dialog>
+      <AppText color="secondaryText">{formatMessage(MESSAGES.effect)}</AppText>
+      <AppText color="secondaryText">
+        {formatMessage(MESSAGES.retention, { dayCount: RETENTION_DAYS.backup })}
+      </AppText>
+    </ErasureDialog>
   );
 };
 

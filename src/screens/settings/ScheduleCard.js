@@ -1,24 +1,16 @@
 import { defineMessages } from '@formatjs/intl';
 import { applySettingsChange } from '@stillwell/domain';
-import { useForm, useWatch } from 'react-hook-form';
+import Clock from 'lucide-react-native/icons/clock';
 
-import Timeline from '../../components/cycle/Timeline.js';
 import ScheduleField from '../../components/forms/ScheduleField.js';
-import SubmitButton from '../../components/forms/SubmitButton.js';
-import UnsavedChangesGuard from '../../components/forms/UnsavedChangesGuard.js';
 import AppText from '../../components/ui/AppText.js';
 import Card from '../../components/ui/Card.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
-import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
-import { useFormSubmit } from '../../hooks/useFormSubmit.js';
-import { useSettings } from '../../hooks/useStoreState.js';
+import { useFormSettings } from '../../hooks/useFormSettings.js';
 
 const MESSAGES = defineMessages({
-  saved: {
-    id: 'schedule.saved',
-    defaultMessage: 'Schedule saved.',
-  },
+  title: { id: 'schedule.title', defaultMessage: 'Schedule' },
   appliesAtCheckIn: {
     id: 'schedule.appliesAtCheckIn',
     defaultMessage:
@@ -37,7 +29,7 @@ const ChangeCaption = ({ control }) => {
   const { cycle, state, now } = useCycle();
   const { deadlineAt, graceEndsAt } = applySettingsChange(
     cycle,
-    useWatch({ control }),
+    useFormSettings(control),
     now,
   );
   return (
@@ -52,28 +44,13 @@ const ChangeCaption = ({ control }) => {
   );
 };
 
-const ScheduleCard = () => {
-  const { saveSettings, showToast } = useCommands();
-  const { cycleHours, graceHours, reminderLeadMin } = useSettings();
-  const savedValues = { cycleHours, graceHours, reminderLeadMin };
-  const form = useForm({ values: savedValues });
-  const submission = useFormSubmit(form, async values => {
-    await saveSettings(values);
-    showToast(MESSAGES.saved);
-  });
-  return (
-    <Card title="Schedule">
-      {Object.keys(savedValues).map(name => (
-        <ScheduleField key={name} control={form.control} name={name} />
-      ))}
-      <ChangeCaption control={form.control} />
-      {form.formState.isDirty && (
-        <SubmitButton label="Save schedule" submission={submission} />
-      )}
-      <Timeline control={form.control} />
-      <UnsavedChangesGuard control={form.control} />
-    </Card>
-  );
-};
+const ScheduleCard = ({ control }) => (
+  <Card icon={Clock} title={useFormatter().formatMessage(MESSAGES.title)}>
+    <ScheduleField control={control} name="cycleHours" />
+    <ScheduleField control={control} name="graceHours" />
+    <ScheduleField control={control} name="reminderLeadMin" />
+    <ChangeCaption control={control} />
+  </Card>
+);
 
 export default ScheduleCard;

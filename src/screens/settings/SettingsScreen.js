@@ -1,35 +1,65 @@
+import { defineMessages } from '@formatjs/intl';
 import { useState } from 'react';
 
+import OtherDevicesDialog from '../../components/account/OtherDevicesDialog.js';
+import SubmitButton from '../../components/forms/SubmitButton.js';
+import UnsavedChangesGuard from '../../components/forms/UnsavedChangesGuard.js';
 import Screen from '../../components/layout/Screen.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
+import AboutCard from './AboutCard.js';
 import AccountCard from './AccountCard.js';
+import AlertsCard from './AlertsCard.js';
 import DeletionDialog from './DeletionDialog.js';
-import OptionsCard from './OptionsCard.js';
 import PauseCard from './PauseCard.js';
 import PauseDialog from './PauseDialog.js';
+import PreferencesCard from './PreferencesCard.js';
 import PrivacyCard from './PrivacyCard.js';
+import RemindersCard from './RemindersCard.js';
 import ScheduleCard from './ScheduleCard.js';
 import SignOutDialog from './SignOutDialog.js';
-import TestSmsCard from './TestSmsCard.js';
+import SleepHoursCard from './SleepHoursCard.js';
+import { useScheduleForm } from './useScheduleForm.js';
 import WithdrawalDialog from './WithdrawalDialog.js';
+
+const MESSAGES = defineMessages({
+  save: { id: 'schedule.save', defaultMessage: 'Save schedule' },
+});
 
 const DIALOGS = {
   pause: PauseDialog,
   withdrawal: WithdrawalDialog,
   deletion: DeletionDialog,
   signOut: SignOutDialog,
+  otherDevices: OtherDevicesDialog,
 };
 
-const SettingsScreen = () => {
+const SettingsScreen = ({ navigation }) => {
+  const { formatMessage } = useFormatter();
+  const { form, submission } = useScheduleForm();
   const [dialogName, openDialog] = useState(null);
   const OpenDialog = DIALOGS[dialogName];
+  const footer = form.formState.isDirty && (
+    <SubmitButton
+      label={formatMessage(MESSAGES.save)}
+      submission={submission}
+    />
+  );
   return (
-    <Screen title="Settings">
-      <ScheduleCard />
-      <OptionsCard />
+    <Screen title={formatMessage(SETTINGS_MESSAGES.title)} footer={footer}>
       <PauseCard openDialog={openDialog} />
-      <TestSmsCard />
+      <ScheduleCard control={form.control} />
+      <SleepHoursCard control={form.control} />
+      <RemindersCard control={form.control} />
+      <AlertsCard />
+      <PreferencesCard />
+      <AccountCard
+        openDialog={openDialog}
+        onChangeNumber={() => navigation.navigate('ChangeNumber')}
+      />
       <PrivacyCard openDialog={openDialog} />
-      <AccountCard openDialog={openDialog} />
+      <AboutCard />
+      <UnsavedChangesGuard control={form.control} />
       {OpenDialog && (
         <OpenDialog openDialog={openDialog} onClose={() => openDialog(null)} />
       )}

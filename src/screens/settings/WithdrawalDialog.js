@@ -1,17 +1,32 @@
-import AlertedWarning from '../../components/cycle/AlertedWarning.js';
-import Dialog from '../../components/feedback/Dialog.js';
-import { useCommands } from '../../hooks/useCommands.js';
+import { defineMessages } from '@formatjs/intl';
 
-const WithdrawalDialog = ({ onClose }) => (
-  <Dialog
-    title="Withdraw your consent?"
-    text="Monitoring stops, and your contacts will receive nothing if you need help. Your contacts and your message are erased."
-    confirmLabel="Withdraw and stop"
-    onConfirm={useCommands().withdrawConsent}
-    onClose={onClose}
-  >
-    <AlertedWarning />
-  </Dialog>
-);
+import AppText from '../../components/ui/AppText.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { useCommands } from '../../hooks/useCommands.js';
+import ErasureDialog from './ErasureDialog.js';
+
+const MESSAGES = defineMessages({
+  title: { id: 'withdrawal.title', defaultMessage: 'Withdraw your consent?' },
+  text: {
+    id: 'withdrawal.text',
+    defaultMessage:
+      'Monitoring stops, and your contacts will receive nothing if you need help. Your contacts and your message are erased.',
+  },
+  confirm: { id: 'withdrawal.confirm', defaultMessage: 'Withdraw and stop' },
+});
+
+const WithdrawalDialog = ({ onClose }) => {
+  const { formatMessage } = useFormatter();
+  return (
+    <ErasureDialog
+      title={formatMessage(MESSAGES.title)}
+      confirmLabel={formatMessage(MESSAGES.confirm)}
+      onConfirm={useCommands().withdrawConsent}
+      onClose={onClose}
+    >
+      <AppText color="secondaryText">{formatMessage(MESSAGES.text)}</AppText>
+    </ErasureDialog>
+  );
+};
 
 export default WithdrawalDialog;

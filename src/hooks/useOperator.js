@@ -1,0 +1,3 @@
+import { useResource } from './useResource.js';
+
+export const useOperatorQuery = () => useResource('/operator');

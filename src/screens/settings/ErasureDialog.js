@@ -1,0 +1,34 @@
+import { defineMessages } from '@formatjs/intl';
+
+import AlertedWarning from '../../components/cycle/AlertedWarning.js';
+import Dialog from '../../components/feedback/Dialog.js';
+import AppText from '../../components/ui/AppText.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { useUnsentRecoveryCount } from '../../hooks/useUnsentRecoveryCount.js';
+
+const MESSAGES = defineMessages({
+  unsentRecovery: {
+    id: 'erasure.unsentRecovery',
+    defaultMessage:
+      '{contactCount, plural, one {# contact has not had the “all is well” text yet.} other {# contacts have not had the “all is well” text yet.}} If you go on, we will not send it. Please tell them yourself that you are OK.',
+  },
+});
+
+/** A Dialog for a step that erases the contacts. It warns of any "all is well" SMS that would be lost. */
+const ErasureDialog = ({ children, ...dialogProps }) => {
+  const { formatMessage } = useFormatter();
+  const contactCount = useUnsentRecoveryCount();
+  return (
+    <Dialog {...dialogProps}>
+      <AlertedWarning />
+      {contactCount > 0 && (
+        <AppText color="warning">
+          {formatMessage(MESSAGES.unsentRecovery, { contactCount })}
+        </AppText>
+      )}
+      {children}
+    </Dialog>
+  );
+};
+
+export default ErasureDialog;

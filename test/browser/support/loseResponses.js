@@ -1,0 +1,7 @@
+/** Lets each `method` request to `path` reach the server, and aborts its response. */
+export const loseResponses = (page, method, path) =>
+  page.route(path, route =>
+    route.request().method() === method
+      ? route.fetch().then(() => route.abort())
+      : route.fallback(),
+  );
