@@ -70,6 +70,20 @@ const ALLOWED_IMPORTS = {
   'server/src/db': ['src/domain'],
 };
 
+const TEXT_PROPS = [
+  'aria-valuetext',
+  'detail',
+  'hint',
+  'introduction',
+  'label',
+  'message',
+  'placeholder',
+  'prompt',
+  'text',
+  'title',
+];
+const TEXT_PROP_GLOBS = [...TEXT_PROPS, '*{Hint,Label,Message,Text,Title}'];
+
 const forbidPackages = (files, patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
@@ -115,6 +129,19 @@ export default [
     files: ['test/**'],
     ignores: ['test/browser/**'],
     languageOptions: { globals: globals.jest },
+  },
+  {
+    files: ['src/App.js', 'src/{components,screens}/**'],
+    rules: {
+      'formatjs/no-literal-string-in-jsx': [
+        'error',
+        { props: { include: TEXT_PROP_GLOBS.map(glob => ['*', glob]) } },
+      ],
+      'formatjs/no-literal-string-in-object': [
+        'error',
+        { include: TEXT_PROPS },
+      ],
+    },
   },
   forbidPackages(['src/{application,i18n}/**'], ['/react', 'react-native*']),
   forbidPackages(['src/domain/**'], ['node:*', 'react*', '@react*']),
