@@ -1,19 +1,14 @@
 import { createFormatter, LANGUAGES } from '@stillwell/i18n';
 
+import { installHermesIntl } from '../../test/native/hermesIntl.js';
+
 const COUNTS = [0, 1, 2, 1000000];
 const MESSAGE = '{count, plural, one {one} many {many} other {other}}';
 
-const {
-  Collator,
-  DateTimeFormat,
-  getCanonicalLocales,
-  NumberFormat,
-  PluralRules,
-} = Intl;
+const { PluralRules } = Intl;
 
 beforeAll(() => {
-  // These are all the members that Hermes implements.
-  global.Intl = { Collator, DateTimeFormat, getCanonicalLocales, NumberFormat };
+  installHermesIntl();
   require('../../src/adapters/intlPolyfills.js');
 });
 
