@@ -5,7 +5,10 @@ import {
 } from '@stillwell/domain';
 import { useSelector } from 'react-redux';
 
-import { selectIsCheckInConfirmed } from '../application/store/selectors/confirmation.js';
+import {
+  selectIsCheckInConfirmed,
+  selectIsCheckInUnsent,
+} from '../application/store/selectors/confirmation.js';
 import {
   selectConfirmedCycle,
   selectCycleView,
@@ -33,6 +36,8 @@ export const useConfirmedCycle = () => {
 
 export const useIsCheckInConfirmed = () =>
   useTimedSelector(selectIsCheckInConfirmed)[0];
+
+export const useIsCheckInUnsent = () => useSelector(selectIsCheckInUnsent);
 
 /** Says what happens next if the user does nothing, or returns null. */
 export const useOutlookText = () => {

@@ -15,6 +15,7 @@ import Card from '../components/ui/Card.js';
 import IconRow from '../components/ui/IconRow.js';
 import { useFormatter } from '../hooks/ui/useFormatter.js';
 import { useHistory } from '../hooks/useHistory.js';
+import { UNSENT_MESSAGES } from '../i18n/messages/operations.js';
 import { TITLE_MESSAGES } from '../i18n/messages/titles.js';
 import { spacing } from '../theme.js';
 
@@ -22,10 +23,6 @@ const MESSAGES = defineMessages({
   empty: {
     id: 'history.empty',
     defaultMessage: 'No check-ins yet.',
-  },
-  unsent: {
-    id: 'history.unsent',
-    defaultMessage: 'Not sent yet',
   },
 });
 
@@ -76,7 +73,9 @@ const EntryCard = ({ entry: { type, source, at, deliveries, isUnsent } }) => {
           <AppText color="secondaryText">{formatTimeOfDay(at)}</AppText>
         </View>
         {isUnsent && (
-          <AppText color="warning">{formatMessage(MESSAGES.unsent)}</AppText>
+          <AppText color="warning">
+            {formatMessage(UNSENT_MESSAGES.label)}
+          </AppText>
         )}
       </IconRow>
       <AlertDeliveries deliveries={deliveries} />

@@ -32,6 +32,10 @@ const OUTCOME_MESSAGES = defineMessages({
   },
 });
 
+export const UNSENT_MESSAGES = defineMessages({
+  label: { id: 'operation.unsentLabel', defaultMessage: 'Not sent yet' },
+});
+
 const MESSAGES = defineMessages({
   unsentUntil: {
     id: 'operation.unsentUntil',

@@ -9,6 +9,7 @@ import { PAUSE_MESSAGES } from '../../i18n/messages/pause.js';
 import { spacing } from '../../theme.js';
 import PauseDialog from '../settings/PauseDialog.js';
 import CheckInButton from './CheckInButton.js';
+import UnsentBadge from './UnsentBadge.js';
 
 // A check-in ends the pause, so the button that users press from habit is absent.
 const PausedControls = ({ onCheckIn, onExtend }) => {
@@ -41,7 +42,10 @@ const CycleControls = ({ state, canSnooze }) => {
           onExtend={() => setIsDialogOpen(true)}
         />
       ) : (
-        <CheckInButton onPress={submitCheckIn} />
+        <View>
+          <CheckInButton onPress={submitCheckIn} />
+          <UnsentBadge />
+        </View>
       )}
       {canSnooze && (
         <Button

@@ -81,6 +81,10 @@ defineAuditTests(test => {
     await app.pressButton("I'm OK");
     await expect(app.getButton('Retry')).toBeVisible();
     await auditScreen('home-unsent');
+    await page.reload();
+    await page.evaluate(() => scrollTo(0, 0));
+    await expect(app.getText(/^Not sent yet$/)).toBeInViewport({ ratio: 1 });
+    await auditScreen('home-unsent-restart', requireCheckInButton(app));
     await page.unroute('/checkins');
     await panel.pressButton('Change consent version');
     await app.expectTitle('Your consent');

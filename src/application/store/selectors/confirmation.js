@@ -4,7 +4,7 @@ import { getConfirmationEndTime } from '@stillwell/domain';
 import { selectSettings } from './account.js';
 import { selectConfirmedCycle, selectHasUnconfirmedChange } from './cycle.js';
 import { selectFormatter } from './locale.js';
-import { selectPendingOperations } from './operations.js';
+import { selectIsQueueBlocked, selectPendingOperations } from './operations.js';
 
 export const selectConfirmationEndTime = createSelector(
   [selectConfirmedCycle, selectSettings, selectFormatter],
@@ -17,3 +17,7 @@ export const selectIsCheckInConfirmed = (state, now) =>
   now < selectConfirmationEndTime(state) &&
   selectPendingOperations(state).length === 0 &&
   !selectHasUnconfirmedChange(state);
+
+export const selectIsCheckInUnsent = state =>
+  selectIsQueueBlocked(state) &&
+  selectPendingOperations(state).some(({ kind }) => kind === 'checkIn');
