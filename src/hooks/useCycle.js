@@ -46,16 +46,6 @@ export const useOutlookText = () => {
   return outlook && formatOutlook(outlook, formatter, now);
 };
 
-/** Returns the `reminders` that this phone would show for `cycle`, and its `outlookText`. */
-export const useCyclePreview = (cycle, settings, now) => {
-  const formatter = useFormatter();
-  const reminders = useSelector(selectCanRemind)
-    ? listReminders(cycle, settings, now, formatter)
-    : [];
-  const outlook = getScheduledOutlook(cycle, reminders, now);
-  return { reminders, outlookText: formatOutlook(outlook, formatter, now) };
-};
-
 /** Like useOutlookText, for a `cycle` that a domain function has returned. */
 export const useOutlookPreview = (cycle, settings, now) => {
   const formatter = useFormatter();
