@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import ModalHost from '../components/layout/ModalHost.js';
 import { usePhase } from '../hooks/useStoreState.js';
 import { colors } from '../theme.js';
 import ConsentScreen from './ConsentScreen.js';
@@ -58,17 +59,26 @@ const Navigator = () => {
   if (!(phase in SCREENS_BY_PHASE)) {
     return <StartupScreen />;
   }
+  // ModalHost unmounts with the phase, so no dialog renders an erased account.
   return (
     <NavigationContainer
       key={phase}
       theme={THEME}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {Object.entries(SCREENS_BY_PHASE[phase]).map(([name, getComponent]) => (
-          <Stack.Screen key={name} name={name} getComponent={getComponent} />
-        ))}
-      </Stack.Navigator>
+      <ModalHost>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {Object.entries(SCREENS_BY_PHASE[phase]).map(
+            ([name, getComponent]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                getComponent={getComponent}
+              />
+            ),
+          )}
+        </Stack.Navigator>
+      </ModalHost>
     </NavigationContainer>
   );
 };
