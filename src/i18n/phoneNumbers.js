@@ -32,6 +32,9 @@ export const listCountries = language => {
     .map(({ country }) => country);
 };
 
-/** Formats `phoneE164` with U+00A0, so that it stays on one line of a sentence. */
-export const formatPhoneNumber = phoneE164 =>
-  getPhoneNumberDetails(phoneE164).formattedNumber.replaceAll(' ', '\u00a0');
+/** Formats `phoneE164` with U+00A0, so that it wraps only after the calling code. */
+export const formatPhoneNumber = phoneE164 => {
+  const [callingCode, ...digitGroups] =
+    getPhoneNumberDetails(phoneE164).formattedNumber.split(' ');
+  return `${callingCode} ${digitGroups.join('\u00a0')}`;
+};
