@@ -16,8 +16,6 @@ import { createServerNetwork } from './serverNetwork.js';
 // Notifee's native code delays an event by this much before JavaScript gets it.
 const EVENT_DELAYS_MS = { android: 500, ios: 1000 };
 const RENDER_DURATION_MS = 100;
-// A shorter interval would count as a double tap.
-const PRESS_INTERVAL_MS = 1000;
 
 let testingLibrary;
 
@@ -35,6 +33,13 @@ const preserveTime = callback => {
   callback();
   jest.setSystemTime(now);
 };
+
+/** Must precede index.js, because it discards the pending fake timers. */
+const loadTestingLibrary = () =>
+  preserveTime(() => {
+    require('react-native-gesture-handler/jestSetup');
+    testingLibrary = require('@testing-library/react-native/pure');
+  });
 
 /** Evaluates index.js, and returns its `store` and its `Root` component. */
 const loadEntryPoint = () => {
@@ -82,13 +87,14 @@ export const createNativePhone = (server, platform) => {
 
   const closeApp = () => preserveTime(killProcess);
 
-  const startProcess = appState => {
+  const startProcess = (appState, preloadModules) => {
     closeApp();
     installNativeModules(platform, modules);
     installHermesIntl();
     require('react-native').AppState.currentState = appState;
     network.requests = [];
     global.fetch = network.fetch;
+    preloadModules?.();
     entryPoint = loadEntryPoint();
   };
 
@@ -106,11 +112,7 @@ export const createNativePhone = (server, platform) => {
 
   /** Resolves to the testing library's screen. */
   const launchWithScreens = async appState => {
-    startProcess(appState);
-    preserveTime(() => {
-      require('react-native-gesture-handler/jestSetup');
-      testingLibrary = require('@testing-library/react-native/pure');
-    });
+    startProcess(appState, loadTestingLibrary);
     const { createElement } = require('react');
     const screen = testingLibrary.render(createElement(entryPoint.Root));
     await advanceTimers(0);
@@ -151,7 +153,6 @@ export const createNativePhone = (server, platform) => {
 
     pressButton: async label => {
       const { fireEvent, screen } = testingLibrary;
-      await advanceTimers(PRESS_INTERVAL_MS);
       await runUntilIdle(() =>
         fireEvent.press(screen.getByText(label), { nativeEvent: {} }),
       );
