@@ -3,6 +3,7 @@ import { createFormatter } from '@stillwell/i18n';
 
 import { SET_UP_USER_PHONE } from '../../dev/testLogins.js';
 import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
+import { setNotificationPermission } from './support/notificationPermission.js';
 
 const SEOUL_UTC_OFFSET_MIN = 9 * 60;
 // The dev clock keeps running between reading the timeline and checking in.
@@ -132,7 +133,7 @@ test('with notifications off, Settings promises the SMS and no notification', as
   app,
   panel,
 }) => {
-  await panel.setOption('Notification permission', false);
+  await setNotificationPermission(panel, false);
   await app.pressButton('Settings');
   await expect(getSteps(app)).toHaveText([
     /^We will text you a reminder at 9:30\sPM$/,
@@ -178,13 +179,13 @@ test('before the permission request, Setup lists the reminders with their condit
   newApp: app,
   panel,
 }) => {
-  await panel.setOption('Notification permission', false);
+  await setNotificationPermission(panel, false);
   await panel.pressButton('New user');
   await app.giveConsent();
   await app.pressButton('Next');
   await expectStepKinds(app, ['lead', 'deadline', 'final', 'sms', 'alert']);
   await app.expectText('only if you allow notifications');
 
-  await panel.setOption('Notification permission', true);
+  await setNotificationPermission(panel, true);
   await app.expectNoText('only if you allow notifications');
 });

@@ -1,5 +1,6 @@
 import { defineAuditTests } from '../support/audit.js';
 import { expect } from '../support/fixtures.js';
+import { setNotificationPermission } from '../support/notificationPermission.js';
 
 const auditDialog = async ({ app, auditScreen }, buttonName, dialogName) => {
   await app.pressButton(buttonName);
@@ -16,7 +17,8 @@ defineAuditTests(test => {
     await app.pressButton('Send test SMS to myself');
     await app.expectText('Your test text: sent');
     await app.getField('In bed by').selectOption('20');
-    await panel.setOption('Notification permission', false);
+    await setNotificationPermission(panel, false);
+    await app.expectText('This reminder cannot show');
     await auditScreen('settings-edited', {
       inView: [app.getButton('Save schedule')],
     });
