@@ -72,16 +72,18 @@ test('the timeline follows the pickers, and a new cycle waits for the next check
   await app.expectText(/^24\sh$/);
 });
 
-test('the switches turn off the evening reminder and "all is well"', async ({
+test('the switches turn off both extra reminders and "all is well"', async ({
   app,
 }) => {
   await app.pressButton('Settings');
   await app.pressControl(app.getField('Bedtime reminder'));
+  await app.pressControl(app.getField('Reminder by text'));
   await app.pressControl(app.getField('“All is well” text'));
   await expect
     .poll(() => app.fetchResource('/settings'))
     .toMatchObject({
       eveningReminderEnabled: false,
+      reminderSmsEnabled: false,
       recoverySmsEnabled: false,
     });
   await app.pressButton('Back');
