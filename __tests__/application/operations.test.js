@@ -72,11 +72,12 @@ describe('a check-in in the foreground', () => {
     const gate = createResponseGate();
     phone.fetch = interceptRoute('GET', gate.fetch);
     const sync = phone.dispatch(syncAccount());
-    await waitUntil(() => gate.responseCount === 2);
+    // GET /account, /settings and /cycle.
+    await waitUntil(() => gate.responseCount === 3);
     const submission = checkIn();
 
     const deadlineAt = START_TIME + 13 * HOUR_MS;
-    await waitUntil(() => gate.responseCount === 3);
+    await waitUntil(() => phone.requests.includes('GET /events'));
     expect(listToastOutcomes()).toEqual(['confirmed']);
     expect(phone.device.getState()).toMatchObject({
       widgetSnapshot: { cycle: { deadlineAt: formatIsoTime(deadlineAt) } },
