@@ -9,7 +9,6 @@ import { Provider } from 'react-redux';
 
 import AppErrorBoundary from './components/feedback/AppErrorBoundary.js';
 import FormatterProvider from './components/layout/FormatterProvider.js';
-import ModalHost from './components/layout/ModalHost.js';
 import { AdaptersContext } from './hooks/useAdapters.js';
 import Navigator from './screens/Navigator.js';
 import { colors } from './theme.js';
@@ -24,9 +23,7 @@ const App = ({ store, adapters }) => (
             <SafeAreaView style={styles.fill}>
               <FormatterProvider>
                 <AppErrorBoundary>
-                  <ModalHost>
-                    <Navigator />
-                  </ModalHost>
+                  <Navigator />
                 </AppErrorBoundary>
               </FormatterProvider>
             </SafeAreaView>
