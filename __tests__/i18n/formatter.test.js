@@ -1,3 +1,4 @@
+import { getUserFormatter } from '../../server/src/lib/formatter.js';
 import { getZoneFormatter } from '../../test/support/formatters.js';
 
 test.each([
@@ -28,3 +29,21 @@ test.each([
     getZoneFormatter('America/New_York').formatClockTime(Date.parse(time), now),
   ).toBe(expected);
 });
+
+test.each([
+  ['es', 'h23', '01:05', 'la 01:05'],
+  ['es', 'h23', '13:05', 'las 13:05'],
+  ['es', 'h12', '13:05', 'la 1:05 PM'],
+  ['pt-BR', 'h23', '00:05', 'à 00:05'],
+  ['pt-BR', 'h23', '01:05', 'à 01:05'],
+  ['pt-BR', 'h23', '02:05', 'às 02:05'],
+  ['it', 'h23', '01:05', "oggi all'01:05"],
+  ['it', 'h23', '02:05', 'oggi alle 02:05'],
+])(
+  'formatClockTime in %s with %s formats %s as "%s"',
+  (locale, hourCycle, timeOfDay, expected) => {
+    const time = Date.parse(`2027-01-07T${timeOfDay}Z`);
+    const formatter = getUserFormatter({ timezone: 'UTC', locale, hourCycle });
+    expect(formatter.formatClockTime(time, time)).toBe(expected);
+  },
+);

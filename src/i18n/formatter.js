@@ -18,6 +18,12 @@ import {
 dayjs.extend(utc);
 
 const MESSAGES = defineMessages({
+  clockHour: {
+    id: 'time.clockHour',
+    defaultMessage: '{hour, plural, one {{time}} other {{time}}}',
+    description:
+      'The value of {time} in time.clockTime, for a language whose article agrees with the hour: "la 1:05", "las 2:05".',
+  },
   clockTime: {
     id: 'time.clockTime',
     defaultMessage:
@@ -34,6 +40,7 @@ const MESSAGES = defineMessages({
 });
 
 const RELATIVE_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+const HOUR_PATTERNS = { h12: 'h', h23: 'H' };
 
 const intlCache = createIntlCache();
 
@@ -75,7 +82,8 @@ export const createFormatter = ({
     },
     intlCache,
   );
-  const timePattern = patterns[hourCycle ?? defaultHourCycle].replace(
+  const resolvedHourCycle = hourCycle ?? defaultHourCycle;
+  const timePattern = patterns[resolvedHourCycle].replace(
     ' ',
     isNonBreaking ? '\u00a0' : ' ',
   );
@@ -92,7 +100,7 @@ export const createFormatter = ({
 
   return {
     language,
-    hourCycle: hourCycle ?? defaultHourCycle,
+    hourCycle: resolvedHourCycle,
     getUtcOffsetMin,
     formatMessage,
     /** Returns yesterday, today, tomorrow or other, for an ICU select. */
@@ -106,7 +114,10 @@ export const createFormatter = ({
       const relativeDay = getRelativeDay(time, now);
       return formatMessage(MESSAGES.clockTime, {
         relativeDay,
-        time: formatLocalTime(time, timePattern),
+        time: formatMessage(MESSAGES.clockHour, {
+          hour: Number(formatLocalTime(time, HOUR_PATTERNS[resolvedHourCycle])),
+          time: formatLocalTime(time, timePattern),
+        }),
         day:
           relativeDay === 'other' && formatLocalTime(time, patterns.shortDay),
       });
