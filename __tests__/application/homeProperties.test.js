@@ -21,7 +21,7 @@ import {
   selectCycleView,
 } from '../../src/application/store/selectors/cycle.js';
 import { selectIsQueueBlocked } from '../../src/application/store/selectors/operations.js';
-import { selectOutlook } from '../../src/application/store/selectors/outlook.js';
+import { selectOutlook } from '../../src/application/store/selectors/nextEvent.js';
 import { selectProtectionChecks } from '../../src/application/store/selectors/protection.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
 import {

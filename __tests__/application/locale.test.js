@@ -8,7 +8,7 @@ import {
   selectFormatter,
   selectSmsFormatter,
 } from '../../src/application/store/selectors/locale.js';
-import { selectOutlook } from '../../src/application/store/selectors/outlook.js';
+import { selectOutlook } from '../../src/application/store/selectors/nextEvent.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
 import { NETWORK_FAULTS } from '../../test/app/networkFaults.js';
 import { createSignedInPhone } from '../../test/app/testPhone.js';

@@ -13,7 +13,7 @@ import {
   selectCycleView,
 } from '../../src/application/store/selectors/cycle.js';
 import { selectPendingOperations } from '../../src/application/store/selectors/operations.js';
-import { selectOutlook } from '../../src/application/store/selectors/outlook.js';
+import { selectOutlook } from '../../src/application/store/selectors/nextEvent.js';
 import { selectProtectionChecks } from '../../src/application/store/selectors/protection.js';
 import { selectToast } from '../../src/application/store/selectors/toast.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';

@@ -4,7 +4,7 @@ import { FAKE_DEVICE_TOKEN } from '../../dev/fakes/PushGateway/device.js';
 import { submitOperation } from '../../src/application/commands/operations.js';
 import { pauseMonitoring } from '../../src/application/commands/pause.js';
 import { selectConfirmedCycle } from '../../src/application/store/selectors/cycle.js';
-import { selectOutlook } from '../../src/application/store/selectors/outlook.js';
+import { selectOutlook } from '../../src/application/store/selectors/nextEvent.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
 import { NETWORK_FAULTS } from '../../test/app/networkFaults.js';
 import { createSignedInPhone } from '../../test/app/testPhone.js';

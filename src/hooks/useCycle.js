@@ -16,9 +16,9 @@ import {
 import {
   getScheduledOutlook,
   selectOutlook,
-} from '../application/store/selectors/outlook.js';
+} from '../application/store/selectors/nextEvent.js';
 import { selectCanRemind } from '../application/store/selectors/reminders.js';
-import { formatOutlook } from '../i18n/messages/outlook.js';
+import { formatOutlook } from '../i18n/messages/nextEvent.js';
 import { useFormatter } from './ui/useFormatter.js';
 import { useTimedSelector } from './useNow.js';
 

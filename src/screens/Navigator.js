@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ModalHost from '../components/layout/ModalHost.js';
 import { usePhase } from '../hooks/useStoreState.js';
 import { colors } from '../theme.js';
-import ConsentScreen from './ConsentScreen.js';
+import ConsentScreen from './consent/ConsentScreen.js';
 import AddressBookScreen from './contacts/AddressBookScreen.js';
 import ContactFormScreen from './contacts/ContactFormScreen.js';
 import ContactsScreen from './contacts/ContactsScreen.js';

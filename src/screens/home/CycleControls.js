@@ -7,7 +7,7 @@ import { useCommands } from '../../hooks/useCommands.js';
 import { ACTION_MESSAGES } from '../../i18n/messages/native.js';
 import { PAUSE_MESSAGES } from '../../i18n/messages/pause.js';
 import { spacing } from '../../theme.js';
-import PauseDialog from '../settings/PauseDialog.js';
+import PauseDialog from '../../components/cycle/PauseDialog.js';
 import CheckInButton from './CheckInButton.js';
 import UnsentBadge from './UnsentBadge.js';
 

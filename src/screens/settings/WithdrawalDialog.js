@@ -3,7 +3,7 @@ import { defineMessages } from '@formatjs/intl';
 import AppText from '../../components/ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
-import ErasureDialog from './ErasureDialog.js';
+import ErasureDialog from '../../components/account/ErasureDialog.js';
 
 const MESSAGES = defineMessages({
   title: { id: 'withdrawal.title', defaultMessage: 'Withdraw your consent?' },

@@ -1,7 +1,7 @@
 import { defineMessages } from '@formatjs/intl';
 import { RETENTION_DAYS } from '@stillwell/domain';
 
-import AppText from '../../components/ui/AppText.js';
+import AppText from '../ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import ErasureDialog from './ErasureDialog.js';

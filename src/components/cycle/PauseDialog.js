@@ -7,9 +7,9 @@ import {
 } from '@stillwell/domain';
 import { useState } from 'react';
 
-import Dialog from '../../components/feedback/Dialog.js';
-import SelectField from '../../components/forms/SelectField.js';
-import AppText from '../../components/ui/AppText.js';
+import Dialog from '../feedback/Dialog.js';
+import SelectField from '../forms/SelectField.js';
+import AppText from '../ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle, useOutlookPreview } from '../../hooks/useCycle.js';

@@ -4,24 +4,24 @@ import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import PrivacyPolicyLink from '../components/account/PrivacyPolicyLink.js';
-import QueryStatus from '../components/feedback/QueryStatus.js';
-import Warning from '../components/feedback/Warning.js';
-import ActionButton from '../components/forms/ActionButton.js';
-import FieldError from '../components/forms/FieldError.js';
-import SubmitButton from '../components/forms/SubmitButton.js';
-import ToggleRow from '../components/forms/ToggleRow.js';
-import Screen from '../components/layout/Screen.js';
-import AppText from '../components/ui/AppText.js';
-import Button from '../components/ui/Button.js';
-import Card from '../components/ui/Card.js';
-import { useFormatter } from '../hooks/ui/useFormatter.js';
-import { useCommands } from '../hooks/useCommands.js';
-import { useConsentQuery } from '../hooks/useConsent.js';
-import { useCycle } from '../hooks/useCycle.js';
-import { useFormSubmit } from '../hooks/useFormSubmit.js';
-import { SETTINGS_MESSAGES } from '../i18n/messages/settings.js';
-import DeletionDialog from './settings/DeletionDialog.js';
+import PrivacyPolicyLink from '../../components/account/PrivacyPolicyLink.js';
+import QueryStatus from '../../components/feedback/QueryStatus.js';
+import Warning from '../../components/feedback/Warning.js';
+import ActionButton from '../../components/forms/ActionButton.js';
+import FieldError from '../../components/forms/FieldError.js';
+import SubmitButton from '../../components/forms/SubmitButton.js';
+import ToggleRow from '../../components/forms/ToggleRow.js';
+import Screen from '../../components/layout/Screen.js';
+import AppText from '../../components/ui/AppText.js';
+import Button from '../../components/ui/Button.js';
+import Card from '../../components/ui/Card.js';
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { useCommands } from '../../hooks/useCommands.js';
+import { useConsentQuery } from '../../hooks/useConsent.js';
+import { useCycle } from '../../hooks/useCycle.js';
+import { useFormSubmit } from '../../hooks/useFormSubmit.js';
+import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
+import DeletionDialog from '../../components/account/DeletionDialog.js';
 
 const MESSAGES = defineMessages({
   title: { id: 'consent.title', defaultMessage: 'Your consent' },

@@ -1,8 +1,8 @@
 import { defineMessages } from '@formatjs/intl';
 
-import AlertedWarning from '../../components/cycle/AlertedWarning.js';
-import Dialog from '../../components/feedback/Dialog.js';
-import AppText from '../../components/ui/AppText.js';
+import AlertedWarning from '../cycle/AlertedWarning.js';
+import Dialog from '../feedback/Dialog.js';
+import AppText from '../ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useUnsentRecoveryCount } from '../../hooks/useUnsentRecoveryCount.js';
 
