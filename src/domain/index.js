@@ -1,3 +1,4 @@
+export * from './alertStatus.js';
 export * from './characters.js';
 export * from './checkIn.js';
 export * from './checkInConfirmation.js';

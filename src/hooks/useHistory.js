@@ -1,17 +1,13 @@
+import { countPendingRecoveries, hasPendingSms } from '@stillwell/domain';
+
 import { selectHistory } from '../application/store/selectors/history.js';
 import { useTimedSelector } from './useNow.js';
 import { useResource } from './useResource.js';
 
-const isSmsQueued = ({ status, recoveryStatus, retryPending }) =>
-  status === 'queued' || recoveryStatus === 'queued' || retryPending;
-
-const hasQueuedSms = events =>
-  events.some(({ deliveries }) => deliveries?.some(isSmsQueued));
-
 /** Returns the `entries` of selectHistory, the `query` that fetches them, and `now`. */
 export const useHistory = () => {
   const [entries, now] = useTimedSelector(selectHistory);
-  return { entries, now, query: useResource('/events', hasQueuedSms) };
+  return { entries, now, query: useResource('/events', hasPendingSms) };
 };
 
 /** Returns the latest alert event from `earliestAt` on, and polls until there is one. */
@@ -22,7 +18,10 @@ export const useAlertEvent = earliestAt => {
     );
   const { data = [] } = useResource(
     '/events',
-    events => hasQueuedSms(events) || !findAlert(events),
+    events => hasPendingSms(events) || !findAlert(events),
   );
   return findAlert(data);
 };
+
+export const usePendingRecoveryCount = () =>
+  countPendingRecoveries(useResource('/events', hasPendingSms).data ?? []);

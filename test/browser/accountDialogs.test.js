@@ -103,6 +103,9 @@ test('withdrawal and deletion warn while an "all is well" SMS is unsent', async 
   await expectWarning('Request data deletion');
   // The status is now failed, and the SMS is still retried.
   await panel.advanceClock('+1 hour');
+  await app.pressButton('Back');
+  await app.expectText('“All is well”: has not got through yet.');
+  await app.pressButton('Settings');
   await expectWarning('Withdraw consent');
 
   await panel.setOption('Gateway down', false);

@@ -185,14 +185,23 @@ describe('extended retries of "all is well"', () => {
   };
 
   test.each([
-    [3, [ALERT, RECOVERY]],
-    [12, [ALERT]],
+    [3, [ALERT, RECOVERY], 'sent'],
+    [12, [ALERT], 'failed'],
   ])(
     '%i hours into a 12-hour cycle send it only while it is true',
-    async (hourCount, expectedTexts) => {
-      await failRecovery({ cycleHours: 12 });
+    async (hourCount, expectedTexts, expectedStatus) => {
+      const client = await failRecovery({ cycleHours: 12 });
+      expect((await listAlertDeliveries(client))[0]).toMatchObject({
+        recoveryStatus: 'failed',
+        recoveryRetryPending: true,
+      });
+
       await server.advanceTime(hourCount * HOUR_MS);
       expect(listTexts(FIRST_PHONE)).toEqual(expectedTexts);
+      expect((await listAlertDeliveries(client))[0]).toMatchObject({
+        recoveryStatus: expectedStatus,
+        recoveryRetryPending: false,
+      });
     },
   );
 

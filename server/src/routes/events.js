@@ -22,6 +22,7 @@ const alertDelivery = createObjectSchema({
   attempts: INTEGER,
   retryPending: BOOLEAN,
   recoveryStatus: allowNull(DELIVERY_STATUS),
+  recoveryRetryPending: BOOLEAN,
 });
 
 const event = createObjectSchema({

@@ -4,7 +4,7 @@ import AlertedWarning from '../cycle/AlertedWarning.js';
 import Dialog from '../feedback/Dialog.js';
 import AppText from '../ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
-import { useUnsentRecoveryCount } from '../../hooks/useUnsentRecoveryCount.js';
+import { usePendingRecoveryCount } from '../../hooks/useHistory.js';
 
 const MESSAGES = defineMessages({
   unsentRecovery: {
@@ -17,7 +17,7 @@ const MESSAGES = defineMessages({
 /** A Dialog for a step that erases the contacts. It warns of any "all is well" SMS that would be lost. */
 const ErasureDialog = ({ children, ...dialogProps }) => {
   const { formatMessage } = useFormatter();
-  const contactCount = useUnsentRecoveryCount();
+  const contactCount = usePendingRecoveryCount();
   return (
     <Dialog {...dialogProps}>
       <AlertedWarning />

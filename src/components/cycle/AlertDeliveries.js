@@ -19,6 +19,11 @@ const MESSAGES = defineMessages({
     id: 'delivery.recovery',
     defaultMessage: '“All is well”: {status}',
   },
+  recoveryRetryPending: {
+    id: 'delivery.recoveryRetryPending',
+    defaultMessage:
+      '“All is well”: has not got through yet. We will keep trying.',
+  },
 });
 
 const CONTACT_CHANGE_MESSAGES = defineMessages({
@@ -48,17 +53,19 @@ const SmsStatus = ({ message, status }) => {
 
 const Delivery = ({ delivery, contact }) => {
   const { formatMessage } = useFormatter();
-  const { contactName, contactChange, status, recoveryStatus, retryPending } =
-    delivery;
+  const { contactName, contactChange, status, recoveryStatus } = delivery;
+  const alertMessage = delivery.retryPending
+    ? MESSAGES.alertRetryPending
+    : MESSAGES.alert;
+  const recoveryMessage = delivery.recoveryRetryPending
+    ? MESSAGES.recoveryRetryPending
+    : MESSAGES.recovery;
   const changeMessage = CONTACT_CHANGE_MESSAGES[contactChange];
   return (
     <ContactRow name={contactName} phoneE164={contact?.phoneE164}>
-      <SmsStatus
-        message={retryPending ? MESSAGES.alertRetryPending : MESSAGES.alert}
-        status={status}
-      />
+      <SmsStatus message={alertMessage} status={status} />
       {recoveryStatus && (
-        <SmsStatus message={MESSAGES.recovery} status={recoveryStatus} />
+        <SmsStatus message={recoveryMessage} status={recoveryStatus} />
       )}
       {changeMessage && (
         <AppText variant="caption" color="secondaryText">

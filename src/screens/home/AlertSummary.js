@@ -1,5 +1,5 @@
 import { defineMessages } from '@formatjs/intl';
-import { HOUR_MS } from '@stillwell/domain';
+import { findRecentAlert } from '@stillwell/domain';
 
 import AlertDeliveries from '../../components/cycle/AlertDeliveries.js';
 import ContactRow from '../../components/cycle/ContactRow.js';
@@ -26,15 +26,15 @@ const MESSAGES = defineMessages({
   },
 });
 
-// How long the summary stays after the server has ended the alert.
-const SUMMARY_DURATION_MS = 6 * HOUR_MS;
-
-const AlertCard = ({ dueAt, tone, now }) => {
+const AlertCard = ({ dueAt, isOngoing, now }) => {
   const { formatMessage, formatClockTime } = useFormatter();
   const alert = useAlertEvent(dueAt);
   const contacts = useContactsQuery().data ?? [];
   return (
-    <Card title={formatMessage(MESSAGES.title)} tone={tone}>
+    <Card
+      title={formatMessage(MESSAGES.title)}
+      tone={isOngoing ? 'danger' : 'neutral'}
+    >
       <AppText color="secondaryText">
         {formatMessage(alert ? MESSAGES.started : MESSAGES.noDetails, {
           time: formatClockTime(alert ? Date.parse(alert.at) : dueAt, now),
@@ -56,18 +56,9 @@ const AlertCard = ({ dueAt, tone, now }) => {
 
 /** Says who was told, during an alert and for a while after it. */
 const AlertSummary = () => {
-  const { cycle, state, now } = useConfirmedCycle();
-  if (state === 'Alerted') {
-    return <AlertCard dueAt={cycle.graceEndsAt} tone="danger" now={now} />;
-  }
-  // An alert stays open if monitoring stops during it.
-  const lastChangeAt = Math.max(cycle.alertEndedAt, cycle.lastAlertAt);
-  return (
-    cycle.lastAlertAt !== null &&
-    now < lastChangeAt + SUMMARY_DURATION_MS && (
-      <AlertCard dueAt={cycle.lastAlertAt} tone="neutral" now={now} />
-    )
-  );
+  const { cycle, now } = useConfirmedCycle();
+  const recentAlert = findRecentAlert(cycle, now);
+  return recentAlert && <AlertCard {...recentAlert} now={now} />;
 };
 
 export default AlertSummary;

@@ -30,13 +30,21 @@ export const queryHistoryEvents = prepareQuery(db =>
     .limit(HISTORY_EVENT_COUNT),
 );
 
-const getRecoveryStatus = (alert, deliveries) => {
-  const recovery = deliveries.find(({ id }) => id === alert.recoveryId);
+/** Omits an unsent "all is well" whose alert has not reached the contact. */
+const findRecovery = (alert, deliveries) => {
   const isAlertLost = alert.status === 'failed' && !isRecoveryDue(alert);
-  return !recovery || (isAlertLost && recovery.leaseCount === 0)
-    ? null
-    : recovery.status;
+  return deliveries.find(
+    ({ id, leaseCount }) =>
+      id === alert.recoveryId && (!isAlertLost || leaseCount > 0),
+  );
 };
+
+const serializeAlertDelivery = (alert, recovery) => ({
+  ...alert,
+  retryPending: hasExtendedRetry(alert),
+  recoveryStatus: recovery?.status ?? null,
+  recoveryRetryPending: recovery !== undefined && hasExtendedRetry(recovery),
+});
 
 export const listHistory = async ({ db }, userId) => {
   const history = await queryHistoryEvents(db, { userId });
@@ -48,10 +56,8 @@ export const listHistory = async ({ db }, userId) => {
     at: formatIsoTime(event.at),
     deliveries: deliveries
       .filter(({ eventId }) => eventId === event.id)
-      .map(alert => ({
-        ...alert,
-        retryPending: hasExtendedRetry(alert),
-        recoveryStatus: getRecoveryStatus(alert, deliveries),
-      })),
+      .map(alert =>
+        serializeAlertDelivery(alert, findRecovery(alert, deliveries)),
+      ),
   }));
 };
