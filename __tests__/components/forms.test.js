@@ -12,6 +12,9 @@ import SelectField from '../../src/components/forms/SelectField.js';
 import TextField from '../../src/components/forms/TextField.js';
 import ToggleRow from '../../src/components/forms/ToggleRow.js';
 import { doubleTap } from '../../src/theme.js';
+import { parseTextField } from '@stillwell/domain';
+import { FormatterContext } from '../../src/hooks/ui/useFormatter.js';
+import { createFormatter } from '../../src/i18n/formatter.js';
 
 jest.useFakeTimers();
 
@@ -75,9 +78,35 @@ test('a switch changes by itself and by its label', async () => {
 });
 
 const NameForm = () => {
-  const { control } = useForm({ defaultValues: { name: '' } });
-  return <TextField control={control} name="name" label="Name" />;
+  const { control } = useForm({
+    defaultValues: { name: '' },
+    mode: 'onChange',
+  });
+  return (
+    <TextField
+      control={control}
+      name="name"
+      parse={text => parseTextField('name', text)}
+      label="Name"
+    />
+  );
 };
+
+test("a field's error follows a change of language", async () => {
+  const createForm = locale => (
+    <FormatterContext value={createFormatter({ locale })}>
+      <NameForm />
+    </FormatterContext>
+  );
+  render(createForm('en'));
+  fireEvent.changeText(screen.getByLabelText('Name'), 'a'.repeat(31));
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Use 30 characters or fewer.',
+  );
+
+  screen.rerender(createForm('de'));
+  expect(screen.getByRole('alert')).toHaveTextContent(/30\sZeichen/);
+});
 
 test('text and inputs scale to 200% at most', () => {
   render(<NameForm />);

@@ -1,22 +1,15 @@
-import { formatError } from '../i18n/messages/errors/index.js';
-import { useFormatter } from './ui/useFormatter.js';
 import { useAsyncAction } from './useAsyncAction.js';
 
-/** Validates `form` and submits it. An error with a `field` is shown at that field. */
-export const useFormSubmit = (form, submit) => {
-  const formatter = useFormatter();
-  return useAsyncAction(async () => {
+/** Validates `form` and submits it. An error with a `field` is shown by that TextField. */
+export const useFormSubmit = (form, submit) =>
+  useAsyncAction(async () => {
     try {
       await form.handleSubmit(submit)();
     } catch (error) {
-      if (!(error.field in form.getValues())) {
+      const { code, field } = error;
+      if (!(field in form.getValues())) {
         throw error;
       }
-      form.setError(
-        error.field,
-        { message: formatError(error, formatter) },
-        { shouldFocus: true },
-      );
+      form.setError(field, { message: code }, { shouldFocus: true });
     }
   });
-};

@@ -13,9 +13,9 @@ import {
 } from '../../theme.js';
 import Field from './Field.js';
 
-/** Turns a domain parser into a form rule that returns true or the error's text. */
+/** Turns a domain parser into a form rule that returns true or the error's code. */
 const createValidator =
-  (parse, formatter) =>
+  parse =>
   (...values) => {
     try {
       parse(...values);
@@ -24,7 +24,7 @@ const createValidator =
       if (!(error instanceof DomainError)) {
         throw error;
       }
-      return formatError(error, formatter);
+      return error.code;
     }
   };
 
@@ -37,10 +37,13 @@ const TextField = ({ control, name, parse, label, hint, ...inputProps }) => {
   const { field, fieldState, formState } = useController({
     control,
     name,
-    rules: { validate: parse && createValidator(parse, formatter) },
+    rules: { validate: parse && createValidator(parse) },
   });
+  // The form stores the code, so that the text follows a change of language.
+  const code = fieldState.error?.message;
+  const errorMessage = code && formatError({ code, field: name }, formatter);
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <Field label={label} hint={hint} errorMessage={errorMessage}>
       <TextInput
         ref={field.ref}
         aria-label={label}
