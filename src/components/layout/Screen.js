@@ -1,8 +1,8 @@
 import Page from '../ui/Page.js';
 import ScreenFrame from './ScreenFrame.js';
 
-const Screen = ({ footer, ...pageProps }) => (
-  <ScreenFrame footer={footer}>
+const Screen = ({ footer, reservedBounds, ...pageProps }) => (
+  <ScreenFrame footer={footer} reservedBounds={reservedBounds}>
     <Page {...pageProps} />
   </ScreenFrame>
 );

@@ -20,7 +20,7 @@ import Touchable from '../ui/Touchable.js';
 import FeedbackOverlay from './FeedbackOverlay.js';
 
 /** The parts of a screen that never scroll: Back at the top and `footer` below. */
-const ScreenFrame = ({ footer, onBack, children }) => {
+const ScreenFrame = ({ footer, onBack, reservedBounds, children }) => {
   const { formatMessage } = useFormatter();
   const navigation = useNavigation();
   const { key } = useRoute();
@@ -44,7 +44,9 @@ const ScreenFrame = ({ footer, onBack, children }) => {
           {isMainPhase && <CheckInShortcut />}
         </View>
       )}
-      <FeedbackOverlay isVisible={isFocused}>{children}</FeedbackOverlay>
+      <FeedbackOverlay isVisible={isFocused} reservedBounds={reservedBounds}>
+        {children}
+      </FeedbackOverlay>
       {footer && <View style={footerStyle}>{footer}</View>}
     </View>
   );

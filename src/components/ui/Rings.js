@@ -4,6 +4,10 @@ import { sizes } from '../../theme.js';
 
 const OUTER_RING_ALPHA = '33';
 const INNER_RING_ALPHA = '88';
+const RING_WIDTH = 2;
+
+export const getRingsDiameter = (contentDiameter, gap) =>
+  contentDiameter + 4 * (gap + RING_WIDTH);
 
 /** Draws the two rings of the Stillwell mark around `children`. */
 const Rings = ({ color, gap, style, children }) => (
@@ -26,7 +30,7 @@ const Rings = ({ color, gap, style, children }) => (
 );
 
 const styles = StyleSheet.create({
-  ring: { borderRadius: sizes.pillRadius, borderWidth: 2 },
+  ring: { borderRadius: sizes.pillRadius, borderWidth: RING_WIDTH },
 });
 
 export default Rings;

@@ -17,6 +17,7 @@ import CycleControls from './CycleControls.js';
 import HomeLinks from './HomeLinks.js';
 import Prompt from './prompts/Prompt.js';
 import StatusRow from './StatusRow.js';
+import { useCheckInButtonBounds } from './useCheckInButtonBounds.js';
 
 const HomeScreen = ({ navigation }) => {
   const { syncAccount } = useCommands();
@@ -27,6 +28,7 @@ const HomeScreen = ({ navigation }) => {
   // that row, and so move the button that the user has just pressed.
   const syncProblems = problems.filter(isSyncProblem);
   const otherProblems = problems.filter(problem => !isSyncProblem(problem));
+  const [buttonBounds, measureHeader] = useCheckInButtonBounds(state);
   const scrollRef = useRef(null);
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
@@ -50,11 +52,13 @@ const HomeScreen = ({ navigation }) => {
   }, [cycle.stopReason, navigation]);
 
   return (
-    <Screen scrollRef={scrollRef}>
+    <Screen scrollRef={scrollRef} reservedBounds={buttonBounds}>
       <View style={styles.main}>
-        <View style={styles.header}>
-          <StatusRow state={state} problems={otherProblems} />
-          {state && <Countdown cycle={cycle} state={state} now={now} />}
+        <View>
+          <View onLayout={measureHeader} style={styles.header}>
+            <StatusRow state={state} problems={otherProblems} />
+            {state && <Countdown cycle={cycle} state={state} now={now} />}
+          </View>
           {state && <CycleControls state={state} canSnooze={canSnooze} />}
         </View>
         <WarningList problems={syncProblems} />
@@ -70,7 +74,7 @@ const HomeScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   main: { flexGrow: 1, gap: spacing.large },
-  header: { gap: spacing.tiny },
+  header: { gap: spacing.tiny, paddingBottom: spacing.tiny },
 });
 
 export default HomeScreen;

@@ -80,7 +80,7 @@ defineAuditTests(test => {
     await page.route('/checkins', route => route.abort());
     await app.pressButton("I'm OK");
     await expect(app.getButton('Retry')).toBeVisible();
-    await auditScreen('home-unsent');
+    await auditScreen('home-unsent', requireCheckInButton(app));
     await page.reload();
     await page.evaluate(() => scrollTo(0, 0));
     await expect(app.getText(/^Not sent yet$/)).toBeInViewport({ ratio: 1 });
