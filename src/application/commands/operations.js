@@ -24,7 +24,8 @@ import { publishState } from '../sync/publish.js';
 import { handleSyncError, syncAccount } from '../sync/syncAccount.js';
 
 // Android freezes a background process after 10 s, before a request times out.
-const CONFIRMATION_TIMEOUT_MS = 2 * SECOND_MS;
+// With Notifee's delay of up to 1 s and the launch, the warning shows within 3 s.
+const CONFIRMATION_TIMEOUT_MS = 1.5 * SECOND_MS;
 
 const DEBOUNCE_PREDICATES = {
   checkIn: isRepeatedCheckIn,
