@@ -62,6 +62,7 @@ test('a check-in carries the zone, which a sync without a change does not', asyn
     timezone: 'UTC',
     utcOffsetMin: 0,
   });
+  expect(phone.select(selectSmsFormatter).getUtcOffsetMin(START_TIME)).toBe(0);
 });
 
 test.each([

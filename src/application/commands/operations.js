@@ -59,11 +59,13 @@ const waitWithTimeout = (promise, timeoutMs) => {
 
 // An ordinary confirmation has stored the cycle, so only History is out of date.
 const refreshAfter = results => async (dispatch, getState) => {
-  const { reportedLocale, mutationStatuses } = getState().account;
+  const { reportedLocale, settings, mutationStatuses } = getState().account;
   const isAccountCurrent =
     results.every(({ outcome }) => outcome === 'confirmed') &&
     selectPhase(getState()) === 'main' &&
     reportedLocale !== null &&
+    // A check-in replaces a zone that another device reported.
+    reportedLocale.utcOffsetMin === settings.utcOffsetMin &&
     Object.keys(mutationStatuses).length === 0;
   await dispatch(isAccountCurrent ? refetchQuery('/events') : syncAccount());
   await dispatch(saveState());
