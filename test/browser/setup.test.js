@@ -3,6 +3,7 @@ import { createFormatter } from '@stillwell/i18n';
 
 import { NEW_USER_PHONE } from '../../dev/testLogins.js';
 import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
+import { sendCheckIn } from './support/accounts.js';
 
 const EDITED_MESSAGE = 'The key is with my neighbour.';
 
@@ -102,6 +103,19 @@ test('signing out of Setup keeps the contacts', async ({
   await panel.pressButton('New user');
   await advanceToLastStep(app);
   await app.expectTitle('Daughter');
+});
+
+test('Sign out opens Home if monitoring has begun since the last sync', async ({
+  newApp: app,
+  panel,
+}) => {
+  await openSetup(app, panel);
+  await advanceToLastStep(app);
+  await app.addContact('Daughter', DAUGHTER_PHONE);
+  await sendCheckIn(app);
+  await app.pressButton('Sign out');
+  await app.expectState('Active');
+  await expect(app.dialog).toBeHidden();
 });
 
 test('cancelling Setup returns to Consent and erases the draft', async ({

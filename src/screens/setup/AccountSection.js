@@ -12,6 +12,7 @@ import { useUser } from '../../hooks/useStoreState.js';
 import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
 import { formatPhoneNumber } from '../../i18n/phoneNumbers.js';
 import { spacing } from '../../theme.js';
+import ActionButton from '../../components/forms/ActionButton.js';
 
 const MESSAGES = defineMessages({
   signedIn: {
@@ -41,23 +42,26 @@ const MESSAGES = defineMessages({
 /** Shows the signed-in number, and the two ways to leave Setup. */
 const AccountSection = () => {
   const { formatMessage } = useFormatter();
-  const { signOut, withdrawConsent } = useCommands();
+  const { signOut, syncAccountOrThrow, withdrawConsent } = useCommands();
   const phoneNumber = formatPhoneNumber(useUser().phoneE164);
   const [dialogName, setDialogName] = useState(null);
   const dialogProps = {
     cancelLabel: formatMessage(MESSAGES.continue),
     onClose: () => setDialogName(null),
   };
+  // An unsent Start or another device can begin monitoring, against the dialog's text.
+  const startSignOut = () =>
+    syncAccountOrThrow().then(() => setDialogName('signOut'));
   return (
     <View style={styles.section}>
       <AppText variant="caption" color="secondaryText">
         {formatMessage(MESSAGES.signedIn, { phoneNumber })}
       </AppText>
       <ButtonPair>
-        <Button
+        <ActionButton
           variant="outline"
           label={formatMessage(SETTINGS_MESSAGES.signOut)}
-          onPress={() => setDialogName('signOut')}
+          action={startSignOut}
         />
         <Button
           variant="outline"

@@ -50,6 +50,7 @@ defineAuditTests((test, displayName) => {
     await app.pressButton('Start');
     await auditScreen('setup-contacts');
     await app.pressButton('Sign out');
+    await app.expectText('Sign out before you finish?');
     await auditScreen('dialog-setup-sign-out');
     await app.pressDialogButton('Continue setup');
     await app.pressButton('Cancel setup');

@@ -14,6 +14,14 @@ export const sendApiRequest = async (app, route, data) => {
   await expect(response).toBeOK();
 };
 
+export const sendCheckIn = async app => {
+  const { serverTime } = await app.fetchResource('/cycle');
+  await sendApiRequest(app, 'POST /checkins', {
+    at: serverTime,
+    source: 'app',
+  });
+};
+
 const prepareAccount = async (app, panel) => {
   await panel.pressButton('New user');
   await app.expectTitle('Your consent');
@@ -41,11 +49,7 @@ export const startNewAccount = async (app, panel) => {
 /** Opens Home for an account that release 1.0 set up, without sleep hours. */
 export const startLegacyAccount = async (app, panel) => {
   await prepareAccount(app, panel);
-  const { serverTime } = await app.fetchResource('/cycle');
-  await sendApiRequest(app, 'POST /checkins', {
-    at: serverTime,
-    source: 'app',
-  });
+  await sendCheckIn(app);
   await app.root.page().reload();
   await app.expectState('Active');
 };
