@@ -19,6 +19,7 @@ export const startDevServer = async ({ databaseUrl, port, sendBundle }) => {
   const config = readConfig({
     ...DEV_ENVIRONMENT,
     DATABASE_URL: databaseUrl,
+    OPERATOR_NAME: 'Example Care Association',
     PORT: port,
     LOG_LEVEL: 'error',
   });
