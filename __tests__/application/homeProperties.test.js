@@ -21,7 +21,7 @@ import {
   selectCycleView,
 } from '../../src/application/store/selectors/cycle.js';
 import { selectIsQueueBlocked } from '../../src/application/store/selectors/operations.js';
-import { selectOutlook } from '../../src/application/store/selectors/nextEvent.js';
+import { selectNextEvent } from '../../src/application/store/selectors/nextEvent.js';
 import { selectProtectionChecks } from '../../src/application/store/selectors/protection.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
 import {
@@ -132,19 +132,19 @@ const createActions = phone => {
 /** Returns the latest future `alertAt` that Home states, and its next reminder. */
 const readHome = phone => {
   const { cycle, state } = phone.select(selectCycleView);
-  const outlook = phone.select(selectOutlook);
+  const nextEvent = phone.select(selectNextEvent);
   const problems = phone.select(selectProtectionChecks).filter(isCheckUrgent);
   const alertTimes = [
     ['Due', 'InGrace'].includes(state) && cycle.graceEndsAt,
-    outlook?.alertAt,
+    nextEvent?.alertAt,
     ...problems.map(({ unsentStatus }) => unsentStatus?.alertAt),
   ].filter(at => at > server.clock.now());
-  const isExcused = problems.some(({ code }) => code === 'changeUnconfirmed');
+  const isUnconfirmed = problems.some(({ code }) => code === 'changeUnconfirmed');
   expect(alertTimes.length > 0).toBe(state !== 'Alerted');
   return {
-    alertAt: isExcused || state === 'Alerted' ? null : Math.max(...alertTimes),
-    reminderAt: outlook?.reminderAt,
-    reminderSmsAt: isExcused ? null : outlook?.reminderSmsAt,
+    alertAt: isUnconfirmed || state === 'Alerted' ? null : Math.max(...alertTimes),
+    reminderAt: nextEvent?.reminderAt,
+    reminderSmsAt: isUnconfirmed ? null : nextEvent?.reminderSmsAt,
     isQueueBlocked: phone.select(selectIsQueueBlocked),
   };
 };

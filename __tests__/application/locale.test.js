@@ -8,7 +8,7 @@ import {
   selectFormatter,
   selectSmsFormatter,
 } from '../../src/application/store/selectors/locale.js';
-import { selectOutlook } from '../../src/application/store/selectors/nextEvent.js';
+import { selectNextEvent } from '../../src/application/store/selectors/nextEvent.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
 import { NETWORK_FAULTS } from '../../test/app/networkFaults.js';
 import { createSignedInPhone } from '../../test/app/testPhone.js';
@@ -94,7 +94,7 @@ test('reminders follow the zone and the hour cycle offline, and the report follo
     at: Date.parse('2027-01-07T21:00:00+01:00'),
     body: expect.stringContaining('02:00 tomorrow'),
   });
-  expect(phone.select(selectOutlook).reminderAt).toBe(
+  expect(phone.select(selectNextEvent).reminderAt).toBe(
     findReminder('evening').at,
   );
 

@@ -13,7 +13,7 @@ import {
   selectCycleView,
 } from '../../src/application/store/selectors/cycle.js';
 import { selectPendingOperations } from '../../src/application/store/selectors/operations.js';
-import { selectOutlook } from '../../src/application/store/selectors/nextEvent.js';
+import { selectNextEvent } from '../../src/application/store/selectors/nextEvent.js';
 import { selectProtectionChecks } from '../../src/application/store/selectors/protection.js';
 import { selectToast } from '../../src/application/store/selectors/toast.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
@@ -138,7 +138,7 @@ test('a check-in that is a cycle old is reported as too old, also after a restar
   ]);
 
   await phone.launchApp();
-  expect(phone.select(selectOutlook)).toEqual({
+  expect(phone.select(selectNextEvent)).toEqual({
     code: 'checkInTooOld',
     checkInAt,
   });
@@ -161,7 +161,7 @@ test.each([
   ['beforePause', () => client.post('/pause', { durationDays: 1 })],
   ['superseded', () => client.checkIn()],
 ])(
-  'a queued check-in that another device overtook has the outcome %s',
+  'a queued check-in older than another device's request has the outcome %s',
   async (expectedOutcome, sendOtherRequest) => {
     server.clock.advanceBy(HOUR_MS);
     await checkInOffline();

@@ -4,7 +4,7 @@ import { FAKE_DEVICE_TOKEN } from '../../dev/fakes/PushGateway/device.js';
 import { submitOperation } from '../../src/application/commands/operations.js';
 import { pauseMonitoring } from '../../src/application/commands/pause.js';
 import { selectConfirmedCycle } from '../../src/application/store/selectors/cycle.js';
-import { selectOutlook } from '../../src/application/store/selectors/nextEvent.js';
+import { selectNextEvent } from '../../src/application/store/selectors/nextEvent.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
 import { NETWORK_FAULTS } from '../../test/app/networkFaults.js';
 import { createSignedInPhone } from '../../test/app/testPhone.js';
@@ -48,7 +48,7 @@ test('while paused, the device holds the reminders for after the pause', async (
   expect(getFinalReminderTime()).toBe(FINAL_REMINDER_AT + 2 * DAY_MS);
   const [first, second] = phone.device.getState().scheduledReminders;
   expect(first.kind).toBe('pauseEnding');
-  expect(phone.select(selectOutlook).reminderAt).toBe(second.at);
+  expect(phone.select(selectNextEvent).reminderAt).toBe(second.at);
   expect(second.at).toBeGreaterThan(START_TIME + 2 * DAY_MS);
 });
 

@@ -2,7 +2,7 @@ import {
   applyReceipt,
   applySendResult,
   createDelivery,
-  isDeliveryHeld,
+  isAwaitingAlertResult,
   isRecoveryDue,
   leaseDelivery,
   MINUTE_MS,
@@ -242,7 +242,7 @@ test.each([
   expect(isRecoveryDue(alert)).toBe(expected);
 });
 
-test('only a queued delivery without nextAttemptAt is held', () => {
+test('only a queued delivery without nextAttemptAt awaits an alert result', () => {
   const deliveries = [{ ...QUEUED, nextAttemptAt: null }, QUEUED, SENT, FAILED];
-  expect(deliveries.map(isDeliveryHeld)).toEqual([true, false, false, false]);
+  expect(deliveries.map(isAwaitingAlertResult)).toEqual([true, false, false, false]);
 });

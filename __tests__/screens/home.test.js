@@ -79,7 +79,7 @@ test('no timer runs in the background, and Home is current on return', async () 
   expect(screen.getByText('In grace')).toBeVisible();
 });
 
-test('reaching the deadline asks the server for the current cycle', async () => {
+test('reaching the deadline requests the current cycle', async () => {
   const { adapters } = await renderHome(DEADLINE_AT - 1.5 * SECOND_MS);
   // The first request is the locale report, which format version 1 lacks.
   const sendRequest = jest

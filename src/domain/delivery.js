@@ -42,8 +42,8 @@ export const createDelivery = now => ({
 export const isDeliveryAccepted = ({ status }) =>
   status === 'sent' || status === 'delivered';
 
-/** A held delivery is an "all is well" that waits for the result of its alert. */
-export const isDeliveryHeld = ({ status, nextAttemptAt }) =>
+/** True for an "all is well" that is not scheduled until its alert has a result. */
+export const isAwaitingAlertResult = ({ status, nextAttemptAt }) =>
   status === 'queued' && nextAttemptAt === null;
 
 /** A delayed delivery is a notice whose first attempt waits for a rate limit. */

@@ -14,11 +14,11 @@ import {
   selectCycleView,
 } from '../application/store/selectors/cycle.js';
 import {
-  getScheduledOutlook,
-  selectOutlook,
+  getScheduledEvent,
+  selectNextEvent,
 } from '../application/store/selectors/nextEvent.js';
 import { selectCanRemind } from '../application/store/selectors/reminders.js';
-import { formatOutlook } from '../i18n/messages/nextEvent.js';
+import { formatNextEventText } from '../i18n/messages/nextEvent.js';
 import { useFormatter } from './ui/useFormatter.js';
 import { useTimedSelector } from './useNow.js';
 
@@ -40,14 +40,14 @@ export const useIsCheckInConfirmed = () =>
 export const useIsCheckInUnsent = () => useSelector(selectIsCheckInUnsent);
 
 /** Says what happens next if the user does nothing, or returns null. */
-export const useOutlookText = () => {
+export const useNextEventText = () => {
   const formatter = useFormatter();
-  const [outlook, now] = useTimedSelector(selectOutlook);
-  return outlook && formatOutlook(outlook, formatter, now);
+  const [nextEvent, now] = useTimedSelector(selectNextEvent);
+  return nextEvent && formatNextEventText(nextEvent, formatter, now);
 };
 
-/** Like useOutlookText, for a `cycle` that a domain function has returned. */
-export const useOutlookPreview = (cycle, settings, now) => {
+/** Like useNextEventText, for a `cycle` that a domain function has returned. */
+export const useNextEventPreview = (cycle, settings, now) => {
   const formatter = useFormatter();
   const reminders = useSelector(selectCanRemind)
     ? listReminders(cycle, settings, now, formatter)
@@ -57,10 +57,10 @@ export const useOutlookPreview = (cycle, settings, now) => {
     settings,
     formatter.getUtcOffsetMin,
   );
-  const outlook = getScheduledOutlook(
+  const nextEvent = getScheduledEvent(
     { ...cycle, reminderSmsAt },
     reminders,
     now,
   );
-  return formatOutlook(outlook, formatter, now);
+  return formatNextEventText(nextEvent, formatter, now);
 };

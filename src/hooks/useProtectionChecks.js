@@ -9,7 +9,8 @@ import { useTimedSelector } from './useNow.js';
 
 const createFixesByCode = (commands, navigate, contacts) => {
   const openContacts = () => navigate('Contacts');
-  const enableSetting = name => () => commands.enableNotificationSetting(name);
+  const createSettingFix = settingName => () =>
+    commands.enableNotificationSetting(settingName);
   return {
     consentOutdated: () => navigate('ConsentRenewal'),
     noContacts: () => navigate('ContactForm'),
@@ -20,12 +21,12 @@ const createFixesByCode = (commands, navigate, contacts) => {
     syncFailed: commands.syncAccountOrThrow,
     changeUnconfirmed: commands.syncAccountOrThrow,
     saveFailed: commands.syncAccount,
-    notificationsOff: enableSetting('permission'),
-    channelOff: enableSetting('channel'),
-    backgroundRestricted: enableSetting('background'),
-    remindersSilenced: enableSetting('sound'),
-    exactAlarmsOff: enableSetting('exactAlarm'),
-    batteryOptimized: enableSetting('battery'),
+    notificationsOff: createSettingFix('permission'),
+    channelOff: createSettingFix('channel'),
+    backgroundRestricted: createSettingFix('background'),
+    remindersSilenced: createSettingFix('sound'),
+    exactAlarmsOff: createSettingFix('exactAlarm'),
+    batteryOptimized: createSettingFix('battery'),
     remindersNotScheduled: commands.syncAccount,
     contactFailed: openContacts,
     contactDoubtful: ({ id }) =>

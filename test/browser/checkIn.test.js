@@ -23,7 +23,7 @@ const expectConfirmation = async (app, isConfirmed) => {
 const getVibrationCount = async app =>
   (await app.getDeviceState()).vibrationCount;
 
-test('the tick persists across a restart, and is gone next morning, when overdue and when Alerted', async ({
+test('the check mark persists across a restart, and is gone next morning, when overdue and when Alerted', async ({
   app,
   page,
   panel,
@@ -50,7 +50,7 @@ test('the tick persists across a restart, and is gone next morning, when overdue
   }
 });
 
-test('the tick ends when a reminder asks for a check-in', async ({
+test('the check mark ends when a reminder asks for a check-in', async ({
   app,
   panel,
 }) => {
@@ -62,7 +62,7 @@ test('the tick ends when a reminder asks for a check-in', async ({
   await expectConfirmation(app, false);
 });
 
-test('a check-in shows at once, but the tick and the vibration wait for the response', async ({
+test('a check-in shows at once, but the check mark and the vibration wait for the response', async ({
   app,
   page,
   panel,
@@ -70,21 +70,21 @@ test('a check-in shows at once, but the tick and the vibration wait for the resp
   await panel.advanceClock('+12 hours');
   await app.pressButton('Snooze 1 hour');
   await app.expectText('Snoozed for 1 hour.');
-  const heldRoutes = [];
-  await page.route('/checkins', route => heldRoutes.push(route));
+  const pendingRoutes = [];
+  await page.route('/checkins', route => pendingRoutes.push(route));
   await app.pressButton("I'm OK");
   await app.expectState('Active');
   await app.expectText('Your check-in is on its way to us.');
-  await expect.poll(() => heldRoutes.length).toBe(1);
+  await expect.poll(() => pendingRoutes.length).toBe(1);
   await expectConfirmation(app, false);
   expect(await getVibrationCount(app)).toBe(0);
 
-  await heldRoutes[0].continue();
+  await pendingRoutes[0].continue();
   await expectConfirmation(app, true);
   await expect.poll(() => getVibrationCount(app)).toBe(1);
 });
 
-test('an unsent check-in has no tick and is not shown as the last one', async ({
+test('an unsent check-in has no check mark and is not shown as the last one', async ({
   app,
   panel,
 }) => {

@@ -36,7 +36,7 @@ const CASES = [
   ['<button style="height: 40px">Save</button>', ['"Save" is too small']],
 ];
 
-test('listLayoutFaults reports each kind of fault, and none for a sound layout', async ({
+test('listLayoutFaults reports each kind of fault, and none for a valid layout', async ({
   page,
 }) => {
   for (const [html, expectedFaults] of CASES) {

@@ -45,7 +45,7 @@ test.describe('Home names the cause, and its button clears it', () => {
     await app.expectText('Your check-in has not reached us yet');
     await expect(app.getButton('Send it now')).toBeVisible();
 
-    // Requests are held until the press, so the retry timer cannot get there first.
+    // Requests are delayed until the press, so that the retry timer cannot precede it.
     const press = app.pressButton('Send it now');
     await page.route('/checkins', route => press.then(() => route.continue()));
     await app.expectNoText('has not reached us');

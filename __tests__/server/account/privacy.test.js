@@ -40,7 +40,7 @@ const findStoredValues = async values => {
   return values.filter(value => text.includes(value));
 };
 
-/** Leaves rows in every table, with sent, failing, held and unsent SMS. */
+/** Leaves rows in every table, with sent, failing, unscheduled and unsent SMS. */
 const createUserWithActivity = async () => {
   const client = await createMonitoredUser(server, {
     contactPhones: CONTACT_PHONES,

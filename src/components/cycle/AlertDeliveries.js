@@ -80,12 +80,12 @@ const Delivery = ({ delivery, contact }) => {
  * Says who was told about one alert, and whether "all is well" followed. The
  * `contactId` of a delivery with a `contactChange` is null, so it has no Call button.
  */
-const AlertDeliveries = ({ deliveries, callableContacts = [] }) =>
+const AlertDeliveries = ({ deliveries, dialableContacts = [] }) =>
   deliveries.map(delivery => (
     <Delivery
       key={delivery.id}
       delivery={delivery}
-      contact={callableContacts.find(({ id }) => id === delivery.contactId)}
+      contact={dialableContacts.find(({ id }) => id === delivery.contactId)}
     />
   ));
 

@@ -12,7 +12,7 @@ import SelectField from '../forms/SelectField.js';
 import AppText from '../ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
-import { useCycle, useOutlookPreview } from '../../hooks/useCycle.js';
+import { useCycle, useNextEventPreview } from '../../hooks/useCycle.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSettings } from '../../hooks/useStoreState.js';
 import { formatResumeTime, PAUSE_MESSAGES } from '../../i18n/messages/pause.js';
@@ -86,7 +86,7 @@ const PauseDialog = ({ onClose }) => {
     durationDays,
     now,
   );
-  const outlookText = useOutlookPreview(preview, settings, now);
+  const nextEventText = useNextEventPreview(preview, settings, now);
 
   const confirmPause = async () => {
     await pauseMonitoring(durationDays);
@@ -111,7 +111,7 @@ const PauseDialog = ({ onClose }) => {
         {formatResumeTime(preview.pausedUntil, formatter, now)}
       </AppText>
       <AppText variant="caption" color="secondaryText">
-        {outlookText}
+        {nextEventText}
       </AppText>
       <AppText variant="caption" color="secondaryText">
         {formatMessage(messages.text)}

@@ -12,7 +12,7 @@ const ICONS_BY_STATUS = {
   failed: { icon: CircleAlert, color: 'error' },
 };
 
-/** Puts the icon of an SMS `status` beside `children`. Only delivered has a tick. */
+/** Puts the icon of an SMS `status` beside `children`. Only delivered has a check mark. */
 const SmsStatusRow = ({ status, children }) => (
   <IconRow {...(ICONS_BY_STATUS[status] ?? PENDING_ICON)}>{children}</IconRow>
 );

@@ -2,8 +2,8 @@ import { Pressable } from 'react-native';
 
 import { doubleTap, pressedStyle } from '../../theme.js';
 
-// Shared by all controls: the second half of a double tap lands on whatever the
-// first half put there, such as a dialog's destructive button.
+// Shared by all controls: the second press of a double tap can hit a control
+// that the first one mounted, such as a dialog's destructive button.
 let previousPress = {};
 
 const isDoubleTap = ({ time, pageX, pageY }) =>

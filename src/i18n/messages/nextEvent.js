@@ -34,7 +34,7 @@ const MESSAGES = defineMessages({
   },
 });
 
-const formatScheduledOutlook = (
+const formatScheduledEventText = (
   { reminderAt, reminderSmsAt, alertAt },
   { formatMessage, formatClockTime },
   now,
@@ -53,13 +53,13 @@ const formatScheduledOutlook = (
 };
 
 const FORMATTERS_BY_CODE = {
-  scheduled: formatScheduledOutlook,
+  scheduled: formatScheduledEventText,
   sending: ({ unsentStatus }, formatter, now) =>
     [
       formatter.formatMessage(MESSAGES.sending, unsentStatus),
       formatUnsentStatus(unsentStatus, formatter, now).body,
     ].join('\n'),
-  alerted: (outlook, { formatMessage }) => formatMessage(MESSAGES.alerted),
+  alerted: (nextEvent, { formatMessage }) => formatMessage(MESSAGES.alerted),
   checkInTooOld: ({ checkInAt }, { formatMessage, formatClockTime }, now) =>
     formatMessage(MESSAGES.checkInTooOld, {
       time: formatClockTime(checkInAt, now),
@@ -67,5 +67,5 @@ const FORMATTERS_BY_CODE = {
 };
 
 /** Says what happens next if the user does nothing. */
-export const formatOutlook = (outlook, formatter, now) =>
-  FORMATTERS_BY_CODE[outlook.code](outlook, formatter, now);
+export const formatNextEventText = (nextEvent, formatter, now) =>
+  FORMATTERS_BY_CODE[nextEvent.code](nextEvent, formatter, now);

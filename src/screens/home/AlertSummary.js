@@ -43,7 +43,7 @@ const AlertCard = ({ dueAt, isOngoing, now }) => {
       {alert ? (
         <AlertDeliveries
           deliveries={alert.deliveries}
-          callableContacts={contacts}
+          dialableContacts={contacts}
         />
       ) : (
         contacts.map(({ id, name, phoneE164 }) => (

@@ -6,7 +6,7 @@ import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import {
   useConfirmedCycle,
   useIsCheckInConfirmed,
-  useOutlookText,
+  useNextEventText,
 } from '../../hooks/useCycle.js';
 import { formatResumeTime } from '../../i18n/messages/pause.js';
 import { spacing } from '../../theme.js';
@@ -35,7 +35,7 @@ const CheckInSummary = () => {
   const formatter = useFormatter();
   const { cycle, state, now } = useConfirmedCycle();
   const isConfirmed = useIsCheckInConfirmed();
-  const outlookText = useOutlookText();
+  const nextEventText = useNextEventText();
   const message = isConfirmed ? MESSAGES.confirmed : MESSAGES.lastCheckIn;
   return (
     <View style={styles.summary}>
@@ -52,7 +52,7 @@ const CheckInSummary = () => {
       {state === 'Paused' && (
         <Caption text={formatResumeTime(cycle.pausedUntil, formatter, now)} />
       )}
-      <Caption text={outlookText} />
+      <Caption text={nextEventText} />
     </View>
   );
 };

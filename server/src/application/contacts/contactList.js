@@ -3,7 +3,7 @@ import {
   getPhoneNumberDetails,
   hasExtendedRetry,
   isDeliveryDelayed,
-  isDeliveryHeld,
+  isAwaitingAlertResult,
 } from '@stillwell/domain';
 import { sql } from 'drizzle-orm';
 
@@ -30,7 +30,7 @@ const hasFinalResult = ({ status, attempts }) =>
 
 const serializeContact = (contact, deliveries) => {
   const ownDeliveries = deliveries.filter(
-    delivery => delivery.contactId === contact.id && !isDeliveryHeld(delivery),
+    delivery => delivery.contactId === contact.id && !isAwaitingAlertResult(delivery),
   );
   const notice = ownDeliveries.findLast(({ kind }) => kind === 'notice');
   // noticeSentAt still tells the result after retention has purged the row.

@@ -54,7 +54,7 @@ const buildRecovery = (account, alert) =>
       account.cycle.lastCheckInAt,
       getUserFormatter(account.user),
     ),
-    // Held until releaseRecoveries sees the result of the alert.
+    // Null until releaseRecoveries sees the result of the alert.
     nextAttemptAt: isRecoveryDue(alert) ? account.now : null,
     // Past the next deadline, the check-in no longer shows that all is well.
     expiresAt: account.cycle.deadlineAt,
@@ -82,7 +82,7 @@ export const closeAlerts = async (tx, account) => {
   await saveDeliveries(tx, rows);
 };
 
-/** Makes due each held "all is well" whose alert has finished. */
+/** Makes due each unscheduled "all is well" whose alert has finished. */
 export const releaseRecoveries = async (tx, changedDeliveries, now) => {
   const recoveryIds = changedDeliveries
     .filter(delivery => delivery.recoveryId && isRecoveryDue(delivery))

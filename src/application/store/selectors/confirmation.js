@@ -12,7 +12,7 @@ export const selectConfirmationEndTime = createSelector(
     settings && getConfirmationEndTime(cycle, settings, getUtcOffsetMin),
 );
 
-/** True while the server has a recent check-in and nothing since is in doubt. */
+/** True while the server has a recent check-in and nothing since is unconfirmed. */
 export const selectIsCheckInConfirmed = (state, now) =>
   now < selectConfirmationEndTime(state) &&
   selectPendingOperations(state).length === 0 &&

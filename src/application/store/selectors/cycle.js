@@ -76,13 +76,13 @@ export const selectCycleView = createSelector(
  */
 export const selectHasUnconfirmedChange = state => {
   const confirmed = selectConfirmedCycle(state);
-  const isCheckInInDoubt = selectPendingOperations(state).some(
+  const isCheckInResultUnknown = selectPendingOperations(state).some(
     ({ kind, hasFailed, mayHaveArrived }) =>
       kind === 'checkIn' && hasFailed && mayHaveArrived,
   );
   return (
     Object.values(state.account.mutationStatuses).includes('unconfirmed') ||
-    (isCheckInInDoubt &&
+    (isCheckInResultUnknown &&
       selectProjectedCycle(state).graceEndsAt < confirmed.graceEndsAt)
   );
 };

@@ -14,7 +14,7 @@ import { selectIsQueueBlocked } from './operations.js';
 import { selectCanRemind, selectReminders } from './reminders.js';
 
 // A check-in that is too old to end an alert is in History, but not in the cycle.
-const getAlertedOutlook = ({ lastCheckInAt }, events) => {
+const getNextEventWhileAlerted = ({ lastCheckInAt }, events) => {
   const checkIn = events.find(({ type }) => type === 'checkIn');
   const checkInAt = checkIn && Date.parse(checkIn.at);
   return checkInAt > lastCheckInAt
@@ -26,7 +26,7 @@ const getAlertedOutlook = ({ lastCheckInAt }, events) => {
  * Returns what follows if the user does nothing: `alertAt`, and the earlier of
  * `reminderAt` and `reminderSmsAt`, if any.
  */
-export const getScheduledOutlook = (
+export const getScheduledEvent = (
   { graceEndsAt, reminderSmsAt },
   reminders,
   now,
@@ -47,7 +47,7 @@ export const getScheduledOutlook = (
 const selectReminderSmsTime = state =>
   state.account.reportedLocale && selectConfirmedCycle(state).reminderSmsAt;
 
-const selectScheduledOutlook = createSelector(
+const selectScheduledEvent = createSelector(
   [
     selectConfirmedCycle,
     selectReminderSmsTime,
@@ -56,7 +56,7 @@ const selectScheduledOutlook = createSelector(
     selectNow,
   ],
   ({ graceEndsAt }, reminderSmsAt, reminders, canRemind, now) =>
-    getScheduledOutlook(
+    getScheduledEvent(
       { graceEndsAt, reminderSmsAt },
       canRemind ? reminders : [],
       now,
@@ -67,15 +67,15 @@ const selectScheduledOutlook = createSelector(
  * What Home says will happen next. `code` is scheduled, sending, alerted or
  * checkInTooOld. Null where a protection check says it.
  */
-export const selectOutlook = createSelector(
+export const selectNextEvent = createSelector(
   [
     selectCycleView,
     selectUnsentStatus,
     selectIsQueueBlocked,
-    selectScheduledOutlook,
+    selectScheduledEvent,
     selectEvents,
   ],
-  (view, unsentStatus, isQueueBlocked, scheduledOutlook, events) => {
+  (view, unsentStatus, isQueueBlocked, scheduledEvent, events) => {
     if (view.state === null || isQueueBlocked) {
       return null;
     }
@@ -83,8 +83,8 @@ export const selectOutlook = createSelector(
       return { code: 'sending', unsentStatus };
     }
     return view.state === 'Alerted'
-      ? getAlertedOutlook(view.cycle, events)
-      : scheduledOutlook;
+      ? getNextEventWhileAlerted(view.cycle, events)
+      : scheduledEvent;
   },
 );
 
