@@ -4,6 +4,7 @@ import {
   checkReminders,
   checkSync,
   INITIAL_CYCLE,
+  summarizeChecks,
 } from '@stillwell/domain';
 
 const listCodes = checks => checks.map(({ code }) => code);
@@ -84,3 +85,16 @@ test('an unknown stopReason is reported as monitoring being off', () => {
     },
   );
 });
+
+test.each([
+  ['ok', true, 'ready'],
+  ['ok', false, 'checking'],
+  ['pending', true, 'checking'],
+  ['advisory', false, 'failed'],
+])(
+  'severity %s with isDataCurrent %s is summarized as %s',
+  (severity, isDataCurrent, expectedSummary) => {
+    const checks = [{ severity: 'ok' }, { severity }];
+    expect(summarizeChecks(checks, isDataCurrent)).toBe(expectedSummary);
+  },
+);

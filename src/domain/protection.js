@@ -40,6 +40,16 @@ export const isCheckUrgent = ({ severity }) =>
 /** A check-in or snooze can add or remove such a problem. */
 export const isSyncProblem = ({ code }) => SYNC_PROBLEM_CODES.includes(code);
 
+/** Returns failed, ready or checking. */
+export const summarizeChecks = (checks, isDataCurrent) => {
+  if (checks.some(isCheckFailed)) {
+    return 'failed';
+  }
+  const isReady =
+    isDataCurrent && checks.every(({ severity }) => severity === 'ok');
+  return isReady ? 'ready' : 'checking';
+};
+
 export const checkMonitoring = (cycle, now) => {
   const state = getCycleState(cycle, now);
   if (state === null) {

@@ -12,6 +12,7 @@ import * as pause from '../application/commands/pause.js';
 import * as preferences from '../application/commands/preferences.js';
 import * as prompts from '../application/commands/prompts.js';
 import * as settings from '../application/commands/settings.js';
+import * as setup from '../application/commands/setup.js';
 import * as toasts from '../application/commands/toasts.js';
 import { logError } from '../application/store/errors.js';
 import {
@@ -30,6 +31,7 @@ const COMMANDS = {
   ...preferences,
   ...prompts,
   ...settings,
+  ...setup,
   ...toasts,
   logError,
   syncAccount,

@@ -1,8 +1,4 @@
-import {
-  getCycleState,
-  getReminderSmsTime,
-  listReminders,
-} from '@stillwell/domain';
+import { getCycleState } from '@stillwell/domain';
 import { useSelector } from 'react-redux';
 
 import {
@@ -13,11 +9,7 @@ import {
   selectConfirmedCycle,
   selectCycleView,
 } from '../application/store/selectors/cycle.js';
-import {
-  getScheduledEvent,
-  selectNextEvent,
-} from '../application/store/selectors/nextEvent.js';
-import { selectCanRemind } from '../application/store/selectors/reminders.js';
+import { selectNextEvent } from '../application/store/selectors/nextEvent.js';
 import { formatNextEventText } from '../i18n/messages/nextEvent.js';
 import { useFormatter } from './ui/useFormatter.js';
 import { useTimedSelector } from './useNow.js';
@@ -46,21 +38,3 @@ export const useNextEventText = () => {
   return nextEvent && formatNextEventText(nextEvent, formatter, now);
 };
 
-/** Like useNextEventText, for a `cycle` that a domain function has returned. */
-export const useNextEventPreview = (cycle, settings, now) => {
-  const formatter = useFormatter();
-  const reminders = useSelector(selectCanRemind)
-    ? listReminders(cycle, settings, now, formatter)
-    : [];
-  const reminderSmsAt = getReminderSmsTime(
-    cycle,
-    settings,
-    formatter.getUtcOffsetMin,
-  );
-  const nextEvent = getScheduledEvent(
-    { ...cycle, reminderSmsAt },
-    reminders,
-    now,
-  );
-  return formatNextEventText(nextEvent, formatter, now);
-};

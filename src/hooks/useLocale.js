@@ -2,12 +2,12 @@ import { useSelector } from 'react-redux';
 
 import {
   selectChosenLanguage,
-  selectDeviceCountry,
+  selectUserCountry,
   selectScreenFormatter,
   selectSmsFormatter,
 } from '../application/store/selectors/locale.js';
 
 export const useChosenLanguage = () => useSelector(selectChosenLanguage);
-export const useDeviceCountry = () => useSelector(selectDeviceCountry);
+export const useUserCountry = () => useSelector(selectUserCountry);
 export const useScreenFormatter = () => useSelector(selectScreenFormatter);
 export const useSmsFormatter = () => useSelector(selectSmsFormatter);

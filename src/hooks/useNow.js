@@ -3,7 +3,7 @@ import { useEffect, useReducer } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
 import { selectClockOffset } from '../application/store/selectors/device.js';
-import { selectNextChangeTime } from '../application/store/selectors/nextEvent.js';
+import { selectNextChangeTime } from '../application/store/selectors/nextChangeTime.js';
 import { useAdapters } from './useAdapters.js';
 
 const getNextMinute = now => now - (now % MINUTE_MS) + MINUTE_MS;

@@ -1,5 +1,5 @@
 import { defineMessages } from '@formatjs/intl';
-import { isCheckFailed } from '@stillwell/domain';
+import { isCheckFailed, summarizeChecks } from '@stillwell/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, useState } from 'react';
@@ -62,15 +62,6 @@ const CheckRow = ({ title, text, severity, status }) => {
   );
 };
 
-const getSummaryCode = (checks, isDataCurrent) => {
-  if (checks.some(isCheckFailed)) {
-    return 'failed';
-  }
-  const isReady =
-    isDataCurrent && checks.every(({ severity }) => severity === 'ok');
-  return isReady ? 'ready' : 'checking';
-};
-
 const ProtectionScreen = () => {
   const { formatMessage } = useFormatter();
   const { syncAccount } = useCommands();
@@ -79,7 +70,7 @@ const ProtectionScreen = () => {
   const checks = useProtectionChecks();
   const failedChecks = checks.filter(isCheckFailed);
   const otherChecks = checks.filter(check => !isCheckFailed(check));
-  const summaryCode = getSummaryCode(
+  const summaryCode = summarizeChecks(
     checks,
     hasSynced && contactsQuery.isSuccess,
   );

@@ -1,13 +1,13 @@
 import { expect, test } from './support/fixtures.js';
+import { DEVICE_STORAGE_KEY } from './support/drivers.js';
 
-const DEVICE_KEY = 'stillwell-preview-device';
 
 const restartWithTruncatedState = async page => {
   await page.addInitScript(key => {
     const device = JSON.parse(localStorage.getItem(key));
     device.storedItems.state = device.storedItems.state.slice(0, 200);
     localStorage.setItem(key, JSON.stringify(device));
-  }, DEVICE_KEY);
+  }, DEVICE_STORAGE_KEY);
   await page.reload();
 };
 

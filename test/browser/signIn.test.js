@@ -8,16 +8,10 @@ import {
   SIGN_UP_PHONE,
   submitCode,
 } from './support/signIn.js';
+import { loseResponses } from './support/loseResponses.js';
 
-const dropNextResponse = (page, path) =>
-  page.route(
-    path,
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+const loseNextResponse = (page, path) =>
+  loseResponses(page, 'POST', path, { times: 1 });
 
 const convertToArabicDigits = code =>
   code.replace(/\d/g, digit => '٠١٢٣٤٥٦٧٨٩'[digit]);
@@ -102,7 +96,7 @@ test('a code is entered after the response to its request is lost', async ({
   page,
   panel,
 }) => {
-  await dropNextResponse(page, '/auth/code');
+  await loseNextResponse(page, '/auth/code');
   await requestCode(app);
   await app.pressButton('I already have a code');
   await app.expectText('We could not confirm that a code was sent');
@@ -117,12 +111,12 @@ test('a used code signs in after a lost response, also across a restart', async 
 }) => {
   await requestCode(app);
   const code = await readCode(panel);
-  await dropNextResponse(page, '/auth/verify');
+  await loseNextResponse(page, '/auth/verify');
   await submitCode(app, code);
   await expect(app.getButton('Retry')).toBeVisible();
 
   await page.reload();
-  await dropNextResponse(page, '/auth/verify');
+  await loseNextResponse(page, '/auth/verify');
   await submitCode(app, code);
   await app.pressButton('Retry');
   await app.expectTitle('Your consent');

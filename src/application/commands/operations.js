@@ -16,12 +16,12 @@ import { addOperation } from '../store/slices/operations.js';
 import { readDeviceState } from '../sync/deviceState.js';
 import {
   reportError,
-  showResultsToast,
   showUnsentNotification,
 } from '../sync/errorReporting.js';
 import { flushQueue } from '../sync/operationQueue.js';
 import { publishState } from '../sync/publish.js';
 import { handleSyncError, syncAccount } from '../sync/syncAccount.js';
+import { showResultsToast } from '../sync/resultReporting.js';
 
 // Android freezes a background process after 10 s, before a request times out.
 // With Notifee's delay of up to 1 s and the launch, the warning shows within 3 s.

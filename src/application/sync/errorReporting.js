@@ -1,12 +1,8 @@
-// Tells the user of a result: by a toast and, with the app closed, by the one
+// Tells the user of an error: by a toast and, with the app closed, by the one
 // error notification.
 import { formatError } from '../../i18n/messages/errors/index.js';
 import { formatNotificationLabels } from '../../i18n/messages/native.js';
-import {
-  formatOpenAppTitle,
-  formatOperationResult,
-  formatUnsentStatus,
-} from '../../i18n/messages/operations.js';
+import { formatOpenAppTitle, formatUnsentStatus } from '../../i18n/messages/operations.js';
 import { runOptionalStep, serializeError } from '../store/errors.js';
 import { selectUnsentStatus } from '../store/selectors/cycle.js';
 import {
@@ -15,8 +11,6 @@ import {
 } from '../store/selectors/device.js';
 import { selectFormatter } from '../store/selectors/locale.js';
 import { setToast } from '../store/slices/toast.js';
-
-const FAILURE_OUTCOMES = ['rejected', 'tooOld', 'beforePause'];
 
 const findErrorNotification = async pushGateway =>
   (await pushGateway.listDisplayedNotifications()).find(({ kind }) => !kind);
@@ -31,7 +25,7 @@ const showErrorNotification = content =>
       ),
   );
 
-const showOpenAppNotification = formatBody => (dispatch, getState) => {
+export const showOpenAppNotification = formatBody => (dispatch, getState) => {
   const formatter = selectFormatter(getState());
   return dispatch(
     showErrorNotification({
@@ -86,46 +80,3 @@ export const reportError = error => async (dispatch, getState) => {
   }
 };
 
-// The result of an operation supersedes those of earlier ones of its kind.
-const listLatestResults = results =>
-  results
-    .filter(
-      result => result === results.findLast(({ kind }) => kind === result.kind),
-    )
-    .map(({ error, ...result }) => ({
-      ...result,
-      error: error && serializeError(error),
-    }));
-
-export const showResultsToast = results =>
-  setToast({ results: listLatestResults(results) });
-
-const isConfirmedCheckIn = ({ kind, outcome }) =>
-  kind === 'checkIn' && outcome === 'confirmed';
-
-const vibrateDevice = () =>
-  runOptionalStep('vibrateDevice', (dispatch, getState, { haptics }) =>
-    haptics.vibrate(),
-  );
-
-/** Reports the `results` of a flush in which the server answered an operation. */
-export const reportResults = results => async (dispatch, getState) => {
-  const isAppActive = selectIsAppActive(getState());
-  const latestResults = listLatestResults(results);
-  const failure = latestResults.findLast(({ outcome }) =>
-    FAILURE_OUTCOMES.includes(outcome),
-  );
-  // A background sync can run at night.
-  if (isAppActive && latestResults.some(isConfirmedCheckIn)) {
-    dispatch(vibrateDevice());
-  }
-  // A confirmation would be out of date by the next opening.
-  dispatch(isAppActive || failure ? showResultsToast(results) : setToast(null));
-  await dispatch(
-    failure && !isAppActive
-      ? showOpenAppNotification(formatter =>
-          formatOperationResult(failure, formatter),
-        )
-      : updateErrorNotification(true),
-  );
-};

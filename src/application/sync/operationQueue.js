@@ -15,7 +15,7 @@ import {
   removeOperations,
 } from '../store/slices/operations.js';
 import { applyRejection, requestCycle } from './accountRequests.js';
-import { reportResults } from './errorReporting.js';
+import { reportResults } from './resultReporting.js';
 import { publishState } from './publish.js';
 
 const OPERATION_PATHS = { checkIn: '/checkins', snooze: '/snoozes' };

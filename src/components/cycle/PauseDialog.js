@@ -1,10 +1,5 @@
 import { defineMessages } from '@formatjs/intl';
-import {
-  INITIAL_CYCLE,
-  listPauseDaysOptions,
-  pauseCycle,
-  startCycle,
-} from '@stillwell/domain';
+import { listPauseDaysOptions } from '@stillwell/domain';
 import { useState } from 'react';
 
 import Dialog from '../feedback/Dialog.js';
@@ -12,11 +7,10 @@ import SelectField from '../forms/SelectField.js';
 import AppText from '../ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
-import { useCycle, useNextEventPreview } from '../../hooks/useCycle.js';
-import { useNow } from '../../hooks/useNow.js';
-import { useSettings } from '../../hooks/useStoreState.js';
-import { formatResumeTime, PAUSE_MESSAGES } from '../../i18n/messages/pause.js';
+import { useCycle } from '../../hooks/useCycle.js';
+import { PAUSE_MESSAGES } from '../../i18n/messages/pause.js';
 import { formatDuration } from '../../i18n/messages/times.js';
+import { usePausePreview } from '../../hooks/usePausePreview.js';
 
 const MESSAGES = defineMessages({
   duration: {
@@ -72,21 +66,13 @@ const PauseDialog = ({ onClose }) => {
   const { pauseMonitoring, showToast } = useCommands();
   const formatter = useFormatter();
   const { formatMessage } = formatter;
-  const settings = useSettings();
-  const now = useNow();
   // The cycle changes before the dialog closes, which must not relabel it.
   const [initialView] = useState(useCycle());
   const messages =
     initialView.state === 'Paused' ? EXTENSION_MESSAGES : START_MESSAGES;
   const options = listPauseDaysOptions(initialView.cycle, initialView.now);
   const [durationDays, setDurationDays] = useState(options[0]);
-  const preview = pauseCycle(
-    startCycle(INITIAL_CYCLE, settings, now, now),
-    settings,
-    durationDays,
-    now,
-  );
-  const nextEventText = useNextEventPreview(preview, settings, now);
+  const { resumeText, nextEventText } = usePausePreview(durationDays);
 
   const confirmPause = async () => {
     await pauseMonitoring(durationDays);
@@ -107,9 +93,7 @@ const PauseDialog = ({ onClose }) => {
         value={durationDays}
         onChange={setDurationDays}
       />
-      <AppText variant="label">
-        {formatResumeTime(preview.pausedUntil, formatter, now)}
-      </AppText>
+      <AppText variant="label">{resumeText}</AppText>
       <AppText variant="caption" color="secondaryText">
         {nextEventText}
       </AppText>

@@ -4,8 +4,8 @@ import { cardTones, sizes, spacing } from '../../theme.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
-const Card = ({ icon, title, tone = 'neutral', style, children }) => (
-  <View style={[styles.card, cardTones[tone], style]}>
+const Card = ({ icon, title, tone = 'neutral', children }) => (
+  <View style={[styles.card, cardTones[tone]]}>
     {title && (
       <View style={styles.header}>
         {icon && <Icon icon={icon} color="link" />}

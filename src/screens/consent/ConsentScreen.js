@@ -1,27 +1,19 @@
 import { defineMessages } from '@formatjs/intl';
-import { CONSENT_VERSION, listConsentDataCategories } from '@stillwell/domain';
 import { useEffect, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
-import PrivacyPolicyLink from '../../components/account/PrivacyPolicyLink.js';
 import QueryStatus from '../../components/feedback/QueryStatus.js';
 import Warning from '../../components/feedback/Warning.js';
 import ActionButton from '../../components/forms/ActionButton.js';
-import FieldError from '../../components/forms/FieldError.js';
-import SubmitButton from '../../components/forms/SubmitButton.js';
-import ToggleRow from '../../components/forms/ToggleRow.js';
 import Screen from '../../components/layout/Screen.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
-import Card from '../../components/ui/Card.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useConsentQuery } from '../../hooks/useConsent.js';
 import { useCycle } from '../../hooks/useCycle.js';
-import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
 import DeletionDialog from '../../components/account/DeletionDialog.js';
+import ConsentForm from './ConsentForm.js';
 
 const MESSAGES = defineMessages({
   title: { id: 'consent.title', defaultMessage: 'Your consent' },
@@ -40,27 +32,6 @@ const MESSAGES = defineMessages({
     defaultMessage:
       'Our privacy terms have changed, so monitoring has stopped. Your contacts and message are kept. Agreeing checks you in and starts monitoring again, even if it was paused.',
   },
-  dataCategories: {
-    id: 'consent.dataCategories',
-    defaultMessage: 'What we store, and why',
-  },
-  processingAgreed: {
-    id: 'consent.processingAgreed',
-    defaultMessage: 'Stillwell may store and process this data.',
-    description:
-      'A legal consent: "may" gives permission. Add and omit nothing.',
-  },
-  smsAgreed: {
-    id: 'consent.smsAgreed',
-    defaultMessage: 'Stillwell may send text messages (SMS) to my contacts.',
-    description:
-      'A legal consent: "may" gives permission. Add and omit nothing.',
-  },
-  required: {
-    id: 'consent.required',
-    defaultMessage: 'Tick this box to continue.',
-  },
-  agree: { id: 'consent.agree', defaultMessage: 'Agree' },
   decline: { id: 'consent.decline', defaultMessage: 'Decline' },
   consequences: {
     id: 'consent.consequences',
@@ -68,65 +39,6 @@ const MESSAGES = defineMessages({
       'Declining signs you out. If you agree, you can withdraw at any time in Settings.',
   },
 });
-
-const AgreementField = ({ control, name }) => {
-  const { formatMessage } = useFormatter();
-  const { field, fieldState, formState } = useController({
-    control,
-    name,
-    rules: { required: true },
-  });
-  return (
-    <>
-      <ToggleRow
-        role="checkbox"
-        label={formatMessage(MESSAGES[name])}
-        isOn={field.value}
-        onChange={field.onChange}
-        disabled={formState.isSubmitting}
-      />
-      <FieldError
-        message={fieldState.invalid && formatMessage(MESSAGES.required)}
-      />
-    </>
-  );
-};
-
-const ConsentForm = ({ version, dataCategories: serverCategories }) => {
-  const formatter = useFormatter();
-  const { giveConsent } = useCommands();
-  const form = useForm({
-    defaultValues: { processingAgreed: false, smsAgreed: false },
-  });
-  const submission = useFormSubmit(form, values =>
-    giveConsent({ version, ...values }),
-  );
-  // The server uses the language that any device last reported, but only it
-  // knows the categories of another version.
-  const dataCategories =
-    version === CONSENT_VERSION
-      ? listConsentDataCategories(formatter)
-      : serverCategories;
-  return (
-    <>
-      <Card title={formatter.formatMessage(MESSAGES.dataCategories)}>
-        {dataCategories.map(({ title, purpose }) => (
-          <View key={title}>
-            <AppText variant="label">{title}</AppText>
-            <AppText color="secondaryText">{purpose}</AppText>
-          </View>
-        ))}
-        <PrivacyPolicyLink />
-      </Card>
-      <AgreementField control={form.control} name="processingAgreed" />
-      <AgreementField control={form.control} name="smsAgreed" />
-      <SubmitButton
-        label={formatter.formatMessage(MESSAGES.agree)}
-        submission={submission}
-      />
-    </>
-  );
-};
 
 const MonitoringStatus = ({ isRenewal, consent }) => {
   const { formatMessage } = useFormatter();

@@ -22,7 +22,7 @@ import { useAdapters } from '../../hooks/useAdapters.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
-import { useDeviceCountry } from '../../hooks/useLocale.js';
+import { useUserCountry } from '../../hooks/useLocale.js';
 import { useUser } from '../../hooks/useStoreState.js';
 import { FORM_MESSAGES } from '../../i18n/messages/forms.js';
 import { formatPhoneNumber } from '../../i18n/phoneNumbers.js';
@@ -63,16 +63,14 @@ const MESSAGES = defineMessages({
   },
 });
 
-const getCountry = ({ phoneE164 }, defaultCountry) =>
-  getPhoneNumberDetails(phoneE164).country ?? defaultCountry;
-
-const getDefaultValues = (contact, userCountry) => ({
-  name: contact?.name ?? '',
-  country: contact ? getCountry(contact, userCountry) : userCountry,
-  phoneE164: contact
-    ? getPhoneNumberDetails(contact.phoneE164).formattedNumber
-    : '',
-});
+const getDefaultValues = (contact, userCountry) => {
+  const details = contact && getPhoneNumberDetails(contact.phoneE164);
+  return {
+    name: contact?.name ?? '',
+    country: details?.country ?? userCountry,
+    phoneE164: details?.formattedNumber ?? '',
+  };
+};
 
 const ContactFormScreen = ({ navigation, route }) => {
   const { contact, addressBookEntry } = route.params ?? {};
@@ -83,7 +81,7 @@ const ContactFormScreen = ({ navigation, route }) => {
   const [newContactId] = useState(nanoid);
   const { confirmNumber, dialogProps } = useNumberConfirmation(contact);
   const user = useUser();
-  const userCountry = getCountry(user, useDeviceCountry());
+  const userCountry = useUserCountry();
   const form = useForm({
     defaultValues: getDefaultValues(contact, userCountry),
   });

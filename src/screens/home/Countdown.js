@@ -8,8 +8,9 @@ import { useNow } from '../../hooks/useNow.js';
 import { formatPauseHeadline } from '../../i18n/messages/pause.js';
 import { formatCountdown } from '../../i18n/messages/times.js';
 import { spacing } from '../../theme.js';
-import PauseMark from './PauseMark.js';
 import { useHomeMetrics } from './useHomeMetrics.js';
+import Pause from 'lucide-react-native/icons/pause';
+import RingedIcon from '../../components/ui/RingedIcon.js';
 
 const MESSAGES = defineMessages({
   untilDeadline: {
@@ -100,7 +101,7 @@ const Countdown = ({ cycle, state, now }) => {
   if (state === 'Paused') {
     return (
       <View style={styles.pause}>
-        <PauseMark />
+        <RingedIcon state={state} icon={Pause} color="link" size={48} />
         <Headline
           text={formatPauseHeadline(cycle.pausedUntil, formatter, now)}
         />

@@ -1,13 +1,11 @@
 import { defineMessages } from '@formatjs/intl';
-import { getPhoneNumberDetails } from '@stillwell/domain';
 
 import NumberEntry from '../../components/forms/NumberEntry.js';
 import AppText from '../../components/ui/AppText.js';
 import Card from '../../components/ui/Card.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
-import { useDeviceCountry } from '../../hooks/useLocale.js';
-import { useUser } from '../../hooks/useStoreState.js';
+import { useUserCountry } from '../../hooks/useLocale.js';
 import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
 
 const MESSAGES = defineMessages({
@@ -31,14 +29,12 @@ const MESSAGES = defineMessages({
 const ChangeNumberScreen = ({ navigation }) => {
   const { formatMessage } = useFormatter();
   const { assertNewNumberAllowed } = useCommands();
-  const { country } = getPhoneNumberDetails(useUser().phoneE164);
-  const deviceCountry = useDeviceCountry();
   return (
     <NumberEntry
       title={formatMessage(SETTINGS_MESSAGES.changeNumber)}
       introduction={formatMessage(MESSAGES.introduction)}
       label={formatMessage(MESSAGES.label)}
-      defaultCountry={country ?? deviceCountry}
+      defaultCountry={useUserCountry()}
       assertAllowed={assertNewNumberAllowed}
       openCodeEntry={phoneE164 =>
         navigation.navigate('ConfirmNumber', { phoneE164 })

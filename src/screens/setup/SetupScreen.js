@@ -31,20 +31,14 @@ const MESSAGES = defineMessages({
 const SetupScreen = () => {
   const { formatMessage } = useFormatter();
   const { Pager } = useAdapters();
-  const { submitOperation, requestReminderPermission, saveSettings } =
-    useCommands();
-  const { form, clearDraft } = useSetupForm();
+  const { completeSetup } = useCommands();
+  const form = useSetupForm();
   const [stepIndex = 0, setStepIndex] = useDraft('setupStepIndex');
   const contactsQuery = useContactsQuery();
   const hasNoContacts = contactsQuery.data?.length === 0;
   const [hasTriedToStart, setHasTriedToStart] = useState(false);
 
-  const submission = useFormSubmit(form, async values => {
-    await saveSettings(values);
-    await submitOperation('checkIn');
-    clearDraft();
-    await requestReminderPermission();
-  });
+  const submission = useFormSubmit(form, completeSetup);
   const startMonitoring = () => {
     setHasTriedToStart(true);
     if (!hasNoContacts) {

@@ -15,7 +15,7 @@ const FIELD_NAMES = [
   'messageBody',
 ];
 
-/** Returns Setup's `form`, whose values persist across restarts until `clearDraft()`. */
+/** Returns Setup's form, whose values persist across restarts until completeSetup. */
 export const useSetupForm = () => {
   const formatter = useFormatter();
   const settings = useSettings();
@@ -44,5 +44,5 @@ export const useSetupForm = () => {
     );
   }, [formatter, getValues, phoneE164, setValue]);
 
-  return { form, clearDraft: () => setDraftValues(undefined) };
+  return form;
 };

@@ -6,7 +6,7 @@ import PrivacyPolicyLink from '../../components/account/PrivacyPolicyLink.js';
 import NumberEntry from '../../components/forms/NumberEntry.js';
 import AppText from '../../components/ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
-import { useDeviceCountry } from '../../hooks/useLocale.js';
+import { useUserCountry } from '../../hooks/useLocale.js';
 import { useCodeRequest } from '../../hooks/useSignInCode.js';
 import { colors, spacing } from '../../theme.js';
 import WelcomeHeader from './WelcomeHeader.js';
@@ -38,7 +38,7 @@ const WelcomeScreen = ({ navigation }) => {
   return (
     <NumberEntry
       label={formatMessage(MESSAGES.number)}
-      defaultCountry={useDeviceCountry()}
+      defaultCountry={useUserCountry()}
       openCodeEntry={phoneE164 => navigation.navigate('Code', { phoneE164 })}
       header={
         <>

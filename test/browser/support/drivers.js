@@ -4,9 +4,12 @@ import { expect } from '@playwright/test';
 
 import { doubleTap } from '../../../src/theme.js';
 
+export const DEVICE_STORAGE_KEY = 'stillwell-preview-device';
+
 const getDeviceState = page =>
-  page.evaluate(() =>
-    JSON.parse(localStorage.getItem('stillwell-preview-device')),
+  page.evaluate(
+    key => JSON.parse(localStorage.getItem(key)),
+    DEVICE_STORAGE_KEY,
   );
 
 /** Acts as the user of the app in the phone frame. */

@@ -1,7 +1,8 @@
 /** Lets each `method` request to `path` reach the server, and aborts its response. */
-export const loseResponses = (page, method, path) =>
+export const loseResponses = (page, method, path, routeOptions) =>
   page.route(path, route =>
     route.request().method() === method
       ? route.fetch().then(() => route.abort())
       : route.fallback(),
+ routeOptions,
   );

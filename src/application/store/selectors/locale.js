@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { CALLING_CODES_BY_COUNTRY } from '@stillwell/domain';
+import { CALLING_CODES_BY_COUNTRY, getPhoneNumberDetails } from '@stillwell/domain';
 
 import { createFormatter } from '../../../i18n/formatter.js';
 import { resolveLanguage } from '../../../i18n/languages.js';
-import { selectSettings } from './account.js';
+import { selectSettings, selectUser } from './account.js';
 
 const DEFAULT_COUNTRY = 'US';
 
@@ -16,10 +16,17 @@ const selectLanguage = state =>
   selectChosenLanguage(state) ??
   resolveLanguage(selectDeviceLocale(state).locales);
 
-export const selectDeviceCountry = state => {
+const selectDeviceCountry = state => {
   const { country } = selectDeviceLocale(state);
   return country in CALLING_CODES_BY_COUNTRY ? country : DEFAULT_COUNTRY;
 };
+
+/** The country of the signed-in number, or without one the device's. */
+export const selectUserCountry = createSelector(
+  [selectUser, selectDeviceCountry],
+  (user, deviceCountry) =>
+    (user && getPhoneNumberDetails(user.phoneE164).country) ?? deviceCountry,
+);
 
 /** The fields from which the server formats this user's SMS and pushes. */
 export const selectLocaleReport = createSelector(

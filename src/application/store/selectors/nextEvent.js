@@ -1,15 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getTimeAtLocalHour, listStateTransitions } from '@stillwell/domain';
 
 import { selectEvents } from './account.js';
-import { selectConfirmationEndTime } from './confirmation.js';
 import {
   selectConfirmedCycle,
   selectCycleView,
   selectNow,
   selectUnsentStatus,
 } from './cycle.js';
-import { selectFormatter } from './locale.js';
 import { selectIsQueueBlocked } from './operations.js';
 import { selectCanRemind, selectReminders } from './reminders.js';
 
@@ -88,18 +85,3 @@ export const selectNextEvent = createSelector(
   },
 );
 
-/** When the screen next changes: with the state, a reminder, the confirmation or the day. */
-export const selectNextChangeTime = (state, now) => {
-  const confirmedCycle = selectConfirmedCycle(state);
-  const changeTimes = [
-    ...[
-      ...listStateTransitions(confirmedCycle, now),
-      ...listStateTransitions(selectCycleView(state, now).cycle, now),
-      ...selectReminders(state),
-    ].map(({ at }) => at),
-    confirmedCycle.reminderSmsAt,
-    selectConfirmationEndTime(state),
-    getTimeAtLocalHour(now, 1, 0, selectFormatter(state).getUtcOffsetMin),
-  ];
-  return Math.min(...changeTimes.filter(time => time > now));
-};

@@ -1,0 +1,55 @@
+// Tells the user the outcomes of check-ins and snoozes.
+import { formatOperationResult } from '../../i18n/messages/operations.js';
+import { runOptionalStep, serializeError } from '../store/errors.js';
+import { selectIsAppActive } from '../store/selectors/device.js';
+import { setToast } from '../store/slices/toast.js';
+import {
+  showOpenAppNotification,
+  updateErrorNotification,
+} from './errorReporting.js';
+
+const FAILURE_OUTCOMES = ['rejected', 'tooOld', 'beforePause'];
+
+// The result of an operation supersedes those of earlier ones of its kind.
+const listLatestResults = results =>
+  results
+    .filter(
+      result => result === results.findLast(({ kind }) => kind === result.kind),
+    )
+    .map(({ error, ...result }) => ({
+      ...result,
+      error: error && serializeError(error),
+    }));
+
+export const showResultsToast = results =>
+  setToast({ results: listLatestResults(results) });
+
+const isConfirmedCheckIn = ({ kind, outcome }) =>
+  kind === 'checkIn' && outcome === 'confirmed';
+
+const vibrateDevice = () =>
+  runOptionalStep('vibrateDevice', (dispatch, getState, { haptics }) =>
+    haptics.vibrate(),
+  );
+
+/** Reports the `results` of a flush in which the server answered an operation. */
+export const reportResults = results => async (dispatch, getState) => {
+  const isAppActive = selectIsAppActive(getState());
+  const latestResults = listLatestResults(results);
+  const failure = latestResults.findLast(({ outcome }) =>
+    FAILURE_OUTCOMES.includes(outcome),
+  );
+  // A background sync can run at night.
+  if (isAppActive && latestResults.some(isConfirmedCheckIn)) {
+    dispatch(vibrateDevice());
+  }
+  // A confirmation would be out of date by the next opening.
+  dispatch(isAppActive || failure ? showResultsToast(results) : setToast(null));
+  await dispatch(
+    failure && !isAppActive
+      ? showOpenAppNotification(formatter =>
+          formatOperationResult(failure, formatter),
+        )
+      : updateErrorNotification(true),
+  );
+};
