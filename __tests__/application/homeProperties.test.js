@@ -20,8 +20,8 @@ import {
   selectConfirmedCycle,
   selectCycleView,
 } from '../../src/application/store/selectors/cycle.js';
-import { selectIsQueueBlocked } from '../../src/application/store/selectors/operations.js';
 import { selectNextEvent } from '../../src/application/store/selectors/nextEvent.js';
+import { selectIsQueueBlocked } from '../../src/application/store/selectors/operations.js';
 import { selectProtectionChecks } from '../../src/application/store/selectors/protection.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
 import {
@@ -139,10 +139,13 @@ const readHome = phone => {
     nextEvent?.alertAt,
     ...problems.map(({ unsentStatus }) => unsentStatus?.alertAt),
   ].filter(at => at > server.clock.now());
-  const isUnconfirmed = problems.some(({ code }) => code === 'changeUnconfirmed');
+  const isUnconfirmed = problems.some(
+    ({ code }) => code === 'changeUnconfirmed',
+  );
   expect(alertTimes.length > 0).toBe(state !== 'Alerted');
   return {
-    alertAt: isUnconfirmed || state === 'Alerted' ? null : Math.max(...alertTimes),
+    alertAt:
+      isUnconfirmed || state === 'Alerted' ? null : Math.max(...alertTimes),
     reminderAt: nextEvent?.reminderAt,
     reminderSmsAt: isUnconfirmed ? null : nextEvent?.reminderSmsAt,
     isQueueBlocked: phone.select(selectIsQueueBlocked),

@@ -12,8 +12,8 @@ import {
   selectConfirmedCycle,
   selectCycleView,
 } from '../../src/application/store/selectors/cycle.js';
-import { selectPendingOperations } from '../../src/application/store/selectors/operations.js';
 import { selectNextEvent } from '../../src/application/store/selectors/nextEvent.js';
+import { selectPendingOperations } from '../../src/application/store/selectors/operations.js';
 import { selectProtectionChecks } from '../../src/application/store/selectors/protection.js';
 import { selectToast } from '../../src/application/store/selectors/toast.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
@@ -161,7 +161,7 @@ test.each([
   ['beforePause', () => client.post('/pause', { durationDays: 1 })],
   ['superseded', () => client.checkIn()],
 ])(
-  'a queued check-in older than another device's request has the outcome %s',
+  'a queued check-in older than a request of another device has the outcome %s',
   async (expectedOutcome, sendOtherRequest) => {
     server.clock.advanceBy(HOUR_MS);
     await checkInOffline();

@@ -1,4 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
+import { parseTextField } from '@stillwell/domain';
 import {
   fireEvent,
   render,
@@ -11,10 +12,9 @@ import { Platform } from 'react-native';
 import SelectField from '../../src/components/forms/SelectField.js';
 import TextField from '../../src/components/forms/TextField.js';
 import ToggleRow from '../../src/components/forms/ToggleRow.js';
-import { doubleTap } from '../../src/theme.js';
-import { parseTextField } from '@stillwell/domain';
 import { FormatterContext } from '../../src/hooks/ui/useFormatter.js';
 import { createFormatter } from '../../src/i18n/formatter.js';
+import { doubleTap } from '../../src/theme.js';
 
 jest.useFakeTimers();
 

@@ -25,11 +25,14 @@ test.each([
 test.each([
   [null, 7 * HOUR_MS],
   [10 * HOUR_MS, 16 * HOUR_MS],
-])('with alertEndedAt %s, an alert is recent until %i', (alertEndedAt, endAt) => {
-  const cycle = { ...INITIAL_CYCLE, lastAlertAt: HOUR_MS, alertEndedAt };
-  expect(findRecentAlert(cycle, endAt - 1)).toEqual({
-    dueAt: HOUR_MS,
-    isOngoing: false,
-  });
-  expect(findRecentAlert(cycle, endAt)).toBeNull();
-});
+])(
+  'with alertEndedAt %s, an alert is recent until %i',
+  (alertEndedAt, endAt) => {
+    const cycle = { ...INITIAL_CYCLE, lastAlertAt: HOUR_MS, alertEndedAt };
+    expect(findRecentAlert(cycle, endAt - 1)).toEqual({
+      dueAt: HOUR_MS,
+      isOngoing: false,
+    });
+    expect(findRecentAlert(cycle, endAt)).toBeNull();
+  },
+);

@@ -244,5 +244,10 @@ test.each([
 
 test('only a queued delivery without nextAttemptAt awaits an alert result', () => {
   const deliveries = [{ ...QUEUED, nextAttemptAt: null }, QUEUED, SENT, FAILED];
-  expect(deliveries.map(isAwaitingAlertResult)).toEqual([true, false, false, false]);
+  expect(deliveries.map(isAwaitingAlertResult)).toEqual([
+    true,
+    false,
+    false,
+    false,
+  ]);
 });

@@ -37,4 +37,3 @@ export const useNextEventText = () => {
   const [nextEvent, now] = useTimedSelector(selectNextEvent);
   return nextEvent && formatNextEventText(nextEvent, formatter, now);
 };
-

@@ -2,9 +2,9 @@ import { useSelector } from 'react-redux';
 
 import {
   selectChosenLanguage,
-  selectUserCountry,
   selectScreenFormatter,
   selectSmsFormatter,
+  selectUserCountry,
 } from '../application/store/selectors/locale.js';
 
 export const useChosenLanguage = () => useSelector(selectChosenLanguage);

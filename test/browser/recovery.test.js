@@ -1,6 +1,5 @@
-import { expect, test } from './support/fixtures.js';
 import { DEVICE_STORAGE_KEY } from './support/drivers.js';
-
+import { expect, test } from './support/fixtures.js';
 
 const restartWithTruncatedState = async page => {
   await page.addInitScript(key => {

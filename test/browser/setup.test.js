@@ -2,8 +2,8 @@ import { buildDefaultMessage } from '@stillwell/domain';
 import { createFormatter } from '@stillwell/i18n';
 
 import { NEW_USER_PHONE } from '../../dev/testLogins.js';
-import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
 import { sendCheckIn } from './support/accounts.js';
+import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
 
 const EDITED_MESSAGE = 'The key is with my neighbour.';
 

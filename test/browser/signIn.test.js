@@ -2,13 +2,13 @@ import { MINUTE_MS } from '@stillwell/domain';
 
 import { getWrongCode } from '../support/testClient.js';
 import { expect, test } from './support/fixtures.js';
+import { loseResponses } from './support/loseResponses.js';
 import {
   readCode,
   requestCode,
   SIGN_UP_PHONE,
   submitCode,
 } from './support/signIn.js';
-import { loseResponses } from './support/loseResponses.js';
 
 const loseNextResponse = (page, path) =>
   loseResponses(page, 'POST', path, { times: 1 });

@@ -14,14 +14,11 @@ import { selectIsAppActive } from '../store/selectors/device.js';
 import { selectPendingOperations } from '../store/selectors/operations.js';
 import { addOperation } from '../store/slices/operations.js';
 import { readDeviceState } from '../sync/deviceState.js';
-import {
-  reportError,
-  showUnsentNotification,
-} from '../sync/errorReporting.js';
+import { reportError, showUnsentNotification } from '../sync/errorReporting.js';
 import { flushQueue } from '../sync/operationQueue.js';
 import { publishState } from '../sync/publish.js';
-import { handleSyncError, syncAccount } from '../sync/syncAccount.js';
 import { showResultsToast } from '../sync/resultReporting.js';
+import { handleSyncError, syncAccount } from '../sync/syncAccount.js';
 
 // Android freezes a background process after 10 s, before a request times out.
 // With Notifee's delay of up to 1 s and the launch, the warning shows within 3 s.

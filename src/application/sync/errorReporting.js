@@ -2,7 +2,10 @@
 // error notification.
 import { formatError } from '../../i18n/messages/errors/index.js';
 import { formatNotificationLabels } from '../../i18n/messages/native.js';
-import { formatOpenAppTitle, formatUnsentStatus } from '../../i18n/messages/operations.js';
+import {
+  formatOpenAppTitle,
+  formatUnsentStatus,
+} from '../../i18n/messages/operations.js';
 import { runOptionalStep, serializeError } from '../store/errors.js';
 import { selectUnsentStatus } from '../store/selectors/cycle.js';
 import {
@@ -79,4 +82,3 @@ export const reportError = error => async (dispatch, getState) => {
     );
   }
 };
-

@@ -15,8 +15,8 @@ import {
   removeOperations,
 } from '../store/slices/operations.js';
 import { applyRejection, requestCycle } from './accountRequests.js';
-import { reportResults } from './resultReporting.js';
 import { publishState } from './publish.js';
+import { reportResults } from './resultReporting.js';
 
 const OPERATION_PATHS = { checkIn: '/checkins', snooze: '/snoozes' };
 

@@ -1,9 +1,9 @@
 import { defineMessages } from '@formatjs/intl';
 import { RETENTION_DAYS } from '@stillwell/domain';
 
-import AppText from '../ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
+import AppText from '../ui/AppText.js';
 import ErasureDialog from './ErasureDialog.js';
 
 const MESSAGES = defineMessages({

@@ -1,10 +1,10 @@
 import { defineMessages } from '@formatjs/intl';
 
+import { useFormatter } from '../../hooks/ui/useFormatter.js';
+import { usePendingRecoveryCount } from '../../hooks/useHistory.js';
 import AlertedWarning from '../cycle/AlertedWarning.js';
 import Dialog from '../feedback/Dialog.js';
 import AppText from '../ui/AppText.js';
-import { useFormatter } from '../../hooks/ui/useFormatter.js';
-import { usePendingRecoveryCount } from '../../hooks/useHistory.js';
 
 const MESSAGES = defineMessages({
   unsentRecovery: {

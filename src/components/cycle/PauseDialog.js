@@ -2,15 +2,15 @@ import { defineMessages } from '@formatjs/intl';
 import { listPauseDaysOptions } from '@stillwell/domain';
 import { useState } from 'react';
 
-import Dialog from '../feedback/Dialog.js';
-import SelectField from '../forms/SelectField.js';
-import AppText from '../ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
+import { usePausePreview } from '../../hooks/usePausePreview.js';
 import { PAUSE_MESSAGES } from '../../i18n/messages/pause.js';
 import { formatDuration } from '../../i18n/messages/times.js';
-import { usePausePreview } from '../../hooks/usePausePreview.js';
+import Dialog from '../feedback/Dialog.js';
+import SelectField from '../forms/SelectField.js';
+import AppText from '../ui/AppText.js';
 
 const MESSAGES = defineMessages({
   duration: {

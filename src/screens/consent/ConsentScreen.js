@@ -1,6 +1,7 @@
 import { defineMessages } from '@formatjs/intl';
 import { useEffect, useState } from 'react';
 
+import DeletionDialog from '../../components/account/DeletionDialog.js';
 import QueryStatus from '../../components/feedback/QueryStatus.js';
 import Warning from '../../components/feedback/Warning.js';
 import ActionButton from '../../components/forms/ActionButton.js';
@@ -12,7 +13,6 @@ import { useCommands } from '../../hooks/useCommands.js';
 import { useConsentQuery } from '../../hooks/useConsent.js';
 import { useCycle } from '../../hooks/useCycle.js';
 import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
-import DeletionDialog from '../../components/account/DeletionDialog.js';
 import ConsentForm from './ConsentForm.js';
 
 const MESSAGES = defineMessages({

@@ -1,16 +1,16 @@
 import { defineMessages } from '@formatjs/intl';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@stillwell/domain';
+import Pause from 'lucide-react-native/icons/pause';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/ui/AppText.js';
+import RingedIcon from '../../components/ui/RingedIcon.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatPauseHeadline } from '../../i18n/messages/pause.js';
 import { formatCountdown } from '../../i18n/messages/times.js';
 import { spacing } from '../../theme.js';
 import { useHomeMetrics } from './useHomeMetrics.js';
-import Pause from 'lucide-react-native/icons/pause';
-import RingedIcon from '../../components/ui/RingedIcon.js';
 
 const MESSAGES = defineMessages({
   untilDeadline: {

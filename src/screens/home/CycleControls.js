@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import PauseDialog from '../../components/cycle/PauseDialog.js';
 import Button from '../../components/ui/Button.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { ACTION_MESSAGES } from '../../i18n/messages/native.js';
 import { PAUSE_MESSAGES } from '../../i18n/messages/pause.js';
 import { spacing } from '../../theme.js';
-import PauseDialog from '../../components/cycle/PauseDialog.js';
 import CheckInButton from './CheckInButton.js';
 import UnsentBadge from './UnsentBadge.js';
 

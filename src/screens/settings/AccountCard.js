@@ -1,12 +1,11 @@
 import { defineMessages } from '@formatjs/intl';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
-import ActionButton from '../../components/forms/ActionButton.js';
+import SignOutButton from '../../components/account/SignOutButton.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
-import { useCommands } from '../../hooks/useCommands.js';
 import { useOtherDevices } from '../../hooks/useOtherDevices.js';
 import { useUser } from '../../hooks/useStoreState.js';
 import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
@@ -52,11 +51,7 @@ const OtherDevices = ({ openDialog }) => {
 
 const AccountCard = ({ openDialog, onChangeNumber }) => {
   const { formatMessage } = useFormatter();
-  const { syncAccountOrThrow } = useCommands();
   const phoneNumber = formatPhoneNumber(useUser().phoneE164);
-  // The dialog quotes the server's `graceEndsAt`, so pending operations are sent first.
-  const startSignOut = () =>
-    syncAccountOrThrow().then(() => openDialog('signOut'));
   return (
     <Card icon={Smartphone} title={formatMessage(MESSAGES.title)}>
       <AppText color="secondaryText">
@@ -67,11 +62,7 @@ const AccountCard = ({ openDialog, onChangeNumber }) => {
         label={formatMessage(SETTINGS_MESSAGES.changeNumber)}
         onPress={onChangeNumber}
       />
-      <ActionButton
-        variant="outline"
-        label={formatMessage(SETTINGS_MESSAGES.signOut)}
-        action={startSignOut}
-      />
+      <SignOutButton openDialog={() => openDialog('signOut')} />
       <Divider />
       <OtherDevices openDialog={openDialog} />
     </Card>

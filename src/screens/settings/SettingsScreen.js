@@ -1,7 +1,9 @@
 import { defineMessages } from '@formatjs/intl';
 import { useState } from 'react';
 
+import DeletionDialog from '../../components/account/DeletionDialog.js';
 import OtherDevicesDialog from '../../components/account/OtherDevicesDialog.js';
+import PauseDialog from '../../components/cycle/PauseDialog.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
 import UnsavedChangesGuard from '../../components/forms/UnsavedChangesGuard.js';
 import Screen from '../../components/layout/Screen.js';
@@ -10,9 +12,7 @@ import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
 import AboutCard from './AboutCard.js';
 import AccountCard from './AccountCard.js';
 import AlertsCard from './AlertsCard.js';
-import DeletionDialog from '../../components/account/DeletionDialog.js';
 import PauseCard from './PauseCard.js';
-import PauseDialog from '../../components/cycle/PauseDialog.js';
 import PreferencesCard from './PreferencesCard.js';
 import PrivacyCard from './PrivacyCard.js';
 import RemindersCard from './RemindersCard.js';

@@ -1,9 +1,9 @@
 import { defineMessages } from '@formatjs/intl';
 
+import ErasureDialog from '../../components/account/ErasureDialog.js';
 import AppText from '../../components/ui/AppText.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
-import ErasureDialog from '../../components/account/ErasureDialog.js';
 
 const MESSAGES = defineMessages({
   title: { id: 'withdrawal.title', defaultMessage: 'Withdraw your consent?' },

@@ -2,6 +2,7 @@ import { defineMessages } from '@formatjs/intl';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import SignOutButton from '../../components/account/SignOutButton.js';
 import Dialog from '../../components/feedback/Dialog.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
@@ -12,7 +13,6 @@ import { useUser } from '../../hooks/useStoreState.js';
 import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
 import { formatPhoneNumber } from '../../i18n/phoneNumbers.js';
 import { spacing } from '../../theme.js';
-import ActionButton from '../../components/forms/ActionButton.js';
 
 const MESSAGES = defineMessages({
   signedIn: {
@@ -42,27 +42,20 @@ const MESSAGES = defineMessages({
 /** Shows the signed-in number, and the two ways to leave Setup. */
 const AccountSection = () => {
   const { formatMessage } = useFormatter();
-  const { signOut, syncAccountOrThrow, withdrawConsent } = useCommands();
+  const { signOut, withdrawConsent } = useCommands();
   const phoneNumber = formatPhoneNumber(useUser().phoneE164);
   const [dialogName, setDialogName] = useState(null);
   const dialogProps = {
     cancelLabel: formatMessage(MESSAGES.continue),
     onClose: () => setDialogName(null),
   };
-  // An unsent Start or another device can begin monitoring, against the dialog's text.
-  const startSignOut = () =>
-    syncAccountOrThrow().then(() => setDialogName('signOut'));
   return (
     <View style={styles.section}>
       <AppText variant="caption" color="secondaryText">
         {formatMessage(MESSAGES.signedIn, { phoneNumber })}
       </AppText>
       <ButtonPair>
-        <ActionButton
-          variant="outline"
-          label={formatMessage(SETTINGS_MESSAGES.signOut)}
-          action={startSignOut}
-        />
+        <SignOutButton openDialog={() => setDialogName('signOut')} />
         <Button
           variant="outline"
           label={formatMessage(MESSAGES.cancel)}

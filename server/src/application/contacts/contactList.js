@@ -2,8 +2,8 @@ import {
   formatIsoTime,
   getPhoneNumberDetails,
   hasExtendedRetry,
-  isDeliveryDelayed,
   isAwaitingAlertResult,
+  isDeliveryDelayed,
 } from '@stillwell/domain';
 import { sql } from 'drizzle-orm';
 
@@ -30,7 +30,8 @@ const hasFinalResult = ({ status, attempts }) =>
 
 const serializeContact = (contact, deliveries) => {
   const ownDeliveries = deliveries.filter(
-    delivery => delivery.contactId === contact.id && !isAwaitingAlertResult(delivery),
+    delivery =>
+      delivery.contactId === contact.id && !isAwaitingAlertResult(delivery),
   );
   const notice = ownDeliveries.findLast(({ kind }) => kind === 'notice');
   // noticeSentAt still tells the result after retention has purged the row.

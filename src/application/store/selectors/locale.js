@@ -1,5 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { CALLING_CODES_BY_COUNTRY, getPhoneNumberDetails } from '@stillwell/domain';
+import {
+  CALLING_CODES_BY_COUNTRY,
+  getPhoneNumberDetails,
+} from '@stillwell/domain';
 
 import { createFormatter } from '../../../i18n/formatter.js';
 import { resolveLanguage } from '../../../i18n/languages.js';
