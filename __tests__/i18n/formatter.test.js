@@ -1,4 +1,5 @@
 import { getUserFormatter } from '../../server/src/lib/formatter.js';
+import { createFormatter } from '../../src/i18n/formatter.js';
 import { getZoneFormatter } from '../../test/support/formatters.js';
 
 test.each([
@@ -45,5 +46,21 @@ test.each([
     const time = Date.parse(`2027-01-07T${timeOfDay}Z`);
     const formatter = getUserFormatter({ timezone: 'UTC', locale, hourCycle });
     expect(formatter.formatClockTime(time, time)).toBe(expected);
+  },
+);
+
+test.each([
+  ['en', '2:00\u00a0PM'],
+  ['ko', '오\u2060후\u2060\u00a02:00'],
+  ['ja', '午\u2060後\u20602:00'],
+])(
+  'isNonBreaking leaves no line break inside a time in %s',
+  (locale, expected) => {
+    const formatter = createFormatter({
+      locale,
+      hourCycle: 'h12',
+      isNonBreaking: true,
+    });
+    expect(formatter.formatHour(14)).toBe(expected);
   },
 );

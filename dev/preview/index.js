@@ -2,6 +2,7 @@ import { useLayoutEffect, useSyncExternalStore } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import App from '../../src/App.js';
+import { selectLocaleReport } from '../../src/application/store/selectors/locale.js';
 import { MAX_TEXT_SCALE } from '../../src/theme.js';
 import DevPanel from './panel/DevPanel.js';
 import { startSimulator } from './simulator.js';
@@ -20,6 +21,13 @@ const Phone = ({ simulator: { adapters, device, store } }) => {
     () => setTextScale(isTextLarge ? MAX_TEXT_SCALE : 1),
     [isTextLarge],
   );
+  const language = useSyncExternalStore(
+    store.subscribe,
+    () => selectLocaleReport(store.getState()).locale,
+  );
+  useLayoutEffect(() => {
+    document.documentElement.lang = language;
+  }, [language]);
   return isAppActive ? (
     <App store={store} adapters={adapters} />
   ) : (

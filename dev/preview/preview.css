@@ -3,8 +3,8 @@ body {
   background: #e2e8f0;
   color: #0f172a;
   font:
-    15px/1.4 system-ui,
-    Roboto,
+    15px/1.4 Roboto,
+    system-ui,
     sans-serif;
 }
 #phone {
@@ -19,6 +19,13 @@ body > div {
 }
 #phone * {
   scrollbar-width: thin;
+}
+select {
+  text-overflow: ellipsis;
+}
+/* The equivalent of AppText's lineBreakStrategyIOS. */
+html:lang(ko) {
+  word-break: keep-all;
 }
 .closed-app {
   margin: auto;

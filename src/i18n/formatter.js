@@ -53,12 +53,16 @@ const formatUtcOffset = utcOffsetMin => {
   return `UTC${utcOffsetMin > 0 ? '+' : '-'}${magnitude.format(pattern)}`;
 };
 
+// A line can also break after any Chinese, Japanese or Korean character.
+const preventLineBreaks = text =>
+  text.replace(' ', '\u00a0').replace(/[\u3040-\ud7af]/g, '$&\u2060');
+
 /**
  * Returns the formatter for one reader.
  * - `locale` is a BCP 47 tag; an unsupported one gives English.
  * - `hourCycle` is h12 or h23, and defaults to the language's own.
  * - `getUtcOffsetMin(time)` is the reader's time zone.
- * - `isNonBreaking` joins the parts of a time with U+00A0, which GSM-7 lacks.
+ * - `isNonBreaking` keeps a time on one line, with characters that GSM-7 lacks.
  * - `onError` receives a missing or malformed translation, after which
  *   formatMessage returns the English text. It never throws.
  */
@@ -83,15 +87,18 @@ export const createFormatter = ({
     intlCache,
   );
   const resolvedHourCycle = hourCycle ?? defaultHourCycle;
-  const timePattern = patterns[resolvedHourCycle].replace(
-    ' ',
-    isNonBreaking ? '\u00a0' : ' ',
-  );
+  const timePattern = patterns[resolvedHourCycle];
 
   const formatWallTime = (wallTime, pattern) =>
     dayjs.utc(wallTime).locale(dayjsLocale).format(pattern);
   const formatLocalTime = (time, pattern) =>
     formatWallTime(toWallTime(time, getUtcOffsetMin), pattern);
+  const formatWallTimeOfDay = wallTime => {
+    const text = formatWallTime(wallTime, timePattern);
+    return isNonBreaking ? preventLineBreaks(text) : text;
+  };
+  const formatTimeOfDay = time =>
+    formatWallTimeOfDay(toWallTime(time, getUtcOffsetMin));
   const getRelativeDay = (time, now) =>
     RELATIVE_DAYS[
       getLocalDayIndex(time, getUtcOffsetMin) -
@@ -106,9 +113,9 @@ export const createFormatter = ({
     /** Returns yesterday, today, tomorrow or other, for an ICU select. */
     getRelativeDay,
     /** "9:05 PM" */
-    formatTimeOfDay: time => formatLocalTime(time, timePattern),
+    formatTimeOfDay,
     /** "10:00 PM" for the `hour` 22. */
-    formatHour: hour => formatWallTime(hour * HOUR_MS, timePattern),
+    formatHour: hour => formatWallTimeOfDay(hour * HOUR_MS),
     /** "9:05 PM", "9:05 PM tomorrow" or "9:05 PM on Sat, Jan 9" */
     formatClockTime: (time, now) => {
       const relativeDay = getRelativeDay(time, now);
@@ -116,7 +123,7 @@ export const createFormatter = ({
         relativeDay,
         time: formatMessage(MESSAGES.clockHour, {
           hour: Number(formatLocalTime(time, HOUR_PATTERNS[resolvedHourCycle])),
-          time: formatLocalTime(time, timePattern),
+          time: formatTimeOfDay(time),
         }),
         day:
           relativeDay === 'other' && formatLocalTime(time, patterns.shortDay),
@@ -134,6 +141,6 @@ export const createFormatter = ({
     formatDate: time => formatLocalTime(time, patterns.date),
     /** "Jan 7, 9:05 PM UTC+9", for a reader in any zone. */
     formatZonedTime: time =>
-      `${formatLocalTime(time, patterns.smsDatePrefix + timePattern)} ${formatUtcOffset(getUtcOffsetMin(time))}`,
+      `${formatLocalTime(time, patterns.smsDatePrefix)}${formatTimeOfDay(time)} ${formatUtcOffset(getUtcOffsetMin(time))}`,
   };
 };

@@ -16,6 +16,8 @@ const AppText = ({
     aria-level={HEADING_LEVELS[variant]}
     maxFontSizeMultiplier={MAX_TEXT_SCALE}
     lineBreakStrategyIOS="hangul-word"
+    // The default ignores the catalogs' soft hyphens.
+    android_hyphenationFrequency="normal"
     style={[
       styles[variant],
       styles.text,

@@ -4,7 +4,7 @@
     <string name="widget_labelActive">Aktiv</string>
     <string name="widget_labelDue">Fällig</string>
     <string name="widget_labelInGrace">Nachfrist läuft</string>
-    <string name="widget_labelAlerted">Alarm ausgelöst</string>
+    <string name="widget_labelAlerted">Alarm</string>
     <string name="widget_labelPaused">Pausiert</string>
     <string name="widget_labelNotMonitoring">Kein Schutz</string>
     <string name="widget_labelSignedOut">Abgemeldet</string>

@@ -4,7 +4,7 @@
     <string name="widget_labelActive">守护中</string>
     <string name="widget_labelDue">该报平安了</string>
     <string name="widget_labelInGrace">宽限中</string>
-    <string name="widget_labelAlerted">已开始发求助短信</string>
+    <string name="widget_labelAlerted">已开始求助</string>
     <string name="widget_labelPaused">已暂停</string>
     <string name="widget_labelNotMonitoring">未在守护</string>
     <string name="widget_labelSignedOut">已退出登录</string>
