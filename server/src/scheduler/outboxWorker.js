@@ -35,8 +35,9 @@ export const createOutboxWorker = (context, kind, concurrency, shouldYield) => {
     }
     const result = await sendSms(context, delivery);
     sendWindow.recordResult(result);
-    const { id, contactId, leaseCount } = delivery;
-    unrecordedResults.push({ id, kind, contactId, leaseCount, ...result });
+    const { id, contactId, leaseCount, nextAttemptAt: leaseEndsAt } = delivery;
+    const lease = { id, kind, contactId, leaseCount, leaseEndsAt };
+    unrecordedResults.push({ ...lease, ...result });
   };
 
   // Results stay in the list until stored, so they persist across a database outage.
@@ -46,7 +47,6 @@ export const createOutboxWorker = (context, kind, concurrency, shouldYield) => {
       await recordSendResults(context, kind, results);
       unrecordedResults.splice(0, results.length);
     }
-    return results;
   };
 
   const startSend = delivery => {
@@ -58,7 +58,11 @@ export const createOutboxWorker = (context, kind, concurrency, shouldYield) => {
 
   const startDueSends = async () => {
     const maxCount = sendWindow.getSize() - pendingSends.size;
-    if (maxCount > 0 && !shouldYield?.()) {
+    // Until its result is stored, such a row is due and would be sent again.
+    const hasExpiredLease = unrecordedResults.some(
+      ({ leaseEndsAt }) => leaseEndsAt <= clock.now() + LEASE_MARGIN_MS,
+    );
+    if (maxCount > 0 && !hasExpiredLease && !shouldYield?.()) {
       const lease = { kind, maxCount, leaseDurationMs };
       await leaseDueDeliveries(context, lease, startSend);
     }
@@ -67,13 +71,19 @@ export const createOutboxWorker = (context, kind, concurrency, shouldYield) => {
   return {
     runPass: async () => {
       const minimumDuration = sleep(BUSY_INTERVAL_MS);
-      const results = await recordResults();
+      const hasResults = unrecordedResults.length > 0;
       // The job's interval is the backoff.
-      if (results.length > 0 && results.every(isThrottled)) {
+      if (hasResults && unrecordedResults.every(isThrottled)) {
+        await recordResults();
         return false;
       }
-      await startDueSends();
-      const isBusy = pendingSends.size + unrecordedResults.length > 0;
+      // In sequence, the two transactions take longer than the sends they feed.
+      const transactions = [recordResults(), startDueSends()];
+      await Promise.all(transactions).finally(() =>
+        Promise.allSettled(transactions),
+      );
+      const isBusy =
+        hasResults || pendingSends.size + unrecordedResults.length > 0;
       if (isBusy) {
         await minimumDuration;
       }
