@@ -129,25 +129,34 @@ const checkContact = contact => {
   return { code: 'contactTexted', severity, id, name, status: lastSmsStatus };
 };
 
-export const checkContacts = (contacts, removals) => {
-  const isNobodyReachable =
-    contacts.length > 0 && contacts.every(isUnreachable);
+const checkReachability = contacts => {
+  if (contacts.length === 0 || !contacts.every(isUnreachable)) {
+    return contacts.map(checkContact);
+  }
+  // `retryPending` means that the gateway was at fault, and not the number.
+  const failedContacts = contacts.filter(({ retryPending }) => !retryPending);
+  if (failedContacts.length < contacts.length) {
+    return [
+      { code: 'smsOutage', severity: 'critical' },
+      ...failedContacts.map(checkContact),
+    ];
+  }
   return [
-    ...(isNobodyReachable
-      ? [
-          {
-            code: 'nobodyReachable',
-            severity: 'critical',
-            name: contacts[0].name,
-            contactCount: contacts.length,
-          },
-        ]
-      : contacts.map(checkContact)),
-    ...removals.map(({ id, name }) => ({
-      code: 'contactRemoved',
-      severity: 'warning',
-      id,
-      name,
-    })),
+    {
+      code: 'nobodyReachable',
+      severity: 'critical',
+      name: contacts[0].name,
+      contactCount: contacts.length,
+    },
   ];
 };
+
+export const checkContacts = (contacts, removals) => [
+  ...checkReachability(contacts),
+  ...removals.map(({ id, name }) => ({
+    code: 'contactRemoved',
+    severity: 'warning',
+    id,
+    name,
+  })),
+];

@@ -1,4 +1,5 @@
 import { INITIAL_CYCLE, startCycle } from './cycle.js';
+import { applySettingsChange } from './pause.js';
 import { listReminderTimes } from './reminderTimes.js';
 import { getReminderSmsTime } from './userSms.js';
 
@@ -6,16 +7,20 @@ import { getReminderSmsTime } from './userSms.js';
 const REMINDER_STEP_KINDS = ['evening', 'lead', 'final'];
 
 /**
- * Lists, in time order, the {kind, at} steps from a check-in at `now` to the
- * alert. Notifications are left out unless `canRemind`.
+ * Lists, in time order, the {kind, at} steps from a check-in at `now`, or from
+ * the end of `pausedCycle`'s pause, to the alert. Notifications are left out
+ * unless `canRemind`.
  */
 export const listTimelineSteps = (
   settings,
   now,
   getUtcOffsetMin,
   canRemind,
+  pausedCycle = null,
 ) => {
-  const cycle = startCycle(INITIAL_CYCLE, settings, now, now);
+  const cycle = pausedCycle
+    ? applySettingsChange(pausedCycle, settings, now)
+    : startCycle(INITIAL_CYCLE, settings, now, now);
   return [
     ...listReminderTimes(cycle, settings, now, getUtcOffsetMin).filter(
       ({ kind }) => canRemind && REMINDER_STEP_KINDS.includes(kind),

@@ -5,7 +5,8 @@ import { useResource } from './useResource.js';
 
 // A delayed notice can wait for a day.
 const isSmsInProgress = (contact, now) =>
-  contact.lastSmsStatus === 'queued' && !isNoticeDelayed(contact, now);
+  contact.retryPending ||
+  (contact.lastSmsStatus === 'queued' && !isNoticeDelayed(contact, now));
 
 export const useContactsQuery = () => {
   const now = useNow();

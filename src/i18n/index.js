@@ -2,3 +2,4 @@
 export * from './formatter.js';
 export * from './languages.js';
 export { formatError } from './messages/errors/index.js';
+export { FORM_MESSAGES } from './messages/forms.js';

@@ -1,6 +1,7 @@
 import { defineMessages } from '@formatjs/intl';
+import { FORM_MESSAGES } from '@stillwell/i18n';
 
-export const DELETION_MESSAGES = defineMessages({
+const MESSAGES = defineMessages({
   title: {
     id: 'deletionPage.title',
     defaultMessage: 'Delete your Stillwell account',
@@ -23,7 +24,6 @@ export const DELETION_MESSAGES = defineMessages({
     id: 'deletionPage.numberLabel',
     defaultMessage: 'Phone number of your account',
   },
-  sendCode: { id: 'deletionPage.sendCode', defaultMessage: 'Text me a code' },
   codeTitle: {
     id: 'deletionPage.codeTitle',
     defaultMessage: 'Confirm with your code',
@@ -67,3 +67,8 @@ export const DELETION_MESSAGES = defineMessages({
     defaultMessage: 'Read the privacy policy',
   },
 });
+
+export const DELETION_MESSAGES = {
+  ...MESSAGES,
+  sendCode: FORM_MESSAGES.requestCode,
+};

@@ -13,6 +13,10 @@ const MESSAGES = defineMessages({
     id: 'timeline.title',
     defaultMessage: 'If you check in now and then miss one',
   },
+  pausedTitle: {
+    id: 'timeline.pausedTitle',
+    defaultMessage: 'If you miss your first check-in after the pause',
+  },
   evening: {
     id: 'timeline.evening',
     defaultMessage: 'Bedtime reminder at {time}',
@@ -61,14 +65,16 @@ const STEP_COLORS = {
   alert: colors.error,
 };
 
-/** Draws what would follow a check-in made now, under the settings in a form. */
+/** Draws what would follow a check-in made now, or the pause, under the settings in a form. */
 const Timeline = ({ control }) => {
   const { formatMessage, formatClockTime } = useFormatter();
-  const { steps, availability, now } = useTimeline(useFormSettings(control));
+  const { steps, isPaused, availability, now } = useTimeline(
+    useFormSettings(control),
+  );
   const hintMessage = HINT_MESSAGES[availability];
   return (
     <Field
-      label={formatMessage(MESSAGES.title)}
+      label={formatMessage(isPaused ? MESSAGES.pausedTitle : MESSAGES.title)}
       hint={hintMessage && formatMessage(hintMessage)}
     >
       <View role="list">

@@ -7,6 +7,7 @@ import { usePhoneInput } from '../../hooks/ui/usePhoneInput.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useCodeRequest } from '../../hooks/useSignInCode.js';
+import { FORM_MESSAGES } from '../../i18n/messages/forms.js';
 import { formatPhoneNumber } from '../../i18n/phoneNumbers.js';
 import Screen from '../layout/Screen.js';
 import Button from '../ui/Button.js';
@@ -15,7 +16,6 @@ import PhoneField from './PhoneField.js';
 import SubmitButton from './SubmitButton.js';
 
 const MESSAGES = defineMessages({
-  requestCode: { id: 'code.request', defaultMessage: 'Text me a code' },
   enterCode: { id: 'code.enter', defaultMessage: 'I already have a code' },
 });
 
@@ -66,7 +66,7 @@ const NumberEntry = ({
             />
           )}
           <SubmitButton
-            label={formatMessage(MESSAGES.requestCode)}
+            label={formatMessage(FORM_MESSAGES.requestCode)}
             submission={submission}
           />
         </>

@@ -5,5 +5,6 @@ export const FORM_MESSAGES = defineMessages({
     id: 'form.mayNotReceiveTexts',
     defaultMessage: 'This number may not receive texts.',
   },
+  requestCode: { id: 'form.requestCode', defaultMessage: 'Text me a code' },
   save: { id: 'form.save', defaultMessage: 'Save' },
 });

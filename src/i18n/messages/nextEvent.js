@@ -4,31 +4,31 @@ import { formatUnsentStatus } from './operations.js';
 
 const MESSAGES = defineMessages({
   reminderAndAlert: {
-    id: 'outlook.reminderAndAlert',
+    id: 'nextEvent.reminderAndAlert',
     defaultMessage:
       "We will remind you at {reminderTime}. If you don't check in, we will text your contacts at {alertTime}.",
   },
   reminderSmsAndAlert: {
-    id: 'outlook.reminderSmsAndAlert',
+    id: 'nextEvent.reminderSmsAndAlert',
     defaultMessage:
       "We will text you at {reminderTime} to ask you to check in. If you don't, we will text your contacts at {alertTime}.",
   },
   alertOnly: {
-    id: 'outlook.alertOnly',
+    id: 'nextEvent.alertOnly',
     defaultMessage:
       "If you don't check in, we will text your contacts at {alertTime}.",
   },
   sending: {
-    id: 'outlook.sending',
+    id: 'nextEvent.sending',
     defaultMessage:
       '{kind, select, snooze {Your snooze is on its way to us.} other {Your check-in is on its way to us.}}',
   },
   alerted: {
-    id: 'outlook.alerted',
+    id: 'nextEvent.alerted',
     defaultMessage: 'Nothing is monitored until you check in.',
   },
   checkInTooOld: {
-    id: 'outlook.checkInTooOld',
+    id: 'nextEvent.checkInTooOld',
     defaultMessage:
       'Your check-in at {time} reached us too late to count. Nothing is monitored until you check in again.',
   },

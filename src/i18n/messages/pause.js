@@ -1,4 +1,7 @@
 import { defineMessages } from '@formatjs/intl';
+import { getLocalDayIndex } from '@stillwell/domain';
+
+const DAYS_PER_WEEK = 7;
 
 export const PAUSE_MESSAGES = defineMessages({
   pause: { id: 'pause.pause', defaultMessage: 'Pause monitoring' },
@@ -9,8 +12,9 @@ const MESSAGES = defineMessages({
   headline: {
     id: 'pause.headline',
     defaultMessage:
-      '{relativeDay, select, today {Paused until {time}} tomorrow {Paused until tomorrow} other {Paused until {weekday}}}',
-    description: 'A large headline of two lines, each up to 14 characters.',
+      '{relativeDay, select, today {Paused until {time}} tomorrow {Paused until tomorrow} nextWeek {Paused until next {weekday}} other {Paused until {weekday}}}',
+    description:
+      "A large headline of two lines, each up to 14 characters. In nextWeek, {weekday} is also today's weekday, and may be left out.",
   },
   resumeTime: {
     id: 'pause.resumeTime',
@@ -18,9 +22,16 @@ const MESSAGES = defineMessages({
   },
 });
 
+const isNextWeek = (time, now, { getUtcOffsetMin }) =>
+  getLocalDayIndex(time, getUtcOffsetMin) -
+    getLocalDayIndex(now, getUtcOffsetMin) >=
+  DAYS_PER_WEEK;
+
 export const formatPauseHeadline = (pausedUntil, formatter, now) =>
   formatter.formatMessage(MESSAGES.headline, {
-    relativeDay: formatter.getRelativeDay(pausedUntil, now),
+    relativeDay: isNextWeek(pausedUntil, now, formatter)
+      ? 'nextWeek'
+      : formatter.getRelativeDay(pausedUntil, now),
     time: formatter.formatTimeOfDay(pausedUntil),
     weekday: formatter.formatWeekday(pausedUntil),
   });

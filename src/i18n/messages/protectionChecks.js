@@ -82,6 +82,11 @@ const CHECK_MESSAGES = defineMessages({
     id: 'check.contactRemoved',
     defaultMessage: '{name} asked to be removed and is no longer your contact.',
   },
+  smsOutage: {
+    id: 'check.smsOutage',
+    defaultMessage:
+      'We cannot text your contacts right now. The problem is on our side, and we will keep trying. Please call them to let them know how you are.',
+  },
   nobodyReachable: {
     id: 'check.nobodyReachable',
     defaultMessage:

@@ -14,6 +14,10 @@ export const SETTINGS_MESSAGES = defineMessages({
     defaultMessage: 'Same as the phone',
     description: 'A choice of language, and of widget theme. Keep it short.',
   },
+  signedIn: {
+    id: 'settings.signedIn',
+    defaultMessage: 'Signed in as {phoneNumber}',
+  },
   signOut: { id: 'settings.signOut', defaultMessage: 'Sign out' },
   signOutOthers: {
     id: 'settings.signOutOthers',
@@ -25,4 +29,10 @@ export const SETTINGS_MESSAGES = defineMessages({
       'See the alert on your own phone. Your contacts get nothing.',
   },
   title: { id: 'settings.title', defaultMessage: 'Settings' },
+  withdrawConsent: {
+    id: 'settings.withdrawConsent',
+    defaultMessage: 'Withdraw consent',
+    description:
+      'A button. Also what a screen reader calls privacyCard.withdraw, whose text it must contain.',
+  },
 });

@@ -15,10 +15,6 @@ import Divider from './Divider.js';
 
 const MESSAGES = defineMessages({
   title: { id: 'accountCard.title', defaultMessage: 'Account' },
-  number: {
-    id: 'accountCard.number',
-    defaultMessage: 'Signed in as {phoneNumber}',
-  },
   otherDevices: {
     id: 'accountCard.otherDevices',
     defaultMessage:
@@ -55,7 +51,7 @@ const AccountCard = ({ openDialog, onChangeNumber }) => {
   return (
     <Card icon={Smartphone} title={formatMessage(MESSAGES.title)}>
       <AppText color="secondaryText">
-        {formatMessage(MESSAGES.number, { phoneNumber })}
+        {formatMessage(SETTINGS_MESSAGES.signedIn, { phoneNumber })}
       </AppText>
       <Button
         variant="outline"

@@ -21,12 +21,6 @@ const MESSAGES = defineMessages({
       'You agreed on {date} (version {version}) that we may text your contacts and store the following.',
   },
   withdraw: { id: 'privacyCard.withdraw', defaultMessage: 'Withdraw' },
-  withdrawLabel: {
-    id: 'privacyCard.withdrawLabel',
-    defaultMessage: 'Withdraw consent',
-    description:
-      'What a screen reader calls the Withdraw button. It must contain that label.',
-  },
 });
 
 const ConsentSummary = ({ consent: { agreedAt, version } }) => {
@@ -57,7 +51,7 @@ const PrivacyCard = ({ openDialog }) => {
       <Button
         variant="dangerOutline"
         label={formatMessage(MESSAGES.withdraw)}
-        aria-label={formatMessage(MESSAGES.withdrawLabel)}
+        aria-label={formatMessage(SETTINGS_MESSAGES.withdrawConsent)}
         onPress={() => openDialog('withdrawal')}
       />
       <Button

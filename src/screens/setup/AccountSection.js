@@ -15,10 +15,6 @@ import { formatPhoneNumber } from '../../i18n/phoneNumbers.js';
 import { spacing } from '../../theme.js';
 
 const MESSAGES = defineMessages({
-  signedIn: {
-    id: 'setup.signedIn',
-    defaultMessage: 'Signed in as {phoneNumber}',
-  },
   continue: { id: 'setup.continue', defaultMessage: 'Continue setup' },
   signOutTitle: {
     id: 'setup.signOutTitle',
@@ -36,7 +32,6 @@ const MESSAGES = defineMessages({
     defaultMessage:
       'This withdraws your consent and erases any contacts and message that you entered.',
   },
-  withdraw: { id: 'setup.withdraw', defaultMessage: 'Withdraw consent' },
 });
 
 /** Shows the signed-in number, and the two ways to leave Setup. */
@@ -52,7 +47,7 @@ const AccountSection = () => {
   return (
     <View style={styles.section}>
       <AppText variant="caption" color="secondaryText">
-        {formatMessage(MESSAGES.signedIn, { phoneNumber })}
+        {formatMessage(SETTINGS_MESSAGES.signedIn, { phoneNumber })}
       </AppText>
       <ButtonPair>
         <SignOutButton openDialog={() => setDialogName('signOut')} />
@@ -75,7 +70,7 @@ const AccountSection = () => {
         <Dialog
           title={formatMessage(MESSAGES.cancelTitle)}
           text={formatMessage(MESSAGES.cancelText)}
-          confirmLabel={formatMessage(MESSAGES.withdraw)}
+          confirmLabel={formatMessage(SETTINGS_MESSAGES.withdrawConsent)}
           onConfirm={withdrawConsent}
           {...dialogProps}
         />

@@ -3,7 +3,8 @@ import { defineMessages } from '@formatjs/intl';
 export const ACCOUNT_ERROR_MESSAGES = defineMessages({
   unauthorized: {
     id: 'error.unauthorized',
-    defaultMessage: 'You were signed out. Sign in again to check in.',
+    defaultMessage:
+      'You were signed out. This phone cannot tell whether monitoring is on. Sign in again to find out.',
   },
   phoneInUse: {
     id: 'error.phoneInUse',
