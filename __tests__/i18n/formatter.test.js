@@ -64,3 +64,21 @@ test.each([
     expect(formatter.formatHour(14)).toBe(expected);
   },
 );
+
+test.each([
+  ['en', 'on Sat, Jan\u00a09'],
+  ['de', 'am Sa., 9.\u00a0Jan.'],
+  ['es', 'del sábado 9\u00a0de enero'],
+])("isNonBreaking binds the day's number in %s", (locale, expected) => {
+  const formatter = createFormatter({
+    locale,
+    getUtcOffsetMin: () => 0,
+    isNonBreaking: true,
+  });
+  expect(
+    formatter.formatClockTime(
+      Date.parse('2027-01-09'),
+      Date.parse('2027-01-01'),
+    ),
+  ).toContain(expected);
+});

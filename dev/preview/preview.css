@@ -21,6 +21,7 @@ body > div {
   scrollbar-width: thin;
 }
 select {
+  font-family: inherit !important;
   text-overflow: ellipsis;
 }
 /* The equivalent of AppText's lineBreakStrategyIOS. */

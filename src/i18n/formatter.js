@@ -41,6 +41,8 @@ const MESSAGES = defineMessages({
 
 const RELATIVE_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 const HOUR_PATTERNS = { h12: 'h', h23: 'H' };
+// Only the space beside the day's number: a whole date can be wider than a line.
+const DAY_NUMBER_SPACE_PATTERN = /M월? D|D\.? /;
 
 const intlCache = createIntlCache();
 
@@ -62,7 +64,8 @@ const preventLineBreaks = text =>
  * - `locale` is a BCP 47 tag; an unsupported one gives English.
  * - `hourCycle` is h12 or h23, and defaults to the language's own.
  * - `getUtcOffsetMin(time)` is the reader's time zone.
- * - `isNonBreaking` keeps a time on one line, with characters that GSM-7 lacks.
+ * - `isNonBreaking` keeps a time, or a day and its month, on one line, with
+ *   characters that GSM-7 lacks.
  * - `onError` receives a missing or malformed translation, after which
  *   formatMessage returns the English text. It never throws.
  */
@@ -88,6 +91,9 @@ export const createFormatter = ({
   );
   const resolvedHourCycle = hourCycle ?? defaultHourCycle;
   const timePattern = patterns[resolvedHourCycle];
+  const shortDayPattern = isNonBreaking
+    ? patterns.shortDay.replace(DAY_NUMBER_SPACE_PATTERN, preventLineBreaks)
+    : patterns.shortDay;
 
   const formatWallTime = (wallTime, pattern) =>
     dayjs.utc(wallTime).locale(dayjsLocale).format(pattern);
@@ -125,8 +131,7 @@ export const createFormatter = ({
           hour: Number(formatLocalTime(time, HOUR_PATTERNS[resolvedHourCycle])),
           time: formatTimeOfDay(time),
         }),
-        day:
-          relativeDay === 'other' && formatLocalTime(time, patterns.shortDay),
+        day: relativeDay === 'other' && formatLocalTime(time, shortDayPattern),
       });
     },
     /** "Today", "Yesterday" or "Saturday, January 9" */

@@ -60,7 +60,8 @@ const styles = StyleSheet.create({
     borderRadius: sizes.pillRadius,
     flexGrow: 1,
     justifyContent: 'center',
-    padding: spacing.small,
+    paddingHorizontal: spacing.large,
+    paddingVertical: spacing.small,
   },
   confirmedDisc: {
     backgroundColor: stateColors.Active.background,
