@@ -34,6 +34,10 @@ const CASES = [
     ['"Save" is partly cut off or covered'],
   ],
   ['<button style="height: 40px">Save</button>', ['"Save" is too small']],
+  [
+    '<p dir="auto" style="width: 8ch; font-family: monospace; overflow-wrap: break-word">a monitoring moni&shy;toring</p>',
+    ['"monitoring" wraps mid-word'],
+  ],
 ];
 
 test('listLayoutFaults reports each kind of fault, and none for a valid layout', async ({

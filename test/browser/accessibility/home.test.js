@@ -89,8 +89,10 @@ defineAuditTests(test => {
     await panel.pressButton('Change consent version');
     await app.expectTitle('Your consent');
     await auditScreen('consent-renewal');
-    await page.route('/cycle', route => route.abort());
+    // A language change sends PATCH /settings, whose response has the cycle too.
+    await page.route('/{cycle,settings}', route => route.abort());
     await panel.pressButton('New user');
     await auditScreen('startup-failed');
+    await app.expectText('We could not load your account');
   });
 });

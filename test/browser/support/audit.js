@@ -3,13 +3,21 @@ import AxeBuilder from '@axe-core/playwright';
 import { sizes } from '../../../src/theme.js';
 import { expect, test as base } from './fixtures.js';
 import { listLayoutFaults } from './layoutFaults.js';
+import { installRobotoFont } from './robotoFont.js';
+import { saveScreenshots } from './screenshots.js';
 
-const SCREENSHOT_DIRECTORY = 'test-results/screenshots';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const AUDIT_LANGUAGES = (process.env.AUDIT_LANGUAGES ?? 'en,de,ko').split(',');
+const SHOULD_SAVE_SCREENSHOTS = Boolean(process.env.AUDIT_SCREENSHOTS);
 
 const DISPLAYS = {
-  normal: { viewport: { width: 390, height: 844 }, languages: ['en'] },
+  // Only for its screenshots: what fits the small display fits this one.
+  ...(SHOULD_SAVE_SCREENSHOTS && {
+    normal: {
+      viewport: { width: 390, height: 844 },
+      languages: AUDIT_LANGUAGES,
+    },
+  }),
   small: { viewport: { width: 360, height: 640 }, languages: ['en'] },
   large: {
     viewport: { width: 320, height: 568 },
@@ -29,48 +37,16 @@ const listAxeViolations = async page => {
   );
 };
 
-// Runs in the page.
-const findScrollState = () => {
-  const root =
-    document.querySelector('[aria-modal]') ?? document.getElementById('phone');
-  const scroller = [...root.querySelectorAll('div')].find(
-    element =>
-      element.scrollHeight > element.clientHeight &&
-      getComputedStyle(element).overflowY === 'auto',
-  );
-  return { scroller, scrollTop: scroller?.scrollTop };
-};
-
-const saveFullLengthScreenshot = async (page, path) => {
-  const scrollState = await page.evaluateHandle(findScrollState);
-  const hiddenHeight = await scrollState.evaluate(
-    ({ scroller }) => scroller && scroller.scrollHeight - scroller.clientHeight,
-  );
-  if (!hiddenHeight) {
-    return;
-  }
-  const { width, height } = page.viewportSize();
-  await page.setViewportSize({ width, height: height + hiddenHeight });
-  await page.screenshot({ path });
-  await page.setViewportSize({ width, height });
-  await scrollState.evaluate(({ scroller, scrollTop }) => {
-    scroller.scrollTop = scrollTop;
-  });
-};
-
 const auditPage = async (page, name, requiredElements) => {
   await page.evaluate(() => scrollTo(0, 0));
-  await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}.png` });
   const layoutFaults = await page.evaluate(listLayoutFaults, {
     minTargetSize: sizes.touchTarget,
     requiredElements,
   });
   expect.soft(layoutFaults, name).toEqual([]);
-  expect.soft(await listAxeViolations(page), name).toEqual([]);
-  await saveFullLengthScreenshot(
-    page,
-    `${SCREENSHOT_DIRECTORY}/${name}-full.png`,
-  );
+  if (SHOULD_SAVE_SCREENSHOTS) {
+    await saveScreenshots(page, name);
+  }
 };
 
 const createScreenAuditor = ({ page, app, panel, displayName, languages }) => {
@@ -96,6 +72,8 @@ const createScreenAuditor = ({ page, app, panel, displayName, languages }) => {
     const requiredElements = await Promise.all(
       inView.map(locator => locator.elementHandle()),
     );
+    // Roles and colours are the same in every language.
+    expect.soft(await listAxeViolations(page), screenName).toEqual([]);
     for (const language of languages) {
       await switchLanguage(language);
       const name = `${screenName}-${displayName}-${language}`;
@@ -108,14 +86,18 @@ const createScreenAuditor = ({ page, app, panel, displayName, languages }) => {
 /**
  * Calls `defineTests(test, displayName)` for each display. That `test` has the
  * fixture `auditScreen(screenName, {inView})`, which runs axe-core, checks the
- * layout and saves screenshots. `inView` lists locators that must be wholly
- * visible without scrolling.
+ * layout in each language and, if AUDIT_SCREENSHOTS is set, saves screenshots.
+ * `inView` lists locators that must be wholly visible without scrolling.
  */
 export const defineAuditTests = defineTests => {
   for (const [displayName, display] of Object.entries(DISPLAYS)) {
     const { viewport, languages, isTextLarge = false } = display;
     const test = base.extend({
       viewport,
+      context: async ({ context }, provide) => {
+        await installRobotoFont(context);
+        await provide(context);
+      },
       auditScreen: async ({ page, newApp: app, panel }, provide, testInfo) => {
         testInfo.setTimeout(testInfo.timeout * languages.length);
         await panel.setOption('200% text', isTextLarge);

@@ -1,6 +1,7 @@
 /**
  * Runs in the page. Lists the text and controls that are clipped, covered or
- * smaller than `minTargetSize`, and the `requiredElements` not wholly in view.
+ * smaller than `minTargetSize`, the words that wrap without a hyphen, and the
+ * `requiredElements` not wholly in view.
  */
 export const listLayoutFaults = ({ minTargetSize, requiredElements }) => {
   const TOLERANCE_PX = 1;
@@ -24,6 +25,17 @@ export const listLayoutFaults = ({ minTargetSize, requiredElements }) => {
       return element.contains(topElement) || topElement?.contains(element);
     });
   };
+
+  const listWrappedWords = textNode =>
+    [...textNode.data.matchAll(/\p{Script=Latin}{2,}/gu)]
+      .filter(({ 0: word, index }) => {
+        const range = new Range();
+        // Without the first letter, whose rectangles include a preceding soft hyphen.
+        range.setStart(textNode, index + 1);
+        range.setEnd(textNode, index + word.length);
+        return range.getClientRects().length > 1;
+      })
+      .map(([word]) => word);
 
   const checkElement = element => {
     const { left, right, height } = getBounds(element);
@@ -61,14 +73,22 @@ export const listLayoutFaults = ({ minTargetSize, requiredElements }) => {
 
   const formatFault = (element, fault) =>
     `"${element.ariaLabel ?? element.textContent}" ${fault}`;
+  const visibleElements = [
+    ...root.querySelectorAll(`[dir], ${CONTROL_SELECTOR}`),
+  ].filter(element => element.checkVisibility());
   return [
-    ...[...root.querySelectorAll(`[dir], ${CONTROL_SELECTOR}`)]
-      .filter(element => element.checkVisibility())
-      .flatMap(element =>
-        Object.entries(checkElement(element))
-          .filter(([, isPresent]) => isPresent)
-          .map(([fault]) => formatFault(element, fault)),
-      ),
+    ...visibleElements.flatMap(element =>
+      Object.entries(checkElement(element))
+        .filter(([, isPresent]) => isPresent)
+        .map(([fault]) => formatFault(element, fault)),
+    ),
+    ...visibleElements
+      .flatMap(element => [...element.childNodes])
+      .filter(node => node.nodeType === Node.TEXT_NODE)
+      // An email address must not be hyphenated.
+      .filter(textNode => !textNode.data.includes('@'))
+      .flatMap(listWrappedWords)
+      .map(word => `"${word}" wraps mid-word`),
     ...requiredElements
       .filter(element => !isWhollyInView(element))
       .map(element => formatFault(element, 'is not wholly in view')),
