@@ -102,9 +102,11 @@ test.each(Object.keys(LANGUAGES))(
       getUtcOffsetMin: () => 0,
       onError: jest.fn(),
     });
-    expect(
-      `${formatDay(pausedUntil, 0)} / ${formatTimeOfDay(graceEndsAt)}`,
-    ).toBe(fixture.pausedCycleTimes[locale]);
+    // The widgets take AM and PM from the platform, which adds no word joiners.
+    const timeOfDay = formatTimeOfDay(graceEndsAt).replaceAll('\u2060', '');
+    expect(`${formatDay(pausedUntil, 0)} / ${timeOfDay}`).toBe(
+      fixture.pausedCycleTimes[locale],
+    );
   },
 );
 
