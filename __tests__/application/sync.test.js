@@ -158,20 +158,31 @@ test('two snoozes within 1 second are one snooze', async () => {
   expect(phone.select(selectCycleView).cycle.snoozeCount).toBe(1);
 });
 
-test('a late snooze leaves the queue, blocks nothing, and the user is told', async () => {
-  await server.advanceTime(11 * HOUR_MS);
-  phone.fetch = NETWORK_FAULTS.connectionError;
-  await phone.dispatch(submitOperation('snooze'));
-  await server.advanceTime(HOUR_MS);
-  phone.fetch = fetch;
-  await phone.dispatch(submitOperation('checkIn'));
+test.each([
+  [
+    'a sync',
+    syncAccount(),
+    'Alerted',
+    [{ body: expect.stringContaining('snooze could not be applied') }],
+  ],
+  ['a check-in', submitOperation('checkIn'), 'Active', []],
+])(
+  'a late snooze sent by %s blocks nothing, and is reported while it matters',
+  async (_, command, state, expectedNotifications) => {
+    await server.advanceTime(11 * HOUR_MS);
+    phone.fetch = NETWORK_FAULTS.connectionError;
+    await phone.dispatch(submitOperation('snooze'));
+    await server.advanceTime(HOUR_MS);
+    phone.fetch = fetch;
+    await phone.dispatch(command);
 
-  expect(await listEventTimes('snooze')).toEqual([]);
-  expect(await client.getBody('/cycle')).toMatchObject({ state: 'Active' });
-  expect(phone.device.getState().displayedNotifications).toMatchObject([
-    { body: expect.stringContaining('snooze could not be applied') },
-  ]);
-});
+    expect(await listEventTimes('snooze')).toEqual([]);
+    expect(await client.getBody('/cycle')).toMatchObject({ state });
+    expect(phone.device.getState().displayedNotifications).toMatchObject(
+      expectedNotifications,
+    );
+  },
+);
 
 test.each([-3 * HOUR_MS, 3 * HOUR_MS])(
   'with the device clock off by %i ms, a check-in counts as now',

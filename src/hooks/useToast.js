@@ -18,14 +18,12 @@ const MESSAGES = defineMessages({
 });
 
 const formatToast = (toast, formatter, now) => {
-  const { message, values, error, isFromPreviousScreen, results } = toast;
-  if (results) {
-    return results
-      .map(result => formatOperationResult(result, formatter, now))
-      .join('\n');
-  }
-  if (message) {
-    return formatter.formatMessage(message, values);
+  const { message, values, error, isFromPreviousScreen, results = [] } = toast;
+  if (!error) {
+    return [
+      ...results.map(result => formatOperationResult(result, formatter, now)),
+      ...(message ? [formatter.formatMessage(message, values)] : []),
+    ].join('\n');
   }
   const errorText = formatError(error, formatter);
   return isFromPreviousScreen

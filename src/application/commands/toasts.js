@@ -1,10 +1,24 @@
 import { isRetryableError, logError, serializeError } from '../store/errors.js';
-import { selectServerTime } from '../store/selectors/device.js';
+import {
+  selectIsAppActive,
+  selectServerTime,
+} from '../store/selectors/device.js';
 import { selectToast } from '../store/selectors/toast.js';
 import { setToast } from '../store/slices/toast.js';
 
-/** Shows a confirmation; `message` is a FormatJS descriptor. */
-export const showToast = (message, values) => setToast({ message, values });
+const getCurrentToast = (dispatch, getState, { clock }) =>
+  selectToast(getState(), selectServerTime(getState(), clock.now()));
+
+/**
+ * Shows a confirmation, in the foreground only; `message` is a FormatJS
+ * descriptor. The failure of an operation that the save flushed stays with it.
+ */
+export const showToast = (message, values) => (dispatch, getState) => {
+  if (selectIsAppActive(getState())) {
+    const { results, isError } = dispatch(getCurrentToast) ?? {};
+    dispatch(setToast({ message, values, ...(isError && { results }) }));
+  }
+};
 
 const setErrorToast = (error, fields) => dispatch => {
   dispatch(logError(error, 'command'));
@@ -21,14 +35,13 @@ export const showLateErrorToast = error =>
 
 export const dismissToast = () => setToast(null);
 
-export const dismissErrorToast =
-  () =>
-  (dispatch, getState, { clock }) => {
-    const state = getState();
-    if (selectToast(state, selectServerTime(state, clock.now()))?.isError) {
-      dispatch(dismissToast());
-    }
-  };
+/** Keeps a toast with a confirmation, since a save can close its screen. */
+export const dismissErrorToast = () => dispatch => {
+  const toast = dispatch(getCurrentToast);
+  if (toast?.isError && !toast.message) {
+    dispatch(dismissToast());
+  }
+};
 
 /** Dismisses the toast only if its Retry button calls `onRetry`. */
 export const dismissRetryToast = onRetry => (dispatch, getState) => {

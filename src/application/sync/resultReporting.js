@@ -10,9 +10,13 @@ import {
 
 const FAILURE_OUTCOMES = ['rejected', 'tooOld', 'beforePause'];
 
-// The result of an operation supersedes those of earlier ones of its kind.
+const isConfirmedCheckIn = ({ kind, outcome }) =>
+  kind === 'checkIn' && outcome === 'confirmed';
+
+// A result supersedes earlier ones of its kind, and a confirmed check-in all.
 const listLatestResults = results =>
   results
+    .slice(Math.max(results.findLastIndex(isConfirmedCheckIn), 0))
     .filter(
       result => result === results.findLast(({ kind }) => kind === result.kind),
     )
@@ -23,9 +27,6 @@ const listLatestResults = results =>
 
 export const showResultsToast = results =>
   setToast({ results: listLatestResults(results) });
-
-const isConfirmedCheckIn = ({ kind, outcome }) =>
-  kind === 'checkIn' && outcome === 'confirmed';
 
 const vibrateDevice = () =>
   runOptionalStep('vibrateDevice', (dispatch, getState, { haptics }) =>

@@ -7,7 +7,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
-import { useIsAppActive } from '../../hooks/useStoreState.js';
 import { useToast } from '../../hooks/useToast.js';
 import { colors, sizes, spacing, stateColors } from '../../theme.js';
 import AppText from '../ui/AppText.js';
@@ -34,19 +33,15 @@ const MESSAGES = defineMessages({
 const Toast = () => {
   const { formatMessage } = useFormatter();
   const { text, isError, onRetry } = useToast() ?? {};
-  const isAppActive = useIsAppActive();
   const { dismissToast } = useCommands();
   useAnnouncement(text);
 
   useEffect(() => {
     if (text && !isError) {
-      const timer = setTimeout(
-        dismissToast,
-        isAppActive ? CONFIRMATION_DURATION_MS : 0,
-      );
+      const timer = setTimeout(dismissToast, CONFIRMATION_DURATION_MS);
       return () => clearTimeout(timer);
     }
-  }, [text, isError, isAppActive, dismissToast]);
+  }, [text, isError, dismissToast]);
 
   if (!text) {
     return null;

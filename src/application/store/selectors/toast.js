@@ -1,19 +1,22 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getCycleState } from '@stillwell/domain';
 
+import { SUCCESS_OUTCOMES } from '../slices/toast.js';
 import { selectConfirmedCycle, selectNow } from './cycle.js';
 import { selectIsOnline } from './device.js';
 import { selectPendingOperations } from './operations.js';
 
-const SUCCESS_OUTCOMES = ['sending', 'confirmed', 'superseded'];
 const MONITORED_STATES = ['Active', 'Due', 'InGrace'];
 
-const isResultCurrent = ({ id, outcome }, operations, cycleState) => {
+const isResultCurrent = ({ id, kind, outcome }, operations, cycleState) => {
   const isPending = operations.some(operation => operation.id === id);
   return {
     sending: isPending,
     unsent: isPending,
-    confirmed: MONITORED_STATES.includes(cycleState),
+    confirmed:
+      kind === 'checkIn'
+        ? cycleState === 'Active'
+        : MONITORED_STATES.includes(cycleState),
     superseded: cycleState === 'Active',
     tooOld: !['Active', 'Paused'].includes(cycleState),
     beforePause: cycleState === 'Paused',
@@ -46,6 +49,7 @@ export const selectToast = createSelector(
     }
     const outcomes = results.map(({ outcome }) => outcome);
     return {
+      ...toast,
       results,
       isError: !outcomes.every(outcome => SUCCESS_OUTCOMES.includes(outcome)),
       canResend: isOnline && outcomes.includes('unsent'),

@@ -1,0 +1,79 @@
+import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
+
+import { submitOperation } from '../../src/application/commands/operations.js';
+import { saveSettings } from '../../src/application/commands/settings.js';
+import {
+  dismissErrorToast,
+  showToast,
+} from '../../src/application/commands/toasts.js';
+import { selectToast } from '../../src/application/store/selectors/toast.js';
+import { cancelSyncRetry } from '../../src/application/sync/syncAccount.js';
+import { NETWORK_FAULTS } from '../../test/app/networkFaults.js';
+import { createSignedInPhone } from '../../test/app/testPhone.js';
+import { setUpTestServer } from '../../test/support/setUpTestServer.js';
+import { createMonitoredUser } from '../../test/support/testClient.js';
+
+const SAVED_MESSAGE = { id: 'schedule.saved' };
+
+const server = setUpTestServer();
+let phone;
+
+beforeEach(async () => {
+  await createMonitoredUser(server);
+  phone = await createSignedInPhone(server);
+  await phone.openApp();
+  server.clock.advanceBy(MINUTE_MS);
+});
+
+test.each([
+  ['a check-in', submitOperation('checkIn')],
+  ['a save', showToast(SAVED_MESSAGE)],
+])('the confirmation of %s ends with the foreground', async (_, command) => {
+  await phone.dispatch(command);
+  expect(phone.select(selectToast).isError).toBe(false);
+  phone.device.setState({ isAppActive: false });
+  expect(phone.select(selectToast)).toBeNull();
+  await phone.dispatch(command);
+  expect(phone.select(selectToast)).toBeNull();
+});
+
+test('a confirmed check-in is not shown after its deadline', async () => {
+  await phone.dispatch(submitOperation('checkIn'));
+  server.clock.advanceBy(12 * HOUR_MS);
+  expect(phone.select(selectToast)).toBeNull();
+});
+
+describe('a snooze that is still queued after the alert', () => {
+  beforeEach(async () => {
+    await server.advanceTime(12 * HOUR_MS);
+    phone.fetch = NETWORK_FAULTS.connectionError;
+    await phone.dispatch(submitOperation('snooze'));
+    phone.dispatch(cancelSyncRetry());
+    await server.advanceTime(2 * HOUR_MS);
+    phone.fetch = fetch;
+  });
+
+  test('stays rejected on screen after the save that flushed it', async () => {
+    await phone.dispatch(saveSettings({ graceHours: 3 }));
+    phone.dispatch(showToast(SAVED_MESSAGE));
+    phone.dispatch(dismissErrorToast());
+    const results = [{ kind: 'snooze', outcome: 'rejected' }];
+    expect(phone.select(selectToast)).toMatchObject({
+      isError: true,
+      message: SAVED_MESSAGE,
+      results,
+    });
+
+    phone.device.setState({ isAppActive: false });
+    expect(phone.select(selectToast)).toMatchObject({ results });
+    expect(phone.select(selectToast).message).toBeUndefined();
+  });
+
+  test('is not mentioned after a confirmed check-in', async () => {
+    await phone.dispatch(submitOperation('checkIn'));
+    expect(phone.select(selectToast)).toMatchObject({
+      isError: false,
+      results: [{ kind: 'checkIn', outcome: 'confirmed' }],
+    });
+  });
+});
