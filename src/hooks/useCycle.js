@@ -8,6 +8,7 @@ import {
 import {
   selectConfirmedCycle,
   selectCycleView,
+  selectHasUnconfirmedChange,
 } from '../application/store/selectors/cycle.js';
 import { selectNextEvent } from '../application/store/selectors/nextEvent.js';
 import { formatNextEventText } from '../i18n/messages/nextEvent.js';
@@ -30,6 +31,9 @@ export const useIsCheckInConfirmed = () =>
   useTimedSelector(selectIsCheckInConfirmed)[0];
 
 export const useIsCheckInUnsent = () => useSelector(selectIsCheckInUnsent);
+
+export const useHasUnconfirmedChange = () =>
+  useSelector(selectHasUnconfirmedChange);
 
 /** Says what happens next if the user does nothing, or returns null. */
 export const useNextEventText = () => {

@@ -9,7 +9,7 @@ import {
 } from './reminderChecks.js';
 import { formatSmsStatus } from './statuses.js';
 
-const CHECK_MESSAGES = defineMessages({
+export const CHECK_MESSAGES = defineMessages({
   monitoringOn: {
     id: 'check.monitoringOn',
     defaultMessage: 'Monitoring is on.',

@@ -23,9 +23,12 @@ export const useScheduleForm = () => {
   const settings = useSettings();
   const form = useForm({
     values: Object.fromEntries(FIELD_NAMES.map(name => [name, settings[name]])),
+    // A sync can bring another phone's change during an edit.
+    resetOptions: { keepDirtyValues: true },
   });
   const submission = useFormSubmit(form, async values => {
     await saveSettings(values);
+    form.reset(values, { keepDirtyValues: false });
     showToast(MESSAGES.saved);
   });
   return { form, submission };

@@ -71,8 +71,8 @@ export const selectCycleView = createSelector(
 
 /**
  * True if the server may hold a cycle that alerts before the confirmed one: a
- * mutation has an unknown result, or a check-in without a response would end a
- * pause or start a shorter cycle.
+ * mutation has an unknown result, or a check-in without a response would end
+ * Setup or a pause, or start a shorter cycle.
  */
 export const selectHasUnconfirmedChange = state => {
   const confirmed = selectConfirmedCycle(state);
@@ -83,7 +83,8 @@ export const selectHasUnconfirmedChange = state => {
   return (
     Object.values(state.account.mutationStatuses).includes('unconfirmed') ||
     (isCheckInResultUnknown &&
-      selectProjectedCycle(state).graceEndsAt < confirmed.graceEndsAt)
+      (confirmed.stopReason === 'setupIncomplete' ||
+        selectProjectedCycle(state).graceEndsAt < confirmed.graceEndsAt))
   );
 };
 
