@@ -51,19 +51,61 @@ test('sign-in reports the language, the hour cycle and the zone', async () => {
   });
 });
 
-test('a check-in carries the zone, which a sync without a change does not', async () => {
-  await createSignedInPhone(server, { timeZone: 'Asia/Seoul' });
-  await phone.launchApp();
-  expect((await client.getBody('/settings')).timezone).toBe('Asia/Seoul');
+const countForegroundReports = async () => {
+  phone.requests.length = 0;
+  await phone.openApp();
+  await phone.dispatch(syncAccount());
+  return phone.requests.filter(route => route === 'PATCH /settings').length;
+};
 
-  server.clock.advanceBy(HOUR_MS);
-  await phone.dispatch(submitOperation('checkIn'));
-  expect(await client.getBody('/settings')).toMatchObject({
+describe('after a sign-in on a phone with another locale', () => {
+  const OWN_LOCALE = {
+    locale: 'en',
+    hourCycle: 'h12',
     timezone: 'UTC',
     utcOffsetMin: 0,
+  };
+
+  beforeEach(async () => {
+    await createSignedInPhone(server, {
+      locale: 'de-DE',
+      timeZone: 'Europe/Berlin',
+    });
+    server.clock.advanceBy(HOUR_MS);
   });
-  expect(phone.select(selectSmsFormatter).getUtcOffsetMin(START_TIME)).toBe(0);
+
+  test('a foreground sync reports once, and a background sync does not', async () => {
+    await phone.launchApp();
+    expect((await client.getBody('/settings')).locale).toBe('de');
+
+    expect(await countForegroundReports()).toBe(1);
+    expect(await client.getBody('/settings')).toMatchObject(OWN_LOCALE);
+    expect(phone.select(selectSettings)).toMatchObject(OWN_LOCALE);
+  });
+
+  test.each([
+    ['after', () => phone.launchApp()],
+    ['without', () => phone.startProcess()],
+  ])(
+    'a check-in with the app closed reports, %s a background sync',
+    async (_, startApp) => {
+      await startApp();
+      await phone.dispatch(submitOperation('checkIn'));
+      expect(await client.getBody('/settings')).toMatchObject(OWN_LOCALE);
+      expect(phone.select(selectSettings)).toMatchObject(OWN_LOCALE);
+    },
+  );
 });
+
+test.each(['UTC', 'Mars/Olympus', 'Not a zone name'])(
+  'a foreground sync does not repeat the report of the zone %s',
+  async timeZone => {
+    const { locale } = phone.adapters;
+    jest.spyOn(locale, 'getTimeZone').mockReturnValue(timeZone);
+    await phone.dispatch(syncAccount());
+    expect(await countForegroundReports()).toBe(0);
+  },
+);
 
 test.each([
   ['this phone', () => changeDevice({ timeZone: 'GMT+09:00' })],

@@ -59,7 +59,7 @@ export const COUNTRY = {
 
 const MAX_UTC_OFFSET_MIN = 18 * 60;
 
-export const TIME_ZONE_FIELDS = {
+export const DEVICE_LOCALE_FIELDS = {
   timezone: { ...STRING, description: "The name of the device's time zone" },
   utcOffsetMin: {
     ...INTEGER,
@@ -68,10 +68,6 @@ export const TIME_ZONE_FIELDS = {
     description:
       'The current offset in minutes east of UTC. Used if the server does not know timezone, or has another offset for it',
   },
-};
-
-export const DEVICE_LOCALE_FIELDS = {
-  ...TIME_ZONE_FIELDS,
   locale: {
     ...STRING,
     pattern: '^[A-Za-z][A-Za-z0-9_-]{1,63}$',

@@ -16,9 +16,9 @@ import {
   createEnumSchema,
   createObjectSchema,
   CYCLE_RESPONSE,
+  DEVICE_LOCALE_FIELDS,
   ID,
   TIME,
-  TIME_ZONE_FIELDS,
 } from '../lib/schemas.js';
 import { SIGN_IN_OR_WIDGET_TOKEN } from '../plugins/authentication.js';
 
@@ -38,7 +38,7 @@ const checkInSchema = {
   security: SIGN_IN_OR_WIDGET_TOKEN,
   body: createObjectSchema(
     { at: TIME, source: createEnumSchema(['app', 'widget']) },
-    { ...operationFields, ...TIME_ZONE_FIELDS },
+    { ...operationFields, ...DEVICE_LOCALE_FIELDS },
   ),
   response: CHECK_IN_RESPONSE,
 };

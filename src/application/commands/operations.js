@@ -11,6 +11,7 @@ import { saveState } from '../store/persistence.js';
 import { refetchQuery } from '../store/queryApi.js';
 import { selectPhase, selectUser } from '../store/selectors/account.js';
 import { selectIsAppActive } from '../store/selectors/device.js';
+import { selectIsLocaleOverridden } from '../store/selectors/locale.js';
 import { selectPendingOperations } from '../store/selectors/operations.js';
 import { addOperation } from '../store/slices/operations.js';
 import { readDeviceState } from '../sync/deviceState.js';
@@ -56,13 +57,13 @@ const waitWithTimeout = (promise, timeoutMs) => {
 
 // An ordinary confirmation has stored the cycle, so only History is out of date.
 const refreshAfter = results => async (dispatch, getState) => {
-  const { reportedLocale, settings, mutationStatuses } = getState().account;
+  const { reportedLocale, mutationStatuses } = getState().account;
   const isAccountCurrent =
     results.every(({ outcome }) => outcome === 'confirmed') &&
     selectPhase(getState()) === 'main' &&
     reportedLocale !== null &&
-    // A check-in replaces a zone that another device reported.
-    reportedLocale.utcOffsetMin === settings.utcOffsetMin &&
+    // A check-in replaces the locale that another device reported.
+    !selectIsLocaleOverridden(getState()) &&
     Object.keys(mutationStatuses).length === 0;
   await dispatch(isAccountCurrent ? refetchQuery('/events') : syncAccount());
   await dispatch(saveState());

@@ -3,8 +3,14 @@ import { isFinalRejection, logError } from '../store/errors.js';
 import { clearQueries } from '../store/queryApi.js';
 import { sendRequest } from '../store/requests.js';
 import { selectUser } from '../store/selectors/account.js';
-import { selectLocaleReport } from '../store/selectors/locale.js';
+import { selectIsAppActive } from '../store/selectors/device.js';
 import {
+  selectIsLocaleOverridden,
+  selectLocaleConflict,
+  selectLocaleReport,
+} from '../store/selectors/locale.js';
+import {
+  mergeSettings,
   removeMutations,
   setCycle,
   setReportedLocale,
@@ -129,7 +135,10 @@ const reportLocale = async (dispatch, getState) => {
   const report = selectLocaleReport(getState());
   try {
     // A new zone can move the cycle's `reminderSmsAt`.
-    const { cycle } = await dispatch(sendSettings(report));
+    const { cycle, timezone, utcOffsetMin, locale, hourCycle } = await dispatch(
+      sendSettings(report),
+    );
+    dispatch(mergeSettings({ timezone, utcOffsetMin, locale, hourCycle }));
     dispatch(storeCycle(cycle));
   } catch (error) {
     // A rejected report must not stop every sync.
@@ -140,6 +149,11 @@ const reportLocale = async (dispatch, getState) => {
   }
   if (selectLocaleReport(getState()) === report) {
     dispatch(setReportedLocale(report));
+    dispatch(
+      updateRuntime({
+        unresolvedLocaleConflict: selectLocaleConflict(getState()),
+      }),
+    );
   }
 };
 
@@ -158,4 +172,8 @@ export const fetchAccountState = () => async (dispatch, getState) => {
     dispatch(requestCycle({ path: '/cycle' })),
   ]);
   dispatch(removeMutations(finishedMutationIds));
+  // In the background, two unattended phones would overwrite each other.
+  if (selectIsAppActive(getState()) && selectIsLocaleOverridden(getState())) {
+    await dispatch(reportLocale);
+  }
 };

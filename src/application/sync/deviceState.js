@@ -5,8 +5,7 @@ import { selectLocaleReport } from '../store/selectors/locale.js';
 import { setReportedLocale } from '../store/slices/account.js';
 import { importWidgetState } from './widgetSync.js';
 
-// Compared with this device's last report and not with the server's settings,
-// so that two phones do not overwrite each other at every sync.
+// A change on this device is reported by any sync, also in the background.
 const invalidateLocaleReport = (dispatch, getState) => {
   const { reportedLocale } = getState().account;
   const report = selectLocaleReport(getState());

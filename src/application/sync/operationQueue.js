@@ -30,12 +30,12 @@ const readCheckInOutcome = ({ state, outcome }) => {
 const postOperation =
   ({ id, kind, at, source }) =>
   (dispatch, getState, { clock }) => {
-    const { timezone, utcOffsetMin } = selectLocaleReport(getState());
+    const localeReport = selectLocaleReport(getState());
     const body = {
       id,
       at: formatIsoTime(at),
       deviceTime: formatIsoTime(clock.now()),
-      ...(kind === 'checkIn' && { source, timezone, utcOffsetMin }),
+      ...(kind === 'checkIn' && { source, ...localeReport }),
     };
     return dispatch(
       requestCycle({ method: 'POST', path: OPERATION_PATHS[kind], body }),

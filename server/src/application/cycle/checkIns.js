@@ -67,11 +67,10 @@ const processCheckIn = async (context, tx, previous, operation) => {
     stored.now,
   );
   // A superseded check-in may come from a second phone that was left at home.
-  const { timezone, utcOffsetMin } = outcome === 'superseded' ? {} : operation;
-  const account = await saveDeviceLocale(tx, stored, {
-    timezone,
-    utcOffsetMin,
-  });
+  const account =
+    outcome === 'superseded'
+      ? stored
+      : await saveDeviceLocale(tx, stored, operation);
   if (hasOpenAlert(previous.cycle) && !hasOpenAlert(account.cycle)) {
     await closeAlerts(tx, account);
   }

@@ -42,6 +42,23 @@ export const selectLocaleReport = createSelector(
   }),
 );
 
+/** Null if the server's settings match the report, else a key for the difference. */
+export const selectLocaleConflict = createSelector(
+  [selectLocaleReport, selectSettings],
+  (report, settings) => {
+    const differences = Object.entries(report)
+      .filter(([name, value]) => settings && settings[name] !== value)
+      .map(([name, value]) => [name, value, settings[name]]);
+    return differences.length > 0 ? JSON.stringify(differences) : null;
+  },
+);
+
+/** True if another report from this device would change the server's settings. */
+export const selectIsLocaleOverridden = state =>
+  ![null, state.runtime.unresolvedLocaleConflict].includes(
+    selectLocaleConflict(state),
+  );
+
 const createFormatterSelector = isNonBreaking =>
   createSelector(
     [selectDeviceLocale, selectLanguage],

@@ -30,6 +30,9 @@ export const accountSlice = createSlice({
     setSettings: (state, { payload: settings }) => {
       state.settings = settings;
     },
+    mergeSettings: (state, { payload: changes }) => {
+      state.settings &&= { ...state.settings, ...changes };
+    },
     setReportedLocale: (state, { payload: report }) => {
       state.reportedLocale = report;
     },
@@ -49,6 +52,7 @@ export const accountSlice = createSlice({
 });
 
 export const {
+  mergeSettings,
   removeMutations,
   resetAccount,
   setCycle,

@@ -20,6 +20,8 @@ export const runtimeSlice = createSlice({
     reminderStatus: null,
     // The locale adapter's values; see readDeviceLocale.
     deviceLocale: null,
+    // The selectLocaleConflict that remained after this device's last report.
+    unresolvedLocaleConflict: null,
   },
   reducers: {
     // An equal value keeps its identity, so that a repeated sync renders nothing.
