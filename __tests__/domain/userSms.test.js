@@ -1,6 +1,7 @@
 import {
   applyCheckIn,
   DAY_MS,
+  getNextUserSmsTime,
   getReminderSmsTime,
   HOUR_MS,
   INITIAL_CYCLE,
@@ -155,6 +156,25 @@ test.each([
       cycle: { graceEndsAt: GRACE_ENDS_AT },
     });
     expect(takeSms(result.cycle, dueAt + 1)).toEqual({ cycle: result.cycle });
+  },
+);
+
+test.each([
+  ['2027-01-07T21:59-05:00', '2027-01-08T21:59-05:00'],
+  ['2027-01-07T22:00-05:00', '2027-01-09T07:00-05:00'],
+  ['2027-01-07T03:39-05:00', '2027-01-08T07:00-05:00'],
+  ['2027-01-07T07:01-05:00', '2027-01-08T07:01-05:00'],
+  ['2027-03-12T23:00-05:00', '2027-03-14T07:00-04:00'],
+])(
+  'after an alert at %s, the stillAlerted SMS is due at %s',
+  (alertTime, expectedTime) => {
+    expect(
+      getNextUserSmsTime(
+        { ...ALERTED_CYCLE, lastAlertAt: Date.parse(alertTime) },
+        { ...SETTINGS, sleepStartHour: 22, sleepEndHour: 7 },
+        getZoneFormatter('America/New_York').getUtcOffsetMin,
+      ),
+    ).toBe(Date.parse(expectedTime));
   },
 );
 

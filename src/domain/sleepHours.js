@@ -16,6 +16,19 @@ export const countSleepHours = ({ sleepStartHour, sleepEndHour }) =>
 export const getEveningHour = ({ sleepStartHour }) =>
   (sleepStartHour - EVENING_LEAD_HOURS + HOURS_PER_DAY) % HOURS_PER_DAY;
 
+const isSleepHour = (hour, settings) =>
+  countHoursBetween(settings.sleepStartHour, hour) < countSleepHours(settings);
+
+/** Returns the end of the sleep hours if `time` is within them, and otherwise `time`. */
+export const deferPastSleepHours = (time, settings, getUtcOffsetMin) => {
+  const { sleepEndHour } = settings;
+  const localHour = getLocalHour(time, getUtcOffsetMin);
+  const dayOffset = localHour < sleepEndHour ? 0 : 1;
+  return isSleepHour(localHour, settings)
+    ? getTimeAtLocalHour(time, dayOffset, sleepEndHour, getUtcOffsetMin)
+    : time;
+};
+
 /**
  * If `time` is within the sleep hours, returns the time one hour before they
  * start, and otherwise null.
@@ -24,8 +37,7 @@ export const findEveningTime = (time, settings, getUtcOffsetMin) => {
   const { sleepStartHour } = settings;
   const localHour = getLocalHour(time, getUtcOffsetMin);
   const dayOffset = localHour < sleepStartHour ? -1 : 0;
-  return countHoursBetween(sleepStartHour, localHour) <
-    countSleepHours(settings)
+  return isSleepHour(localHour, settings)
     ? getTimeAtLocalHour(time, dayOffset, sleepStartHour, getUtcOffsetMin) -
         EVENING_LEAD_HOURS * HOUR_MS
     : null;

@@ -4,7 +4,7 @@
 import { defineMessages } from '@formatjs/intl';
 
 import { isCycleRunning } from './cycle.js';
-import { findEveningTime } from './sleepHours.js';
+import { deferPastSleepHours, findEveningTime } from './sleepHours.js';
 import { DAY_MS, MINUTE_MS } from './time.js';
 
 const REMINDER_SMS_LEAD_MS = 20 * MINUTE_MS;
@@ -53,7 +53,11 @@ export const getReminderSmsTime = (cycle, settings, getUtcOffsetMin) => {
 /** Returns when takeDueUserSms next has an SMS for `cycle`, or null for never. */
 export const getNextUserSmsTime = (cycle, settings, getUtcOffsetMin) =>
   cycle.state === 'Alerted' && cycle.isStillAlertedSmsPending
-    ? cycle.lastAlertAt + STILL_ALERTED_SMS_DELAY_MS
+    ? deferPastSleepHours(
+        cycle.lastAlertAt + STILL_ALERTED_SMS_DELAY_MS,
+        settings,
+        getUtcOffsetMin,
+      )
     : getReminderSmsTime(cycle, settings, getUtcOffsetMin);
 
 /**

@@ -79,7 +79,8 @@ test('with notifications off, no screen promises a reminder', async ({
   await app.pressButton('Settings');
   await app.pressButton('Pause monitoring');
   await expect(app.dialog).toContainText('we will text your contacts at');
-  await app.expectNoText(/remind(er| you) at \d+:/i);
+  // The timeline still lists the reminder SMS, which needs no permission.
+  await app.expectNoText(/(?<!text you a )remind(er| you) at \d+:/i);
 });
 
 test('a user with notifications off gets each SMS that Home promises through a missed check-in', async ({
@@ -108,7 +109,8 @@ test('a user with notifications off gets each SMS that Home promises through a m
   await expect(alertSms).toHaveCount(1);
   await app.expectText('Nothing is monitored until you check in.');
 
-  await panel.advanceClock('+24 hours');
+  // The SMS waits for the end of the sleep hours.
+  await panel.advanceClock('+24 hours', '+12 hours');
   await expect(
     panel.getSms(SET_UP_USER_PHONE, 'not watching over you'),
   ).toHaveCount(1);

@@ -147,11 +147,13 @@ describe('the SMS after a day in Alerted', () => {
 
   beforeEach(async () => {
     client = await createMonitoredUser(server);
+    await client.patch('/settings', { sleepEndHour: 7 });
+    // The alert is at 01:00.
     await server.advanceTime(13 * HOUR_MS);
-    await server.advanceTime(DAY_MS - 1);
+    await server.advanceTime(DAY_MS + 6 * HOUR_MS - 1);
   });
 
-  test('is sent once, 24 hours after the alert', async () => {
+  test('is sent once, and not before the sleep hours end', async () => {
     expect(listUserTexts()).toEqual([]);
     await server.advanceTime(1);
     expect(listUserTexts()).toEqual([
