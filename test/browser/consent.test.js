@@ -68,3 +68,25 @@ test("the server's data categories are shown only for an unknown version", async
   await app.expectText('Server category');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
+
+test('on a small phone, Agree is in view and reveals the first unticked box', async ({
+  newApp: app,
+  panel,
+  page,
+}) => {
+  await panel.pressButton('New user');
+  await page.setViewportSize({ width: 360, height: 640 });
+  for (const index of [0, 1]) {
+    const checkbox = app.root.getByRole('checkbox').nth(index);
+    await app.root
+      .getByRole('heading', { name: 'Your consent' })
+      .scrollIntoViewIfNeeded();
+    await expect(app.getButton('Agree')).toBeInViewport();
+    await expect(checkbox).not.toBeInViewport();
+    await app.pressButton('Agree');
+    await expect(checkbox).toBeInViewport({ ratio: 1 });
+    await app.pressControl(checkbox);
+  }
+  await app.pressButton('Agree');
+  await app.expectText('Step 1 of 3');
+});

@@ -1,17 +1,16 @@
 import { defineMessages } from '@formatjs/intl';
 import { CONSENT_VERSION, listConsentDataCategories } from '@stillwell/domain';
-import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { useImperativeHandle, useRef } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import PrivacyPolicyLink from '../../components/account/PrivacyPolicyLink.js';
 import FieldError from '../../components/forms/FieldError.js';
-import SubmitButton from '../../components/forms/SubmitButton.js';
 import ToggleRow from '../../components/forms/ToggleRow.js';
 import AppText from '../../components/ui/AppText.js';
 import Card from '../../components/ui/Card.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
-import { useCommands } from '../../hooks/useCommands.js';
-import { useFormSubmit } from '../../hooks/useFormSubmit.js';
+import { spacing } from '../../theme.js';
 
 const MESSAGES = defineMessages({
   dataCategories: {
@@ -34,18 +33,30 @@ const MESSAGES = defineMessages({
     id: 'consent.required',
     defaultMessage: 'Tick this box to continue.',
   },
-  agree: { id: 'consent.agree', defaultMessage: 'Agree' },
 });
 
-const AgreementField = ({ control, name }) => {
+const AgreementField = ({ control, name, scrollRef }) => {
   const { formatMessage } = useFormatter();
   const { field, fieldState, formState } = useController({
     control,
     name,
     rules: { required: true },
   });
+  const viewRef = useRef(null);
+  // A failed submission calls `focus` on the first invalid field.
+  useImperativeHandle(field.ref, () => ({
+    focus: () =>
+      viewRef.current?.measureLayout(
+        scrollRef.current.getInnerViewRef(),
+        (left, top) =>
+          scrollRef.current?.scrollTo({
+            y: top - spacing.large,
+            animated: false,
+          }),
+      ),
+  }));
   return (
-    <>
+    <View ref={viewRef} style={styles.field}>
       <ToggleRow
         role="checkbox"
         label={formatMessage(MESSAGES[name])}
@@ -56,19 +67,17 @@ const AgreementField = ({ control, name }) => {
       <FieldError
         message={fieldState.invalid && formatMessage(MESSAGES.required)}
       />
-    </>
+    </View>
   );
 };
 
-const ConsentForm = ({ version, dataCategories: serverCategories }) => {
+const ConsentForm = ({
+  control,
+  scrollRef,
+  version,
+  dataCategories: serverCategories,
+}) => {
   const formatter = useFormatter();
-  const { giveConsent } = useCommands();
-  const form = useForm({
-    defaultValues: { processingAgreed: false, smsAgreed: false },
-  });
-  const submission = useFormSubmit(form, values =>
-    giveConsent({ version, ...values }),
-  );
   // The server uses the language that any device last reported, but only it
   // knows the categories of another version.
   const dataCategories =
@@ -86,14 +95,20 @@ const ConsentForm = ({ version, dataCategories: serverCategories }) => {
         ))}
         <PrivacyPolicyLink />
       </Card>
-      <AgreementField control={form.control} name="processingAgreed" />
-      <AgreementField control={form.control} name="smsAgreed" />
-      <SubmitButton
-        label={formatter.formatMessage(MESSAGES.agree)}
-        submission={submission}
+      <AgreementField
+        control={control}
+        scrollRef={scrollRef}
+        name="processingAgreed"
+      />
+      <AgreementField
+        control={control}
+        scrollRef={scrollRef}
+        name="smsAgreed"
       />
     </>
   );
 };
+
+const styles = StyleSheet.create({ field: { gap: spacing.small } });
 
 export default ConsentForm;

@@ -1,10 +1,12 @@
 import { defineMessages } from '@formatjs/intl';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
 
 import DeletionDialog from '../../components/account/DeletionDialog.js';
 import QueryStatus from '../../components/feedback/QueryStatus.js';
 import Warning from '../../components/feedback/Warning.js';
 import ActionButton from '../../components/forms/ActionButton.js';
+import SubmitButton from '../../components/forms/SubmitButton.js';
 import Screen from '../../components/layout/Screen.js';
 import AppText from '../../components/ui/AppText.js';
 import Button from '../../components/ui/Button.js';
@@ -12,6 +14,7 @@ import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useConsentQuery } from '../../hooks/useConsent.js';
 import { useCycle } from '../../hooks/useCycle.js';
+import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
 import ConsentForm from './ConsentForm.js';
 
@@ -32,6 +35,7 @@ const MESSAGES = defineMessages({
     defaultMessage:
       'Our privacy terms have changed, so monitoring has stopped. Your contacts and message are kept. Agreeing checks you in and starts monitoring again, even if it was paused.',
   },
+  agree: { id: 'consent.agree', defaultMessage: 'Agree' },
   decline: { id: 'consent.decline', defaultMessage: 'Decline' },
   consequences: {
     id: 'consent.consequences',
@@ -60,7 +64,17 @@ const MonitoringStatus = ({ isRenewal, consent }) => {
 const ConsentScreen = ({ navigation, route }) => {
   const { formatMessage } = useFormatter();
   const query = useConsentQuery();
-  const { signOut } = useCommands();
+  const { giveConsent, signOut } = useCommands();
+  // A new `version` resets the form.
+  const form = useForm({
+    values: {
+      version: query.data?.version,
+      processingAgreed: false,
+      smsAgreed: false,
+    },
+  });
+  const submission = useFormSubmit(form, values => giveConsent(values));
+  const scrollRef = useRef(null);
   const [isDeleting, setIsDeleting] = useState(false);
   const isRenewal = route.name === 'ConsentRenewal';
   const isOutdated = useCycle().cycle.stopReason === 'consentOutdated';
@@ -71,11 +85,27 @@ const ConsentScreen = ({ navigation, route }) => {
     }
   }, [isRenewal, isOutdated, navigation]);
 
+  const footer = query.data && (
+    <SubmitButton
+      label={formatMessage(MESSAGES.agree)}
+      submission={submission}
+    />
+  );
   return (
-    <Screen title={formatMessage(MESSAGES.title)}>
+    <Screen
+      title={formatMessage(MESSAGES.title)}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
       <MonitoringStatus isRenewal={isRenewal} consent={query.data?.consent} />
       <QueryStatus query={query} />
-      {query.data && <ConsentForm key={query.data.version} {...query.data} />}
+      {query.data && (
+        <ConsentForm
+          control={form.control}
+          scrollRef={scrollRef}
+          {...query.data}
+        />
+      )}
       <ActionButton
         variant="outline"
         label={formatMessage(MESSAGES.decline)}
