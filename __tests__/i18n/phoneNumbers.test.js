@@ -3,6 +3,7 @@ import { LANGUAGES } from '@stillwell/i18n';
 
 import {
   formatCountryName,
+  formatPhoneNumber,
   listCountries,
 } from '../../src/i18n/phoneNumbers.js';
 
@@ -35,3 +36,13 @@ test.each([
     listCountries(language).filter(country => expectedOrder.includes(country)),
   ).toEqual(expectedOrder);
 });
+
+test.each([
+  [7, '+1 201\u00a0555\u00a00178'],
+  [9, '+1\u00a0201\u00a0555\u00a00178'],
+])(
+  'formatPhoneNumber for a line of %d em is %j',
+  (lineWidthEm, expectedText) => {
+    expect(formatPhoneNumber('+12015550178', lineWidthEm)).toBe(expectedText);
+  },
+);

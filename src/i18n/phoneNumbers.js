@@ -32,9 +32,18 @@ export const listCountries = language => {
     .map(({ country }) => country);
 };
 
-/** Formats `phoneE164` with U+00A0, so that it wraps only after the calling code. */
-export const formatPhoneNumber = phoneE164 => {
+const DIGIT_WIDTH_EM = 0.6;
+const SPACE_WIDTH_EM = 0.3;
+
+/**
+ * Formats `phoneE164` with U+00A0. If it is wider than `lineWidthEm`, it can
+ * wrap after the calling code.
+ */
+export const formatPhoneNumber = (phoneE164, lineWidthEm = 0) => {
   const [callingCode, ...digitGroups] =
     getPhoneNumberDetails(phoneE164).formattedNumber.split(' ');
-  return `${callingCode} ${digitGroups.join('\u00a0')}`;
+  const widthEm =
+    phoneE164.length * DIGIT_WIDTH_EM + digitGroups.length * SPACE_WIDTH_EM;
+  const separator = widthEm > lineWidthEm ? ' ' : '\u00a0';
+  return `${callingCode}${separator}${digitGroups.join('\u00a0')}`;
 };

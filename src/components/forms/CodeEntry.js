@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
+import { usePhoneNumberFormatter } from '../../hooks/usePhoneNumberFormatter.js';
 import { useCodeRequest } from '../../hooks/useSignInCode.js';
-import { formatPhoneNumber } from '../../i18n/phoneNumbers.js';
 import Screen from '../layout/Screen.js';
 import ActionButton from './ActionButton.js';
 import CodeCountdown from './CodeCountdown.js';
@@ -44,6 +44,7 @@ const getIntroductionMessage = codeRequest => {
 /** The screen after requestSignInCode(phoneE164); `onSubmit(code)` redeems the code. */
 const CodeEntry = ({ phoneE164, submitLabel, onSubmit, children }) => {
   const { formatMessage } = useFormatter();
+  const formatPhoneNumber = usePhoneNumberFormatter();
   const { requestSignInCode, showToast, trackCodeRateLimit } = useCommands();
   const codeRequest = useCodeRequest();
   const form = useForm({ defaultValues: { code: '' } });

@@ -9,12 +9,9 @@ import { useController, useFormState } from 'react-hook-form';
 
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { usePhoneInput } from '../../hooks/ui/usePhoneInput.js';
+import { usePhoneNumberFormatter } from '../../hooks/usePhoneNumberFormatter.js';
 import { FORM_MESSAGES } from '../../i18n/messages/forms.js';
-import {
-  formatCountryName,
-  formatPhoneNumber,
-  listCountries,
-} from '../../i18n/phoneNumbers.js';
+import { formatCountryName, listCountries } from '../../i18n/phoneNumbers.js';
 import SelectField from './SelectField.js';
 import TextField from './TextField.js';
 
@@ -30,7 +27,11 @@ const MESSAGES = defineMessages({
   },
 });
 
-const formatPhoneHint = (phoneE164, { formatMessage, language }) => {
+const formatPhoneHint = (
+  phoneE164,
+  { formatMessage, language },
+  formatPhoneNumber,
+) => {
   if (!phoneE164) {
     return formatMessage(MESSAGES.abroad);
   }
@@ -62,6 +63,7 @@ const CountryField = memo(props => {
 /** The form fields `country` and `phoneE164`, with the number that they make. */
 const PhoneField = ({ control, ...inputProps }) => {
   const formatter = useFormatter();
+  const formatPhoneNumber = usePhoneNumberFormatter();
   const {
     field: { value: country, onChange: setCountry },
   } = useController({ control, name: 'country', rules: { deps: 'phoneE164' } });
@@ -87,7 +89,11 @@ const PhoneField = ({ control, ...inputProps }) => {
         control={control}
         name="phoneE164"
         parse={(text, values) => parsePhoneInput(text, values.country)}
-        hint={formatPhoneHint(errors.phoneE164 ? null : phoneE164, formatter)}
+        hint={formatPhoneHint(
+          errors.phoneE164 ? null : phoneE164,
+          formatter,
+          formatPhoneNumber,
+        )}
         inputMode="tel"
         {...inputProps}
       />

@@ -23,9 +23,9 @@ import { useCommands } from '../../hooks/useCommands.js';
 import { useCycle } from '../../hooks/useCycle.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useUserCountry } from '../../hooks/useLocale.js';
+import { usePhoneNumberFormatter } from '../../hooks/usePhoneNumberFormatter.js';
 import { useUser } from '../../hooks/useStoreState.js';
 import { FORM_MESSAGES } from '../../i18n/messages/forms.js';
-import { formatPhoneNumber } from '../../i18n/phoneNumbers.js';
 import DoubtfulNumberDialog from './DoubtfulNumberDialog.js';
 import { useNumberConfirmation } from './useNumberConfirmation.js';
 
@@ -75,6 +75,7 @@ const getDefaultValues = (contact, userCountry) => {
 const ContactFormScreen = ({ navigation, route }) => {
   const { contact, addressBookEntry } = route.params ?? {};
   const { formatMessage } = useFormatter();
+  const formatPhoneNumber = usePhoneNumberFormatter();
   const { addressBook } = useAdapters();
   const { addContact, showToast, updateContact } = useCommands();
   const [isAddressBookDenied, setIsAddressBookDenied] = useState(false);

@@ -7,9 +7,9 @@ import Button from '../../components/ui/Button.js';
 import Card from '../../components/ui/Card.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useOtherDevices } from '../../hooks/useOtherDevices.js';
+import { usePhoneNumberFormatter } from '../../hooks/usePhoneNumberFormatter.js';
 import { useUser } from '../../hooks/useStoreState.js';
 import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
-import { formatPhoneNumber } from '../../i18n/phoneNumbers.js';
 import CardQueryStatus from './CardQueryStatus.js';
 import Divider from './Divider.js';
 
@@ -47,6 +47,7 @@ const OtherDevices = ({ openDialog }) => {
 
 const AccountCard = ({ openDialog, onChangeNumber }) => {
   const { formatMessage } = useFormatter();
+  const formatPhoneNumber = usePhoneNumberFormatter();
   const phoneNumber = formatPhoneNumber(useUser().phoneE164);
   return (
     <Card icon={Smartphone} title={formatMessage(MESSAGES.title)}>

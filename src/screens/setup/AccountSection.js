@@ -9,9 +9,9 @@ import Button from '../../components/ui/Button.js';
 import ButtonPair from '../../components/ui/ButtonPair.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
+import { usePhoneNumberFormatter } from '../../hooks/usePhoneNumberFormatter.js';
 import { useUser } from '../../hooks/useStoreState.js';
 import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
-import { formatPhoneNumber } from '../../i18n/phoneNumbers.js';
 import { spacing } from '../../theme.js';
 
 const MESSAGES = defineMessages({
@@ -37,6 +37,7 @@ const MESSAGES = defineMessages({
 /** Shows the signed-in number, and the two ways to leave Setup. */
 const AccountSection = () => {
   const { formatMessage } = useFormatter();
+  const formatPhoneNumber = usePhoneNumberFormatter();
   const { signOut, withdrawConsent } = useCommands();
   const phoneNumber = formatPhoneNumber(useUser().phoneE164);
   const [dialogName, setDialogName] = useState(null);
