@@ -2,6 +2,8 @@ import { SECOND_MS } from '@stillwell/domain';
 
 import { createApiClient } from '../../src/adapters/apiClient.js';
 import { createCoalescingQueue } from '../../src/application/store/coalescingQueue.js';
+import { selectIsAppActive } from '../../src/application/store/selectors/device.js';
+import { updateRuntime } from '../../src/application/store/slices/runtime.js';
 import { createAppStore } from '../../src/application/store/store.js';
 import { startApp } from '../../src/application/sync/lifecycle.js';
 import { createFakeAdapters } from '../fakes/adapters.js';
@@ -32,9 +34,8 @@ export const startSimulator = async () => {
       JSON.stringify({ ...device.getState(), server: null }),
     ),
   );
-  const clock = {
-    now: () => Date.now() + device.getState().server.clockOffsetMs,
-  };
+  const getClockOffsetMs = () => device.getState().server.clockOffsetMs;
+  const clock = { now: () => Date.now() + getClockOffsetMs() };
   const adapters = {
     ...createFakeAdapters(device, { apiUrl: '', fetch, clock }),
     Pager: FakePager,
@@ -46,12 +47,20 @@ export const startSimulator = async () => {
   const refreshServerState = () =>
     enqueueRefresh(async () => {
       const pushes = await postToServer('/dev/drain-pushes');
+      const previousOffsetMs = getClockOffsetMs();
       device.setState({ server: await fetchServerState() });
       adapters.widget.retryIfDue();
       adapters.pushGateway.deliverReminders(
         clock.now(),
         device.getState().isOnline ? pushes : [],
       );
+      // Another tab can advance the clock, which fires none of the app's timers.
+      if (
+        getClockOffsetMs() !== previousOffsetMs &&
+        selectIsAppActive(store.getState())
+      ) {
+        store.dispatch(updateRuntime({ activatedAt: clock.now() }));
+      }
     });
   setInterval(() => refreshServerState().catch(console.warn), SECOND_MS);
 

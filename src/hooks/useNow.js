@@ -5,6 +5,7 @@ import { useSelector, useStore } from 'react-redux';
 import { selectClockOffset } from '../application/store/selectors/device.js';
 import { selectNextChangeTime } from '../application/store/selectors/nextChangeTime.js';
 import { useAdapters } from './useAdapters.js';
+import { useActivatedAt } from './useStoreState.js';
 
 const getNextMinute = now => now - (now % MINUTE_MS) + MINUTE_MS;
 
@@ -14,7 +15,7 @@ const getNextMinute = now => now - (now % MINUTE_MS) + MINUTE_MS;
  */
 export const useNow = (getNextRenderTime = getNextMinute) => {
   const { clock } = useAdapters();
-  const activatedAt = useSelector(state => state.runtime.activatedAt);
+  const activatedAt = useActivatedAt();
   const now = clock.now() + useSelector(selectClockOffset);
   const [, requestRender] = useReducer(renderCount => renderCount + 1, 0);
 

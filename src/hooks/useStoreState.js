@@ -18,6 +18,8 @@ export const useUser = () => useSelector(selectUser);
 export const useSettings = () => useSelector(selectSettings);
 export const useFallbackAction = () => useSelector(selectFallbackAction);
 export const useWidgetTheme = () => useSelector(selectWidgetTheme);
+export const useActivatedAt = () =>
+  useSelector(state => state.runtime.activatedAt);
 export const useIsAppActive = () => useSelector(selectIsAppActive);
 export const useIsOnline = () => useSelector(selectIsOnline);
 export const useSyncError = () => useSelector(selectSyncError);

@@ -126,3 +126,15 @@ test('a retry is promised only while it is pending, and a deleted contact keeps 
     'Alert: sent, arrival not confirmed',
   ]);
 });
+
+test('"Who was told" precedes the warnings only during the alert', async ({
+  app,
+  panel,
+}) => {
+  await panel.pressForNumber('Block', DAUGHTER_PHONE);
+  await panel.advanceClock('+12 hours', '+1 hour');
+  const texts = app.getText(/Who was told|asked to be removed/);
+  await expect(texts).toHaveText([/Who was told/, /asked to be removed/]);
+  await app.pressButton("I'm OK");
+  await expect(texts).toHaveText([/asked to be removed/, /Who was told/]);
+});

@@ -157,6 +157,19 @@ test('the last minute of the countdown has no "0 min"', async ({
   const durationMs =
     Date.parse(deadlineAt) - Date.parse(serverTime) - 59 * SECOND_MS;
   await page.request.post('/dev/advance-clock', { data: { durationMs } });
-  await page.reload();
   await expect(app.root.getByRole('timer')).toHaveText(/^\d+\ssuntil/);
+});
+
+test('Home is current and scrolled to the top after the clock advances', async ({
+  app,
+  panel,
+}) => {
+  await panel.setOption('200% text', true);
+  await app.getButton('Settings').scrollIntoViewIfNeeded();
+  await expect(app.root.getByRole('timer')).not.toBeInViewport();
+  await panel.advanceClock('+1 hour');
+  await expect(app.root.getByRole('timer')).toBeInViewport();
+  await expect(app.root.getByRole('timer')).toHaveText(
+    /^(11\shuntil|10\sh 5\d)/,
+  );
 });

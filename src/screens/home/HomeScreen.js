@@ -8,7 +8,7 @@ import Screen from '../../components/layout/Screen.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useConfirmedCycle, useCycle } from '../../hooks/useCycle.js';
 import { useProtectionChecks } from '../../hooks/useProtectionChecks.js';
-import { useIsAppActive } from '../../hooks/useStoreState.js';
+import { useActivatedAt, useIsAppActive } from '../../hooks/useStoreState.js';
 import { spacing } from '../../theme.js';
 import AlertSummary from './AlertSummary.js';
 import CheckInSummary from './CheckInSummary.js';
@@ -32,11 +32,13 @@ const HomeScreen = ({ navigation }) => {
   const scrollRef = useRef(null);
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
+  const activatedAt = useActivatedAt();
+  const isAlerted = confirmedState === 'Alerted';
 
   // Home always opens on the state and the button.
   useEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
-  }, [isFocused, isAppActive]);
+  }, [isFocused, activatedAt]);
 
   // Another device may have checked in while Home stayed open.
   useEffect(() => {
@@ -63,8 +65,9 @@ const HomeScreen = ({ navigation }) => {
         </View>
         <WarningList problems={syncProblems} />
         {state && <CheckInSummary />}
-        <AlertSummary />
+        {isAlerted && <AlertSummary />}
         <WarningList problems={otherProblems} />
+        {!isAlerted && <AlertSummary />}
         <Prompt />
       </View>
       <HomeLinks />
