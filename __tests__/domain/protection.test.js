@@ -68,6 +68,24 @@ test('a gateway fault is not attributed to the number', () => {
   expect(checkContacts(contacts, [])[0].code).toBe('contactRetrying');
 });
 
+test.each([
+  [[true], ['smsOutage']],
+  [[true, true], ['smsOutage']],
+  [
+    [false, true],
+    ['smsOutage', 'contactFailed'],
+  ],
+])(
+  'unreachable contacts with retryPending %j give %j',
+  (values, expectedCodes) => {
+    const contacts = values.map(retryPending => ({
+      reachable: false,
+      retryPending,
+    }));
+    expect(listCodes(checkContacts(contacts, []))).toEqual(expectedCodes);
+  },
+);
+
 test('an unsent operation does not hide an unconfirmed change', () => {
   const checks = checkSync({
     unsentStatus: {},

@@ -43,6 +43,8 @@ test.each([
   ['2027-01-08T23:00Z', 'Paused until 11:00 PM'],
   ['2027-01-09T00:00Z', 'Paused until tomorrow'],
   ['2027-01-11T12:00Z', 'Paused until Monday'],
+  ['2027-01-14T23:59Z', 'Paused until Thursday'],
+  ['2027-01-15T00:00Z', 'Paused until next Friday'],
 ])('formatPauseHeadline(%s) is "%s"', (pausedUntil, expectedText) => {
   const now = Date.parse('2027-01-08T12:00Z');
   expect(formatPauseHeadline(Date.parse(pausedUntil), formatter, now)).toBe(

@@ -26,7 +26,9 @@ test('Settings signs out the other phones and their widgets', async ({
 
   expect(await fetchWidgetStatus()).toBe(401);
   await secondPhone.page.reload();
-  await secondPhone.app.expectText('You were signed out.');
+  await secondPhone.app.expectText(
+    'You were signed out. This phone cannot tell whether monitoring is on.',
+  );
   expect(await app.fetchResource('/cycle')).toMatchObject({ state: 'Active' });
 });
 

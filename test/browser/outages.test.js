@@ -92,3 +92,23 @@ test('alerts that failed with the gateway down are sent within 15 minutes of its
   await expectSentAlertCount(panel, 1);
   expect(await getStatus(page, '/health/alerts')).toBe(200);
 });
+
+test('Home attributes a gateway outage to the service, and polls until it ends', async ({
+  app,
+  page,
+  panel,
+}) => {
+  await panel.advanceClock('+12 hours');
+  await panel.setOption('Gateway down', true);
+  await panel.advanceClock('+1 hour', '+1 hour');
+  await app.expectText('The problem is on our side, and we will keep trying.');
+  await app.expectNoText('Review contacts');
+
+  // Unlike the panel's commands, these cause no sync.
+  await page.request.post('/dev/set-gateway-down', { data: { isDown: false } });
+  await page.request.post('/dev/advance-clock', {
+    data: { durationMs: 15 * MINUTE_MS },
+  });
+  await app.expectNoText('The problem is on our side');
+  await app.expectNoText('Nobody can be reached');
+});

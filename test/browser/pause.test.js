@@ -15,13 +15,15 @@ test('a pause extended from Home covers a 12-day absence', async ({
   panel,
 }) => {
   await startPause(app, '7 days');
+  await app.expectText('If you miss your first check-in after the pause');
+  await app.expectText(/^We will text your contacts at 3:0\d\sAM on /);
   await app.pressButton('Back');
   const { pausedUntil } = await app.fetchResource('/cycle');
   const weekday = new Date(pausedUntil).toLocaleDateString('en-US', {
     weekday: 'long',
     timeZone: 'Asia/Seoul',
   });
-  await app.expectText(`Paused until ${weekday}`);
+  await app.expectText(`Paused until next ${weekday}`);
   await expect(app.root.getByRole('timer')).toBeHidden();
 
   await panel.advanceClock(...Array(6).fill('+24 hours'), 'Next event');
