@@ -7,7 +7,7 @@ test('"I\'m OK" on the evening reminder checks in with the app closed', async ({
 }) => {
   await panel.setOption('App open', false);
   await panel.advanceClock('Next event');
-  await expect(panel.getSection('Clock')).toContainText(/9:00:\d\d PM/);
+  await expect(panel.getSection('Clock')).toContainText(/9:00\sPM/);
   await panel.pressButton(
     "I'm OK",
     panel.getItem('Notifications', 'before bed'),
