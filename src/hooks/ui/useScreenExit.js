@@ -8,8 +8,11 @@ const EXIT_EVENTS = ['blur', 'beforeRemove'];
 export const useScreenExit = onExit => {
   const navigation = useNavigation();
   useEffect(() => {
-    const subscriptions = EXIT_EVENTS.map(event =>
-      navigation.addListener(event, () => onExit()),
+    // A later listener can still prevent the removal.
+    const handleEvent = event =>
+      queueMicrotask(() => event.defaultPrevented || onExit());
+    const subscriptions = EXIT_EVENTS.map(eventName =>
+      navigation.addListener(eventName, handleEvent),
     );
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [navigation, onExit]);
