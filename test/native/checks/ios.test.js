@@ -111,10 +111,10 @@ test('the project declares each language', () => {
   );
 });
 
-test('Swift uses the same App Group and Info.plist key', () => {
+test('Swift uses the same App Group and Info.plist keys', () => {
   assert.deepEqual(
     listMatches(readText('ios/Shared/BuildSettings.swift'), /"(.+?)"/g),
-    [APP_GROUP, 'StillwellApiUrl'],
+    [APP_GROUP, 'StillwellApiUrl', 'CFBundleShortVersionString'],
   );
 });
 
