@@ -58,11 +58,11 @@ export const createOutboxWorker = (context, kind, concurrency, shouldYield) => {
 
   const startDueSends = async () => {
     const maxCount = sendWindow.getSize() - pendingSends.size;
-    // Until its result is stored, such a row is due and would be sent again.
-    const hasExpiredLease = unrecordedResults.some(
+    // A row whose lease expires before its result is stored would be sent again.
+    const hasExpiringLease = unrecordedResults.some(
       ({ leaseEndsAt }) => leaseEndsAt <= clock.now() + LEASE_MARGIN_MS,
     );
-    if (maxCount > 0 && !hasExpiredLease && !shouldYield?.()) {
+    if (maxCount > 0 && !hasExpiringLease && !shouldYield?.()) {
       const lease = { kind, maxCount, leaseDurationMs };
       await leaseDueDeliveries(context, lease, startSend);
     }
@@ -77,7 +77,7 @@ export const createOutboxWorker = (context, kind, concurrency, shouldYield) => {
         await recordResults();
         return false;
       }
-      // In sequence, the two transactions take longer than the sends they feed.
+      // In sequence, the two transactions take longer than one batch of sends.
       const transactions = [recordResults(), startDueSends()];
       await Promise.all(transactions).finally(() =>
         Promise.allSettled(transactions),
