@@ -134,7 +134,7 @@ test('reminders follow the zone and the hour cycle offline, and the report follo
   });
   expect(findReminder('evening')).toMatchObject({
     at: Date.parse('2027-01-07T21:00:00+01:00'),
-    body: expect.stringContaining('02:00 tomorrow'),
+    body: expect.stringContaining('02:00 on Fri, Jan 8'),
   });
   expect(phone.select(selectNextEvent).reminderAt).toBe(
     findReminder('evening').at,

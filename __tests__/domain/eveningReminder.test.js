@@ -125,12 +125,12 @@ test.each([
   },
 );
 
-test('gives the local time of the alert', () => {
+test('gives the local time and date of the alert, which stay true past midnight', () => {
   expect(
     listDeadlineReminders('2027-01-08T02:00+09:00', 'Asia/Seoul')[0],
   ).toMatchObject({
     kind: 'evening',
-    body: expect.stringContaining('3:00 AM tomorrow'),
+    body: expect.stringContaining('3:00 AM on Fri, Jan 8'),
     snoozeAllowed: false,
   });
 });

@@ -101,8 +101,8 @@ describe('the end of a pause', () => {
   test.each([
     ['2027-01-09T15:00Z', '2027-01-09T13:00Z', 'at 3:00 PM.'],
     ['2027-01-09T23:59Z', '2027-01-09T21:59Z', 'at 11:59 PM.'],
-    ['2027-01-09T03:00Z', '2027-01-08T21:00Z', 'at 3:00 AM tomorrow.'],
-    ['2027-01-09T09:59Z', '2027-01-08T21:00Z', 'at 9:59 AM tomorrow.'],
+    ['2027-01-09T03:00Z', '2027-01-08T21:00Z', 'at 3:00 AM on Sat, Jan 9.'],
+    ['2027-01-09T09:59Z', '2027-01-08T21:00Z', 'at 9:59 AM on Sat, Jan 9.'],
   ])(
     'at %s is announced outside the sleep hours, at %s',
     (pauseEnd, expected, text) => {

@@ -81,6 +81,14 @@ const formatConstantMessage = (formatter, message) => {
 };
 
 /**
+ * Returns the `now` with which formatClockTime words `time` for a notification.
+ * "Tomorrow" would become untrue on display, so for a `time` on another day than
+ * `displayedAt` this is the epoch, which gives the date.
+ */
+export const getNotificationReferenceTime = (time, displayedAt, formatter) =>
+  formatter.getRelativeDay(time, displayedAt) === 'today' ? displayedAt : 0;
+
+/**
  * Adds the notification content to a reminder time. `id` identifies the local
  * notification and is the collapse id of the matching push.
  */
@@ -91,7 +99,10 @@ export const buildReminder = (cycle, reminderTime, formatter) => {
   const body =
     at < announcedAt
       ? formatter.formatMessage(BODY_MESSAGES[kind], {
-          time: formatter.formatClockTime(announcedAt, at),
+          time: formatter.formatClockTime(
+            announcedAt,
+            getNotificationReferenceTime(announcedAt, at, formatter),
+          ),
         })
       : formatConstantMessage(formatter, BODY_MESSAGES[kind]);
   return {
