@@ -168,6 +168,22 @@ describe('destinations', () => {
     expect((await client.addContact('+447400123456')).status).toBe(200);
   });
 
+  test.each([
+    [{ signUpCountries: ['KR'] }, 400],
+    [{ smsLimitPerDay: 10 }, 429],
+  ])(
+    'with %j, the %i that shows a number to have no account counts towards the per-IP limit',
+    async (configChanges, status) => {
+      await signIn(server);
+      Object.assign(server.config, configChanges, { smsLimitPerIpPerHour: 3 });
+      expect(
+        await countStatuses(2, index => sendCode(getPhoneNumber(index))),
+      ).toEqual({ [status]: 2 });
+      const { body } = await sendCode(OTHER_USER_PHONE);
+      expect(await sendCode(USER_PHONE)).toMatchObject({ status: 429, body });
+    },
+  );
+
   test('SIGN_UP_COUNTRIES is read in any letter case, and names an unknown code', () => {
     const readCountries = SIGN_UP_COUNTRIES =>
       readConfig({

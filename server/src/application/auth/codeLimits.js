@@ -15,7 +15,7 @@ import { listWrongCodeLimits } from './signInCodes.js';
 
 const MAX_CODES_PER_HOUR = 5;
 const MAX_CODES_PER_DAY = 10;
-// Bounds the requests that send no SMS, as a multiple of the per-IP limit.
+// Bounds the requests whose SMS the gateway rejects, as a multiple of the per-IP limit.
 const REQUEST_LIMIT_FACTOR = 10;
 // Without SIGN_UP_COUNTRIES, one country gets the daily limit divided by this.
 const COUNTRY_LIMIT_DIVISOR = 10;
@@ -50,8 +50,8 @@ const consumeGlobalLimits = async (tx, config, phoneE164, now) => {
 
 /**
  * Counts one code SMS against every limit, or throws. Returns a function that
- * refunds it. The limits that a single client can exhaust are checked first and
- * do not depend on whether `phoneE164` has an account.
+ * refunds it. The limits per number and IP address are checked first and do not
+ * depend on whether `phoneE164` has an account.
  */
 export const consumeCodeLimits = async (
   { db, clock, config },
@@ -63,10 +63,11 @@ export const consumeCodeLimits = async (
     'codeRequestPerIp',
     ipAddress,
   );
+  const ipLimit = createSmsLimitPerIp(config, 'codePerIp', ipAddress);
   const clientLimits = [
     createHourlyLimit(MAX_CODES_PER_HOUR, 'code', phoneE164),
     createDailyLimit(MAX_CODES_PER_DAY, 'code', phoneE164),
-    createSmsLimitPerIp(config, 'codePerIp', ipAddress),
+    ipLimit,
   ];
   const { error, limits: globalLimits } = await runTransaction(db, async tx => {
     const now = clock.now();
@@ -81,8 +82,9 @@ export const consumeCodeLimits = async (
       throw counters.error;
     }
     const result = await consumeGlobalLimits(tx, config, phoneE164, now);
+    // The error can show that the number has no account, so it counts per IP address.
     await counters.recordHit(
-      result.error ? [requestLimit] : [requestLimit, ...clientLimits],
+      result.error ? [requestLimit, ipLimit] : [requestLimit, ...clientLimits],
     );
     return result;
   });
