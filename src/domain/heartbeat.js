@@ -1,10 +1,14 @@
 // All server instances write one shared heartbeat. A gap in it is an outage or a
 // step of the server's clock; docs/outages.md has the rules.
+import { RETENTION_DAYS } from './retention.js';
 import { DAY_MS, MINUTE_MS } from './time.js';
 
 const MAX_HEARTBEAT_GAP_MS = 5 * MINUTE_MS;
 const CLOCK_STEP_RETENTION_MS = 7 * DAY_MS;
 const LONG_GAP_MS = DAY_MS;
+// After this time, no retention period reaches back to the gap.
+const LONG_GAP_RETENTION_MS =
+  Math.max(...Object.values(RETENTION_DAYS)) * DAY_MS;
 
 const NO_CLOCK_STEP = {
   // Negative after a step back, and positive after the step that reverses it.
@@ -21,7 +25,8 @@ export const INITIAL_HEARTBEAT = {
   // A grace end between these two times moves to the second.
   outageStartedAt: null,
   holdEndsAt: null,
-  // The signed sum of the recent gaps, and when it starts to count as elapsed time.
+  // The signed sum of the recent gaps, and when it starts to count as elapsed
+  // time. A sum of LONG_GAP_MS or more never does.
   unconfirmedGapMs: 0,
   gapConfirmedAt: null,
 };
@@ -85,8 +90,19 @@ const buildStepReversalFields = ({ lastBeatAt, clockStepMs }, now) => {
     : {};
 };
 
-const getUnconfirmedGap = ({ lastBeatAt, unconfirmedGapMs, gapConfirmedAt }) =>
-  lastBeatAt < gapConfirmedAt ? unconfirmedGapMs : 0;
+const getUnconfirmedGapEndTime = ({ gapConfirmedAt }) =>
+  gapConfirmedAt - CLOCK_STEP_RETENTION_MS;
+
+const getUnconfirmedGap = heartbeat => {
+  const { lastBeatAt, unconfirmedGapMs } = heartbeat;
+  const retentionMs =
+    unconfirmedGapMs >= LONG_GAP_MS
+      ? LONG_GAP_RETENTION_MS
+      : CLOCK_STEP_RETENTION_MS;
+  return lastBeatAt < getUnconfirmedGapEndTime(heartbeat) + retentionMs
+    ? unconfirmedGapMs
+    : 0;
+};
 
 const buildUnconfirmedGapFields = (heartbeat, maxHoldMs, now) => {
   const gapMs = now - heartbeat.lastBeatAt;
@@ -133,15 +149,21 @@ export const advanceHeartbeat = (heartbeat, maxHoldMs, now) => {
 };
 
 /**
- * Returns the bounds {earliestAt, latestAt} of the true time at the last beat, if
- * any recent gap may be a clock error. Without such a gap, both are `lastBeatAt`.
+ * Returns the latest stored time that is at least `ageMs` old at the last beat,
+ * even if the unconfirmed gap is a clock error.
  */
-export const getTimeBounds = heartbeat => {
+export const getAgeCutoff = (heartbeat, ageMs) => {
   const { lastBeatAt, clockStepMs } = heartbeat;
-  const gapMs = getUnconfirmedGap(heartbeat);
-  return {
-    // Rows written under a slow clock look older by the step that corrects it.
-    earliestAt: lastBeatAt - Math.max(0, gapMs, clockStepMs),
-    latestAt: lastBeatAt - Math.min(0, gapMs),
-  };
+  const cutoffAt = lastBeatAt - ageMs;
+  const includesGap = cutoffAt < getUnconfirmedGapEndTime(heartbeat);
+  const gapMs = includesGap ? getUnconfirmedGap(heartbeat) : 0;
+  // Rows written under a slow clock look older by the step that corrects it.
+  return cutoffAt - Math.max(0, gapMs, clockStepMs);
 };
+
+/**
+ * Returns the upper bound of the true time at the last beat, which exceeds
+ * `lastBeatAt` while a step back is unconfirmed.
+ */
+export const getMaxTrueTime = heartbeat =>
+  heartbeat.lastBeatAt - Math.min(0, getUnconfirmedGap(heartbeat));

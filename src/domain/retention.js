@@ -16,7 +16,7 @@ export const PURGE_INTERVAL_DAYS = 7;
 // A device's use is stored once per interval, so other requests write nothing.
 export const LAST_USE_PRECISION_MS = DAY_MS;
 
-/** True if the number may have a new holder, who must not get the account. */
-export const isAccountDormant = ({ lastUsedAt, createdAt }, now) =>
-  now - (lastUsedAt ?? createdAt) >=
+// From this age of the stored last use, the number may have a new holder, who
+// must not get the account.
+export const DORMANCY_AGE_MS =
   RETENTION_DAYS.dormantAccount * DAY_MS + LAST_USE_PRECISION_MS;

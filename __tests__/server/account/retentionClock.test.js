@@ -4,6 +4,7 @@ import { advanceUptime } from '../../../test/support/advanceUptime.js';
 import { dumpDatabase } from '../../../test/support/databaseDump.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
+  createConsentedUser,
   createMonitoredUser,
   OTHER_USER_PHONE,
   requestCode,
@@ -13,6 +14,10 @@ import {
 
 const server = setUpTestServer({ OUTAGE_HOLD_MIN: 30 });
 const STEP_MS = 3650 * DAY_MS;
+const CLOCK_ERRORS = [
+  ['ahead', STEP_MS],
+  ['behind', -STEP_MS],
+];
 let client;
 
 const isAccountKeptAtSignIn = async () =>
@@ -28,19 +33,48 @@ describe('after an outage or a clock step of 10 years', () => {
     expect(await isAccountKeptAtSignIn()).toBe(true);
   });
 
-  test('a sign-in keeps the account for 7 days, also after a second outage', async () => {
+  test('a sign-in keeps the account for 45 days of uptime, also after a second outage', async () => {
     await server.advanceTime(STEP_MS);
     await advanceUptime(server, DAY_MS);
     await server.advanceTime(HOUR_MS);
-    await advanceUptime(server, 6 * DAY_MS - HOUR_MS - 1);
+    await advanceUptime(server, 44 * DAY_MS);
     expect(await isAccountKeptAtSignIn()).toBe(true);
   });
 
-  test('the account is dormant after 7 days, also with a short outage in between', async () => {
+  test('the account is dormant 46 days later, also with a short outage in between', async () => {
     await server.advanceTime(STEP_MS);
     await server.advanceTime(HOUR_MS);
-    await advanceUptime(server, 7 * DAY_MS - HOUR_MS);
+    await advanceUptime(server, 46 * DAY_MS - HOUR_MS);
     expect(await isAccountKeptAtSignIn()).toBe(false);
+  });
+
+  test('the account is erased as abandoned only after 400 days of uptime', async () => {
+    await server.advanceTime(STEP_MS);
+    await advanceUptime(server, 399 * DAY_MS);
+    await advanceUptime(server, DAY_MS);
+    expect((await dumpDatabase(server.db)).users).toHaveLength(1);
+    await advanceUptime(server, DAY_MS);
+    expect((await dumpDatabase(server.db)).users).toEqual([]);
+  });
+
+  test('an unused second device stays signed in', async () => {
+    const secondDevice = await signIn(server);
+    await server.advanceTime(STEP_MS);
+    await client.get('/cycle');
+    await advanceUptime(server, 399 * DAY_MS);
+    expect((await secondDevice.get('/cycle')).status).toBe(200);
+  });
+
+  test('SMS rows are purged only after 90 days of uptime', async () => {
+    const listNotices = async () =>
+      (await dumpDatabase(server.db)).sms_deliveries.filter(
+        ({ kind }) => kind === 'notice',
+      );
+    await server.advanceTime(STEP_MS);
+    await advanceUptime(server, 89 * DAY_MS);
+    expect(await listNotices()).toHaveLength(2);
+    await advanceUptime(server, 7 * DAY_MS);
+    expect(await listNotices()).toEqual([]);
   });
 
   test('another user cannot change to the number', async () => {
@@ -68,41 +102,76 @@ describe('after an outage or a clock step of 10 years', () => {
   });
 });
 
-describe.each([
-  ['ahead', STEP_MS],
-  ['behind', -STEP_MS],
-])('after a request while the clock was 10 years %s', (_, errorMs) => {
-  let secondDevice;
+test.each([
+  [45, true],
+  [46, false],
+])(
+  'after %i unused days of uptime around a 20-day outage, a sign-in keeps the account: %s',
+  async (uptimeDays, expected) => {
+    await advanceUptime(server, 30 * DAY_MS);
+    await server.advanceTime(20 * DAY_MS);
+    await advanceUptime(server, (uptimeDays - 30) * DAY_MS);
+    expect(await isAccountKeptAtSignIn()).toBe(expected);
+  },
+);
 
-  beforeEach(async () => {
-    secondDevice = await signIn(server);
-    await server.advanceTime(errorMs);
-    await client.get('/cycle');
-    await server.advanceTime(MINUTE_MS - errorMs);
-  });
-
-  test('a second device is still signed in, and a sign-in keeps the account', async () => {
-    await advanceUptime(server, 44 * DAY_MS);
+test.each(CLOCK_ERRORS)(
+  'a sign-in keeps the account 20 days after the clock was 10 years %s for 20 days',
+  async (_, errorMs) => {
+    for (const stepMs of [errorMs, -errorMs]) {
+      await server.advanceTime(stepMs);
+      await advanceUptime(server, 20 * DAY_MS);
+    }
     expect(await isAccountKeptAtSignIn()).toBe(true);
-    expect((await secondDevice.get('/cycle')).status).toBe(200);
-  });
+  },
+);
 
-  test('the account is dormant after 45 unused days', async () => {
-    await advanceUptime(server, 46 * DAY_MS);
-    expect(await isAccountKeptAtSignIn()).toBe(false);
-  });
+describe.each(CLOCK_ERRORS)(
+  'after a request while the clock was 10 years %s',
+  (_, errorMs) => {
+    let secondDevice;
 
-  test('later use is recorded', async () => {
-    await advanceUptime(server, 40 * DAY_MS);
-    await client.get('/cycle');
-    await advanceUptime(server, 40 * DAY_MS);
-    expect(await isAccountKeptAtSignIn()).toBe(true);
-  });
-});
+    beforeEach(async () => {
+      secondDevice = await signIn(server);
+      await server.advanceTime(errorMs);
+      await client.get('/cycle');
+      await server.advanceTime(MINUTE_MS - errorMs);
+    });
 
-test('an account created while the clock was behind is kept at its correction', async () => {
-  await server.advanceTime(-STEP_MS);
-  const { user } = await signIn(server, OTHER_USER_PHONE);
-  await server.advanceTime(STEP_MS);
-  expect((await signIn(server, OTHER_USER_PHONE)).user.id).toBe(user.id);
-});
+    test('a second device is still signed in, and a sign-in keeps the account', async () => {
+      await advanceUptime(server, 44 * DAY_MS);
+      expect(await isAccountKeptAtSignIn()).toBe(true);
+      expect((await secondDevice.get('/cycle')).status).toBe(200);
+    });
+
+    test('the account is dormant after 45 unused days', async () => {
+      await advanceUptime(server, 46 * DAY_MS);
+      expect(await isAccountKeptAtSignIn()).toBe(false);
+    });
+
+    test('later use is recorded', async () => {
+      await advanceUptime(server, 40 * DAY_MS);
+      await client.get('/cycle');
+      await advanceUptime(server, 40 * DAY_MS);
+      expect(await isAccountKeptAtSignIn()).toBe(true);
+    });
+  },
+);
+
+test.each([
+  ['without', 0, () => signIn(server, OTHER_USER_PHONE)],
+  [
+    'with',
+    45,
+    () => createConsentedUser(server, { phoneE164: OTHER_USER_PHONE }),
+  ],
+])(
+  'an account %s consent, created while the clock was behind, is kept %i days after the correction',
+  async (_, uptimeDays, createAccount) => {
+    await server.advanceTime(-STEP_MS);
+    const { user } = await createAccount();
+    await server.advanceTime(STEP_MS);
+    await advanceUptime(server, uptimeDays * DAY_MS);
+    expect((await signIn(server, OTHER_USER_PHONE)).user.id).toBe(user.id);
+  },
+);

@@ -1,27 +1,37 @@
-import { DAY_MS, RETENTION_DAYS } from '@stillwell/domain';
+import { DAY_MS, getAgeCutoff, RETENTION_DAYS } from '@stillwell/domain';
 import { and, inArray, isNull, lte } from 'drizzle-orm';
 
 import { runTransaction } from '../../db/client.js';
 import { users } from '../../db/schema.js';
 import { runBatch } from '../../lib/batches.js';
 import { listIds } from '../../lib/rows.js';
-import { readTimeBounds } from '../cycle/heartbeat.js';
+import { readCurrentHeartbeat } from '../cycle/heartbeat.js';
 import { lockCycles } from './accounts.js';
-import { isOlderThan } from './retention.js';
+import { isOlderThan, UNCONSENTED_RETENTION_MS } from './retention.js';
 
 // Covers the imprecision of lastUsedAt.
 const ABANDONED_ERASURE_DELAY_MS = DAY_MS;
 const BATCH_SIZE = 100;
 
-const scheduleAbandonedErasures = (db, now) =>
+/** Returns the latest due `eraseAt`. None is set more than UNCONSENTED_RETENTION_MS ahead. */
+const getErasureCutoff = heartbeat =>
+  getAgeCutoff(heartbeat, UNCONSENTED_RETENTION_MS) + UNCONSENTED_RETENTION_MS;
+
+const scheduleAbandonedErasures = (db, heartbeat) =>
   runTransaction(db, tx =>
     tx
       .update(users)
-      .set({ eraseAt: now + ABANDONED_ERASURE_DELAY_MS })
+      .set({
+        eraseAt: getErasureCutoff(heartbeat) + ABANDONED_ERASURE_DELAY_MS,
+      })
       .where(
         and(
           isNull(users.eraseAt),
-          isOlderThan(users.lastUsedAt, RETENTION_DAYS.abandonedAccount, now),
+          isOlderThan(
+            users.lastUsedAt,
+            RETENTION_DAYS.abandonedAccount,
+            heartbeat,
+          ),
         ),
       )
       .limit(BATCH_SIZE),
@@ -32,9 +42,9 @@ const scheduleAbandonedErasures = (db, now) =>
  * true if more may be due. Foreign keys cascade to the other tables.
  */
 export const eraseDueAccounts = async context => {
-  const { earliestAt } = await readTimeBounds(context, context.db);
-  const isDue = lte(users.eraseAt, earliestAt);
-  await scheduleAbandonedErasures(context.db, earliestAt);
+  const heartbeat = await readCurrentHeartbeat(context, context.db);
+  const isDue = lte(users.eraseAt, getErasureCutoff(heartbeat));
+  await scheduleAbandonedErasures(context.db, heartbeat);
   const { selectedCount, failedIds } = await runBatch(context, 'erasure', {
     selectIds: tx =>
       tx

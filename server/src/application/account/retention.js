@@ -1,4 +1,10 @@
-import { DAY_MS, PURGE_INTERVAL_DAYS, RETENTION_DAYS } from '@stillwell/domain';
+import {
+  DAY_MS,
+  getAgeCutoff,
+  getMaxTrueTime,
+  PURGE_INTERVAL_DAYS,
+  RETENTION_DAYS,
+} from '@stillwell/domain';
 import {
   and,
   eq,
@@ -15,7 +21,7 @@ import { deliveries, devices, events, users } from '../../db/schema.js';
 import { runBatch } from '../../lib/batches.js';
 import { listIds } from '../../lib/rows.js';
 import { buildExpiryCondition } from '../auth/expiry.js';
-import { readTimeBounds } from '../cycle/heartbeat.js';
+import { readCurrentHeartbeat } from '../cycle/heartbeat.js';
 import { queryHistoryEvents } from '../cycle/history.js';
 
 export const UNCONSENTED_RETENTION_MS =
@@ -23,8 +29,8 @@ export const UNCONSENTED_RETENTION_MS =
 export const PURGE_INTERVAL_MS = PURGE_INTERVAL_DAYS * DAY_MS;
 const BATCH_SIZE = 100;
 
-export const isOlderThan = (column, ageDays, now) =>
-  lte(column, now - ageDays * DAY_MS);
+export const isOlderThan = (column, ageDays, heartbeat) =>
+  lte(column, getAgeCutoff(heartbeat, ageDays * DAY_MS));
 
 /**
  * Cancels the erasure of an abandoned account, but not that of an unconsented
@@ -39,21 +45,21 @@ export const recordAccountUse = (tx, userId, now) =>
     })
     .where(eq(users.id, userId));
 
-const purgeEvents = async (tx, userId, now) => {
+const purgeEvents = async (tx, userId, heartbeat) => {
   const history = await queryHistoryEvents(tx, { userId });
   await tx
     .delete(events)
     .where(
       and(
         eq(events.userId, userId),
-        isOlderThan(events.createdAt, RETENTION_DAYS.event, now),
+        isOlderThan(events.createdAt, RETENTION_DAYS.event, heartbeat),
         notInArray(events.id, listIds(history)),
       ),
     );
 };
 
 // Committed before the purge, so that no check-in waits for a user row's lock.
-const claimUsersToPurge = (db, now, { latestAt }) =>
+const claimUsersToPurge = (db, now, maxTrueTime) =>
   runTransaction(db, async tx => {
     const userIds = await tx
       .select({ id: users.id })
@@ -63,29 +69,33 @@ const claimUsersToPurge = (db, now, { latestAt }) =>
       .limit(BATCH_SIZE)
       .for('update', { skipLocked: true })
       .then(listIds);
-    // lastUsedAt exceeds `latestAt` if a fast clock wrote it, and is null on an
+    // lastUsedAt exceeds `maxTrueTime` if a fast clock wrote it, and is null on an
     // account that an older instance created during an upgrade.
     await tx
       .update(users)
       .set({
         nextPurgeAt: now + PURGE_INTERVAL_MS,
-        lastUsedAt: sql`least(coalesce(${users.lastUsedAt}, ${users.createdAt}), ${latestAt})`,
+        lastUsedAt: sql`least(coalesce(${users.lastUsedAt}, ${users.createdAt}), ${maxTrueTime})`,
       })
       .where(inArray(users.id, userIds));
     await tx
       .update(devices)
-      .set({ lastUsedAt: latestAt })
+      .set({ lastUsedAt: maxTrueTime })
       .where(
-        and(inArray(devices.userId, userIds), gt(devices.lastUsedAt, latestAt)),
+        and(
+          inArray(devices.userId, userIds),
+          gt(devices.lastUsedAt, maxTrueTime),
+        ),
       );
     return userIds;
   });
 
 // Measured from the account's last use, so that its last device stays signed in.
-const purgeDevices = (tx, userIds, now) => {
+const purgeDevices = (tx, userIds, heartbeat) => {
+  const ageMs = RETENTION_DAYS.unusedDevice * DAY_MS;
   const cutoffTime = tx
     .select({
-      time: sql`least(${users.lastUsedAt}, ${now}) - ${RETENTION_DAYS.unusedDevice * DAY_MS}`,
+      time: sql`least(${users.lastUsedAt} - ${ageMs}, ${getAgeCutoff(heartbeat, ageMs)})`,
     })
     .from(users)
     .where(eq(users.id, devices.userId));
@@ -99,9 +109,9 @@ const purgeDevices = (tx, userIds, now) => {
     );
 };
 
-const purgeAccounts = async (tx, userIds, now) => {
+const purgeAccounts = async (tx, userIds, heartbeat) => {
   for (const userId of userIds) {
-    await purgeEvents(tx, userId, now);
+    await purgeEvents(tx, userId, heartbeat);
   }
   await tx
     .delete(deliveries)
@@ -109,10 +119,10 @@ const purgeAccounts = async (tx, userIds, now) => {
       and(
         inArray(deliveries.userId, userIds),
         isNull(deliveries.nextAttemptAt),
-        isOlderThan(deliveries.updatedAt, RETENTION_DAYS.delivery, now),
+        isOlderThan(deliveries.updatedAt, RETENTION_DAYS.delivery, heartbeat),
       ),
     );
-  await purgeDevices(tx, userIds, now);
+  await purgeDevices(tx, userIds, heartbeat);
 };
 
 /**
@@ -121,11 +131,15 @@ const purgeAccounts = async (tx, userIds, now) => {
  */
 export const purgeDueAccounts = async context => {
   const { db, clock } = context;
-  const timeBounds = await readTimeBounds(context, db);
-  const userIds = await claimUsersToPurge(db, clock.now(), timeBounds);
+  const heartbeat = await readCurrentHeartbeat(context, db);
+  const userIds = await claimUsersToPurge(
+    db,
+    clock.now(),
+    getMaxTrueTime(heartbeat),
+  );
   await runBatch(context, 'accountRetention', {
     selectIds: () => userIds,
-    processIds: (tx, ids) => purgeAccounts(tx, ids, timeBounds.earliestAt),
+    processIds: (tx, ids) => purgeAccounts(tx, ids, heartbeat),
   });
   return userIds.length === BATCH_SIZE;
 };

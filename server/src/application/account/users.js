@@ -2,16 +2,17 @@ import {
   buildDefaultMessage,
   DEFAULT_SETTINGS,
   DomainError,
+  DORMANCY_AGE_MS,
   formatIsoTime,
+  getAgeCutoff,
   INITIAL_CYCLE,
-  isAccountDormant,
 } from '@stillwell/domain';
 import { eq } from 'drizzle-orm';
 import { v7 as createId } from 'uuid';
 
 import { cycles, settings, users } from '../../db/schema.js';
 import { getUserFormatter } from '../../lib/formatter.js';
-import { readTimeBounds } from '../cycle/heartbeat.js';
+import { readCurrentHeartbeat } from '../cycle/heartbeat.js';
 import { lockAccount, lockCycles } from './accounts.js';
 import { PURGE_INTERVAL_MS, UNCONSENTED_RETENTION_MS } from './retention.js';
 
@@ -22,6 +23,9 @@ export const findUser = async (db, phoneE164) => {
     .where(eq(users.phoneE164, phoneE164));
   return user;
 };
+
+const isAccountDormant = ({ lastUsedAt, createdAt }, heartbeat) =>
+  (lastUsedAt ?? createdAt) <= getAgeCutoff(heartbeat, DORMANCY_AGE_MS);
 
 /** Locks and returns the account of `phoneE164` with `isDormant` set, or null. */
 export const lockAccountByNumber = async (context, tx, phoneE164) => {
@@ -36,8 +40,8 @@ export const lockAccountByNumber = async (context, tx, phoneE164) => {
     return null;
   }
   const account = await lockAccount(context, tx, user.id);
-  const { earliestAt } = await readTimeBounds(context, tx);
-  return { ...account, isDormant: isAccountDormant(user, earliestAt) };
+  const heartbeat = await readCurrentHeartbeat(context, tx);
+  return { ...account, isDormant: isAccountDormant(user, heartbeat) };
 };
 
 export const getUser = async ({ db }, userId) => {

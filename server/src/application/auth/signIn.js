@@ -1,10 +1,11 @@
-import { parsePhoneInput } from '@stillwell/domain';
+import { getMaxTrueTime, parsePhoneInput } from '@stillwell/domain';
 
 import { computeKeyedHash } from '../../lib/hashing.js';
 import { lockAccount } from '../account/accounts.js';
 import { applyDeletion } from '../account/deletion.js';
 import { saveDeviceLocale } from '../account/deviceLocale.js';
 import { createUser, getUser, lockAccountByNumber } from '../account/users.js';
+import { readCurrentHeartbeat } from '../cycle/heartbeat.js';
 import { createDevice } from './devices.js';
 import { runWithSignInCode } from './signInCodes.js';
 
@@ -31,14 +32,16 @@ export const verifySignInCode = async (context, input) => {
   const attempt = { phoneE164, code: input.code, requestId: input.id };
   return runWithSignInCode(context, attempt, async (tx, tokenSeed) => {
     const account = await ensureAccount(context, tx, phoneE164, input.locale);
-    const { user, now } = account;
+    const { user } = account;
     const token = computeKeyedHash(
       context.config,
       'signInToken',
       tokenSeed,
       input.id,
     );
-    await createDevice(tx, user.id, token, now);
+    // A slow clock's time would make a new account dormant after the correction.
+    const usedAt = getMaxTrueTime(await readCurrentHeartbeat(context, tx));
+    await createDevice(tx, user.id, token, usedAt);
     await saveDeviceLocale(tx, account, input);
     return { token, user: await getUser({ db: tx }, user.id) };
   });

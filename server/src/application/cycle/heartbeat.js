@@ -1,7 +1,6 @@
 import {
   advanceHeartbeat,
   DomainError,
-  getTimeBounds,
   hasClockConflict,
   hasHeartbeatGap,
   INITIAL_HEARTBEAT,
@@ -33,15 +32,10 @@ export const HEARTBEAT_FIELD =
 export const findHeartbeat = async db =>
   (await db.select().from(heartbeats).where(IS_HEARTBEAT_ROW))[0];
 
-/**
- * Returns {earliestAt, latestAt}, also for a gap that is not recorded yet.
- * Erasure is irreversible, so it measures every age at `earliestAt`.
- */
-export const readTimeBounds = async ({ clock, config }, db) => {
+/** Returns the heartbeat at the current time, including a gap that is not recorded yet. */
+export const readCurrentHeartbeat = async ({ clock, config }, db) => {
   const heartbeat = (await findHeartbeat(db)) ?? INITIAL_HEARTBEAT;
-  return getTimeBounds(
-    advanceHeartbeat(heartbeat, config.outageHoldMs, clock.now()),
-  );
+  return advanceHeartbeat(heartbeat, config.outageHoldMs, clock.now());
 };
 
 // The state of this instance, keyed by its injected clock.

@@ -1,6 +1,6 @@
 import {
   correctDeliveryTimes,
-  getTimeBounds,
+  getMaxTrueTime,
   MAX_CLOCK_SKEW_MS,
 } from '@stillwell/domain';
 import { gt } from 'drizzle-orm';
@@ -14,7 +14,7 @@ export const correctFutureDeliveries = async (db, userIds, heartbeat, now) => {
   if (heartbeat.clockStepMs >= 0) {
     return;
   }
-  const maxTime = getTimeBounds(heartbeat).latestAt + MAX_CLOCK_SKEW_MS;
+  const maxTime = getMaxTrueTime(heartbeat) + MAX_CLOCK_SKEW_MS;
   await runTransaction(db, async tx => {
     const rows = await lockUserDeliveries(
       tx,
