@@ -18,7 +18,10 @@ import {
   interceptRoute,
   NETWORK_FAULTS,
 } from '../../test/app/networkFaults.js';
-import { createSignedInPhone } from '../../test/app/testPhone.js';
+import {
+  createSignedInPhone,
+  setUpMonitoredAccount,
+} from '../../test/app/testPhone.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,
@@ -54,11 +57,8 @@ test.each([
 );
 
 describe('with a monitored account', () => {
-  let client;
-  let phone;
-  beforeEach(async () => {
-    client = await createMonitoredUser(server);
-    phone = await createSignedInPhone(server);
+  const { client, phone } = setUpMonitoredAccount(server);
+  beforeEach(() => {
     server.clock.advanceBy(HOUR_MS);
   });
 

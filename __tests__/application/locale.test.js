@@ -11,22 +11,16 @@ import {
 import { selectNextEvent } from '../../src/application/store/selectors/nextEvent.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
 import { NETWORK_FAULTS } from '../../test/app/networkFaults.js';
-import { createSignedInPhone } from '../../test/app/testPhone.js';
-import { setUpTestServer } from '../../test/support/setUpTestServer.js';
 import {
-  CONTACT_PHONES,
-  createMonitoredUser,
-} from '../../test/support/testClient.js';
+  createSignedInPhone,
+  setUpMonitoredAccount,
+} from '../../test/app/testPhone.js';
+import { setUpTestServer } from '../../test/support/setUpTestServer.js';
+import { CONTACT_PHONES } from '../../test/support/testClient.js';
 import { START_TIME } from '../../test/support/testServer.js';
 
 const server = setUpTestServer();
-let client;
-let phone;
-
-beforeEach(async () => {
-  client = await createMonitoredUser(server);
-  phone = await createSignedInPhone(server);
-});
+const { client, phone } = setUpMonitoredAccount(server);
 
 const changeDevice = changes => {
   phone.device.setState(changes);

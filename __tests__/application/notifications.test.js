@@ -8,19 +8,12 @@ import {
   createResponseGate,
   NETWORK_FAULTS,
 } from '../../test/app/networkFaults.js';
-import { createSignedInPhone } from '../../test/app/testPhone.js';
+import { setUpMonitoredAccount } from '../../test/app/testPhone.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
-import { createMonitoredUser } from '../../test/support/testClient.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
 
 const server = setUpTestServer();
-let client;
-let phone;
-
-beforeEach(async () => {
-  client = await createMonitoredUser(server);
-  phone = await createSignedInPhone(server);
-});
+const { client, phone } = setUpMonitoredAccount(server);
 
 const findErrorNotification = () =>
   phone.device.getState().displayedNotifications.find(({ kind }) => !kind);

@@ -6,23 +6,15 @@ import {
   interceptRoute,
   NETWORK_FAULTS,
 } from '../../test/app/networkFaults.js';
-import { createSignedInPhone } from '../../test/app/testPhone.js';
+import { setUpMonitoredAccount } from '../../test/app/testPhone.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
-import {
-  createMonitoredUser,
-  requestCode,
-} from '../../test/support/testClient.js';
+import { requestCode } from '../../test/support/testClient.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
 
 const NEW_PHONE = '+12015550188';
 
 const server = setUpTestServer();
-let phone;
-
-beforeEach(async () => {
-  await createMonitoredUser(server);
-  phone = await createSignedInPhone(server);
-});
+const { phone } = setUpMonitoredAccount(server);
 
 test('a sync keeps the identity of an unchanged user', async () => {
   const user = phone.select(selectUser);

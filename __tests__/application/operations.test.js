@@ -22,20 +22,13 @@ import {
   interceptRoute,
   NETWORK_FAULTS,
 } from '../../test/app/networkFaults.js';
-import { createSignedInPhone } from '../../test/app/testPhone.js';
+import { setUpMonitoredAccount } from '../../test/app/testPhone.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
-import { createMonitoredUser } from '../../test/support/testClient.js';
 import { START_TIME } from '../../test/support/testServer.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
 
 const server = setUpTestServer();
-let client;
-let phone;
-
-beforeEach(async () => {
-  client = await createMonitoredUser(server);
-  phone = await createSignedInPhone(server);
-});
+const { client, phone } = setUpMonitoredAccount(server);
 
 const checkIn = () => phone.dispatch(submitOperation('checkIn'));
 

@@ -14,12 +14,11 @@ import { setDraft } from '../../src/application/store/slices/drafts.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
 import { NETWORK_FAULTS } from '../../test/app/networkFaults.js';
 import {
-  createSignedInPhone,
   createTestPhone,
+  setUpMonitoredAccount,
 } from '../../test/app/testPhone.js';
 import storedStateV1 from '../../test/fixtures/storedStateV1.json';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
-import { createMonitoredUser } from '../../test/support/testClient.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
 
 const server = setUpTestServer();
@@ -72,11 +71,8 @@ test('a sign-in token that persisted across a reinstall is cleared', async () =>
 });
 
 describe('with a monitored account', () => {
-  let client;
-  let phone;
-  beforeEach(async () => {
-    client = await createMonitoredUser(server);
-    phone = await createSignedInPhone(server);
+  const { client, phone } = setUpMonitoredAccount(server);
+  beforeEach(() => {
     server.clock.advanceBy(HOUR_MS);
   });
 

@@ -7,19 +7,13 @@ import { selectConfirmedCycle } from '../../src/application/store/selectors/cycl
 import { selectNextEvent } from '../../src/application/store/selectors/nextEvent.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
 import { NETWORK_FAULTS } from '../../test/app/networkFaults.js';
-import { createSignedInPhone } from '../../test/app/testPhone.js';
+import { setUpMonitoredAccount } from '../../test/app/testPhone.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
-import { createMonitoredUser } from '../../test/support/testClient.js';
 import { START_TIME } from '../../test/support/testServer.js';
 
 const server = setUpTestServer();
 const FINAL_REMINDER_AT = START_TIME + 12.5 * HOUR_MS;
-let phone;
-
-beforeEach(async () => {
-  await createMonitoredUser(server);
-  phone = await createSignedInPhone(server);
-});
+const { phone } = setUpMonitoredAccount(server);
 
 const getFinalReminderTime = () =>
   phone.device

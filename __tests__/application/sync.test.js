@@ -17,22 +17,17 @@ import {
   syncAccount,
 } from '../../src/application/sync/syncAccount.js';
 import { NETWORK_FAULTS } from '../../test/app/networkFaults.js';
-import { createSignedInPhone } from '../../test/app/testPhone.js';
+import { setUpMonitoredAccount } from '../../test/app/testPhone.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
-import { createMonitoredUser } from '../../test/support/testClient.js';
 import { START_TIME } from '../../test/support/testServer.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
 
 const server = setUpTestServer();
-let client;
-let phone;
+const { client, phone, recreateAccount } = setUpMonitoredAccount(server);
 
-const setUpPhone = async () => {
-  client = await createMonitoredUser(server);
-  phone = await createSignedInPhone(server);
+beforeEach(() => {
   server.clock.advanceBy(HOUR_MS);
-};
-beforeEach(setUpPhone);
+});
 
 const listEventTimes = async eventType =>
   (await client.getBody('/events'))
@@ -224,7 +219,8 @@ test('every check-in is recorded exactly once, through any restarts and faults',
     fc.array(step, { minLength: 10, maxLength: 30 }),
     async steps => {
       await server.reset();
-      await setUpPhone();
+      await recreateAccount();
+      server.clock.advanceBy(HOUR_MS);
       const checkInTimes = [START_TIME];
       const pendingPromises = [];
       const advanceToCheckIn = () => {

@@ -9,18 +9,15 @@ import {
 import { selectToast } from '../../src/application/store/selectors/toast.js';
 import { cancelSyncRetry } from '../../src/application/sync/syncAccount.js';
 import { NETWORK_FAULTS } from '../../test/app/networkFaults.js';
-import { createSignedInPhone } from '../../test/app/testPhone.js';
+import { setUpMonitoredAccount } from '../../test/app/testPhone.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
-import { createMonitoredUser } from '../../test/support/testClient.js';
 
 const SAVED_MESSAGE = { id: 'schedule.saved' };
 
 const server = setUpTestServer();
-let phone;
+const { phone } = setUpMonitoredAccount(server);
 
 beforeEach(async () => {
-  await createMonitoredUser(server);
-  phone = await createSignedInPhone(server);
   await phone.openApp();
   server.clock.advanceBy(MINUTE_MS);
 });

@@ -5,7 +5,11 @@ import { selectServerTime } from '../../src/application/store/selectors/device.j
 import { createAppStore } from '../../src/application/store/store.js';
 import { startApp } from '../../src/application/sync/lifecycle.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
-import { requestCode, USER_PHONE } from '../support/testClient.js';
+import {
+  createMonitoredUser,
+  requestCode,
+  USER_PHONE,
+} from '../support/testClient.js';
 import { NETWORK_FAULTS } from './networkFaults.js';
 
 const DEFAULT_DEVICE_STATE = {
@@ -21,13 +25,18 @@ const suspendApp = device => device.setState({ isAppActive: false });
 
 afterEach(() => devices.splice(0).forEach(suspendApp));
 
+const createInitialFields = () => ({
+  device: null,
+  fetch,
+  clockSkewMs: 0,
+  // Each is "METHOD /path".
+  requests: [],
+});
+
 /** Runs the application layer on a simulated phone, against the test `server`. */
 export const createTestPhone = (server, initialDeviceState) => {
   const phone = {
-    fetch,
-    clockSkewMs: 0,
-    // Each is "METHOD /path".
-    requests: [],
+    ...createInitialFields(),
     dispatch: action => phone.store.dispatch(action),
 
     /** Returns `selector(state, now)`, with `now` as the app sees it. */
@@ -100,9 +109,26 @@ export const createTestPhone = (server, initialDeviceState) => {
   return phone;
 };
 
-export const createSignedInPhone = async (server, initialDeviceState) => {
-  const phone = createTestPhone(server, initialDeviceState);
+const launchAndSignIn = async phone => {
   await phone.launchApp();
   await phone.signIn();
   return phone;
+};
+
+export const createSignedInPhone = (server, initialDeviceState) =>
+  launchAndSignIn(createTestPhone(server, initialDeviceState));
+
+/**
+ * Returns the API `client` and the signed-in `phone` of a monitored user.
+ * `recreateAccount` initializes both on an empty `server`, and runs before each test.
+ */
+export const setUpMonitoredAccount = server => {
+  const client = {};
+  const phone = createTestPhone(server);
+  const recreateAccount = async () => {
+    Object.assign(client, await createMonitoredUser(server));
+    await launchAndSignIn(Object.assign(phone, createInitialFields()));
+  };
+  beforeEach(recreateAccount);
+  return { client, phone, recreateAccount };
 };
