@@ -1,9 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
 import { getSeededUser, seedUsers } from '../../../bench/seedUsers.js';
+import { advanceMinutes } from '../../../test/support/alertScenario.js';
 import { dumpDatabase } from '../../../test/support/databaseDump.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
+  CONTACT_PHONES,
   createConsentedUser,
   createMonitoredUser,
   createTestClient,
@@ -53,6 +55,49 @@ test('finished SMS are purged after 90 days, and the notice still shows as sent'
   await server.advanceTime(7 * DAY_MS);
   expect(await countRows('sms_deliveries')).toBe(0);
   expect((await client.getBody('/contacts'))[0].noticeStatus).toBe('sent');
+});
+
+describe('after the purge of an alert that failed for one contact', () => {
+  let client;
+
+  const listReachability = async () =>
+    (await client.getBody('/contacts')).map(({ reachable }) => reachable);
+
+  beforeEach(async () => {
+    client = await createMonitoredUser(server);
+    server.smsSender.setFailure(CONTACT_PHONES[0], 'rejected');
+    await server.advanceTime(13 * HOUR_MS);
+    await advanceMinutes(server, 15);
+    await server.advanceTime(2 * DAY_MS);
+    await server.advanceTime(97 * DAY_MS);
+    server.smsSender.reset();
+  });
+
+  test('that contact is still unreachable, and the row holds no personal data', async () => {
+    expect(await listReachability()).toEqual([false, true]);
+    expect((await dumpDatabase(server.db)).sms_deliveries).toMatchObject([
+      { phone_e164: null, text: null, contact_name: null, message_id: null },
+    ]);
+    expect((await client.getBody('/events'))[0]).toMatchObject({
+      type: 'alert',
+      deliveries: [],
+    });
+  });
+
+  test('a check-in queues no SMS for the row', async () => {
+    expect((await client.checkIn()).body.outcome).toBe('counted');
+    expect(await countRows('sms_deliveries')).toBe(1);
+  });
+
+  test('a sent notice makes the contact reachable, and the next purge deletes the row', async () => {
+    await client.post(`/contacts/${client.contacts[0].id}/notice`);
+    await server.runScheduler();
+    await server.advanceTime(7 * DAY_MS);
+    expect(await listReachability()).toEqual([true, true]);
+    expect((await dumpDatabase(server.db)).sms_deliveries).toMatchObject([
+      { kind: 'notice' },
+    ]);
+  });
 });
 
 test.each([

@@ -5,16 +5,7 @@ import {
   PURGE_INTERVAL_DAYS,
   RETENTION_DAYS,
 } from '@stillwell/domain';
-import {
-  and,
-  eq,
-  gt,
-  inArray,
-  isNull,
-  lte,
-  notInArray,
-  sql,
-} from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, notInArray, sql } from 'drizzle-orm';
 
 import { runTransaction } from '../../db/client.js';
 import { deliveries, devices, events, users } from '../../db/schema.js';
@@ -23,6 +14,7 @@ import { listIds } from '../../lib/rows.js';
 import { buildExpiryCondition } from '../auth/expiry.js';
 import { readCurrentHeartbeat } from '../cycle/heartbeat.js';
 import { queryHistoryEvents } from '../cycle/history.js';
+import { purgeDeliveries } from '../sms/deliveryRetention.js';
 
 export const UNCONSENTED_RETENTION_MS =
   RETENTION_DAYS.unconsentedAccount * DAY_MS;
@@ -113,15 +105,11 @@ const purgeAccounts = async (tx, userIds, heartbeat) => {
   for (const userId of userIds) {
     await purgeEvents(tx, userId, heartbeat);
   }
-  await tx
-    .delete(deliveries)
-    .where(
-      and(
-        inArray(deliveries.userId, userIds),
-        isNull(deliveries.nextAttemptAt),
-        isOlderThan(deliveries.updatedAt, RETENTION_DAYS.delivery, heartbeat),
-      ),
-    );
+  await purgeDeliveries(
+    tx,
+    userIds,
+    isOlderThan(deliveries.updatedAt, RETENTION_DAYS.delivery, heartbeat),
+  );
   await purgeDevices(tx, userIds, heartbeat);
 };
 

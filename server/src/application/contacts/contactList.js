@@ -28,6 +28,12 @@ export const hasContacts = async (db, userId) =>
 const hasFinalResult = ({ status, attempts }) =>
   status !== 'queued' && attempts > 0;
 
+/** Returns the delivery that decides whether contact `contactId` is reachable. */
+export const findLastResult = (deliveries, contactId) =>
+  deliveries.findLast(
+    delivery => delivery.contactId === contactId && hasFinalResult(delivery),
+  );
+
 const serializeContact = (contact, deliveries) => {
   const ownDeliveries = deliveries.filter(
     delivery =>
@@ -37,7 +43,7 @@ const serializeContact = (contact, deliveries) => {
   // noticeSentAt still tells the result after retention has purged the row.
   const noticeStatus =
     notice?.status ?? (contact.noticeSentAt === null ? 'failed' : 'sent');
-  const lastResult = ownDeliveries.findLast(hasFinalResult);
+  const lastResult = findLastResult(deliveries, contact.id);
   return {
     ...contact,
     createdAt: formatIsoTime(contact.createdAt),
