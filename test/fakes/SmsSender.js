@@ -9,7 +9,7 @@ const GATEWAY_FAILURES = {
   unknown: { outcome: 'unknown' },
 };
 
-/** An SmsSender that records messages in memory and can fail per number or as a whole. */
+/** An SmsSender that records messages in memory and can fail for one number or for all. */
 export const createFakeSmsSender = clock => {
   const attempts = [];
   const failuresByNumber = new Map();

@@ -1,6 +1,6 @@
 import { heartbeats } from '../../server/src/db/schema.js';
 
-/** Like server.advanceTime, as if the heartbeat had been written all the while. */
+/** Like server.advanceTime, but leaves no heartbeat gap, so `durationMs` is not an outage. */
 export const advanceUptime = async (server, durationMs) => {
   await server.db
     .update(heartbeats)

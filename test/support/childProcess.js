@@ -49,7 +49,7 @@ export const startProcess = ([command, ...args], environment, spawnOptions) => {
   };
 };
 
-/** Runs a command to its end and returns {code, output}. */
+/** Runs a command until it exits, and returns {code, output}. */
 export const runProcess = async (...parameters) => {
   const { exit, getOutput } = startProcess(...parameters);
   const { code } = await exit;

@@ -24,12 +24,12 @@ const createCluster = async () => {
     clock: { now: () => manualTime ?? Date.now() },
     /** Starts the production entry, or after setTime() one with a manual clock. */
     startInstance: async variables => {
-      const entry =
+      const nodeArguments =
         manualTime === null
           ? ['server/src/index.js']
           : ['test/support/manualClockServer.js', String(manualTime)];
       const instance = await startServerProcess(
-        [process.execPath, ...entry],
+        [process.execPath, ...nodeArguments],
         {
           ...DEV_ENVIRONMENT,
           DATABASE_URL: databaseUrl,

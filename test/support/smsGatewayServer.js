@@ -5,7 +5,7 @@ import { text as readText } from 'node:stream/consumers';
 
 import { listenOnLoopback } from './ports.js';
 
-/** Turns on the receipt URL for a whole gateway account. */
+/** Enables the receipt URL for a whole gateway account. */
 export const ACCOUNT_RECEIPT_ENVIRONMENT = {
   SMS_GATEWAY_MESSAGE_ID_FIELD: 'messageId',
   SMS_GATEWAY_RECEIPT_ID_FIELD: 'messageId',
@@ -14,6 +14,10 @@ export const ACCOUNT_RECEIPT_ENVIRONMENT = {
 
 export const respondWith = (status, body) => response =>
   response.writeHead(status).end(body);
+
+/** Reports `status` to the receipt URL of an SMS attempt. */
+export const sendReceipt = (status, { receiptUrl }) =>
+  fetch(`${receiptUrl}?status=${status}`);
 
 /**
  * Starts an HTTP SMS gateway on loopback. It appends each request to `requests`

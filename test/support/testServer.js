@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { formatIsoTime } from '@stillwell/domain';
+
 import {
   createDatabase,
   deleteAllRows,
@@ -17,7 +19,7 @@ export const START_TIME = Date.parse('2027-01-07T12:00:00Z');
 
 /** Returns the ISO 8601 time `elapsedMs` after START_TIME. */
 export const formatElapsedTime = elapsedMs =>
-  new Date(START_TIME + elapsedMs).toISOString();
+  formatIsoTime(START_TIME + elapsedMs);
 
 export const generateDatabaseName = () =>
   `stillwell_test_${randomUUID().slice(0, 8)}`;
@@ -45,7 +47,7 @@ const createManualClock = () => {
 
 /**
  * Starts the real server on a database of its own and a loopback port. Its
- * clock stands still, and its scheduler runs only in runScheduler().
+ * clock is manual, and its scheduler runs only in runScheduler().
  */
 export const startTestServer = async (environment = {}) => {
   const databaseName = generateDatabaseName();
@@ -61,7 +63,7 @@ export const startTestServer = async (environment = {}) => {
   const pushGateway = createFakeServerPushGateway();
   const logLines = [];
   const logger = createLogger(config, { write: line => logLines.push(line) });
-  const { app, context, scheduler, close } = await createServer({
+  const { app, context, close } = await createServer({
     config,
     clock,
     smsSender,
@@ -76,7 +78,6 @@ export const startTestServer = async (environment = {}) => {
   return {
     ...context,
     context,
-    scheduler,
     url: config.publicUrl,
     logLines,
     runScheduler,

@@ -130,12 +130,12 @@ test.each([
   async (state, elapsedMs) => {
     const client = await createMonitoredUser(server);
     await server.advanceTime(elapsedMs);
-    const previous = await client.getBody('/cycle');
-    expect(previous.state).toBe(state);
+    const previousCycle = await client.getBody('/cycle');
+    expect(previousCycle.state).toBe(state);
     expect((await client.checkIn()).body).toMatchObject({
       state: 'Active',
       deadlineAt: formatElapsedTime(elapsedMs + 12 * HOUR_MS),
-      revision: previous.revision + 1,
+      revision: previousCycle.revision + 1,
     });
   },
 );
@@ -233,7 +233,7 @@ test('History lists the last 60 events, newest first', async () => {
   );
 });
 
-test("a check-in that has a snooze's id is not taken for a replay", async () => {
+test("a check-in that has a snooze's id is not treated as a replay", async () => {
   const client = await createMonitoredUser(server);
   await server.advanceTime(12 * HOUR_MS);
   await client.sendSnooze({ id: '1' });

@@ -5,9 +5,11 @@ import { advanceUptime } from '../../../test/support/advanceUptime.js';
 import {
   advanceMinutes,
   ALERT,
+  GRACE_END_MS,
   RECOVERY,
 } from '../../../test/support/alertScenario.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
+import { sendReceipt } from '../../../test/support/smsGatewayServer.js';
 import {
   CONTACT_PHONES,
   createMonitoredUser,
@@ -58,9 +60,9 @@ describe.each([
   ['9 hours behind', -9 * HOUR_MS],
   ['a year behind', -YEAR_MS],
 ])('after the clock was %s for 10 minutes', (_, errorMs) => {
-  test('a silent user is alerted at the original grace end', async () => {
+  test('a user without a check-in is alerted at the original grace end', async () => {
     await runWithClockError(errorMs);
-    await expectAlertAt(13 * HOUR_MS);
+    await expectAlertAt(GRACE_END_MS);
     expect(listContactTexts()[0]).toContain('Jan 7, 12:00 PM');
   });
 
@@ -94,7 +96,7 @@ describe.each([
   });
 });
 
-test('an alert sent under a fast clock ends with the next check-in, and so does the one after', async () => {
+test('a check-in ends an alert sent under a fast clock, and another ends the next alert', async () => {
   await runWithClockError(YEAR_MS, null, HOUR_MS);
   for (const textCount of [2, 4]) {
     expect((await client.checkIn()).body).toMatchObject({
@@ -104,7 +106,7 @@ test('an alert sent under a fast clock ends with the next check-in, and so does 
     await server.runScheduler();
     expect(listContactTexts()).toHaveLength(textCount);
     expect(listContactTexts().at(-1)).toContain('All is well');
-    await advanceUptime(server, 13 * HOUR_MS);
+    await advanceUptime(server, GRACE_END_MS);
   }
 });
 
@@ -124,7 +126,7 @@ test('a cycle that only the reconciliation reached under a fast clock is alerted
   await client.get('/cycle');
   await reconcileAccounts(server.context);
   server.clock.advanceBy(-YEAR_MS);
-  await expectAlertAt(13 * HOUR_MS);
+  await expectAlertAt(GRACE_END_MS);
 });
 
 describe('after the correction of a fast clock, the outbox retries', () => {
@@ -152,8 +154,8 @@ describe('after the correction of a fast clock, the outbox retries', () => {
   test('an alert sent under that clock whose failure receipt arrives later', async () => {
     await runWithClockError(YEAR_MS, null, HOUR_MS);
     await server.runScheduler();
-    const [{ receiptUrl }] = server.smsSender.listAttempts(CONTACT_PHONES[0]);
-    await fetch(`${receiptUrl}?status=failed`);
+    const [attempt] = server.smsSender.listAttempts(CONTACT_PHONES[0]);
+    await sendReceipt('failed', attempt);
     expect(await listTextsAfterCorrection()).toEqual([ALERT, ALERT]);
   });
 });

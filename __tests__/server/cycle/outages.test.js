@@ -38,7 +38,7 @@ beforeEach(async () => {
 });
 
 describe('after an outage of 30 hours', () => {
-  test('a silent user gets the reminder SMS at once, and the alert follows the hold', async () => {
+  test('a user without a check-in receives the reminder SMS immediately, and the alert follows the hold', async () => {
     await server.advanceTime(30 * HOUR_MS);
     expect(listUserTexts()).toEqual([expect.stringContaining('at 1:30 PM.')]);
     await expectAlertAfter(30 * MINUTE_MS);

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@stillwell/domain';
 
+import { GRACE_END_MS } from '../../../test/support/alertScenario.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
   createConsentedUser,
@@ -117,7 +118,7 @@ test('DELETE /pause without a pause moves no deadline', async () => {
 
 test('a pause while Alerted needs a check-in first', async () => {
   const client = await createMonitoredUser(server);
-  await server.advanceTime(13 * HOUR_MS);
+  await server.advanceTime(GRACE_END_MS);
   expect((await startPause(client)).body.code).toBe('checkInRequired');
 });
 

@@ -115,7 +115,7 @@ describe('a rejected push token', () => {
     server.pushGateway.reset();
   });
 
-  test('is dropped with no retry, and the alert still goes out', async () => {
+  test('is dropped with no retry, and the alert is still sent', async () => {
     expect(await listPushTimes(30, 60)).toEqual([]);
     expect(server.smsSender.listAttempts()).toHaveLength(2);
   });
@@ -130,7 +130,7 @@ describe('a rejected push token', () => {
     ]);
   });
 
-  test('works again once the app registers it again', async () => {
+  test('receives pushes after the app registers it again', async () => {
     await client.put('/push-token', { deviceToken: 'device-1' });
     expect(await listPushTimes(30, 30)).toEqual([[30, 'final']]);
   });

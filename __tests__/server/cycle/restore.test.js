@@ -2,6 +2,7 @@ import { HOUR_MS } from '@stillwell/domain';
 
 import { seedUsers } from '../../../bench/seedUsers.js';
 import { advanceUptime } from '../../../test/support/advanceUptime.js';
+import { GRACE_END_MS } from '../../../test/support/alertScenario.js';
 import { runProcess } from '../../../test/support/childProcess.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
@@ -30,20 +31,20 @@ beforeEach(() => server.clock.setTime(Date.now() - 20 * HOUR_MS));
 
 test('a running cycle restarts with a higher revision and no check-in', async () => {
   const client = await createMonitoredUser(server);
-  const previous = await client.getBody('/cycle');
+  const previousCycle = await client.getBody('/cycle');
   const startedAt = Date.now();
   await runRestartCommand();
   const cycle = await client.getBody('/cycle');
   expect(cycle).toMatchObject({
     state: 'Active',
-    lastCheckInAt: previous.lastCheckInAt,
-    revision: previous.revision + 100_000,
+    lastCheckInAt: previousCycle.lastCheckInAt,
+    revision: previousCycle.revision + 100_000,
   });
   expect(Date.parse(cycle.deadlineAt)).toBeGreaterThanOrEqual(
     startedAt + 12 * HOUR_MS,
   );
   expect(await client.getBody('/events')).toHaveLength(1);
-  await advanceUptime(server, 13 * HOUR_MS);
+  await advanceUptime(server, GRACE_END_MS);
   expect(server.smsSender.listTexts(CONTACT_PHONES[0])).toHaveLength(1);
 });
 

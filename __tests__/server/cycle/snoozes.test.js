@@ -14,7 +14,7 @@ beforeEach(async () => {
   server.clock.advanceBy(12 * HOUR_MS);
 });
 
-test('a snooze moves the grace end by an hour and is no check-in', async () => {
+test('a snooze moves the grace end by an hour and is not a check-in', async () => {
   expect((await client.sendSnooze()).body).toMatchObject({
     state: 'Due',
     snoozeCount: 1,

@@ -6,8 +6,13 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '@stillwell/domain';
+import { eq } from 'drizzle-orm';
 
-import { runCyclePass } from '../../../test/support/alertScenario.js';
+import { deliveries } from '../../../server/src/db/schema.js';
+import {
+  GRACE_END_MS,
+  runCyclePass,
+} from '../../../test/support/alertScenario.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
   CONTACT_PHONES,
@@ -23,6 +28,17 @@ const SMS_DELAY_MS = 12 * HOUR_MS + 40 * MINUTE_MS;
 
 const listUserTexts = () => server.smsSender.listTexts(USER_PHONE);
 const countAlerts = () => server.smsSender.listTexts(CONTACT_PHONES[0]).length;
+
+/** Runs a cycle pass, which must leave one SMS to the user in the outbox. */
+const queueUserSms = async () => {
+  await runCyclePass(server);
+  expect(
+    await server.db
+      .select()
+      .from(deliveries)
+      .where(eq(deliveries.phoneE164, USER_PHONE)),
+  ).toMatchObject([{ status: 'queued' }]);
+};
 
 describe('the reminder SMS', () => {
   let client;
@@ -78,7 +94,7 @@ describe('the reminder SMS', () => {
     ['a snooze', () => client.sendSnooze()],
     ['a pause', () => client.post('/pause', { durationDays: 1 })],
     [
-      'its switch',
+      'disabling reminderSmsEnabled',
       () => client.patch('/settings', { reminderSmsEnabled: false }),
     ],
     ['the alert', () => server.advanceTime(20 * MINUTE_MS)],
@@ -88,7 +104,7 @@ describe('the reminder SMS', () => {
     ],
   ])('is cancelled in the outbox by %s', async (_, changeCycle) => {
     server.clock.advanceBy(SMS_DELAY_MS);
-    await runCyclePass(server);
+    await queueUserSms();
     await changeCycle();
     await server.runScheduler();
     expect(listUserTexts()).not.toContainEqual(
@@ -115,14 +131,14 @@ describe('the reminder SMS', () => {
     jest
       .spyOn(server.smsSender, 'send')
       .mockResolvedValueOnce({ outcome: 'unknown' });
-    await server.advanceTime(13 * HOUR_MS - 1);
+    await server.advanceTime(GRACE_END_MS - 1);
     expect(server.smsSender.send).toHaveBeenCalledTimes(1);
     await server.advanceTime(1);
     expect(countAlerts()).toBe(1);
   });
 
   test('is skipped when the alert is already due', async () => {
-    await server.advanceTime(13 * HOUR_MS);
+    await server.advanceTime(GRACE_END_MS);
     expect([listUserTexts().length, countAlerts()]).toEqual([0, 1]);
   });
 });
@@ -149,7 +165,7 @@ describe('the SMS after a day in Alerted', () => {
     client = await createMonitoredUser(server);
     await client.patch('/settings', { sleepEndHour: 7 });
     // The alert is at 01:00.
-    await server.advanceTime(13 * HOUR_MS);
+    await server.advanceTime(GRACE_END_MS);
     await server.advanceTime(DAY_MS + 6 * HOUR_MS - 1);
   });
 
@@ -167,7 +183,7 @@ describe('the SMS after a day in Alerted', () => {
 
   test('is cancelled in the outbox by a check-in', async () => {
     server.clock.advanceBy(1);
-    await runCyclePass(server);
+    await queueUserSms();
     await client.checkIn();
     await server.runScheduler();
     expect(listUserTexts()).toEqual([]);

@@ -27,7 +27,7 @@ const readFixture = name => readProjectFile(`test/fixtures/releaseV1/${name}`);
 const { receiptPath, tokens, phoneNumbers } = JSON.parse(
   readFixture('clients.json'),
 );
-const ALERT = expect.stringContaining(
+const ANY_ALERT = expect.stringContaining(
   '[Mina] Please knock on my door. (Last check-in:',
 );
 
@@ -99,10 +99,10 @@ test('each pending SMS and push is sent once, and no other', async () => {
   await getClient('alertedFor60Days').patch('/settings', { locale: 'en-GB' });
   await advanceMinutes(server, 25);
   expect(getTextsByRecipient()).toEqual({
-    'overdue.contact1': [ALERT],
-    'alertQueued.contact1': [ALERT],
-    'alertLeased.contact1': [ALERT],
-    'alerting.contact2': [ALERT],
+    'overdue.contact1': [ANY_ALERT],
+    'alertQueued.contact1': [ANY_ALERT],
+    'alertLeased.contact1': [ANY_ALERT],
+    'alerting.contact2': [ANY_ALERT],
     'recovering.contact1': [RECOVERY],
     'inSetup.contact1': [NOTICE],
     active: [expect.stringContaining('[김미나] 열쇠는 옆집에 있어요 🔑')],
@@ -139,7 +139,7 @@ test('each running cycle has a reminder SMS, and its alert at the stored grace e
   }
 });
 
-test('a check-in ends only an open alert, with "all is well" for the contacts who got it', async () => {
+test('a check-in ends only an open alert, with "all is well" for the contacts who received it', async () => {
   const getAlertEndTime = async name =>
     (await getClient(name).checkIn()).body.alertEndedAt;
   const { lastCheckInAt } = await getClient('recovering').getBody('/cycle');
@@ -161,7 +161,7 @@ test('a failure receipt to a URL of release 1.0 causes a retry', async () => {
     200,
   );
   await server.advanceTime(2 * MINUTE_MS);
-  expect(listTexts('alerting.contact1')).toEqual([ALERT]);
+  expect(listTexts('alerting.contact1')).toEqual([ANY_ALERT]);
 });
 
 test('a blocked number stays blocked after a rotation of AUTH_SECRET', async () => {

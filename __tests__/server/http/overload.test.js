@@ -8,12 +8,12 @@ test('a request gets 503 with Retry-After while the connection queue is full', a
   const client = await createMonitoredUser(server);
   const pool = server.db.$client;
   const heldConnection = await pool.getConnection();
-  const queuedRequests = Array.from({ length: MAX_QUEUED_QUERIES }, () =>
+  const queuedAcquisitions = Array.from({ length: MAX_QUEUED_QUERIES }, () =>
     pool.getConnection().then(connection => connection.release()),
   );
   const response = await client.checkIn();
   heldConnection.release();
-  await Promise.all(queuedRequests);
+  await Promise.all(queuedAcquisitions);
 
   expect(response).toMatchObject({ status: 503, body: { code: 'overloaded' } });
   expect(response.headers.get('retry-after')).toBe('5');

@@ -116,7 +116,7 @@ describe('POST /delete-account', () => {
     expect((await client.getBody('/cycle')).state).toBe('Active');
   });
 
-  test('says so when the verified number has no account', async () => {
+  test('reports that the verified number has no account', async () => {
     const { html } = await submitForm({ code: await requestCode(server) });
     expect(html).toContain('This number has no account');
   });
@@ -125,9 +125,9 @@ describe('POST /delete-account', () => {
     await createMonitoredUser(server);
     const code = await requestCode(server);
     await submitForm({ code });
-    expect((await submitForm({ code })).html).toContain(
-      'may already be deleted',
-    );
+    const { status, html } = await submitForm({ code });
+    expect(status).toBe(200);
+    expect(html).toContain('may already be deleted');
   });
 
   test('shows the form again after a database error, and the code still works', async () => {

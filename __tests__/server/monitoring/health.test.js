@@ -4,7 +4,7 @@ import { createServer } from '../../../server/src/server.js';
 import { startDatabaseProxy } from '../../../test/support/databaseProxy.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import { createTestClient } from '../../../test/support/testClient.js';
-import { waitUntil } from '../../../test/support/waitUntil.js';
+import { waitForStatus } from '../../../test/support/waitUntil.js';
 
 const server = setUpTestServer();
 let proxy;
@@ -20,9 +20,8 @@ beforeEach(async () => {
     smsSender,
     logger,
   });
-  client = createTestClient({
-    url: await instance.app.listen({ host: '127.0.0.1', port: 0 }),
-  });
+  instance.url = await instance.app.listen({ host: '127.0.0.1', port: 0 });
+  client = createTestClient(instance);
 });
 
 afterEach(async () => {
@@ -41,7 +40,7 @@ test('/health fails after 30 seconds without a scheduler pass, until the next', 
   expect(body.message).not.toMatch(/lockedCycles|erasure/);
 
   instance.scheduler.start();
-  await waitUntil(async () => (await client.get('/health')).status === 200);
+  await waitForStatus(instance, '/health', 200);
 });
 
 test.each(['/health', '/health/alerts'])(

@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@stillwell/domain';
 
 import { getSeededUser, seedUsers } from '../../../bench/seedUsers.js';
 import { buildMetricsApp } from '../../../server/src/metrics.js';
+import { GRACE_END_MS } from '../../../test/support/alertScenario.js';
 import { withConstraint } from '../../../test/support/constraints.js';
 import { readMetric } from '../../../test/support/metrics.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
@@ -23,6 +24,11 @@ beforeAll(() => {
   return metricsApp.listen({ host: '127.0.0.1', port: 0 });
 });
 
+beforeEach(() => {
+  server.metrics.smsAttempts.reset();
+  server.metrics.smsSegments.reset();
+});
+
 afterAll(() => metricsApp.close());
 
 test('scheduler lag is the age of the oldest due cycle', async () => {
@@ -36,7 +42,7 @@ test('scheduler lag is the age of the oldest due cycle', async () => {
 test('scheduler lag includes an alert whose row was postponed after an error', async () => {
   await createMonitoredUser(server);
   await withConstraint(server.db, 'sms_deliveries', "kind <> 'alert'", () =>
-    server.advanceTime(13 * HOUR_MS + MINUTE_MS),
+    server.advanceTime(GRACE_END_MS + MINUTE_MS),
   );
   expect(await readSeries('scheduler_lag_seconds')).toBe(60);
 });
@@ -51,7 +57,7 @@ test('outbox depth counts the due SMS of each kind', async () => {
 test('a failed delivery is counted once, after its fourth attempt', async () => {
   await createMonitoredUser(server);
   server.smsSender.setFailure(CONTACT_PHONES[0], 'rejected');
-  server.clock.advanceBy(13 * HOUR_MS);
+  server.clock.advanceBy(GRACE_END_MS);
   for (const failedCount of [0, 0, 0, 1, 1]) {
     await server.advanceTime(5 * MINUTE_MS);
     expect(await readSeries('failed_deliveries_total{kind="alert"}')).toBe(
@@ -66,8 +72,7 @@ test('a failed delivery is counted once, after its fourth attempt', async () => 
 test('segments are counted for accepted SMS only', async () => {
   await createMonitoredUser(server, { messageBody: '가'.repeat(100) });
   server.smsSender.setFailure(CONTACT_PHONES[0], 'rejected');
-  server.metrics.smsSegments.reset();
-  await server.advanceTime(13 * HOUR_MS);
+  await server.advanceTime(GRACE_END_MS);
   expect(await readSeries('sms_segments_total{kind="alert"}')).toBe(3);
 });
 

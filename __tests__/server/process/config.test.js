@@ -24,9 +24,12 @@ test('migrating needs only DATABASE_URL', () => {
   expect(readDatabaseUrl({ DATABASE_URL })).toBe(DATABASE_URL);
 });
 
-test.each(Object.keys(REQUIRED_VARIABLES))('a missing %s is named', name => {
-  expect(() => readConfigWith({ [name]: '' })).toThrow(name);
-});
+test.each(Object.keys(REQUIRED_VARIABLES))(
+  'the error for a missing %s names it',
+  name => {
+    expect(() => readConfigWith({ [name]: '' })).toThrow(name);
+  },
+);
 
 test.each([
   ['DATABASE_URL', 'postgres://127.0.0.1/stillwell'],
@@ -53,12 +56,12 @@ test.each([
   ['SMS_GATEWAY_BODY', 'to={to}&text={text}'],
   ['SMS_GATEWAY_BODY_FORMAT', 'xml'],
   ['APNS_KEY_ID', 'without-key-file'],
-])('an invalid %s of %s is named', (name, value) => {
+])('the error for %s=%s names the variable', (name, value) => {
   expect(() => readConfigWith({ [name]: value })).toThrow(name);
 });
 
 test.each(['missing.p8', __filename])(
-  'an APNS_KEY_FILE that holds no key is named (%#)',
+  'the error for an APNS_KEY_FILE without a key names the variable (%#)',
   path => {
     expect(() =>
       readConfigWith({

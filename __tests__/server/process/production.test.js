@@ -9,15 +9,18 @@ import {
   createDatabase,
   deleteAllRows,
   dropDatabase,
+  executeStatements,
 } from '../../../dev/database.js';
 import { DEV_ENVIRONMENT } from '../../../dev/environment.js';
 import { closeDatabase, openDatabase } from '../../../server/src/db/client.js';
 import { deliveries } from '../../../server/src/db/schema.js';
+import { GRACE_END_MS } from '../../../test/support/alertScenario.js';
 import { startApnsServer } from '../../../test/support/apnsServer.js';
 import {
   runProcess,
   startServerProcess,
 } from '../../../test/support/childProcess.js';
+import { readMetric } from '../../../test/support/metrics.js';
 import { findFreePorts } from '../../../test/support/ports.js';
 import { startSmsGatewayServer } from '../../../test/support/smsGatewayServer.js';
 import {
@@ -75,11 +78,9 @@ afterAll(() => dropDatabase(databaseName));
 
 test('npm start and a command reject an empty database, which npm run migrate sets up', async () => {
   await dropDatabase(databaseName);
-  const serverDb = openDatabase(
-    environment.DATABASE_URL.replace(databaseName, ''),
-  );
-  await serverDb.$client.query('CREATE DATABASE ??', [databaseName]);
-  await closeDatabase(serverDb);
+  await executeStatements(environment.DATABASE_URL.replace(databaseName, ''), [
+    `CREATE DATABASE ${databaseName}`,
+  ]);
 
   for (const command of [
     NPM_START,
@@ -127,7 +128,7 @@ test('npm start sends a sign-in code, a notice and an overdue alert to the gatew
   await client.addContact(CONTACT_PHONES[0]);
   await waitUntil(() => gateway.listTexts(CONTACT_PHONES[0]).length === 1);
 
-  await seedUser(13 * HOUR_MS);
+  await seedUser(GRACE_END_MS);
   const { phoneE164 } = getSeededContact(0, 0);
   expect(await waitUntil(() => gateway.listTexts(phoneE164)[0])).toEqual(
     expect.stringMatching(
@@ -156,9 +157,7 @@ test('metrics are served on METRICS_PORT only', async () => {
   const [port] = await findFreePorts(1);
   const client = await startServer({ METRICS_PORT: String(port) });
   expect((await client.get('/metrics')).status).toBe(404);
-  expect(
-    await (await fetch(`http://127.0.0.1:${port}/metrics`)).text(),
-  ).toContain('stillwell_scheduler_lag_seconds 0');
+  expect(await readMetric(port, 'scheduler_lag_seconds')).toBe(0);
 });
 
 test.each([
@@ -166,14 +165,14 @@ test.each([
   ['the process group', pid => -pid],
 ])(
   'SIGTERM to %s finishes and records the send in flight',
-  async (_, getTargetId) => {
-    await seedUser(13 * HOUR_MS);
+  async (_, getTargetPid) => {
+    await seedUser(GRACE_END_MS);
     const pendingResponse = new Promise(resolve => {
       gateway.respond = resolve;
     });
     await startServer();
     const response = await pendingResponse;
-    process.kill(getTargetId(serverProcess.child.pid), 'SIGTERM');
+    process.kill(getTargetPid(serverProcess.child.pid), 'SIGTERM');
     await serverProcess.waitForOutput(/Finishing/);
     response.end();
 

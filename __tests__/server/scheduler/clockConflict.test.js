@@ -1,4 +1,4 @@
-// A second instance runs with a clock that stays a year ahead.
+// A second instance, the fast one, has a clock that stays a year ahead.
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
 import { createJobs } from '../../../server/src/scheduler/jobs.js';
@@ -37,7 +37,7 @@ beforeEach(async () => {
   await server.advanceTime(MINUTE_MS);
 });
 
-test('its cycle pass fails as a whole, and the first instance alerts on time', async () => {
+test('the cycle pass of the fast instance throws without a row error, and the first instance alerts on time', async () => {
   await advanceUptime(server, GRACE_END_MS - HOUR_MS - 1);
   await expectClockConflict();
   expect(server.logLines.join()).not.toContain('Row failed');
@@ -46,7 +46,7 @@ test('its cycle pass fails as a whole, and the first instance alerts on time', a
   expect(server.smsSender.listTexts(CONTACT_PHONES[0])).toEqual([ALERT]);
 });
 
-test('its other jobs change no row', async () => {
+test('the other jobs of the fast instance change no row', async () => {
   await advanceUptime(server, GRACE_END_MS);
   await client.checkIn();
   await requestCode(server);
@@ -56,7 +56,7 @@ test('its other jobs change no row', async () => {
   expect(await dumpDatabase(server.db)).toEqual(expectedDump);
 });
 
-test('a retry that it schedules before it detects the conflict is sent', async () => {
+test('a retry that the fast instance schedules before it detects the conflict is sent', async () => {
   await client.post('/sms/test');
   server.smsSender.setGatewayFailure('rejected');
   await runJobs(otherFastJobs.filter(({ name }) => name === 'testOutbox'));
@@ -65,7 +65,7 @@ test('a retry that it schedules before it detects the conflict is sent', async (
   expect(server.smsSender.listTexts(USER_PHONE)).toHaveLength(1);
 });
 
-test('it takes over 5 minutes after the first instance has stopped', async () => {
+test('the fast instance takes over 5 minutes after the first instance has stopped', async () => {
   await client.post('/sms/test');
   await expectClockConflict();
   server.clock.advanceBy(5 * MINUTE_MS + 1);

@@ -13,6 +13,7 @@ import { deliveries, users } from '../../../server/src/db/schema.js';
 import { createScheduler } from '../../../server/src/scheduler/scheduler.js';
 import {
   GRACE_END_MS,
+  RECOVERY,
   runCyclePass,
 } from '../../../test/support/alertScenario.js';
 import { withConstraint } from '../../../test/support/constraints.js';
@@ -25,14 +26,16 @@ import { START_TIME } from '../../../test/support/testServer.js';
 import { waitUntil } from '../../../test/support/waitUntil.js';
 
 const server = setUpTestServer();
-const CONTACT_PHONES = [0, 1, 2].map(
+const SEEDED_CONTACT_PHONES = [0, 1, 2].map(
   index => getSeededContact(index, 0).phoneE164,
 );
-const [FIRST_PHONE] = CONTACT_PHONES;
+const [FIRST_PHONE] = SEEDED_CONTACT_PHONES;
 const firstClient = createTestClient(server, getSeededUser(0).token);
 
 const countTexts = () =>
-  CONTACT_PHONES.map(phoneE164 => server.smsSender.listTexts(phoneE164).length);
+  SEEDED_CONTACT_PHONES.map(
+    phoneE164 => server.smsSender.listTexts(phoneE164).length,
+  );
 
 const waitForAttempts = attemptCount =>
   waitUntil(() => server.smsSender.listAttempts().length >= attemptCount);
@@ -157,7 +160,7 @@ describe('a crashed worker', () => {
     await server.advanceTime(MINUTE_MS);
     expect(server.smsSender.listTexts(FIRST_PHONE)).toEqual([
       expect.stringContaining('Last check-in'),
-      expect.stringContaining('All is well'),
+      RECOVERY,
     ]);
   });
 });
@@ -257,7 +260,9 @@ test('an alert is claimed ahead of reminders that fell due earlier', async () =>
     getLastCheckInAt: () => START_TIME + HOUR_MS,
   });
   server.clock.advanceBy(MINUTE_MS);
-  await runCyclePass(server);
+  // The order matters only if the reminders exceed one batch.
+  const hasMoreCycles = await runCyclePass(server);
+  expect(hasMoreCycles).toBe(true);
   expect(await server.db.$count(deliveries, eq(deliveries.kind, 'alert'))).toBe(
     3,
   );

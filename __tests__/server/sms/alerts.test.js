@@ -30,7 +30,7 @@ const queueAlertsWithoutSending = () => {
 };
 
 describe('alert', () => {
-  test('goes once to each contact at the grace end, not 1 ms earlier', async () => {
+  test('is sent once to each contact at the grace end, not 1 ms earlier', async () => {
     const client = await createMonitoredUser(server);
     await server.advanceTime(GRACE_END_MS - 1);
     expect(server.smsSender.listAttempts()).toEqual([]);
@@ -174,7 +174,7 @@ describe('alert', () => {
 });
 
 describe('"all is well"', () => {
-  test('goes once to each contact, with the time of the check-in', async () => {
+  test('is sent once to each contact, with the time of the check-in', async () => {
     const client = await createMonitoredUser(server);
     await server.advanceTime(GRACE_END_MS + MINUTE_MS);
     expect((await client.checkIn()).body.state).toBe('Active');
@@ -193,7 +193,7 @@ describe('"all is well"', () => {
     ]);
   });
 
-  test('is not sent when the option is off', async () => {
+  test('is not sent when recoverySmsEnabled is false', async () => {
     const client = await createMonitoredUser(server, {
       recoverySmsEnabled: false,
     });

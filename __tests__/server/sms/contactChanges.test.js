@@ -10,6 +10,7 @@ import {
   RECOVERY,
 } from '../../../test/support/alertScenario.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
+import { sendReceipt } from '../../../test/support/smsGatewayServer.js';
 import {
   CONTACT_PHONES,
   createMonitoredUser,
@@ -119,7 +120,7 @@ test.each([
   },
 );
 
-test('one alert follows a number through at most 10 corrections a day', async () => {
+test('an 11th number change gives 429 during an alert, and succeeds after the check-in', async () => {
   await server.advanceTime(GRACE_END_MS);
   for (let index = 0; index < 10; index += 1) {
     expect((await changeNumber(`+1201555012${index}`)).status).toBe(200);
@@ -146,7 +147,7 @@ describe('"monitoring has stopped"', () => {
       await blockAllContacts();
       const [attempt] = server.smsSender.listAttempts(USER_PHONE);
       await client.addContact(NEW_PHONE);
-      await fetch(`${attempt.receiptUrl}?status=failed`);
+      await sendReceipt('failed', attempt);
       await server.advanceTime(5 * MINUTE_MS);
       expect(server.smsSender.listAttempts(USER_PHONE)).toEqual([attempt]);
     },

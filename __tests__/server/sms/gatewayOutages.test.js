@@ -21,7 +21,10 @@ import {
 } from '../../../test/support/alertScenario.js';
 import { setUpHttpGateway } from '../../../test/support/setUpHttpGateway.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
-import { respondWith } from '../../../test/support/smsGatewayServer.js';
+import {
+  respondWith,
+  sendReceipt,
+} from '../../../test/support/smsGatewayServer.js';
 import {
   CONTACT_PHONES,
   createConsentedUser,
@@ -98,8 +101,9 @@ describe('extended retries of an alert', () => {
     },
   );
 
-  test('end after 72 hours and 291 attempts', async () => {
+  test('end after 72 hours', async () => {
     const client = await failAlert(server, 'rejected');
+    // Skips to the last 2 attempts.
     await server.db.update(deliveries).set({ attempts: 289 });
     await server.advanceTime(72 * HOUR_MS - 30 * MINUTE_MS);
     await advanceMinutes(server, 45, 15);
@@ -151,7 +155,7 @@ describe('extended retries of an alert', () => {
     const { query } = gateway.requests.find(
       request => request.query.to === SECOND_PHONE,
     );
-    await fetch(`${query.receiptUrl}?status=failed`);
+    await sendReceipt('failed', query);
     await advanceMinutes(server, 35);
     expect(await listAlertDeliveries(client)).toMatchObject([
       { status: 'sent', attempts: 5 },
@@ -188,7 +192,7 @@ describe('extended retries of "all is well"', () => {
     [3, [ALERT, RECOVERY], 'sent'],
     [12, [ALERT], 'failed'],
   ])(
-    '%i hours into a 12-hour cycle send it only while it is true',
+    '%i hours into a 12-hour cycle send it only before the next deadline',
     async (hourCount, expectedTexts, expectedStatus) => {
       const client = await failRecovery({ cycleHours: 12 });
       expect((await listAlertDeliveries(client))[0]).toMatchObject({

@@ -1,4 +1,4 @@
-import { DAY_MS, formatIsoTime, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
+import { DAY_MS, HOUR_MS } from '@stillwell/domain';
 
 import {
   getSeededUser,
@@ -6,6 +6,7 @@ import {
   seedUsers,
 } from '../../../bench/seedUsers.js';
 import {
+  advanceMinutes,
   ALERT,
   GRACE_END_MS,
   NOTICE,
@@ -52,7 +53,7 @@ describe('notice', () => {
       ),
     ]);
     expect(await client.getBody('/contacts')).toMatchObject([
-      { noticeStatus: 'sent', noticeSentAt: formatIsoTime(START_TIME) },
+      { noticeStatus: 'sent', noticeSentAt: formatElapsedTime(0) },
     ]);
   });
 
@@ -60,9 +61,7 @@ describe('notice', () => {
     const client = await createConsentedUser(server);
     server.smsSender.setFailure(FIRST_PHONE, 'rejected');
     const { body: contact } = await client.addContact(FIRST_PHONE);
-    for (let attempt = 0; attempt < 4; attempt += 1) {
-      await server.advanceTime(5 * MINUTE_MS);
-    }
+    await advanceMinutes(server, 20);
     expect(await client.getBody('/contacts')).toMatchObject([
       { noticeStatus: 'failed', noticeSentAt: null },
     ]);
@@ -77,8 +76,7 @@ describe('notice', () => {
 
   test('is cancelled when the contact is deleted first', async () => {
     const client = await createConsentedUser(server);
-    const { body } = await client.addContact(FIRST_PHONE);
-    await client.delete(`/contacts/${body.id}`);
+    await addAndDeleteContact(client, FIRST_PHONE);
     await server.runScheduler();
     expect(server.smsSender.listAttempts(FIRST_PHONE)).toEqual([]);
   });

@@ -6,26 +6,28 @@ import {
   listAlertDeliveries,
 } from '../../../test/support/alertScenario.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
-import { ACCOUNT_RECEIPT_ENVIRONMENT } from '../../../test/support/smsGatewayServer.js';
+import {
+  ACCOUNT_RECEIPT_ENVIRONMENT,
+  sendReceipt,
+} from '../../../test/support/smsGatewayServer.js';
 import {
   CONTACT_PHONES,
   createMonitoredUser,
 } from '../../../test/support/testClient.js';
 
 const server = setUpTestServer(ACCOUNT_RECEIPT_ENVIRONMENT);
-const [PHONE, SECOND_PHONE] = CONTACT_PHONES;
+const [FIRST_PHONE, SECOND_PHONE] = CONTACT_PHONES;
 const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 let client;
 
 const listAttempts = () => server.smsSender.listAttempts();
 
-const sendReceipt = (status, { receiptUrl } = listAttempts().at(-1)) =>
-  fetch(`${receiptUrl}?status=${status}`);
+const sendLatestReceipt = status => sendReceipt(status, listAttempts().at(-1));
 
 const getAlertDelivery = async () => (await listAlertDeliveries(client))[0];
 
 beforeEach(async () => {
-  client = await createMonitoredUser(server, { contactPhones: [PHONE] });
+  client = await createMonitoredUser(server, { contactPhones: [FIRST_PHONE] });
 });
 
 test.each([
@@ -58,7 +60,7 @@ test.each([
 test.each([
   ['signature', url => `${url}x`],
   ['signature length', url => url.slice(0, -1)],
-  ['send number', url => url.replace('/1/', '/2/')],
+  ['lease count', url => url.replace('/1/', '/2/')],
   ['delivery id', url => url.replace('/receipts/', '/receipts/0')],
 ])('a receipt with a changed %s is rejected', async (_, changeUrl) => {
   await server.advanceTime(GRACE_END_MS);
@@ -70,7 +72,10 @@ test.each([
 test('"not delivered" receipts, each sent twice, fail the delivery after 4 attempts', async () => {
   await server.advanceTime(GRACE_END_MS);
   for (const attemptCount of [1, 2, 3, 4, 4]) {
-    await Promise.all([sendReceipt('failed'), sendReceipt('failed')]);
+    await Promise.all([
+      sendLatestReceipt('failed'),
+      sendLatestReceipt('failed'),
+    ]);
     await server.advanceTime(RETRY_INTERVAL_MS - 1);
     expect(listAttempts()).toHaveLength(attemptCount);
     await server.advanceTime(1);
@@ -94,7 +99,7 @@ test.each([
   async (receiptStatuses, status, attempts) => {
     await server.advanceTime(GRACE_END_MS);
     for (const receiptStatus of receiptStatuses) {
-      await sendReceipt(receiptStatus);
+      await sendLatestReceipt(receiptStatus);
     }
     await server.advanceTime(RETRY_INTERVAL_MS);
     expect(await getAlertDelivery()).toMatchObject({ status, attempts });
@@ -103,7 +108,7 @@ test.each([
 
 test('a late "not delivered" receipt does not fail a later attempt', async () => {
   await server.advanceTime(GRACE_END_MS);
-  await sendReceipt('failed');
+  await sendLatestReceipt('failed');
   await server.advanceTime(RETRY_INTERVAL_MS);
   await sendReceipt('failed', listAttempts()[0]);
   expect(await getAlertDelivery()).toMatchObject({
@@ -113,9 +118,9 @@ test('a late "not delivered" receipt does not fail a later attempt', async () =>
 });
 
 test('a "delivered" receipt for a send that timed out cancels its retry', async () => {
-  server.smsSender.setFailure(PHONE, 'unknown');
+  server.smsSender.setFailure(FIRST_PHONE, 'unknown');
   await server.advanceTime(GRACE_END_MS);
-  await sendReceipt('delivered');
+  await sendLatestReceipt('delivered');
   await server.advanceTime(RETRY_INTERVAL_MS);
   expect(listAttempts()).toHaveLength(1);
 });
@@ -159,7 +164,7 @@ test.each([
 test('a notice that was not delivered no longer shows as sent', async () => {
   await client.addContact(SECOND_PHONE);
   await server.runScheduler();
-  await sendReceipt('failed');
+  await sendLatestReceipt('failed');
   expect((await client.getBody('/contacts'))[1]).toMatchObject({
     noticeStatus: 'queued',
     noticeSentAt: null,
@@ -168,7 +173,7 @@ test('a notice that was not delivered no longer shows as sent', async () => {
 
 test('a receipt for a sign-in code is accepted', async () => {
   await client.post('/auth/code', { phoneE164: SECOND_PHONE });
-  expect((await sendReceipt('delivered')).status).toBe(200);
+  expect((await sendLatestReceipt('delivered')).status).toBe(200);
 });
 
 test('a receipt URL has 100 characters for a PUBLIC_URL of 40 and 72 hours of throttling', () => {
@@ -178,9 +183,13 @@ test('a receipt URL has 100 characters for a PUBLIC_URL of 40 and 72 hours of th
 });
 
 test.each([
-  ['application/json', `{"state":"failed","to":"${PHONE}"}`, 'STATUS_FIELD'],
-  ['application/json', `{"to":${PHONE}`, 'INVALID_JSON'],
-  ['text/xml', `<to>${PHONE}</to>`, 'INVALID_MEDIA_TYPE'],
+  [
+    'application/json',
+    `{"state":"failed","to":"${FIRST_PHONE}"}`,
+    'STATUS_FIELD',
+  ],
+  ['application/json', `{"to":${FIRST_PHONE}`, 'INVALID_JSON'],
+  ['text/xml', `<to>${FIRST_PHONE}</to>`, 'INVALID_MEDIA_TYPE'],
 ])(
   'the unreadable %s receipt %s is logged without its content',
   async (contentType, body, reason) => {
@@ -194,7 +203,7 @@ test.each([
     expect(server.logLines.map(line => JSON.parse(line))).toMatchObject([
       { msg: 'Receipt is unreadable', reason: expect.stringContaining(reason) },
     ]);
-    expect(server.logLines[0]).not.toContain(PHONE.slice(2));
+    expect(server.logLines[0]).not.toContain(FIRST_PHONE.slice(2));
   },
 );
 

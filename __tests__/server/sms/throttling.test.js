@@ -69,7 +69,7 @@ describe('throttling', () => {
     expect(await getHealth()).toEqual({ isLate: false, isFailing: true });
   });
 
-  test('until a check-in has expired sends no alert without its "all is well"', async () => {
+  test('until the deadline after a check-in sends neither the alert nor "all is well"', async () => {
     const client = await failAlert(server, 'throttled');
     await client.checkIn();
     server.smsSender.setGatewayFailure(null);
