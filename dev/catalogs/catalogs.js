@@ -85,7 +85,7 @@ const listSelectOptions = elements =>
 
 // `formatjs verify` accepts an empty text, and a select option that is omitted
 // or whose key was translated, which then shows the `other` text.
-const listTextFaults = (englishCatalog, path) =>
+const listTranslationErrors = (englishCatalog, path) =>
   Object.entries(readJson(path)).flatMap(([id, text]) => {
     if (text.trim() === '') {
       return [`${path}: ${id} is empty`];
@@ -113,10 +113,10 @@ export const verifyCatalogs = rootDirectory => {
   verifyStructure(rootDirectory, translationPaths);
 
   const englishCatalog = readJson(join(rootDirectory, ENGLISH_PATH));
-  const faults = translationPaths.flatMap(path =>
-    listTextFaults(englishCatalog, path),
+  const errors = translationPaths.flatMap(path =>
+    listTranslationErrors(englishCatalog, path),
   );
-  if (faults.length > 0) {
-    throw new Error(faults.join('\n'));
+  if (errors.length > 0) {
+    throw new Error(errors.join('\n'));
   }
 };

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import plist from '@expo/plist';
 import { DEFAULT_LANGUAGE } from '@stillwell/i18n';
 
-const INFO_PLIST_FILE = 'ios/Stillwell/Info.plist';
+const INFO_PLIST_PATH = 'ios/Stillwell/Info.plist';
 
 // A .strings file escapes quotes, backslashes and line breaks as JSON does.
 const formatStrings = (texts, header) => [
@@ -17,7 +17,7 @@ const formatStrings = (texts, header) => [
 const formatInfoPlist = translations => [
   plist.default.build(
     {
-      ...plist.default.parse(readFileSync(INFO_PLIST_FILE, 'utf8')),
+      ...plist.default.parse(readFileSync(INFO_PLIST_PATH, 'utf8')),
       ...translations.find(({ language }) => language === DEFAULT_LANGUAGE)
         .infoPlistTexts,
       CFBundleLocalizations: translations.map(({ language }) => language),
@@ -38,5 +38,5 @@ export const listIosFiles = (translations, header) => [
       formatStrings(widgetTexts, header),
     ],
   ]),
-  [INFO_PLIST_FILE, formatInfoPlist(translations)],
+  [INFO_PLIST_PATH, formatInfoPlist(translations)],
 ];

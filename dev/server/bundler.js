@@ -2,11 +2,11 @@ import { fileURLToPath } from 'node:url';
 
 import Metro from 'metro';
 
-const PROJECT_ROOT = fileURLToPath(new URL('../..', import.meta.url));
+const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const ENTRY_FILE = 'dev/preview/index.js';
 
 const loadWebConfig = async () =>
-  Metro.mergeConfig(await Metro.loadConfig({ cwd: PROJECT_ROOT }), {
+  Metro.mergeConfig(await Metro.loadConfig({ cwd: PROJECT_DIRECTORY }), {
     reporter: {
       update: ({ type, error }) =>
         type === 'bundling_error' && console.error(error.message),

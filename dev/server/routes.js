@@ -9,7 +9,7 @@ const STATIC_FILES = [
   { url: '/dev/preview/preview.css', name: 'preview.css', type: 'text/css' },
 ];
 
-/** The preview's files, and the dev panel's endpoints. */
+/** Registers the routes of the preview's files and of the dev panel. */
 export const registerDevRoutes = async (app, dependencies) => {
   const { context, serverSwitch, getOverrides, sendBundle } = dependencies;
   const { db, smsSender, pushGateway } = context;
