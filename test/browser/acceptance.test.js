@@ -6,6 +6,7 @@ import {
   NEIGHBOUR_PHONE,
   test,
 } from './support/fixtures.js';
+import { advanceToLastStep } from './support/setup.js';
 import { readCode, requestCode, submitCode } from './support/signIn.js';
 
 const getHoursUntil = (isoTime, { serverTime }) =>
@@ -18,16 +19,15 @@ const signInAndConsent = async (app, panel) => {
   await app.giveConsent();
 };
 
-test('main job: set up, miss a check-in, alert the contacts, recover', async ({
+test('end to end: set up, miss a check-in, alert the contacts, recover', async ({
   newApp: app,
   panel,
 }) => {
   await signInAndConsent(app, panel);
-  await app.getField('Check-in cycle').selectOption('12 hours');
-  await app.pressButton('Next');
-  await app.getField('Grace time').selectOption('1 hour');
-  await app.pressButton('Next');
-  await app.getField('Your name (the sender)').fill('Mina');
+  await advanceToLastStep(app, {
+    cycleLabel: '12 hours',
+    graceLabel: '1 hour',
+  });
   await app.addContact('Daughter', DAUGHTER_PHONE);
   await app.addContact('Neighbour', NEIGHBOUR_PHONE);
   await app.getField('Your message').fill('Please knock on my door.');
@@ -50,10 +50,7 @@ test('main job: set up, miss a check-in, alert the contacts, recover', async ({
 
 test('1. First setup', async ({ newApp: app, panel }) => {
   await signInAndConsent(app, panel);
-  await app.getField('Check-in cycle').selectOption('24 hours');
-  await app.pressButton('Next');
-  await app.pressButton('Next');
-  await app.getField('Your name (the sender)').fill('Mina');
+  await advanceToLastStep(app, { cycleLabel: '24 hours' });
   await app.addContact('Daughter', DAUGHTER_PHONE);
   await app.pressButton('Start');
 
@@ -148,15 +145,12 @@ test('7. Widget check-in', async ({ app, panel }) => {
 });
 
 test('8. Pause', async ({ app, panel }) => {
-  await app.pressButton('Settings');
-  await app.pressButton('Pause monitoring');
-  await app.getField('Pause for').selectOption('2 days');
-  await app.pressDialogButton('Pause');
+  await app.startPause('2 days');
   await app.pressButton('Back');
   await panel.advanceClock('+24 hours', '+12 hours');
 
   await app.expectState('Paused');
-  await expect(panel.getItem('SMS inbox', 'Last check-in')).toHaveCount(0);
+  await expect(panel.getAlerts()).toHaveCount(0);
   await expect(panel.getItem('Notifications')).toHaveCount(0);
 });
 
@@ -172,7 +166,7 @@ test('9. Consent withdrawal', async ({ app, panel }) => {
   expect(await app.fetchResource('/contacts')).toEqual([]);
   expect(await app.fetchResource('/cycle')).toMatchObject({ state: null });
   await panel.advanceClock('+24 hours');
-  await expect(panel.getItem('SMS inbox', 'Last check-in')).toHaveCount(0);
+  await expect(panel.getAlerts()).toHaveCount(0);
 });
 
 test('10. Field validation', async ({ app }) => {
@@ -199,7 +193,7 @@ test('11. Alert retry', async ({ app, panel }) => {
   await panel.advanceClock('+1 hour', '+1 hour');
 
   await expect(panel.getSms(DAUGHTER_PHONE, 'FAILED attempt')).toHaveCount(4);
-  await expect(panel.getSms(NEIGHBOUR_PHONE, 'Last check-in')).toHaveCount(1);
+  await expect(panel.getAlerts(NEIGHBOUR_PHONE)).toHaveCount(1);
   await app.expectText('Alert: did not get through');
   expect((await app.fetchResource('/events'))[0].deliveries).toMatchObject([
     { contactName: 'Daughter', status: 'failed', attempts: 4 },

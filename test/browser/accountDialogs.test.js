@@ -56,7 +56,7 @@ test.describe('the sign-out dialog', () => {
     await app.expectTitle('Stillwell');
     await expect(panel.getSection('Widget')).toContainText(/sign in/i);
 
-    const alerts = panel.getSms(DAUGHTER_PHONE, 'Last check-in');
+    const alerts = panel.getAlerts(DAUGHTER_PHONE);
     await panel.advanceClock('+24 hours', '+12 hours');
     await expect(alerts).toHaveCount(0);
     await panel.advanceClock('+1 hour');
@@ -127,5 +127,5 @@ test('deletion states the retention periods, signs out and stops the alerts', as
   await app.pressDialogButton('Delete my data');
   await app.expectTitle('Stillwell');
   await panel.advanceClock('+24 hours');
-  await expect(panel.getItem('SMS inbox', 'Last check-in')).toHaveCount(0);
+  await expect(panel.getAlerts()).toHaveCount(0);
 });

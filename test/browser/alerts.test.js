@@ -13,10 +13,7 @@ test('Home and History say who was told, and "delivered" needs a receipt', async
   panel,
 }) => {
   await panel.advanceClock('+24 hours');
-  await panel.pressButton(
-    'Report delivered',
-    panel.getSms(DAUGHTER_PHONE, 'Last check-in'),
-  );
+  await panel.pressButton('Report delivered', panel.getAlerts(DAUGHTER_PHONE));
   await app.pressButton("I'm OK");
 
   const expectedLines = [
@@ -40,7 +37,7 @@ test('"Who was told" shows when an offline check-in ends the alert hours later',
   await panel.advanceClock('+12 hours', 'Next event');
   await panel.setOption('Offline', true);
   await app.pressButton("I'm OK");
-  await panel.advanceClock(...Array(10).fill('+1 hour'));
+  await panel.repeatClockStep('+1 hour', 10);
   await panel.setOption('Offline', false);
   await app.expectState('Active');
   await app.expectText('We began texting your contacts');
@@ -48,7 +45,7 @@ test('"Who was told" shows when an offline check-in ends the alert hours later',
   await panel.advanceClock('+12 hours');
   await app.pressButton("I'm OK");
   await app.expectState('Active');
-  await panel.advanceClock(...Array(6).fill('+1 hour'));
+  await panel.repeatClockStep('+1 hour', 6);
   await app.expectNoText('Who was told');
 });
 
@@ -69,7 +66,7 @@ for (const [description, isFailing, previousStatus] of [
     await app.pressButton('Edit Daughter');
     await app.submitContact('Daughter', CORRECTED_PHONE);
     await app.expectText('Contact saved.');
-    await expect(panel.getSms(CORRECTED_PHONE, 'Last check-in')).toHaveCount(1);
+    await expect(panel.getAlerts(CORRECTED_PHONE)).toHaveCount(1);
     await app.pressButton('Back');
     await app.pressButton("I'm OK");
 
@@ -99,7 +96,7 @@ test('"Who was told" dials each contact, also offline with no details', async ({
   ]);
 });
 
-test('a retry is promised only while it is pending, and a deleted contact keeps its row', async ({
+test('a retry is shown only while it is pending, and a deleted contact keeps its row', async ({
   app,
   panel,
 }) => {

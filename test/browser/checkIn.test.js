@@ -1,7 +1,9 @@
 import { SECOND_MS } from '@stillwell/domain';
 
+import { listBounds } from './support/bounds.js';
 import { expect, test } from './support/fixtures.js';
 import { getIcon } from './support/icons.js';
+import { advanceServerClock } from './support/requests.js';
 
 const DEFAULT_DISC_COLOR = 'rgb(37, 99, 235)';
 const CONFIRMED_DISC_COLOR = 'rgb(6, 78, 59)';
@@ -23,7 +25,7 @@ const expectConfirmation = async (app, isConfirmed) => {
 const getVibrationCount = async app =>
   (await app.getDeviceState()).vibrationCount;
 
-test('the check mark persists across a restart, and is gone next morning, when overdue and when Alerted', async ({
+test('the check mark persists across a restart, and is hidden after 9 hours, when Due and when Alerted', async ({
   app,
   page,
   panel,
@@ -36,7 +38,7 @@ test('the check mark persists across a restart, and is gone next morning, when o
   await page.reload();
   await expectConfirmation(app, true);
 
-  await panel.advanceClock(...Array(9).fill('+1 hour'));
+  await panel.repeatClockStep('+1 hour', 9);
   await app.expectState('Active');
   await expectConfirmation(app, false);
   await app.expectText(/^Last check-in: 9:0\d\sPM yesterday$/);
@@ -44,17 +46,17 @@ test('the check mark persists across a restart, and is gone next morning, when o
     [3, 'Due'],
     [1, 'Alerted'],
   ]) {
-    await panel.advanceClock(...Array(hourCount).fill('+1 hour'));
+    await panel.repeatClockStep('+1 hour', hourCount);
     await app.expectState(state);
     await expectConfirmation(app, false);
   }
 });
 
-test('the check mark ends when a reminder asks for a check-in', async ({
+test('the check mark is hidden once a reminder is displayed', async ({
   app,
   panel,
 }) => {
-  await panel.advanceClock(...Array(5).fill('+1 hour'));
+  await panel.repeatClockStep('+1 hour', 5);
   await app.pressButton("I'm OK");
   await expectConfirmation(app, true);
   await panel.advanceClock('+1 hour', '+1 hour');
@@ -104,34 +106,29 @@ test('a press on the outer ring checks in, and moves neither the button nor the 
   app,
   panel,
 }) => {
-  const listBounds = () =>
-    Promise.all(
-      ["I'm OK", 'Contacts', 'History'].map(name =>
-        app.getButton(name).boundingBox(),
-      ),
-    );
+  const buttons = ["I'm OK", 'Contacts', 'History'].map(app.getButton);
   await panel.advanceClock('+12 hours');
   await app.expectState('Due');
-  const initialBounds = await listBounds();
+  const initialBounds = await listBounds(buttons);
   await app.pressControl(app.getButton("I'm OK"), {
     position: { x: 4, y: initialBounds[0].height / 2 },
   });
   await app.expectText('Checked in. Thank you.');
-  expect(await listBounds()).toEqual(initialBounds);
+  expect(await listBounds(buttons)).toEqual(initialBounds);
 });
 
 for (const [reducedMotion, isAnimated] of [
   ['no-preference', true],
   ['reduce', false],
 ]) {
-  test(`with reduced motion "${reducedMotion}", isAnimated is ${isAnimated}`, async ({
+  test(`with reduced motion "${reducedMotion}", the ripple is ${isAnimated ? 'animated' : 'static'}`, async ({
     app,
     page,
     panel,
   }) => {
     await page.emulateMedia({ reducedMotion });
     await panel.advanceClock('+12 hours');
-    const mutations = await app.root
+    const mutationRecords = await app.root
       .getByTestId('ripple')
       .evaluateHandle(ripple => {
         const records = [];
@@ -144,7 +141,7 @@ for (const [reducedMotion, isAnimated] of [
     await expectConfirmation(app, true);
     await page.evaluate(() => new Promise(requestAnimationFrame));
     await expect
-      .poll(() => mutations.evaluate(({ length }) => length > 0))
+      .poll(() => mutationRecords.evaluate(({ length }) => length > 0))
       .toBe(isAnimated);
   });
 }
@@ -156,7 +153,7 @@ test('the last minute of the countdown has no "0 min"', async ({
   const { deadlineAt, serverTime } = await app.fetchResource('/cycle');
   const durationMs =
     Date.parse(deadlineAt) - Date.parse(serverTime) - 59 * SECOND_MS;
-  await page.request.post('/dev/advance-clock', { data: { durationMs } });
+  await advanceServerClock(page, durationMs);
   await expect(app.root.getByRole('timer')).toHaveText(/^\d+\ssuntil/);
 });
 

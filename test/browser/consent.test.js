@@ -6,7 +6,7 @@ const routeConsent = (page, changes) =>
     await route.fulfill({ json: { ...body, ...changes } });
   });
 
-test('consent needs both boxes, and Decline signs out', async ({
+test('consent needs both checkboxes, and Decline signs out', async ({
   newApp: app,
   panel,
 }) => {
@@ -69,7 +69,7 @@ test("the server's data categories are shown only for an unknown version", async
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
-test('on a small phone, Agree is in view and reveals the first unticked box', async ({
+test('on a small phone, Agree is in view and scrolls to the first unchecked checkbox', async ({
   newApp: app,
   panel,
   page,

@@ -16,7 +16,7 @@ const openForm = async app => {
   await app.pressButton('Add a contact');
 };
 
-test('the form shows the result or the cause for each way of writing a number', async ({
+test('the form shows the normalized number or the error for each input format', async ({
   app,
 }) => {
   await openForm(app);

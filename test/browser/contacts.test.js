@@ -27,6 +27,9 @@ test('a swipe deletes after a confirmation', async ({ app, page }) => {
 
   await app.pressDialogButton('Delete contact');
   await app.expectNoText('Daughter');
+  expect(await app.fetchResource('/contacts')).toMatchObject([
+    { name: 'Neighbour' },
+  ]);
 });
 
 test('"Tell my contacts" rejects an empty note and passes an edited one to the share sheet', async ({
@@ -87,7 +90,7 @@ test('a rate-limited notice shows its time, and an alert does not wait for it', 
   await app.expectText(/has to wait until 2:0\d\sPM tomorrow/);
 
   await panel.advanceClock('+12 hours', '+1 hour');
-  await expect(panel.getSms(SON_PHONE, 'Last check-in')).toHaveCount(1);
+  await expect(panel.getAlerts(SON_PHONE)).toHaveCount(1);
   await panel.advanceClock('+12 hours');
   await expect(panel.getSms(SON_PHONE, 'added you')).toHaveCount(4);
   await app.expectNoText('has to wait');

@@ -1,15 +1,5 @@
+import { listBounds } from './support/bounds.js';
 import { expect, test } from './support/fixtures.js';
-
-const CONNECTION_ERROR = 'Check your connection';
-const NEW_MESSAGE = 'Please ring my doorbell.';
-
-const listBounds = locators =>
-  Promise.all(locators.map(locator => locator.boundingBox()));
-
-const saveMessage = async app => {
-  await app.getField('Your message').fill(NEW_MESSAGE);
-  await app.pressButton('Save');
-};
 
 test("a toast and the offline banner move none of Home's links", async ({
   app,
@@ -43,13 +33,14 @@ test("an error toast and the offline banner neither move nor cover a form's butt
   const expectedBounds = await listBounds(controls);
 
   await panel.setOption('Offline', true);
-  await saveMessage(app);
-  await app.expectText(CONNECTION_ERROR);
+  await app.getField('Your message').fill('Please ring my doorbell.');
+  await app.pressButton('Save');
+  await app.expectText('Check your connection');
   expect(await listBounds(controls)).toEqual(expectedBounds);
   await app.getButton('Save').click({ trial: true });
 });
 
-test('the last control scrolls clear of the offline banner, and stays there when the banner goes', async ({
+test('the last control scrolls clear of the offline banner, and keeps its position when the banner is hidden', async ({
   app,
   panel,
 }) => {
@@ -75,7 +66,7 @@ test('the last control scrolls clear of the offline banner, and stays there when
   expect(await lastElement.boundingBox()).toEqual(expectedBounds);
 });
 
-test('an error toast does not follow the user to the next screen or the previous one', async ({
+test('an error toast is dismissed on navigating forward or back', async ({
   app,
   page,
   panel,

@@ -69,10 +69,7 @@ test('events are grouped by local day, and an alert has its own color', async ({
     colors.error,
   );
 
-  await panel
-    .getSection('Phone')
-    .getByLabel('Time zone')
-    .selectOption('Europe/London');
+  await panel.setTimeZone('Europe/London');
   await expect(lines).toHaveText([
     'Today',
     'Checked in',

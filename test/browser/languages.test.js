@@ -2,7 +2,7 @@ import { DEV_ENVIRONMENT } from '../../dev/environment.js';
 import englishCatalog from '../../src/i18n/catalogs/en.json' with { type: 'json' };
 import { LANGUAGES } from '../../src/i18n/languages.js';
 import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
-import { SIGN_UP_PHONE } from './support/signIn.js';
+import { readCode, SIGN_UP_PHONE } from './support/signIn.js';
 
 const listWords = text => text.match(/[\p{Script=Latin}\u00ad]+/gu) ?? [];
 
@@ -114,12 +114,10 @@ for (const { title, locale, catalog, ...testCase } of TEST_CASES) {
             ),
           ),
         ).toBeVisible();
-      const getSmsTexts = phoneE164 => panel.getSms(phoneE164).locator('p');
 
       await fillField('welcome.number', SIGN_UP_PHONE);
       await checkAndPressButton('form.requestCode');
-      const codeText = await getSmsTexts(SIGN_UP_PHONE).innerText();
-      await fillField('code.label', codeText.match(/\d{6}/)[0]);
+      await fillField('code.label', await readCode(panel));
       await checkAndPressButton('code.signIn');
       await app.pressControl(app.root.getByRole('checkbox').first());
       await app.pressControl(app.root.getByRole('checkbox').last());
@@ -156,7 +154,7 @@ for (const { title, locale, catalog, ...testCase } of TEST_CASES) {
       await app.expectText(catalog['alertSummary.title']);
       await checkAndPressButton('action.checkIn');
       await expectState('state.active');
-      await expect(getSmsTexts(DAUGHTER_PHONE)).toHaveText([
+      await expect(panel.getSms(DAUGHTER_PHONE).locator('p')).toHaveText([
         testCase.expectedRecovery,
         testCase.expectedAlert,
         new RegExp(`${testCase.senderName}.+Stillwell`),

@@ -67,7 +67,7 @@ test('retrying a contact whose result is unknown saves it once', async ({
   expect(await app.fetchResource('/contacts')).toHaveLength(3);
 });
 
-test('a text field is locked during its save', async ({ app, page }) => {
+test('a text field is read-only during its save', async ({ app, page }) => {
   await app.pressButton('Message');
   await app.getField('Your message').fill('Please ring the bell twice.');
   const releaseRequests = await delayRequests(page, '/settings');
@@ -77,7 +77,7 @@ test('a text field is locked during its save', async ({ app, page }) => {
   await app.expectText('Message saved.');
 });
 
-test('a picker and a switch are locked during their saves', async ({
+test('a picker and a switch are disabled during their saves', async ({
   app,
   page,
 }) => {
@@ -97,7 +97,7 @@ test('a picker and a switch are locked during their saves', async ({
   await expect(toggle).not.toBeChecked();
 });
 
-test('a check-in costs 2 requests, and a Settings switch 1', async ({
+test('a check-in sends 2 requests, and a Settings switch 1', async ({
   app,
   page,
 }) => {

@@ -1,7 +1,9 @@
 import { SET_UP_USER_PHONE } from '../../dev/testLogins.js';
+import { getWrongCode } from '../support/testClient.js';
 import { DAUGHTER_PHONE, expect } from './support/fixtures.js';
 import { loseResponses } from './support/loseResponses.js';
 import { test } from './support/secondPhone.js';
+import { readCode } from './support/signIn.js';
 
 const NEW_PHONE = '+12015550188';
 const NEW_PHONE_INPUT = '(201) 555-0188';
@@ -11,17 +13,12 @@ const openNumberForm = async app => {
   await app.pressButton('Change my number');
 };
 
-const requestCode = async (app, phoneInput) => {
+const submitNewNumber = async (app, phoneInput) => {
   await app.getField('Your new mobile number').fill(phoneInput);
   await app.pressButton('Text me a code');
 };
 
-const readCode = async panel =>
-  (await panel.getSms(NEW_PHONE, 'code').locator('p').textContent()).match(
-    /\d{6}/,
-  )[0];
-
-const submitCode = async (app, code) => {
+const confirmNewNumber = async (app, code) => {
   await app.getField('Code').fill(code);
   await app.pressButton('Change my number');
 };
@@ -33,11 +30,11 @@ test('a new number keeps the cycle, and reaches the alert and a second phone', a
 }) => {
   const { graceEndsAt } = await app.fetchResource('/cycle');
   await openNumberForm(app);
-  await requestCode(app, NEW_PHONE_INPUT);
-  const code = await readCode(panel);
-  await submitCode(app, code === '000000' ? '111111' : '000000');
+  await submitNewNumber(app, NEW_PHONE_INPUT);
+  const code = await readCode(panel, NEW_PHONE);
+  await confirmNewNumber(app, getWrongCode(code));
   await app.expectText('That code is not right.');
-  await submitCode(app, code);
+  await confirmNewNumber(app, code);
   await app.expectText('Your number is now +1 201 555 0188.');
   await app.expectText('Signed in as +1 201 555 0188');
   expect(await app.fetchResource('/cycle')).toMatchObject({ graceEndsAt });
@@ -52,12 +49,10 @@ test('a new number keeps the cycle, and reaches the alert and a second phone', a
   }
 
   await panel.advanceClock('+24 hours');
-  await expect(panel.getSms(DAUGHTER_PHONE, 'Last check-in')).toContainText(
-    NEW_PHONE,
-  );
+  await expect(panel.getAlerts(DAUGHTER_PHONE)).toContainText(NEW_PHONE);
 });
 
-test('a number that the account cannot take is rejected before a code is sent', async ({
+test('the current number, a contact, or a number too long for the message is rejected before a code is sent', async ({
   app,
   panel,
 }) => {
@@ -73,7 +68,7 @@ test('a number that the account cannot take is rejected before a code is sent', 
     '+821012345678': 'Shorten your message first.',
   };
   for (const [phoneE164, errorText] of Object.entries(errorsByNumber)) {
-    await requestCode(app, phoneE164);
+    await submitNewNumber(app, phoneE164);
     await app.expectText(errorText);
   }
   // The one code is that of the sign-in.
@@ -88,13 +83,13 @@ test('the number changes in spite of a restart and two lost responses', async ({
   await loseResponses(page, 'POST', '/auth/code');
   await loseResponses(page, 'PUT', '/account/phone');
   await openNumberForm(app);
-  await requestCode(app, NEW_PHONE_INPUT);
-  const code = await readCode(panel);
+  await submitNewNumber(app, NEW_PHONE_INPUT);
+  const code = await readCode(panel, NEW_PHONE);
 
   await page.reload();
   await openNumberForm(app);
   await app.pressButton('I already have a code');
-  await submitCode(app, code);
+  await confirmNewNumber(app, code);
   await app.expectText('Signed in as +1 201 555 0188');
 
   await app.pressButton('Change my number');

@@ -1,4 +1,5 @@
 import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
+import { advanceToLastStep, openSetup } from './support/setup.js';
 
 test('a restart opens a working Home while every request hangs', async ({
   app,
@@ -18,7 +19,10 @@ test('a restart opens a working Home while every request hangs', async ({
   );
 });
 
-test('the state follows the clock with no request', async ({ app, panel }) => {
+test('offline, the state follows the clock, and a snooze that arrives after the alert is rejected', async ({
+  app,
+  panel,
+}) => {
   await panel.setOption('Offline', true);
   await panel.advanceClock('+12 hours');
   await app.expectState('Due');
@@ -154,13 +158,11 @@ test('a Start that arrives 14 hours late starts monitoring then', async ({
   page,
   panel,
 }) => {
-  await panel.pressButton('New user');
-  await app.giveConsent();
-  await app.getField('Check-in cycle').selectOption('12 hours');
-  await app.pressButton('Next');
-  await app.getField('Grace time').selectOption('1 hour');
-  await app.pressButton('Next');
-  await app.getField('Your name (the sender)').fill('Mina');
+  await openSetup(app, panel);
+  await advanceToLastStep(app, {
+    cycleLabel: '12 hours',
+    graceLabel: '1 hour',
+  });
   await app.addContact('Daughter', DAUGHTER_PHONE);
   await page.route('/checkins', route => route.abort());
   await app.pressButton('Start');
@@ -172,5 +174,5 @@ test('a Start that arrives 14 hours late starts monitoring then', async ({
   await panel.setOption('Offline', false);
   await app.expectText(/^12\sh$/);
   await panel.advanceClock('+1 hour');
-  await expect(panel.getSms(DAUGHTER_PHONE, 'Last check-in')).toHaveCount(0);
+  await expect(panel.getAlerts(DAUGHTER_PHONE)).toHaveCount(0);
 });

@@ -1,5 +1,6 @@
 import { expect } from './support/fixtures.js';
 import { loseResponses } from './support/loseResponses.js';
+import { sendRequest } from './support/requests.js';
 import { test } from './support/secondPhone.js';
 
 const signOutOtherPhones = async app => {
@@ -12,19 +13,18 @@ test('Settings signs out the other phones and their widgets', async ({
   page,
   secondPhone,
 }) => {
-  const fetchWidgetStatus = async () => {
+  const fetchStatusCodeAsWidget = async () => {
     const { widgetToken } = await secondPhone.app.getDeviceState();
-    const headers = { authorization: `Bearer ${widgetToken}` };
-    return (await page.request.get('/cycle', { headers })).status();
+    return (await sendRequest(page, 'GET /cycle', widgetToken)).status();
   };
-  await expect.poll(fetchWidgetStatus).toBe(200);
+  await expect.poll(fetchStatusCodeAsWidget).toBe(200);
   await app.pressButton('Settings');
   await app.expectText('1 other phone is signed in.');
   await signOutOtherPhones(app);
   await app.expectText('No other phone is signed in.');
   await expect(app.getButton('Sign out other phones')).toBeHidden();
 
-  expect(await fetchWidgetStatus()).toBe(401);
+  expect(await fetchStatusCodeAsWidget()).toBe(401);
   await secondPhone.page.reload();
   await secondPhone.app.expectText(
     'You were signed out. This phone cannot tell whether monitoring is on.',

@@ -7,21 +7,21 @@ import {
   NEIGHBOUR_PHONE,
   test,
 } from './support/fixtures.js';
+import { advanceServerClock } from './support/requests.js';
 
 const expectSentAlertCount = async (panel, expectedCount) => {
   for (const phoneE164 of [DAUGHTER_PHONE, NEIGHBOUR_PHONE]) {
     await expect(
-      panel
-        .getSms(phoneE164, 'Last check-in')
-        .filter({ hasNotText: /^FAILED/ }),
+      panel.getAlerts(phoneE164).filter({ hasNotText: /^FAILED/ }),
     ).toHaveCount(expectedCount);
   }
 };
 
 const advanceMinutes = (panel, minuteCount) =>
-  panel.advanceClock(...Array(minuteCount / 5).fill('+5 min'));
+  panel.repeatClockStep('+5 min', minuteCount / 5);
 
-const getStatus = async (page, path) => (await page.request.get(path)).status();
+const fetchStatusCode = async (page, path) =>
+  (await page.request.get(path)).status();
 
 test('advancing the clock by 13 hours is no outage, so the alert is on time', async ({
   app,
@@ -44,7 +44,7 @@ test('after 13 hours with the server down, the alert is held for 30 minutes', as
 }) => {
   await panel.setOption('Server down', true);
   await panel.advanceClock('+12 hours', '+1 hour');
-  expect(await getStatus(page, '/health')).toBe(502);
+  expect(await fetchStatusCode(page, '/health')).toBe(502);
 
   await panel.setOption('Server down', false);
   // The sign-in code, and the reminder SMS that the hold sends at once.
@@ -84,13 +84,13 @@ test('alerts that failed with the gateway down are sent within 15 minutes of its
   await panel.advanceClock('+1 hour', '+1 hour');
   await app.expectState('Alerted');
   await expectSentAlertCount(panel, 0);
-  expect(await getStatus(page, '/health')).toBe(200);
-  expect(await getStatus(page, '/health/alerts')).toBe(503);
+  expect(await fetchStatusCode(page, '/health')).toBe(200);
+  expect(await fetchStatusCode(page, '/health/alerts')).toBe(503);
 
   await panel.setOption('Gateway down', false);
   await advanceMinutes(panel, 15);
   await expectSentAlertCount(panel, 1);
-  expect(await getStatus(page, '/health/alerts')).toBe(200);
+  expect(await fetchStatusCode(page, '/health/alerts')).toBe(200);
 });
 
 test('Home attributes a gateway outage to the service, and polls until it ends', async ({
@@ -106,9 +106,7 @@ test('Home attributes a gateway outage to the service, and polls until it ends',
 
   // Unlike the panel's commands, these cause no sync.
   await page.request.post('/dev/set-gateway-down', { data: { isDown: false } });
-  await page.request.post('/dev/advance-clock', {
-    data: { durationMs: 15 * MINUTE_MS },
-  });
+  await advanceServerClock(page, 15 * MINUTE_MS);
   await app.expectNoText('The problem is on our side');
   await app.expectNoText('Nobody can be reached');
 });

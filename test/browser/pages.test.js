@@ -1,4 +1,4 @@
-// The server's own pages. Leaves a screenshot of each in test-results/screenshots/.
+// The server-rendered pages.
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test as base } from '@playwright/test';
 import { parseSignInCode } from '@stillwell/domain';
@@ -9,6 +9,7 @@ import {
   USER_PHONE,
 } from '../support/testClient.js';
 import { startTestServer } from '../support/testServer.js';
+import { SCREENSHOT_DIRECTORY } from './support/screenshots.js';
 
 const OPERATOR_NAME = 'Example Care Association';
 
@@ -27,7 +28,7 @@ test.use({ viewport: { width: 320, height: 568 } });
 
 const auditPage = async (page, screenshotName) => {
   await page.screenshot({
-    path: `test-results/screenshots/pages/${screenshotName}.png`,
+    path: `${SCREENSHOT_DIRECTORY}/pages/${screenshotName}.png`,
     fullPage: true,
   });
   const { violations } = await new AxeBuilder({ page })

@@ -2,19 +2,11 @@ import { DAY_MS } from '@stillwell/domain';
 
 import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
 
-const startPause = async (app, duration) => {
-  await app.pressButton('Settings');
-  await app.pressButton('Pause monitoring');
-  await app.getField('Pause for').selectOption(duration);
-  await app.pressDialogButton('Pause');
-  await expect(app.dialog).toBeHidden();
-};
-
 test('a pause extended from Home covers a 12-day absence', async ({
   app,
   panel,
 }) => {
-  await startPause(app, '7 days');
+  await app.startPause('7 days');
   await app.expectText('If you miss your first check-in after the pause');
   await app.expectText(/^We will text your contacts at 3:0\d\sAM on /);
   await app.pressButton('Back');
@@ -26,7 +18,8 @@ test('a pause extended from Home covers a 12-day absence', async ({
   await app.expectText(`Paused until next ${weekday}`);
   await expect(app.root.getByRole('timer')).toBeHidden();
 
-  await panel.advanceClock(...Array(6).fill('+24 hours'), 'Next event');
+  await panel.repeatClockStep('+24 hours', 6);
+  await panel.advanceClock('Next event');
   await expect(panel.getItem('Notifications')).toContainText([
     'tap "Extend pause"',
   ]);
@@ -36,15 +29,15 @@ test('a pause extended from Home covers a 12-day absence', async ({
   await app.expectText('Your pause is extended.');
   await expect(panel.getItem('Notifications')).toHaveCount(0);
 
-  await panel.advanceClock(...Array(5).fill('+24 hours'));
+  await panel.repeatClockStep('+24 hours', 5);
   await app.expectState('Paused');
-  await expect(panel.getSms(DAUGHTER_PHONE, 'Last check-in')).toHaveCount(0);
+  await expect(panel.getAlerts(DAUGHTER_PHONE)).toHaveCount(0);
 });
 
 test('"Extend pause" in Settings offers no duration that would shorten the pause', async ({
   app,
 }) => {
-  await startPause(app, '5 days');
+  await app.startPause('5 days');
   const fetchPauseEnd = async () =>
     Date.parse((await app.fetchResource('/cycle')).pausedUntil);
   const initialEndAt = await fetchPauseEnd();
@@ -56,7 +49,7 @@ test('"Extend pause" in Settings offers no duration that would shorten the pause
 });
 
 test('every button that would end a pause says so', async ({ app, panel }) => {
-  await startPause(app, '1 day');
+  await app.startPause('1 day');
   await expect(app.getButton('End pause')).toBeVisible();
   await app.pressButton('Back');
   await panel.advanceClock('Next event');

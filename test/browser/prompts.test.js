@@ -1,6 +1,7 @@
 import { NEW_USER_PHONE } from '../../dev/testLogins.js';
 import { startLegacyAccount, startNewAccount } from './support/accounts.js';
 import { expect, test } from './support/fixtures.js';
+import { sendRequest } from './support/requests.js';
 
 const FIRST_STEPS_TITLE = 'Three things to do next';
 const OTHER_DEVICES_TITLE = 'Is this your new phone?';
@@ -20,7 +21,7 @@ const expectNoPromptAfterRestart = async app => {
   await expectPrompts(app, []);
 };
 
-test.describe('the card after Start', () => {
+test.describe('the first-steps prompt', () => {
   test('is removed once its three steps are done', async ({
     newApp: app,
     page,
@@ -105,8 +106,6 @@ test('a sign-in on a new phone offers to sign out the other one', async ({
   await app.expectText('Your other phones are signed out.');
   await expectNoPromptAfterRestart(app);
 
-  const response = await page.request.get('/cycle', {
-    headers: { authorization: `Bearer ${oldSignInToken}` },
-  });
+  const response = await sendRequest(page, 'GET /cycle', oldSignInToken);
   expect(response.status()).toBe(401);
 });

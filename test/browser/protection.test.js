@@ -1,4 +1,3 @@
-import { sendApiRequest } from './support/accounts.js';
 import {
   DAUGHTER_PHONE,
   expect,
@@ -128,7 +127,7 @@ test('battery optimization shows in Protection status only', async ({
   await app.expectText('Yes. Everything is ready.');
 });
 
-test('the answer is not yes while a text is being retried', async ({
+test('Protection status shows "Still checking", not "Yes", while an SMS is being retried', async ({
   app,
   panel,
 }) => {
@@ -136,10 +135,11 @@ test('the answer is not yes while a text is being retried', async ({
   await app.pressButton('Protection status');
   await app.expectText('Daughter: still sending');
   await app.expectText('Still checking');
+  await app.expectNoText('Yes.');
 });
 
 test('a landline is a problem until the user confirms it', async ({ app }) => {
-  await sendApiRequest(app, 'POST /contacts', {
+  await app.sendMutation('POST /contacts', {
     name: 'Office',
     phoneE164: '+442079460123',
   });
@@ -151,7 +151,7 @@ test('a landline is a problem until the user confirms it', async ({ app }) => {
   await app.expectText('Yes. Everything is ready.');
 });
 
-test('Home says that nobody can be reached after texts to both contacts fail', async ({
+test('Home says that nobody can be reached after the SMS to both contacts fail', async ({
   app,
   panel,
 }) => {

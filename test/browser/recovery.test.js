@@ -1,5 +1,6 @@
 import { DEVICE_STORAGE_KEY } from './support/drivers.js';
 import { expect, test } from './support/fixtures.js';
+import { SCREENSHOT_DIRECTORY } from './support/screenshots.js';
 
 const restartWithTruncatedState = async page => {
   await page.addInitScript(key => {
@@ -38,7 +39,7 @@ test('after a render error, the user can check in and the error is logged', asyn
   await app.pressButton("I'm OK");
   await app.expectText('Checked in. Thank you.');
   await page.screenshot({
-    path: 'test-results/screenshots/error-boundary.png',
+    path: `${SCREENSHOT_DIRECTORY}/error-boundary.png`,
   });
   expect(await app.fetchResource('/events')).toHaveLength(2);
   await expect(panel.getSection('Phone activity')).toContainText(

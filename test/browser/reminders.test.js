@@ -59,13 +59,11 @@ test('a pause removes the displayed reminders', async ({ app, panel }) => {
   await expect(panel.getItem('Notifications', 'check-in is due')).toHaveCount(
     1,
   );
-  await app.pressButton('Settings');
-  await app.pressButton('Pause monitoring');
-  await app.pressDialogButton('Pause');
+  await app.startPause('1 day');
   await expect(panel.getItem('Notifications')).toHaveCount(0);
 });
 
-test('with notifications off, no screen promises a reminder', async ({
+test('with notifications off, Home, Settings and the pause dialog give no reminder time', async ({
   app,
   page,
   panel,
@@ -83,26 +81,26 @@ test('with notifications off, no screen promises a reminder', async ({
   await app.expectNoText(/(?<!text you a )remind(er| you) at \d+:/i);
 });
 
-test('a user with notifications off gets each SMS that Home promises through a missed check-in', async ({
+test('with notifications off, each SMS of a missed check-in is sent as Home states', async ({
   app,
   page,
   panel,
 }) => {
   const reminderSms = panel.getSms(SET_UP_USER_PHONE, 'Please open Stillwell');
-  const alertSms = panel.getSms(DAUGHTER_PHONE, 'Last check-in');
+  const alertSms = panel.getAlerts(DAUGHTER_PHONE);
   await panel.setOption('Notification permission', false);
   await page.reload();
   await app.expectText(
     /We will text you at 9:30\sPM to ask you to check in\..* contacts at 3:0\d\sAM tomorrow/,
   );
 
-  await panel.advanceClock(...Array(7).fill('+1 hour'));
+  await panel.repeatClockStep('+1 hour', 7);
   await expect(reminderSms).toHaveCount(0);
-  await panel.advanceClock(...Array(6).fill('+5 min'));
+  await panel.repeatClockStep('+5 min', 6);
   await expect(reminderSms).toContainText([/contacts at 3:0\d AM tomorrow/]);
   await app.expectText(/^If you don't check in, we will text your contacts/);
 
-  await panel.advanceClock(...Array(5).fill('+1 hour'));
+  await panel.repeatClockStep('+1 hour', 5);
   await app.expectState('In grace');
   await expect(alertSms).toHaveCount(0);
   await panel.advanceClock('+1 hour');

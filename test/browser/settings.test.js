@@ -17,12 +17,9 @@ test('the preview is the SMS that contacts get, in any script', async ({
   await app.expectState('Active');
 
   await panel.advanceClock('+24 hours');
-  expect(
-    await panel
-      .getSms(DAUGHTER_PHONE, 'Last check-in')
-      .locator('p')
-      .textContent(),
-  ).toBe(preview);
+  expect(await panel.getAlerts(DAUGHTER_PHONE).locator('p').textContent()).toBe(
+    preview,
+  );
 });
 
 test('a failed save keeps the text, asks before leaving, and can be retried', async ({
@@ -45,7 +42,7 @@ test('a failed save keeps the text, asks before leaving, and can be retried', as
   });
 });
 
-test('the timeline follows the pickers, and a new cycle waits for the next check-in', async ({
+test('the timeline follows the pickers, and a new cycle applies from the next check-in', async ({
   app,
   panel,
 }) => {
@@ -90,7 +87,11 @@ test('the switches turn off both extra reminders and "all is well"', async ({
   await app.expectText(/remind you at 1:3\d\sAM tomorrow/);
 });
 
-test('the widget theme is kept on the device', async ({ app, page, panel }) => {
+test('the widget theme persists across a restart', async ({
+  app,
+  page,
+  panel,
+}) => {
   await app.pressButton('Settings');
   await app.getField('Widget theme').selectOption('Dark');
   await page.reload();
@@ -129,18 +130,16 @@ test('the test SMS goes to the user only', async ({ app, panel }) => {
   await app.pressButton('Settings');
   await app.pressButton('Send test SMS to myself');
   await app.expectText('Your test text: sent');
-  await expect(panel.getItem('SMS inbox', 'TEST')).toContainText([
-    SET_UP_USER_PHONE,
-  ]);
+  const testSms = panel.getItem('SMS inbox', 'TEST');
+  await expect(testSms).toHaveCount(1);
+  await expect(testSms).toContainText(`To ${SET_UP_USER_PHONE}`);
 });
 
 test('during a pause, the caption gives the times that a new cycle leads to', async ({
   app,
   panel,
 }) => {
-  await app.pressButton('Settings');
-  await app.pressButton('Pause monitoring');
-  await app.pressDialogButton('Pause');
+  await app.startPause('1 day');
   await app.getField('Check-in cycle').selectOption('24 hours');
   await app.pressButton('Save schedule');
   await app.expectText('Schedule saved.');
@@ -148,7 +147,7 @@ test('during a pause, the caption gives the times that a new cycle leads to', as
     /end of your pause.* due at 2:0\d\sPM on .* contacts at 3:0\d\sPM on /,
   );
 
-  const alerts = panel.getSms(DAUGHTER_PHONE, 'Last check-in');
+  const alerts = panel.getAlerts(DAUGHTER_PHONE);
   await panel.advanceClock('+24 hours', '+24 hours');
   await expect(alerts).toHaveCount(0);
   await panel.advanceClock('+1 hour');

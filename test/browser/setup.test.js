@@ -4,6 +4,7 @@ import { createFormatter } from '@stillwell/i18n';
 import { NEW_USER_PHONE } from '../../dev/testLogins.js';
 import { sendCheckIn } from './support/accounts.js';
 import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
+import { advanceToLastStep, openSetup } from './support/setup.js';
 
 const EDITED_MESSAGE = 'The key is with my neighbour.';
 
@@ -12,17 +13,6 @@ const getDefaultMessage = locale =>
     NEW_USER_PHONE,
     createFormatter({ locale, getUtcOffsetMin: () => 0 }),
   );
-
-const openSetup = async (app, panel) => {
-  await panel.pressButton('New user');
-  await app.giveConsent();
-};
-
-const advanceToLastStep = async app => {
-  await app.pressButton('Next');
-  await app.pressButton('Next');
-  await app.getField('Your name (the sender)').fill('Mina');
-};
 
 test('Setup keeps its step and every value across restarts', async ({
   newApp: app,
@@ -137,6 +127,7 @@ test('cancelling Setup returns to Consent and erases the draft', async ({
 test('a double tap on Next moves one step', async ({ newApp: app, panel }) => {
   await openSetup(app, panel);
   await app.pressControl(app.getButton('Next'), { clickCount: 2 });
+  await app.waitForDoubleTapInterval();
   await app.expectText('Step 2 of 3');
 });
 

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@stillwell/domain';
 import { getWrongCode } from '../support/testClient.js';
 import { expect, test } from './support/fixtures.js';
 import { loseResponses } from './support/loseResponses.js';
+import { advanceServerClock } from './support/requests.js';
 import {
   readCode,
   requestCode,
@@ -54,7 +55,7 @@ for (const [outcome, isGatewayDown, expectedText] of [
   });
 }
 
-test('requests during a gateway outage use no allowance', async ({
+test('requests during a gateway outage do not count toward the rate limit', async ({
   newApp: app,
   panel,
 }) => {
@@ -123,7 +124,7 @@ test('a used code signs in after a lost response, also across a restart', async 
   expect(await app.fetchResource('/devices')).toHaveLength(1);
 });
 
-test('the wait after wrong codes counts down, belongs to one number, and ends', async ({
+test('the lockout after wrong codes counts down, applies to one number, and expires', async ({
   newApp: app,
   page,
   panel,
@@ -139,9 +140,7 @@ test('the wait after wrong codes counts down, belongs to one number, and ends', 
     );
   }
   await app.pressButton('Send a new code');
-  await page.request.post('/dev/advance-clock', {
-    data: { durationMs: 45 * MINUTE_MS },
-  });
+  await advanceServerClock(page, 45 * MINUTE_MS);
   await page.reload();
   await app.getField('Your mobile number').fill(SIGN_UP_PHONE);
   await app.expectText(/Please wait 1\d minutes/);

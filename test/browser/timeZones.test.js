@@ -18,10 +18,7 @@ for (const [timeZone, reminderTime, alertTime, checkInTime] of [
   }) => {
     // The last request of the sync, which must not overlap a step of the clock.
     const syncResponse = page.waitForResponse('/push-token');
-    await panel
-      .getSection('Phone')
-      .getByLabel('Time zone')
-      .selectOption(timeZone);
+    await panel.setTimeZone(timeZone);
     await app.expectText(
       new RegExp(
         `remind you at ${reminderTime.source}.* contacts at ${alertTime.source}`,
@@ -34,8 +31,8 @@ for (const [timeZone, reminderTime, alertTime, checkInTime] of [
     await app.pressButton('Message');
     const preview = await app.getText(checkInTime).textContent();
     await panel.advanceClock('+12 hours');
-    await expect(
-      panel.getSms(DAUGHTER_PHONE, 'Last check-in').locator('p'),
-    ).toHaveText(preview);
+    await expect(panel.getAlerts(DAUGHTER_PHONE).locator('p')).toHaveText(
+      preview,
+    );
   });
 }

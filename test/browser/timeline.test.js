@@ -4,6 +4,7 @@ import { createFormatter } from '@stillwell/i18n';
 import { SET_UP_USER_PHONE } from '../../dev/testLogins.js';
 import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
 import { setNotificationPermission } from './support/notificationPermission.js';
+import { openSetup } from './support/setup.js';
 
 const SEOUL_UTC_OFFSET_MIN = 9 * 60;
 // The dev clock keeps running between reading the timeline and checking in.
@@ -63,22 +64,22 @@ const runMissedCycle = async ({ app, page, panel }) => {
 };
 
 const SCENARIOS = {
-  'an early sleeper': {
+  'early sleep hours': {
     sleepHours: [20, 5],
     hintTime: /about 7:00\sPM/,
     expectedKinds: ['evening', 'sms', 'lead', 'deadline', 'final', 'alert'],
   },
-  'a sleeper from midnight': {
+  'sleep hours from midnight': {
     sleepHours: [0, 9],
     hintTime: /about 11:00\sPM/,
     expectedKinds: ['evening', 'sms', 'lead', 'deadline', 'final', 'alert'],
   },
-  'a daytime sleeper': {
+  'daytime sleep hours': {
     sleepHours: [8, 15],
     hintTime: /about 7:00\sAM/,
     expectedKinds: ['lead', 'deadline', 'final', 'sms', 'alert'],
   },
-  'a user with both switches off': {
+  'both switches off': {
     sleepHours: [23, 7],
     hintTime: /about 10:00\sPM/,
     switchLabels: ['Bedtime reminder', 'Reminder by text'],
@@ -87,7 +88,7 @@ const SCENARIOS = {
 };
 
 for (const [name, scenario] of Object.entries(SCENARIOS)) {
-  test(`the timeline of ${name} matches the reminders and SMS that follow`, async ({
+  test(`the timeline with ${name} matches the reminders and SMS that follow`, async ({
     app,
     page,
     panel,
@@ -103,7 +104,7 @@ for (const [name, scenario] of Object.entries(SCENARIOS)) {
     await expectStepKinds(app, expectedKinds);
     await app.pressButton('Save schedule');
     await app.expectText('Schedule saved.');
-    const promisedSteps = await getSteps(app).allTextContents();
+    const displayedSteps = await getSteps(app).allTextContents();
     await app.pressButton('Back');
 
     const { checkInAt, timesByKind } = await runMissedCycle({
@@ -124,12 +125,12 @@ for (const [name, scenario] of Object.entries(SCENARIOS)) {
           return `${STEP_LABELS[kind]} at ${formatClockTime(at, checkInAt)}`;
         },
       );
-      expect(acceptedTexts).toContain(promisedSteps[index]);
+      expect(acceptedTexts).toContain(displayedSteps[index]);
     });
   });
 }
 
-test('with notifications off, Settings promises the SMS and no notification', async ({
+test('with notifications off, the timeline lists the SMS and no notification', async ({
   app,
   panel,
 }) => {
@@ -167,7 +168,9 @@ test('sleep hours that the cycle cannot span show a warning with the values to c
   await app.expectText('Choose a check-in cycle of 24 hours.');
 });
 
-test('equal sleep hours promise no bedtime reminder', async ({ app }) => {
+test('with equal sleep hours, the timeline lists no evening reminder', async ({
+  app,
+}) => {
   await app.pressButton('Settings');
   await selectSleepHours(app, 22, 22);
   await app.expectText('we will not remind you before bed');
@@ -180,8 +183,7 @@ test('before the permission request, Setup lists the reminders with their condit
   panel,
 }) => {
   await setNotificationPermission(panel, false);
-  await panel.pressButton('New user');
-  await app.giveConsent();
+  await openSetup(app, panel);
   await app.pressButton('Next');
   await expectStepKinds(app, ['lead', 'deadline', 'final', 'sms', 'alert']);
   await app.expectText('only if you allow notifications');

@@ -2,22 +2,22 @@ import { startLegacyAccount, startNewAccount } from '../support/accounts.js';
 import { defineAuditTests } from '../support/audit.js';
 import { DAUGHTER_PHONE, expect } from '../support/fixtures.js';
 
-const requireCheckInButton = app => ({ inView: [app.getButton("I'm OK")] });
+const buildHomeOptions = app => ({ inView: [app.getButton("I'm OK")] });
 
 defineAuditTests(test => {
   test('Home in each state', async ({ app, page, panel, auditScreen }) => {
-    await auditScreen('home-confirmed', requireCheckInButton(app));
+    await auditScreen('home-confirmed', buildHomeOptions(app));
     await panel.advanceClock('Next event', '+5 min');
-    await auditScreen('home-active', requireCheckInButton(app));
+    await auditScreen('home-active', buildHomeOptions(app));
     await panel.advanceClock('Next event', 'Next event');
     await app.expectState('Due');
-    await auditScreen('home-due', requireCheckInButton(app));
+    await auditScreen('home-due', buildHomeOptions(app));
     await panel.advanceClock('Next event');
     await app.expectState('In grace');
-    await auditScreen('home-in-grace', requireCheckInButton(app));
+    await auditScreen('home-in-grace', buildHomeOptions(app));
     await panel.advanceClock('+1 hour');
     await app.expectText('We began texting');
-    await auditScreen('home-alerted', requireCheckInButton(app));
+    await auditScreen('home-alerted', buildHomeOptions(app));
     await panel.setOption('Offline', true);
     await app.pressButton("I'm OK");
     await auditScreen('home-offline');
@@ -40,7 +40,7 @@ defineAuditTests(test => {
     await auditScreen('history');
   });
 
-  test('the card after Start', async ({
+  test('the first-steps prompt', async ({
     newApp: app,
     page,
     panel,
@@ -54,16 +54,20 @@ defineAuditTests(test => {
     await auditScreen('dialog-test-sms');
     await page.reload();
     await app.expectText('Three things to do next');
-    await auditScreen('home-first-steps', requireCheckInButton(app));
+    await auditScreen('home-first-steps', buildHomeOptions(app));
   });
 
-  test('the other prompts', async ({ newApp: app, panel, auditScreen }) => {
+  test('the sleep-hours and other-devices prompts', async ({
+    newApp: app,
+    panel,
+    auditScreen,
+  }) => {
     await startLegacyAccount(app, panel);
     await app.expectText('When do you sleep?');
-    await auditScreen('home-sleep-hours', requireCheckInButton(app));
+    await auditScreen('home-sleep-hours', buildHomeOptions(app));
     await panel.pressButton('New user');
     await app.expectText('Is this your new phone?');
-    await auditScreen('home-other-devices', requireCheckInButton(app));
+    await auditScreen('home-other-devices', buildHomeOptions(app));
   });
 
   test('warnings and errors', async ({ app, page, panel, auditScreen }) => {
@@ -75,16 +79,16 @@ defineAuditTests(test => {
     await app.expectText('2 things need');
     await auditScreen('protection-problems');
     await app.pressButton('Back');
-    await auditScreen('home-warnings', requireCheckInButton(app));
+    await auditScreen('home-warnings', buildHomeOptions(app));
     await panel.advanceClock('+1 hour');
     await page.route('/checkins', route => route.abort());
     await app.pressButton("I'm OK");
     await expect(app.getButton('Retry')).toBeVisible();
-    await auditScreen('home-unsent', requireCheckInButton(app));
+    await auditScreen('home-unsent', buildHomeOptions(app));
     await page.reload();
     await page.evaluate(() => scrollTo(0, 0));
     await expect(app.getText(/^Not sent yet$/)).toBeInViewport({ ratio: 1 });
-    await auditScreen('home-unsent-restart', requireCheckInButton(app));
+    await auditScreen('home-unsent-restart', buildHomeOptions(app));
     await page.unroute('/checkins');
     await panel.pressButton('Change consent version');
     await app.expectTitle('Your consent');

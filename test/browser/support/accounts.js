@@ -1,22 +1,9 @@
-// Changes an account through the API, as another client would.
 import { SET_UP_USER_CONTACTS } from '../../../dev/testLogins.js';
-import { expect } from './fixtures.js';
-
-/** Sends `route`, which is "METHOD /path", with the sign-in token of `app`. */
-export const sendApiRequest = async (app, route, data) => {
-  const [method, path] = route.split(' ');
-  const { token: signInToken } = await app.getDeviceState();
-  const response = await app.root.page().request.fetch(path, {
-    method,
-    data,
-    headers: { authorization: `Bearer ${signInToken}` },
-  });
-  await expect(response).toBeOK();
-};
+import { advanceToLastStep } from './setup.js';
 
 export const sendCheckIn = async app => {
   const { serverTime } = await app.fetchResource('/cycle');
-  await sendApiRequest(app, 'POST /checkins', {
+  await app.sendMutation('POST /checkins', {
     at: serverTime,
     source: 'app',
   });
@@ -26,22 +13,20 @@ const prepareAccount = async (app, panel) => {
   await panel.pressButton('New user');
   await app.expectTitle('Your consent');
   const { version } = await app.fetchResource('/consent');
-  await sendApiRequest(app, 'POST /consent', {
+  await app.sendMutation('POST /consent', {
     version,
     processingAgreed: true,
     smsAgreed: true,
   });
-  await sendApiRequest(app, 'PATCH /settings', { senderName: 'Mina' });
-  await sendApiRequest(app, 'POST /contacts', SET_UP_USER_CONTACTS[0]);
+  await app.sendMutation('PATCH /settings', { senderName: 'Mina' });
+  await app.sendMutation('POST /contacts', SET_UP_USER_CONTACTS[0]);
 };
 
 /** Opens Home by pressing Start in Setup. */
 export const startNewAccount = async (app, panel) => {
   await prepareAccount(app, panel);
   await app.root.page().reload();
-  await app.pressButton('Next');
-  await app.pressButton('Next');
-  await app.getField('Your name (the sender)').fill('Mina');
+  await advanceToLastStep(app);
   await app.pressButton('Start');
   await app.expectState('Active');
 };

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from '@playwright/test';
 
 import { doubleTap } from '../../../src/theme.js';
+import { sendRequest } from './requests.js';
 
 export const DEVICE_STORAGE_KEY = 'stillwell-preview-device';
 
@@ -24,7 +25,7 @@ export const createAppDriver = page => {
       .filter({ visible: true });
   const getText = text =>
     root.or(dialog).getByText(text).filter({ visible: true });
-  // Waits like a person would, so that no two presses count as a double tap.
+  // Resolves doubleTap.intervalMs after the last press; the app ignores an earlier one.
   let doubleTapInterval;
   const pressControl = async (locator, options) => {
     await doubleTapInterval;
@@ -32,6 +33,10 @@ export const createAppDriver = page => {
     doubleTapInterval = sleep(doubleTap.intervalMs);
   };
   const pressButton = name => pressControl(getButton(name));
+  const pressDialogButton = name =>
+    pressControl(dialog.getByRole('button', { name, exact: true }));
+  const sendUserRequest = async (route, data) =>
+    sendRequest(page, route, (await getDeviceState(page)).token, data);
   const expectTitle = name =>
     expect(root.getByRole('heading', { name, exact: true })).toBeVisible();
   const submitContact = async (name, phoneInput) => {
@@ -48,12 +53,11 @@ export const createAppDriver = page => {
     getText,
     pressControl,
     pressButton,
+    pressDialogButton,
     expectTitle,
     submitContact,
     waitForDoubleTapInterval: () => doubleTapInterval,
     getDeviceState: () => getDeviceState(page),
-    pressDialogButton: name =>
-      pressControl(dialog.getByRole('button', { name, exact: true })),
     expectText: text => expect(getText(text).first()).toBeVisible(),
     expectNoText: text => expect(getText(text)).toHaveCount(0),
     expectState: label => expect(getField(`Status: ${label}`)).toBeVisible(),
@@ -71,15 +75,19 @@ export const createAppDriver = page => {
       await submitContact(name, phoneInput);
       await expect(getButton('Save')).toBeHidden();
     },
-    /** Reads `path` from the server as the signed-in user. */
-    fetchResource: async path => {
-      const { token } = await getDeviceState(page);
-      return (
-        await page.request.get(path, {
-          headers: { authorization: `Bearer ${token}` },
-        })
-      ).json();
+    /** Opens Settings from Home, and pauses for `durationLabel`. */
+    startPause: async durationLabel => {
+      await pressButton('Settings');
+      await pressButton('Pause monitoring');
+      await getField('Pause for').selectOption(durationLabel);
+      await pressDialogButton('Pause');
+      await expect(dialog).toBeHidden();
     },
+    /** Reads `path` from the server as the signed-in user. */
+    fetchResource: async path => (await sendUserRequest(`GET ${path}`)).json(),
+    /** Changes the account through the API, as another client would. */
+    sendMutation: async (route, data) =>
+      expect(await sendUserRequest(route, data)).toBeOK(),
   };
 };
 
@@ -93,10 +101,19 @@ export const createPanelDriver = page => {
   };
   const getItem = (sectionName, hasText) =>
     getSection(sectionName).getByRole('listitem').filter({ hasText });
+  const getSms = (phoneE164, hasText) =>
+    getItem('SMS inbox', phoneE164).filter({ hasText });
+  const advanceClock = async (...labels) => {
+    for (const label of labels) {
+      await pressButton(label);
+    }
+  };
 
   return {
     getSection,
     getItem,
+    getSms,
+    advanceClock,
     pressButton,
     setOption: (label, isChecked) =>
       root.getByLabel(label, { exact: true }).setChecked(isChecked),
@@ -108,14 +125,13 @@ export const createPanelDriver = page => {
         locales.find(locale => locale.startsWith(language)),
       );
     },
+    setTimeZone: timeZone =>
+      getSection('Phone').getByLabel('Time zone').selectOption(timeZone),
     pressForNumber: (name, phoneE164) =>
       pressButton(name, getItem('Gateway and operator', phoneE164)),
-    getSms: (phoneE164, hasText) =>
-      getItem('SMS inbox', phoneE164).filter({ hasText }),
-    advanceClock: async (...labels) => {
-      for (const label of labels) {
-        await pressButton(label);
-      }
-    },
+    /** Locates the alert SMS to `phoneE164`, or to any number if it is undefined. */
+    getAlerts: phoneE164 => getSms(phoneE164, 'Last check-in'),
+    repeatClockStep: (label, stepCount) =>
+      advanceClock(...Array(stepCount).fill(label)),
   };
 };

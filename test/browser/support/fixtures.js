@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '@stillwell/domain';
 import { SET_UP_USER_CONTACTS } from '../../../dev/testLogins.js';
 import { createAppDriver, createPanelDriver } from './drivers.js';
 import { startPreviewServer } from './previewServer.js';
+import { advanceServerClock } from './requests.js';
 
 // Every test starts at 2:00 PM in Seoul, the browser's zone.
 const START_UTC_HOUR = 5;
@@ -30,7 +31,7 @@ export const test = base.extend({
     const durationMs =
       DAY_MS - (Date.now() % DAY_MS) + START_UTC_HOUR * HOUR_MS;
     await page.request.post('/dev/reset');
-    await page.request.post('/dev/advance-clock', { data: { durationMs } });
+    await advanceServerClock(page, durationMs);
     await page.goto('/');
     await provide(page);
     expect(pageErrors).toEqual([]);

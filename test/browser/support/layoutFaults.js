@@ -44,10 +44,12 @@ export const listLayoutFaults = ({ minTargetSize, requiredElements }) => {
       element.closest('[data-testid=switch-row]') ?? element,
     );
     const ancestors = listAncestors(element);
-    const scroller = ancestors.find(parent => getOverflow(parent) === 'auto');
+    const scrollContainer = ancestors.find(
+      parent => getOverflow(parent) === 'auto',
+    );
     const clippingAncestors = ancestors.filter(
       parent =>
-        !parent.contains(scroller ?? null) &&
+        !parent.contains(scrollContainer ?? null) &&
         (getOverflow(parent) === 'hidden' || parent.matches(CONTROL_SELECTOR)),
     );
     const isTruncated =
@@ -60,12 +62,14 @@ export const listLayoutFaults = ({ minTargetSize, requiredElements }) => {
         clippingAncestors.some(parent => exceedsVertically(element, parent)),
       'overflows its box':
         !isControl && element.scrollWidth > element.clientWidth + TOLERANCE_PX,
-      'is unreachable': scroller
-        ? scroller.clientHeight < minTargetSize
+      'is unreachable': scrollContainer
+        ? scrollContainer.clientHeight < minTargetSize
         : exceedsVertically(element, root),
       'is partly cut off or covered':
         element.matches('button') &&
-        (scroller ? height > scroller.clientHeight : !isWhollyInView(element)),
+        (scrollContainer
+          ? height > scrollContainer.clientHeight
+          : !isWhollyInView(element)),
       'is too small':
         isControl && Math.min(target.width, target.height) < minTargetSize,
     };

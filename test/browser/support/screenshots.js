@@ -1,21 +1,23 @@
-const SCREENSHOT_DIRECTORY = 'test-results/screenshots';
+export const SCREENSHOT_DIRECTORY = 'test-results/screenshots';
 
 // Runs in the page.
 const findScrollState = () => {
   const root =
     document.querySelector('[aria-modal]') ?? document.getElementById('phone');
-  const scroller = [...root.querySelectorAll('div')].find(
+  const scrollContainer = [...root.querySelectorAll('div')].find(
     element =>
       element.scrollHeight > element.clientHeight &&
       getComputedStyle(element).overflowY === 'auto',
   );
-  return { scroller, scrollTop: scroller?.scrollTop };
+  return { scrollContainer, scrollTop: scrollContainer?.scrollTop };
 };
 
 const saveFullLengthScreenshot = async (page, path) => {
   const scrollState = await page.evaluateHandle(findScrollState);
   const hiddenHeight = await scrollState.evaluate(
-    ({ scroller }) => scroller && scroller.scrollHeight - scroller.clientHeight,
+    ({ scrollContainer }) =>
+      scrollContainer &&
+      scrollContainer.scrollHeight - scrollContainer.clientHeight,
   );
   if (!hiddenHeight) {
     return;
@@ -24,8 +26,8 @@ const saveFullLengthScreenshot = async (page, path) => {
   await page.setViewportSize({ width, height: height + hiddenHeight });
   await page.screenshot({ path });
   await page.setViewportSize({ width, height });
-  await scrollState.evaluate(({ scroller, scrollTop }) => {
-    scroller.scrollTop = scrollTop;
+  await scrollState.evaluate(({ scrollContainer, scrollTop }) => {
+    scrollContainer.scrollTop = scrollTop;
   });
 };
 

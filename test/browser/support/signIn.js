@@ -1,3 +1,5 @@
+import { parseSignInCode } from '@stillwell/domain';
+
 export const SIGN_UP_PHONE = '+12015550177';
 
 /** Requests a code for SIGN_UP_PHONE on Welcome. */
@@ -6,11 +8,11 @@ export const requestCode = async app => {
   await app.pressButton('Text me a code');
 };
 
-/** Returns the code in the latest SMS to SIGN_UP_PHONE. */
-export const readCode = async panel => {
-  const sms = panel.getSms(SIGN_UP_PHONE, 'sign-in code').first();
-  return (await sms.locator('p').innerText()).match(/\d{6}/)[0];
-};
+/** Returns the code in the latest SMS to `phoneE164`. */
+export const readCode = async (panel, phoneE164 = SIGN_UP_PHONE) =>
+  parseSignInCode(
+    await panel.getSms(phoneE164).first().locator('p').innerText(),
+  );
 
 export const submitCode = async (app, code) => {
   await app.getField('Code').fill(code);

@@ -1,0 +1,2 @@
+export const listBounds = locators =>
+  Promise.all(locators.map(locator => locator.boundingBox()));
