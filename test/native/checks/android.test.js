@@ -73,7 +73,7 @@ test('Gradle and the Kotlin packages agree on the identifier', () => {
   }
 });
 
-test('the manifest disables backup and asks for no other permission', () => {
+test('the manifest disables backup and requests only the expected permissions', () => {
   assert.match(manifest, /android:allowBackup="false"/);
   assert.deepEqual(
     listMatches(
@@ -88,6 +88,14 @@ test('the manifest disables backup and asks for no other permission', () => {
       'VIBRATE',
       'SCHEDULE_EXACT_ALARM',
     ],
+  );
+});
+
+test('the widget picker has a translated title and description', () => {
+  assert.match(manifest, /android:label="@string\/widget_pickerTitle"/);
+  assert.match(
+    readText(`${MAIN_DIRECTORY}/res/xml/widget_info.xml`),
+    /android:description="@string\/widget_pickerDescription"/,
   );
 });
 

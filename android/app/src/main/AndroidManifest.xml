@@ -46,7 +46,8 @@
 
         <receiver
             android:name=".widget.WidgetProvider"
-            android:exported="false">
+            android:exported="false"
+            android:label="@string/widget_pickerTitle">
             <intent-filter>
                 <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
                 <action android:name="android.intent.action.TIME_SET" />
