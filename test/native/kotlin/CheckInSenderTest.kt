@@ -21,7 +21,7 @@ private class SendResult(
 
 private fun buildCycleResponse(name: String) = 200 to TestJsonCodec.stringify(getCycle(name))
 
-private fun buildErrorResponse(status: Int) = status to """{"code":"error"}"""
+private fun buildErrorResponse(statusCode: Int) = statusCode to """{"code":"error"}"""
 
 private fun createStoreWithOperation() = createStore().apply { addOperation(checkInAt) }
 
@@ -36,8 +36,8 @@ private fun sendOperations(
     server.createContext("/") { exchange ->
         val body = TestJsonCodec.parse(exchange.requestBody.reader().readText())
         requests += Request("${exchange.requestMethod} ${exchange.requestURI}", exchange.requestHeaders.getFirst("Authorization"), body)
-        responses.getOrNull(requests.lastIndex)?.let { (status, text) ->
-            exchange.sendResponseHeaders(status, 0)
+        responses.getOrNull(requests.lastIndex)?.let { (statusCode, text) ->
+            exchange.sendResponseHeaders(statusCode, 0)
             exchange.responseBody.write(text.toByteArray())
         }
         exchange.close()
@@ -77,7 +77,7 @@ fun testCheckInSender() {
         assertEquals(listOf(Request("POST /checkins", "Bearer $WIDGET_TOKEN", expectedBody)), result.requests)
     }
 
-    for (case in fixture.getObjects("inconclusiveResponses")) {
+    for (case in widgetStates.getObjects("inconclusiveResponses")) {
         val response = case.getLong("status").toInt() to (case["body"] as? String ?: TestJsonCodec.stringify(case["body"] as JsonObject))
         test("keeps the operation and the token after $response") {
             val store = createStoreWithOperation()
@@ -87,10 +87,10 @@ fun testCheckInSender() {
         }
     }
 
-    for (status in listOf(400, 409)) {
-        test("removes the operation and fetches the cycle after a $status rejection") {
+    for (statusCode in listOf(400, 409)) {
+        test("removes the operation and fetches the cycle after a $statusCode rejection") {
             val store = createStoreWithOperation()
-            val result = sendOperations(store, buildErrorResponse(status), buildCycleResponse("stopped"))
+            val result = sendOperations(store, buildErrorResponse(statusCode), buildCycleResponse("stopped"))
             assertEquals(listOf("POST /checkins", "GET /cycle"), result.requests.map { it.target })
             assertEquals(emptyList(), store.listOperations())
             assertEquals(WidgetStatus.NotMonitoring, readEnglishContent(store).status)
@@ -103,7 +103,7 @@ fun testCheckInSender() {
         assertEquals(WidgetStatus.Unsent, readEnglishContent(store).status)
     }
 
-    test("drops a revoked token and leaves the operation for the app") {
+    test("removes a revoked token and leaves the operation for the app") {
         val store = createStoreWithOperation()
         assertTrue(sendOperations(store, buildErrorResponse(401)).isComplete)
         assertNull(store.readToken())
@@ -112,7 +112,8 @@ fun testCheckInSender() {
 
     test("sends in time order and stops at the first failure") {
         val store = createStore().apply { listOf(3L, 1L, 2L).forEach(::addOperation) }
-        assertEquals(2, sendOperations(store, buildCycleResponse("active"), buildErrorResponse(503)).requests.size)
+        val result = sendOperations(store, buildCycleResponse("active"), buildErrorResponse(503))
+        assertEquals(listOf(1L, 2L), result.requests.map { it.body?.getIsoTime("at") })
         assertEquals(listOf(2L, 3L), store.listOperations().map { it.at })
     }
 

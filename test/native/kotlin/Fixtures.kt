@@ -7,8 +7,10 @@ import kotlin.io.path.createTempDirectory
 const val ACCOUNT_ID = "account-1"
 const val WIDGET_TOKEN = "widget-token"
 
-val fixture = checkNotNull(TestJsonCodec.parse(File("test/fixtures/widgetStates.json").readText()))
+val widgetStates = readFixture("widgetStates.json")
 val checkInAt = Instant.parse(getCycle("active")["lastCheckInAt"] as String).toEpochMilli()
+
+fun readFixture(fileName: String): JsonObject = checkNotNull(TestJsonCodec.parse(File("test/fixtures", fileName).readText()))
 
 /** Reads the generated string resources in [valuesDirectory], as Android does. */
 fun readDefaultTexts(valuesDirectory: String): Map<String, String> =
@@ -21,9 +23,9 @@ fun readEnglishContent(
     now: Long = checkInAt,
 ) = readContent(store, readDefaultTexts("values"), now)
 
-fun getCycle(name: String): JsonObject = checkNotNull(fixture.getObject("cycles")?.getObject(name))
+fun getCycle(name: String): JsonObject = checkNotNull(widgetStates.getObject("cycles")?.getObject(name))
 
-/** Without [overrides], has only the fields that the first release wrote. */
+/** Without [overrides], has only the fields that release 1.0.0 wrote. */
 fun buildSnapshot(vararg overrides: Pair<String, Any?>): String =
     TestJsonCodec.stringify(
         mapOf(

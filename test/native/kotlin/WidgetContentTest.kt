@@ -18,7 +18,7 @@ private fun buildExpectedContent(expected: JsonObject) =
 fun testWidgetContent() {
     TimeZone.setDefault(TimeZone.getTimeZone("UTC"))
 
-    for (case in fixture.getObjects("stateCases") + fixture.getObjects("displayCases")) {
+    for (case in widgetStates.getObjects("stateCases") + widgetStates.getObjects("displayCases")) {
         test("shows the expected content: ${case["name"]}") {
             val overrides = (case["snapshot"] as JsonObject).map { it.key as String to it.value }.toTypedArray()
             val store = createStore().apply { writeSnapshot(buildSnapshot("cycle" to getCycle(case["cycle"] as String), *overrides)) }
@@ -27,7 +27,7 @@ fun testWidgetContent() {
         }
     }
 
-    for ((language, expected) in fixture["pausedCycleTimes"] as JsonObject) {
+    for ((language, expected) in widgetStates["pausedCycleTimes"] as JsonObject) {
         test("formats the day and time as the app does in $language") {
             val valuesDirectory = if (language == "en") "values" else "values-${"$language".take(2)}"
             val texts = WidgetTexts(mapOf("captionPaused" to "{day} / {time}"), readDefaultTexts(valuesDirectory))

@@ -1,6 +1,8 @@
 package app.stillwell.widget.core
 
 import java.io.File
+import java.time.Instant
+import java.util.TimeZone
 import kotlin.concurrent.thread
 import kotlin.io.path.createTempDirectory
 import kotlin.test.assertEquals
@@ -8,6 +10,8 @@ import kotlin.test.assertFalse
 import kotlin.test.assertNull
 
 fun testWidgetStore() {
+    TimeZone.setDefault(TimeZone.getTimeZone("UTC"))
+
     test("loses no operation while the app and the widget write concurrently") {
         val directory = createTempDirectory().toFile()
         val appStore = createStore(directory)
@@ -23,6 +27,26 @@ fun testWidgetStore() {
         assertEquals(operationTimes, appStore.listOperations().map { it.at })
     }
 
+    test("reads the files of release 1.0.0") {
+        val snapshot = checkNotNull(readFixture("deviceV1.json").getObject("widgetSnapshot"))
+        val accountId = snapshot["accountId"] as String
+        val directory = createTempDirectory().toFile()
+        File(directory, "operations").mkdir()
+        File(directory, "operations/operation-1.json").writeText("""{"id":"operation-1","at":1,"accountId":"$accountId"}""")
+        File(directory, "snapshot.json").writeText(TestJsonCodec.stringify(snapshot))
+        File(directory, "token.json").writeText("""{"token":"$WIDGET_TOKEN"}""")
+        val store = WidgetStore(directory, TestJsonCodec)
+        assertEquals(WIDGET_TOKEN, store.readToken())
+        assertEquals(listOf(CheckInOperation("operation-1", 1, accountId)), store.listAccountOperations(accountId))
+        val content = readEnglishContent(store, Instant.parse("2027-01-08T00:00:00Z").toEpochMilli())
+        assertEquals(WidgetStatus.Unsent, content.status)
+        assertEquals("We will text your contacts at 1:00\u00a0AM.", content.caption)
+
+        val cycleJson = TestJsonCodec.stringify(getCycle("alerted"))
+        File(directory, "response.json").writeText("""{"accountId":"$accountId","cycle":$cycleJson,"writtenAt":1}""")
+        assertEquals(getCycle("alerted"), store.readSnapshot()?.getObject("cycle"))
+    }
+
     test("skips a corrupt operation file") {
         val directory = createTempDirectory().toFile()
         val store = createStore(directory).apply { addOperation(checkInAt) }
@@ -30,7 +54,7 @@ fun testWidgetStore() {
         assertEquals(listOf(checkInAt), store.listOperations().map { it.at })
     }
 
-    test("keeps the cycle with the highest revision, whoever wrote it") {
+    test("keeps the cycle with the highest revision, from the app or the widget") {
         val store = createStore()
         store.saveCycle(ACCOUNT_ID, getCycle("paused"), checkInAt)
         store.saveCycle(ACCOUNT_ID, getCycle("snoozed"), checkInAt)
@@ -54,7 +78,7 @@ fun testWidgetStore() {
         assertEquals(WidgetStatus.Unsent, readEnglishContent(store).status)
     }
 
-    test("drops the token and cycle of the previous account") {
+    test("removes the token and cycle of the previous account") {
         val store = createStore().apply { saveCycle(ACCOUNT_ID, getCycle("paused"), checkInAt) }
         store.writeSnapshot(buildSnapshot("accountId" to "account-2"))
         store.saveCycle(ACCOUNT_ID, getCycle("alerted"), checkInAt)

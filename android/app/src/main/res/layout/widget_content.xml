@@ -9,17 +9,17 @@
     android:padding="10dp">
 
     <TextView
-        android:id="@+id/status"
+        android:id="@+id/pill"
         style="@style/WidgetText"
         android:layout_width="match_parent"
         android:layout_height="28dp"
         android:autoSizeMaxTextSize="16sp"
-        android:background="@drawable/pill_off"
+        android:background="@drawable/pill_neutral"
         android:maxLines="1"
         android:paddingEnd="8dp"
         android:paddingStart="8dp"
         android:text="@string/app_name"
-        android:textColor="@color/off"
+        android:textColor="@color/pill_text_neutral"
         android:textSize="16sp"
         android:textStyle="bold" />
 

@@ -9,11 +9,10 @@
     <color name="widget_dark_background">#1e293b</color>
     <color name="widget_dark_text">#f8fafc</color>
 
-    <!-- Text of the status pill -->
-    <color name="active">#34d399</color>
-    <color name="due">#fde047</color>
-    <color name="in_grace">#fdba74</color>
-    <color name="alerted">#fecaca</color>
-    <color name="paused">#bfdbfe</color>
-    <color name="off">#f8fafc</color>
+    <color name="pill_text_active">#34d399</color>
+    <color name="pill_text_due">#fde047</color>
+    <color name="pill_text_in_grace">#fdba74</color>
+    <color name="pill_text_alerted">#fecaca</color>
+    <color name="pill_text_paused">#bfdbfe</color>
+    <color name="pill_text_neutral">#f8fafc</color>
 </resources>
