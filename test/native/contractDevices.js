@@ -10,7 +10,7 @@ import {
   pressNotificationAction,
 } from './nativeModules.js';
 
-export const createStandInDevice = () => {
+export const createFakeDevice = () => {
   const device = createDeviceState({ timeZone: 'UTC', locale: 'en-US' });
   const { getState, setState } = device;
   const clock = createClock();
@@ -96,7 +96,7 @@ export const createNativeDevice = platform => {
 };
 
 export const DEVICE_FACTORIES = [
-  ['the stand-in', createStandInDevice],
+  ['the stand-in', createFakeDevice],
   ['the Android adapter', () => createNativeDevice('android')],
   ['the iOS adapter', () => createNativeDevice('ios')],
 ];

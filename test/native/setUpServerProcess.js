@@ -7,16 +7,17 @@ import { MINUTE_MS } from '@stillwell/domain';
 /**
  * Starts the test server for one Jest file, and fake timers at its time for
  * each test. It is a child process because React Native's Jest preset and the
- * fake timers would break it. `runCommand` runs one of serverProcess.js.
+ * fake timers would break it. `runCommand` runs one of the COMMANDS in
+ * serverProcess.js.
  */
 export const setUpServerProcess = () => {
-  const replies = new EventEmitter();
+  const responseEmitter = new EventEmitter();
   let child;
 
   const runCommand = async (name, ...args) => {
     const id = randomUUID();
     child.send({ id, name, args });
-    const [{ result, errorStack }] = await once(replies, id);
+    const [{ result, errorStack }] = await once(responseEmitter, id);
     if (errorStack) {
       throw new Error(`${name} failed: ${errorStack}`);
     }
@@ -36,7 +37,9 @@ export const setUpServerProcess = () => {
   beforeAll(async () => {
     child = fork(require.resolve('./serverProcess.js'));
     [{ url: server.url }] = await once(child, 'message');
-    child.on('message', reply => replies.emit(reply.id, reply));
+    child.on('message', response =>
+      responseEmitter.emit(response.id, response),
+    );
   });
   beforeEach(async () => {
     jest.useFakeTimers({ now: await runCommand('reset') });

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@stillwell/domain';
 
 import {
+  createFakeDevice,
   createNativeDevice,
-  createStandInDevice,
   DEVICE_FACTORIES,
 } from '../../../test/native/contractDevices.js';
 
@@ -16,13 +16,13 @@ beforeEach(() => {
 });
 
 test('each member of a real adapter has a stand-in', () => {
-  expect(listMemberNames(createStandInDevice())).toEqual(
+  expect(listMemberNames(createFakeDevice())).toEqual(
     expect.arrayContaining(listMemberNames(createNativeDevice('ios'))),
   );
 });
 
 test('the stand-in reports no change to a closed app until it reopens', () => {
-  const { adapters, setAppActive, setOnline } = createStandInDevice();
+  const { adapters, setAppActive, setOnline } = createFakeDevice();
   const listener = jest.fn();
   adapters.network.subscribe(listener);
   setAppActive(false);

@@ -1,4 +1,4 @@
-// Names that JavaScript, Kotlin and Swift must spell alike.
+// Names that JavaScript, Kotlin and Swift must share.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -14,6 +14,11 @@ const readSources = (directories, pattern) =>
     .flatMap(directory => listFiles(directory, pattern))
     .map(readText)
     .join('\n');
+
+const listStringLiterals = (source, expressionPattern) =>
+  listMatches(source, expressionPattern).flatMap(expression =>
+    listMatches(expression, /"(\w+)"/g),
+  );
 
 const javascript = readSources(['src/adapters'], /\.js$/);
 const kotlin = readSources(['android/app/src'], /\.kt$/);
@@ -90,28 +95,31 @@ test('Kotlin starts the registered headless task', () => {
 
 test('the iOS widget uses the registered notification categories', () => {
   const [body] = listMatches(swift, /func getCategoryId([\s\S]+?)\n}/g);
-  const returnedIds = listMatches(body, /return (.+)/g).flatMap(expression =>
-    listMatches(expression, /"(\w+)"/g),
-  );
+  const returnedIds = listStringLiterals(body, /return (.+)/g);
   assert.deepEqual(returnedIds.sort(), Object.keys(ACTION_IDS_BY_CATEGORY));
 });
 
-test('both widgets have the same statuses, and a text for each key they use', () => {
-  const texts = formatWidgetTexts(createFormatter({}));
-  const statuses = listMatches(swift, /case \w+ = "(\w+)"/g);
+const widgetStatuses = listMatches(swift, /case \w+ = "(\w+)"/g);
+
+test('both widgets have the same statuses, starting with the cycle states', () => {
   const [kotlinStatuses] = listMatches(kotlin, /class WidgetStatus { (.+) }/g);
-  assert.deepEqual(kotlinStatuses.split(', '), statuses);
-  assert.deepEqual(statuses.slice(0, CYCLE_STATES.length), CYCLE_STATES);
-  const keys = [
-    ...statuses.flatMap(status => [`label${status}`, `caption${status}`]),
+  assert.deepEqual(kotlinStatuses.split(', '), widgetStatuses);
+  assert.deepEqual(widgetStatuses.slice(0, CYCLE_STATES.length), CYCLE_STATES);
+});
+
+// The Kotlin tests cover the keys of the Android widget.
+test('the iOS widget uses each widget text and no other key', () => {
+  const usedKeys = [
+    ...widgetStatuses.flatMap(status => [`label${status}`, `caption${status}`]),
     ...listMatches(
       swift,
-      /(?:texts\[|self\[|buttonKey = |DisplayName\(|description\()"(\w+)"/g,
+      /(?:texts\[|self\[|DisplayName\(|description\()"(\w+)"/g,
     ),
+    ...listStringLiterals(swift, /buttonKey = (.+)/g),
   ];
   assert.deepEqual(
-    keys.filter(key => !(key in texts)),
-    [],
+    new Set(usedKeys),
+    new Set(Object.keys(formatWidgetTexts(createFormatter({})))),
   );
 });
 

@@ -8,7 +8,7 @@ const SHIPPED_PATH = /^(src\/|node_modules\/|index\.js$|app\.json$)/;
 const METRO_GENERATED_PATH = /^(__prelude__|require-)/;
 
 for (const platform of ['android', 'ios']) {
-  test(`the ${platform} bundle holds only the app and its libraries`, () => {
+  test(`the ${platform} bundle contains only the app and its libraries`, () => {
     const files = readJson(`.cache/native/${platform}.js.map`).sources.map(
       source => path.relative('.', source),
     );
