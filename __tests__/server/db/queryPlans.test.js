@@ -17,6 +17,7 @@ import {
 import { deleteAccountByNumber } from '../../../server/src/application/account/deletion.js';
 import { unblockNumber } from '../../../server/src/application/contacts/blockList.js';
 import { blockNumber } from '../../../server/src/application/contacts/contactRemovals.js';
+import { recordCheckIn } from '../../../server/src/application/cycle/checkIns.js';
 import {
   buildDelivery,
   rescheduleFutureDeliveries,
@@ -153,6 +154,17 @@ describe('no table is scanned by', () => {
 
   test('a sign-up', async () => {
     expect(await listScans(() => signIn(server))).toEqual([]);
+  });
+
+  test('concurrent check-ins', async () => {
+    const users = unusedUserIndexes.splice(0, 3).map(getSeededUser);
+    const operation = { at: START_TIME, source: 'app' };
+    const scans = await listScans(() =>
+      Promise.all(
+        users.map(({ id }) => recordCheckIn(server.context, id, operation)),
+      ),
+    );
+    expect(scans).toEqual([]);
   });
 
   test.each(JOB_WORKLOADS.filter(({ jobName }) => jobName !== SCANNING_JOB))(

@@ -1,12 +1,14 @@
 import { connect } from 'node:net';
 
 import { SECOND_MS } from '@stillwell/domain';
+import { sql } from 'drizzle-orm';
 import { drizzle as drizzleProxy } from 'drizzle-orm/mysql-proxy';
 import { drizzle } from 'drizzle-orm/mysql2';
 import { createPool } from 'mysql2/promise';
 import pRetry from 'p-retry';
 
 import { hasErrorCode, isReadOnlyError } from './errors.js';
+import { memoizeByObject } from './memoize.js';
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' };
 
@@ -18,8 +20,9 @@ const SOCKET_TIMEOUT_MS = 10 * SECOND_MS;
 // row locks of a suspended or disconnected instance. Its default is 8 hours.
 const SESSION_TIMEOUT_SEC = 20;
 
-// Bounds the memory of waiting requests, at a few seconds of throughput.
-export const MAX_QUEUED_QUERIES = 5000;
+// Bounds the memory of waiting requests, at a few seconds of throughput. One
+// query can serve a batch of them.
+export const MAX_QUEUED_QUERIES = 2500;
 
 const SESSION_STATEMENTS = [
   'SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED',
@@ -80,16 +83,6 @@ export const openBoundedDatabase = (databaseUrl, connectionLimit) =>
 
 export const closeDatabase = db => db.$client.end();
 
-const memoizeByObject = createValue => {
-  const values = new WeakMap();
-  return key => {
-    if (!values.has(key)) {
-      values.set(key, createValue(key));
-    }
-    return values.get(key);
-  };
-};
-
 // db.transaction() creates a Drizzle instance per call, which no prepared query
 // could outlive. One instance per pooled connection keeps them valid.
 const getConnectionDatabase = memoizeByObject(connection =>
@@ -122,11 +115,16 @@ export const runTransaction = (db, callback) =>
 // value through a typeCast function. Its proxy driver leaves both to the caller.
 const createProxyDatabase = (client, driverMethod) =>
   drizzleProxy(
-    async (sql, values, resultType) => ({
+    async (statement, values, resultType) => ({
       rows:
         resultType === 'all'
-          ? (await client[driverMethod]({ sql, rowsAsArray: true }, values))[0]
-          : await client[driverMethod](sql, values),
+          ? (
+              await client[driverMethod](
+                { sql: statement, rowsAsArray: true },
+                values,
+              )
+            )[0]
+          : await client[driverMethod](statement, values),
     }),
     DRIZZLE_OPTIONS,
   );
@@ -150,3 +148,7 @@ export const prepareQuery = createPreparer('query');
  * No placeholder value may be an array or undefined.
  */
 export const prepareStatement = createPreparer('execute');
+
+/** Like inArray, for the non-empty array that a prepareQuery gets as `placeholderName`. */
+export const isInList = (column, placeholderName) =>
+  sql`${column} in (${sql.placeholder(placeholderName)})`;

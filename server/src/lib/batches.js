@@ -5,8 +5,8 @@ import { isDatabaseUnavailableError } from '../db/errors.js';
 
 export const FAILED_ROW_DELAY_MS = 10 * SECOND_MS;
 
-// These errors would occur for any row.
-const isInstanceError = error =>
+/** Returns true if `error` would occur for any row of a batch. */
+export const isInstanceError = error =>
   error.code === 'unhealthy' || isDatabaseUnavailableError(error);
 
 /**

@@ -14,7 +14,12 @@ import {
 } from '@stillwell/domain';
 import { eq, inArray, sql } from 'drizzle-orm';
 
-import { prepareStatement, runTransaction } from '../../db/client.js';
+import {
+  isInList,
+  prepareQuery,
+  prepareStatement,
+  runTransaction,
+} from '../../db/client.js';
 import {
   consents,
   cycles,
@@ -49,11 +54,16 @@ const selectAccounts = (db, condition) =>
     .leftJoin(consents, eq(consents.userId, cycles.userId))
     .where(condition);
 
+const IS_LISTED_USER = isInList(cycles.userId, 'userIds');
+
 const selectAccount = db =>
   selectAccounts(db, eq(cycles.userId, sql.placeholder('userId')));
 const queryAccount = prepareStatement(selectAccount);
 const queryAccountForUpdate = prepareStatement(db =>
   selectAccount(db).for('update'),
+);
+const claimAccountRows = prepareQuery(db =>
+  selectAccounts(db, IS_LISTED_USER).for('update', { skipLocked: true }),
 );
 
 export const saveCycleRows = prepareUpsert(cycles);
@@ -79,8 +89,10 @@ const resolveAccount = ({ config }, row, { heartbeat, now }) => ({
   ),
 });
 
+const isAccountDeleted = row => !row?.user.phoneE164;
+
 const requireAccountRow = ([row]) => {
-  if (!row?.user.phoneE164) {
+  if (isAccountDeleted(row)) {
     throw new DomainError('unauthorized', 'The account has been deleted');
   }
   return row;
@@ -99,6 +111,19 @@ export const lockAccount = async (context, tx, userId) => {
   );
 };
 
+/** Like lockAccount, for those accounts of `userIds` that no transaction has locked. */
+export const claimAccounts = async (context, tx, userIds) => {
+  // The outer join returns null for a locked consent row, as for an absent one.
+  const rows = (await claimAccountRows(tx, { userIds })).filter(
+    row => row.consent && !isAccountDeleted(row),
+  );
+  if (rows.length === 0) {
+    return [];
+  }
+  const time = await resolveHeartbeat(context, tx, rows[0].heartbeat);
+  return rows.map(row => resolveAccount(context, row, time));
+};
+
 /** Like lockAccount, with no lock unless a heartbeat gap has to be recorded. */
 export const readAccount = async (context, userId) => {
   const row = requireAccountRow(await queryAccount(context.db, { userId }));
@@ -114,15 +139,19 @@ export const updateAccount = (context, userId, callback) =>
     callback(tx, await lockAccount(context, tx, userId)),
   );
 
+export const assertConsent = ({ config }, { cycle }) => {
+  if (isAwaitingConsent(cycle)) {
+    throw new DomainError(
+      'consentRequired',
+      `Consent to version ${config.consentVersion} is required`,
+    );
+  }
+};
+
 /** Like updateAccount, but throws unless the user's consent is current. */
 export const updateConsentedAccount = (context, userId, callback) =>
   updateAccount(context, userId, (tx, account) => {
-    if (isAwaitingConsent(account.cycle)) {
-      throw new DomainError(
-        'consentRequired',
-        `Consent to version ${context.config.consentVersion} is required`,
-      );
-    }
+    assertConsent(context, account);
     return callback(tx, account);
   });
 

@@ -3,24 +3,28 @@ import {
   formatIsoTime,
   LAST_USE_PRECISION_MS,
 } from '@stillwell/domain';
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, ne } from 'drizzle-orm';
 
-import { prepareStatement, runTransaction } from '../../db/client.js';
+import { batchCalls } from '../../db/batchCalls.js';
+import { isInList, prepareQuery, runTransaction } from '../../db/client.js';
 import { devices } from '../../db/schema.js';
 import { generateSecret, hashToken } from '../../lib/hashing.js';
 import { recordAccountUse } from '../account/retention.js';
 
 const WIDGET_TOKEN_PREFIX = 'widget.';
 
-const prepareDeviceQuery = column =>
-  prepareStatement(db =>
-    db
-      .select()
-      .from(devices)
-      .where(eq(column, sql.placeholder('hash'))),
+/** Returns `(db, hash) => device`, which searches the column `hashField`. */
+const createDeviceLookup = hashField => {
+  const queryDevices = prepareQuery(db =>
+    db.select().from(devices).where(isInList(devices[hashField], 'hashes')),
   );
-const queryBySignInToken = prepareDeviceQuery(devices.tokenHash);
-const queryByWidgetToken = prepareDeviceQuery(devices.widgetTokenHash);
+  return batchCalls(async (db, hashes) => {
+    const rows = await queryDevices(db, { hashes });
+    return hashes.map(hash => rows.find(row => row[hashField] === hash));
+  });
+};
+const findBySignInToken = createDeviceLookup('tokenHash');
+const findByWidgetToken = createDeviceLookup('widgetTokenHash');
 
 const updateDevice = (db, { tokenHash }, values) =>
   db.update(devices).set(values).where(eq(devices.tokenHash, tokenHash));
@@ -46,8 +50,8 @@ export const authenticateDevice = async (
   isWidgetAllowed,
 ) => {
   const isWidget = bearerToken.startsWith(WIDGET_TOKEN_PREFIX);
-  const queryDevice = isWidget ? queryByWidgetToken : queryBySignInToken;
-  const [device] = await queryDevice(db, { hash: hashToken(bearerToken) });
+  const findDevice = isWidget ? findByWidgetToken : findBySignInToken;
+  const device = await findDevice(db, hashToken(bearerToken));
   if (!device) {
     throw new DomainError('unauthorized', 'Bearer token is missing or revoked');
   }

@@ -5,9 +5,8 @@ import {
   isAwaitingAlertResult,
   isDeliveryDelayed,
 } from '@stillwell/domain';
-import { sql } from 'drizzle-orm';
 
-import { prepareQuery } from '../../db/client.js';
+import { isInList, prepareQuery } from '../../db/client.js';
 import { contacts } from '../../db/schema.js';
 import { queryDeliveryStatuses } from '../sms/deliveries.js';
 
@@ -15,7 +14,7 @@ const queryContacts = prepareQuery(db =>
   db
     .select()
     .from(contacts)
-    .where(sql`${contacts.userId} in (${sql.placeholder('userIds')})`)
+    .where(isInList(contacts.userId, 'userIds'))
     .orderBy(contacts.createdAt, contacts.id),
 );
 

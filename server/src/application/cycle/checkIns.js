@@ -6,10 +6,11 @@ import {
 } from '@stillwell/domain';
 
 import {
+  assertConsent,
   saveCycle,
   serializeAccountCycle,
-  updateConsentedAccount,
 } from '../account/accounts.js';
+import { updateAccountInBatch } from '../account/batchedUpdates.js';
 import { saveDeviceLocale } from '../account/deviceLocale.js';
 import { consumeRateLimits, createDailyLimit } from '../auth/rateLimits.js';
 import { hasContacts } from '../contacts/contactList.js';
@@ -86,7 +87,8 @@ export const restartMonitoring = async (context, tx, account) => {
 };
 
 export const recordCheckIn = (context, userId, operation) =>
-  updateConsentedAccount(context, userId, async (tx, account) => {
+  updateAccountInBatch(context, userId, async (tx, account) => {
+    assertConsent(context, account);
     if (account.cycle.state === null && !(await hasContacts(tx, userId))) {
       throw new DomainError(
         'noContacts',

@@ -8,7 +8,7 @@ import {
 import { and, eq, gt, inArray, isNotNull, sql } from 'drizzle-orm';
 import { v7 as createId } from 'uuid';
 
-import { prepareQuery } from '../../db/client.js';
+import { isInList, prepareQuery } from '../../db/client.js';
 import { deliveries } from '../../db/schema.js';
 import { prepareUpsert } from '../../db/upsert.js';
 
@@ -42,7 +42,7 @@ export const lockDeliveries = prepareQuery(db =>
   db
     .select()
     .from(deliveries, { forceIndex: 'PRIMARY' })
-    .where(sql`${deliveries.id} in (${sql.placeholder('ids')})`)
+    .where(isInList(deliveries.id, 'ids'))
     .for('update'),
 );
 
