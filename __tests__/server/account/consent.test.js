@@ -2,7 +2,6 @@ import {
   buildDefaultMessage,
   CONSENT_VERSION,
   DAY_MS,
-  formatIsoTime,
   HOUR_MS,
   MINUTE_MS,
 } from '@stillwell/domain';
@@ -17,7 +16,7 @@ import {
   signIn,
   USER_PHONE,
 } from '../../../test/support/testClient.js';
-import { START_TIME } from '../../../test/support/testServer.js';
+import { formatElapsedTime } from '../../../test/support/testServer.js';
 
 const server = setUpTestServer();
 const NEW_VERSION = '2099-01-01';
@@ -42,11 +41,11 @@ describe('consent', () => {
     });
   });
 
-  test('is recorded with its version and time, and leads to setup', async () => {
+  test('is recorded with its version and time, and sets stopReason to setupIncomplete', async () => {
     const client = await signIn(server);
     expect((await client.giveConsent()).body.consent).toEqual({
       ...AGREEMENT,
-      agreedAt: formatIsoTime(START_TIME),
+      agreedAt: formatElapsedTime(0),
       withdrawnAt: null,
     });
     expect((await client.getBody('/cycle')).stopReason).toBe('setupIncomplete');
@@ -89,7 +88,7 @@ describe('consent', () => {
 });
 
 describe('a new consent version', () => {
-  test('stops monitoring and tells the user by one SMS', async () => {
+  test('stops monitoring and sends the user one SMS', async () => {
     const client = await createMonitoredUser(server);
     server.config.consentVersion = NEW_VERSION;
     await server.runScheduler();
@@ -167,7 +166,7 @@ describe('withdrawal', () => {
       ),
     });
     expect((await client.getBody('/consent')).consent.withdrawnAt).toBe(
-      formatIsoTime(START_TIME),
+      formatElapsedTime(0),
     );
   });
 
@@ -180,7 +179,7 @@ describe('withdrawal', () => {
     expect(server.smsSender.listAttempts(CONTACT_PHONES[0])).toHaveLength(1);
   });
 
-  test('followed by consent leads to setup', async () => {
+  test('followed by consent sets stopReason to setupIncomplete', async () => {
     const client = await createMonitoredUser(server);
     await client.post('/consent/withdraw');
     expect((await client.giveConsent()).body.consent.withdrawnAt).toBeNull();

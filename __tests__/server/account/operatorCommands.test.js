@@ -56,7 +56,7 @@ test('npm run unblock-number lets users add the number again', async () => {
   expect((await client.addContact(SECOND_PHONE)).status).toBe(409);
 });
 
-test('npm run delete-account erases one account and texts nobody', async () => {
+test('npm run delete-account erases one account and sends no SMS', async () => {
   const otherClient = await createConsentedUser(server, {
     phoneE164: OTHER_USER_PHONE,
   });

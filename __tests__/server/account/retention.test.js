@@ -34,7 +34,7 @@ test('events beyond the 60 of History are purged', async () => {
   expect(await client.getBody('/events')).toEqual(history);
 });
 
-test('events are kept for 30 days for idempotency, however many', async () => {
+test('events are kept for 30 days for idempotency, also beyond the 60 of History', async () => {
   const client = await createMonitoredUser(server);
   for (let index = 0; index < 62; index += 1) {
     server.clock.advanceBy(MINUTE_MS);
@@ -153,7 +153,7 @@ test('an account unused for 400 days is erased a day later, unless used meanwhil
   ]);
 });
 
-describe('a clock that is 10 years ahead for a night', () => {
+describe('a clock that is 10 years ahead for 12 hours', () => {
   const runWithClockAhead = async callback => {
     await server.advanceTime(3650 * DAY_MS);
     await server.advanceTime(12 * HOUR_MS);

@@ -1,4 +1,4 @@
-import { formatIsoTime, HOUR_MS } from '@stillwell/domain';
+import { HOUR_MS } from '@stillwell/domain';
 
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
@@ -7,7 +7,7 @@ import {
   createMonitoredUser,
   signIn,
 } from '../../../test/support/testClient.js';
-import { START_TIME } from '../../../test/support/testServer.js';
+import { formatElapsedTime } from '../../../test/support/testServer.js';
 
 const server = setUpTestServer();
 
@@ -107,10 +107,10 @@ test('a shorter cycle and grace time apply from the next check-in', async () => 
   await server.runScheduler();
   expect(server.smsSender.listAttempts()).toEqual([]);
   expect((await client.getBody('/cycle')).graceEndsAt).toBe(
-    formatIsoTime(START_TIME + 54 * HOUR_MS),
+    formatElapsedTime(54 * HOUR_MS),
   );
   expect((await client.checkIn()).body.graceEndsAt).toBe(
-    formatIsoTime(START_TIME + 63 * HOUR_MS),
+    formatElapsedTime(63 * HOUR_MS),
   );
 });
 

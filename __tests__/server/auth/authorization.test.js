@@ -80,9 +80,9 @@ describe('another user', () => {
 
   test('cannot read a delivery', async () => {
     const { body } = await owner.post('/sms/test');
-    expect((await otherUser.get(`/sms/deliveries/${body.id}`)).status).toBe(
-      404,
-    );
+    const path = `/sms/deliveries/${body.id}`;
+    expect((await owner.get(path)).status).toBe(200);
+    expect((await otherUser.get(path)).status).toBe(404);
   });
 
   test('can neither read nor dismiss a contact removal', async () => {
@@ -110,10 +110,10 @@ describe('another user', () => {
 
   test('who is due in the same batch alerts only their own contacts', async () => {
     await server.advanceTime(13 * HOUR_MS);
-    const sent = server.smsSender
+    const attempts = server.smsSender
       .listAttempts()
       .map(({ to, text }) => [to, text.slice(0, 6)]);
-    expect(sent.sort()).toEqual([
+    expect(attempts.sort()).toEqual([
       [CONTACT_PHONES[0], '[Mina]'],
       [CONTACT_PHONES[1], '[Mina]'],
       ['+12015550150', '[Omar]'],

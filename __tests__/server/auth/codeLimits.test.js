@@ -25,9 +25,9 @@ const listRejectionLogs = () =>
 const getPhoneNumber = index =>
   `+1202555${String(100 + index).padStart(4, '0')}`;
 
-const sendCode = (phoneE164, forwardedFor, target = server) =>
+const sendCode = (phoneE164, forwardedFor, targetServer = server) =>
   createTestClient(
-    target,
+    targetServer,
     null,
     forwardedFor && { 'x-forwarded-for': forwardedFor },
   ).post('/auth/code', { phoneE164 });
@@ -66,7 +66,7 @@ describe('sign-in codes', () => {
     },
   );
 
-  test('for unknown numbers leave the daily limit of existing users', async () => {
+  test('for unknown numbers do not consume the daily limit of existing users', async () => {
     await signIn(server);
     server.config.smsLimitPerDay = 1;
     expect((await sendCode(OTHER_USER_PHONE)).status).toBe(429);
@@ -85,7 +85,7 @@ describe('sign-in codes', () => {
     },
   );
 
-  test('that the gateway rejects use no allowance', async () => {
+  test('that the gateway rejects consume no limit', async () => {
     Object.assign(server.config, {
       smsLimitPerIpPerHour: 5,
       smsLimitPerDay: 50,
@@ -133,7 +133,7 @@ describe('sign-in codes', () => {
 });
 
 describe('destinations', () => {
-  test('satellite numbers are rejected and logged, and use no allowance', async () => {
+  test('satellite numbers are rejected and logged, and consume no limit', async () => {
     expect(
       await countStatuses(30, index => sendCode(`+${881_612_340_000 + index}`)),
     ).toEqual({ 400: 30 });

@@ -19,9 +19,9 @@ describe('tokens', () => {
   test('are stored only as hashes', async () => {
     const client = await signIn(server);
     const widget = await createWidgetClient(server, client);
-    const stored = JSON.stringify(await dumpDatabase(server.db));
-    expect(stored).not.toContain(client.token);
-    expect(stored).not.toContain(widget.token.slice(-20));
+    const dumpJson = JSON.stringify(await dumpDatabase(server.db));
+    expect(dumpJson).not.toContain(client.token);
+    expect(dumpJson).not.toContain(widget.token.slice(-20));
   });
 
   test('do not expire while in use', async () => {

@@ -1,8 +1,4 @@
-import {
-  buildDefaultMessage,
-  formatIsoTime,
-  MINUTE_MS,
-} from '@stillwell/domain';
+import { buildDefaultMessage, MINUTE_MS } from '@stillwell/domain';
 
 import { getUserFormatter } from '../../../server/src/lib/formatter.js';
 import { dumpDatabase } from '../../../test/support/databaseDump.js';
@@ -19,7 +15,7 @@ import {
   USER_PHONE,
   verifyCode,
 } from '../../../test/support/testClient.js';
-import { START_TIME } from '../../../test/support/testServer.js';
+import { formatElapsedTime } from '../../../test/support/testServer.js';
 
 const server = setUpTestServer();
 const anonymousClient = createTestClient(server);
@@ -33,7 +29,7 @@ describe('sign-in code', () => {
       id: expect.any(String),
       phoneE164: USER_PHONE,
       timezone: 'Asia/Seoul',
-      createdAt: formatIsoTime(START_TIME),
+      createdAt: formatElapsedTime(0),
       deletionRequestedAt: null,
     });
     expect(
@@ -41,7 +37,7 @@ describe('sign-in code', () => {
     ).toMatchObject({ state: null, stopReason: 'consentRequired' });
   });
 
-  test('leads a returning user to the same account', async () => {
+  test('signs a returning user in to the same account', async () => {
     const firstDevice = await createMonitoredUser(server);
     const secondDevice = await signIn(server);
     expect(secondDevice.user.id).toBe(firstDevice.user.id);
@@ -56,7 +52,7 @@ describe('sign-in code', () => {
     ).toBe(200);
   });
 
-  test('goes to a number typed in national format', async () => {
+  test('is sent to a number typed in national format', async () => {
     await anonymousClient.post('/auth/code', {
       phoneE164: '(201) 555-0100',
       country: 'US',
@@ -89,15 +85,19 @@ describe('sign-in code', () => {
   });
 
   test('does not work for another number', async () => {
+    await requestCode(server);
     const code = await requestCode(server, OTHER_USER_PHONE);
-    expect((await verifyCode(server, code)).status).toBe(400);
+    expect(await verifyCode(server, code)).toMatchObject({
+      status: 400,
+      body: { code: 'codeIncorrect' },
+    });
   });
 
-  test('is stored and logged neither in clear nor with its number', async () => {
+  test('is stored and logged neither in plaintext nor with its number', async () => {
     const code = await requestCode(server);
-    const stored = JSON.stringify(await dumpDatabase(server.db));
-    expect(stored).not.toMatch(new RegExp(`\\b${code}\\b`));
-    expect(stored).not.toContain(USER_PHONE.slice(2));
+    const dumpJson = JSON.stringify(await dumpDatabase(server.db));
+    expect(dumpJson).not.toMatch(new RegExp(`\\b${code}\\b`));
+    expect(dumpJson).not.toContain(USER_PHONE.slice(2));
     expect(server.logLines).toEqual([]);
   });
 
@@ -174,13 +174,15 @@ describe('a repeated POST /auth/verify', () => {
 
   test('with the same id returns the same token and adds no device', async () => {
     const code = await requestCode(server);
-    const [first, second] = await Promise.all([
+    const [firstResponse, secondResponse] = await Promise.all([
       verifyCode(server, code, { id }),
       verifyCode(server, code, { id }),
     ]);
-    expect(second.body).toEqual(first.body);
+    expect(secondResponse.body).toEqual(firstResponse.body);
     expect(
-      await createTestClient(server, second.body.token).getBody('/devices'),
+      await createTestClient(server, secondResponse.body.token).getBody(
+        '/devices',
+      ),
     ).toHaveLength(1);
   });
 
@@ -224,6 +226,7 @@ describe('the locale of the device', () => {
     });
     const [text] = server.smsSender.listTexts(USER_PHONE);
     expect(formatSpy).toHaveLastReturnedWith(text);
+    expect(text).toMatch(/\p{Script=Hangul}/u);
     expect((await verifyCode(server, text)).status).toBe(200);
   });
 

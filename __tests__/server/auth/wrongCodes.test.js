@@ -23,7 +23,7 @@ describe('wrong codes', () => {
     return { code, statuses };
   };
 
-  test('name the field and leave the right code usable', async () => {
+  test('name the field and leave the correct code usable', async () => {
     const code = await requestCode(server);
     expect((await verifyCode(server, getWrongCode(code))).body).toMatchObject({
       code: 'codeIncorrect',
@@ -36,7 +36,7 @@ describe('wrong codes', () => {
     expect((await sendWrongCodes(40)).statuses).toEqual({ 400: 5, 429: 35 });
   });
 
-  test('block the right code too, with Retry-After', async () => {
+  test('block the correct code too, with Retry-After', async () => {
     const { code } = await sendWrongCodes(5);
     server.clock.advanceBy(MINUTE_MS);
     const { status, headers } = await verifyCode(server, code);
