@@ -2,7 +2,7 @@ import { giveConsent } from '../../server/src/application/account/consent.js';
 import { updateSettings } from '../../server/src/application/account/settings.js';
 import {
   createUser,
-  findUser,
+  findUserByNumber,
 } from '../../server/src/application/account/users.js';
 import { addContact } from '../../server/src/application/contacts/contacts.js';
 import { recordCheckIn } from '../../server/src/application/cycle/checkIns.js';
@@ -15,7 +15,7 @@ import {
 /** Creates the fully set-up test login, unless it exists. */
 export const seedSetUpUser = async (context, ipAddress) => {
   const { db, clock, config } = context;
-  if (await findUser(db, SET_UP_USER_PHONE)) {
+  if (await findUserByNumber(db, SET_UP_USER_PHONE)) {
     return;
   }
   const id = await createUser(

@@ -13,6 +13,7 @@ export const getAlertLagMs = async (db, now) => {
     db,
     cycles.graceEndsAt,
     and(
+      // The leading column of the index that covers nextActionAt.
       inArray(cycles.isAlertNext, [false, true]),
       lte(cycles.nextActionAt, now + 2 * FAILED_ROW_DELAY_MS),
       inArray(cycles.state, ['Active', 'Paused']),

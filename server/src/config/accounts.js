@@ -1,10 +1,14 @@
 import { CALLING_CODES_BY_COUNTRY } from '@stillwell/domain';
 
-import { createCountSchema, parseList, TEXT } from './variableTypes.js';
+import {
+  createCountSchema,
+  parseLowerCaseList,
+  STRING,
+} from './variableTypes.js';
 
 export const ACCOUNT_VARIABLES = {
-  OPERATOR_NAME: { ...TEXT, maxLength: 200 },
-  SIGN_UP_COUNTRIES: TEXT,
+  OPERATOR_NAME: { ...STRING, maxLength: 200 },
+  SIGN_UP_COUNTRIES: STRING,
   SMS_LIMIT_PER_IP_PER_HOUR: createCountSchema(100),
   SMS_LIMIT_PER_DAY: createCountSchema(10_000),
 };
@@ -25,7 +29,7 @@ export const readAccountConfig = readVariable => ({
     readVariable('PUBLIC_URL', url => new URL(url).hostname),
   signUpCountries:
     readVariable('SIGN_UP_COUNTRIES', text =>
-      parseList(text).map(parseCountry),
+      parseLowerCaseList(text).map(parseCountry),
     ) ?? null,
   smsLimitPerIpPerHour: readVariable('SMS_LIMIT_PER_IP_PER_HOUR'),
   smsLimitPerDay: readVariable('SMS_LIMIT_PER_DAY'),

@@ -1,18 +1,18 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { PORT, TEXT } from './variableTypes.js';
+import { PORT, STRING } from './variableTypes.js';
 
 export const APNS_VARIABLES = {
-  APNS_KEY_FILE: TEXT,
-  APNS_KEY_ID: TEXT,
-  APNS_TEAM_ID: TEXT,
-  APNS_TOPIC: { ...TEXT, default: 'app.stillwell' },
-  APNS_HOST: { ...TEXT, default: 'api.push.apple.com' },
+  APNS_KEY_FILE: STRING,
+  APNS_KEY_ID: STRING,
+  APNS_TEAM_ID: STRING,
+  APNS_TOPIC: { ...STRING, default: 'app.stillwell' },
+  APNS_HOST: { ...STRING, default: 'api.push.apple.com' },
   APNS_PORT: { ...PORT, default: 443 },
 };
 
-export const APNS_CREDENTIALS = [
+export const APNS_CREDENTIAL_VARIABLES = [
   'APNS_KEY_FILE',
   'APNS_KEY_ID',
   'APNS_TEAM_ID',
@@ -21,7 +21,7 @@ export const APNS_CREDENTIALS = [
 const readPrivateKey = path =>
   createPrivateKey(readFileSync(path)).export({ type: 'pkcs8', format: 'pem' });
 
-export const readApns = readVariable =>
+export const readApnsConfig = readVariable =>
   readVariable('APNS_KEY_FILE') && {
     token: {
       key: readVariable('APNS_KEY_FILE', readPrivateKey),

@@ -5,33 +5,37 @@ import envSchema from 'env-schema';
 import ipaddr from 'ipaddr.js';
 
 import { ACCOUNT_VARIABLES, readAccountConfig } from './accounts.js';
-import { APNS_CREDENTIALS, APNS_VARIABLES, readApns } from './apns.js';
+import {
+  APNS_CREDENTIAL_VARIABLES,
+  APNS_VARIABLES,
+  readApnsConfig,
+} from './apns.js';
 import { parseDatabaseUrl } from './databaseUrl.js';
 import { OUTAGE_VARIABLES, readOutageConfig } from './outages.js';
 import {
-  readSmsGateway,
+  readSmsGatewayConfig,
   REQUIRED_SMS_GATEWAY_VARIABLES,
   SMS_GATEWAY_VARIABLES,
 } from './smsGateway.js';
 import {
   createCountSchema,
   parseHttpUrl,
-  parseList,
+  parseLowerCaseList,
   PORT,
-  TEXT,
+  STRING,
 } from './variableTypes.js';
 
 const VARIABLES = {
-  DATABASE_URL: { type: 'string', pattern: '^mysql://.+/.+' },
+  DATABASE_URL: { ...STRING, pattern: '^mysql://.+/.+' },
   DATABASE_POOL_SIZE: createCountSchema(16),
-  HOST: { ...TEXT, default: '127.0.0.1' },
+  HOST: { ...STRING, default: '127.0.0.1' },
   PORT: { ...PORT, default: 3000 },
-  AUTH_SECRET: { type: 'string', minLength: 32 },
-  PUBLIC_URL: TEXT,
-  SUPPORT_CONTACT: { type: 'string', maxLength: 100 },
-  TRUSTED_PROXIES: TEXT,
+  AUTH_SECRET: { ...STRING, minLength: 32 },
+  PUBLIC_URL: STRING,
+  SUPPORT_CONTACT: { ...STRING, maxLength: 100 },
+  TRUSTED_PROXIES: STRING,
   LOG_LEVEL: { enum: ['info', 'warn', 'error', 'silent'], default: 'info' },
-  METRICS_HOST: { ...TEXT, default: '127.0.0.1' },
+  METRICS_HOST: { ...STRING, default: '127.0.0.1' },
   METRICS_PORT: PORT,
   ...ACCOUNT_VARIABLES,
   ...OUTAGE_VARIABLES,
@@ -49,7 +53,7 @@ const SERVER_SCHEMA = {
     ...REQUIRED_SMS_GATEWAY_VARIABLES,
   ],
   dependencies: Object.fromEntries(
-    APNS_CREDENTIALS.map(name => [name, APNS_CREDENTIALS]),
+    APNS_CREDENTIAL_VARIABLES.map(name => [name, APNS_CREDENTIAL_VARIABLES]),
   ),
 };
 
@@ -59,7 +63,7 @@ const DATABASE_SCHEMA = {
 };
 
 /** Validates `environment` and returns `readVariable(name, parseValue)` for its variables. */
-const createReader = (environment, schema) => {
+const createVariableReader = (environment, schema) => {
   const values = envSchema({
     schema: { type: 'object', ...schema },
     env: false,
@@ -84,7 +88,7 @@ const isNetwork = text =>
   isIP(text) || (isIP(text.split('/')[0]) && ipaddr.isValidCIDR(text));
 
 const parseNetworkList = text => {
-  const networks = parseList(text);
+  const networks = parseLowerCaseList(text);
   if (!networks.every(isNetwork)) {
     throw new Error('expected comma-separated IP addresses or CIDR ranges');
   }
@@ -92,11 +96,14 @@ const parseNetworkList = text => {
 };
 
 export const readDatabaseUrl = environment =>
-  createReader(environment, DATABASE_SCHEMA)('DATABASE_URL', parseDatabaseUrl);
+  createVariableReader(environment, DATABASE_SCHEMA)(
+    'DATABASE_URL',
+    parseDatabaseUrl,
+  );
 
 /** Returns the configuration, or throws an error that names the bad variable. */
 export const readConfig = environment => {
-  const readVariable = createReader(environment, SERVER_SCHEMA);
+  const readVariable = createVariableReader(environment, SERVER_SCHEMA);
   return {
     databaseUrl: readVariable('DATABASE_URL', parseDatabaseUrl),
     databasePoolSize: readVariable('DATABASE_POOL_SIZE'),
@@ -111,8 +118,8 @@ export const readConfig = environment => {
     metricsPort: readVariable('METRICS_PORT'),
     ...readAccountConfig(readVariable),
     ...readOutageConfig(readVariable),
-    smsGateway: readSmsGateway(readVariable),
-    apns: readApns(readVariable),
+    smsGateway: readSmsGatewayConfig(readVariable),
+    apns: readApnsConfig(readVariable),
     consentVersion: CONSENT_VERSION,
   };
 };

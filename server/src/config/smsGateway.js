@@ -5,31 +5,31 @@ import { CALLING_CODES_BY_COUNTRY } from '@stillwell/domain';
 import {
   createCountSchema,
   parseHttpUrl,
-  parseList,
-  TEXT,
+  parseLowerCaseList,
+  STRING,
 } from './variableTypes.js';
 
 export const SMS_GATEWAY_VARIABLES = {
-  SMS_GATEWAY_URL: TEXT,
-  SMS_GATEWAY_HEADERS: TEXT,
-  SMS_GATEWAY_BODY: TEXT,
+  SMS_GATEWAY_URL: STRING,
+  SMS_GATEWAY_HEADERS: STRING,
+  SMS_GATEWAY_BODY: STRING,
   SMS_GATEWAY_BODY_FORMAT: { enum: ['json', 'form'], default: 'json' },
-  SMS_GATEWAY_UNICODE_QUERY: TEXT,
-  SMS_GATEWAY_SUCCESS_PATTERN: TEXT,
-  SMS_GATEWAY_THROTTLE_PATTERN: TEXT,
-  SMS_GATEWAY_MESSAGE_ID_FIELD: TEXT,
+  SMS_GATEWAY_UNICODE_QUERY: STRING,
+  SMS_GATEWAY_SUCCESS_PATTERN: STRING,
+  SMS_GATEWAY_THROTTLE_PATTERN: STRING,
+  SMS_GATEWAY_MESSAGE_ID_FIELD: STRING,
   SMS_GATEWAY_TIMEOUT_MS: createCountSchema(10_000),
   SMS_GATEWAY_CONCURRENCY: createCountSchema(64),
-  SMS_GATEWAY_RECEIPT_QUERY: TEXT,
-  SMS_GATEWAY_RECEIPT_STATUS_FIELD: { ...TEXT, default: 'status' },
-  SMS_GATEWAY_RECEIPT_DELIVERED: { ...TEXT, default: 'delivered' },
+  SMS_GATEWAY_RECEIPT_QUERY: STRING,
+  SMS_GATEWAY_RECEIPT_STATUS_FIELD: { ...STRING, default: 'status' },
+  SMS_GATEWAY_RECEIPT_DELIVERED: { ...STRING, default: 'delivered' },
   SMS_GATEWAY_RECEIPT_FAILED: {
-    ...TEXT,
+    ...STRING,
     default: 'failed,undelivered,rejected,expired',
   },
-  SMS_GATEWAY_RECEIPT_RESPONSE: TEXT,
-  SMS_GATEWAY_RECEIPT_SECRET: { ...TEXT, pattern: '^[A-Za-z0-9_-]{32,64}$' },
-  SMS_GATEWAY_RECEIPT_ID_FIELD: TEXT,
+  SMS_GATEWAY_RECEIPT_RESPONSE: STRING,
+  SMS_GATEWAY_RECEIPT_SECRET: { ...STRING, pattern: '^[A-Za-z0-9_-]{32,64}$' },
+  SMS_GATEWAY_RECEIPT_ID_FIELD: STRING,
 };
 
 export const REQUIRED_SMS_GATEWAY_VARIABLES = [
@@ -37,7 +37,7 @@ export const REQUIRED_SMS_GATEWAY_VARIABLES = [
   'SMS_GATEWAY_SUCCESS_PATTERN',
 ];
 
-const ACCOUNT_RECEIPT_VARIABLES = [
+const GATEWAY_ACCOUNT_RECEIPT_VARIABLES = [
   'SMS_GATEWAY_RECEIPT_SECRET',
   'SMS_GATEWAY_RECEIPT_ID_FIELD',
 ];
@@ -86,10 +86,12 @@ const assertPlaceholdersValid = readVariable => {
   }
 };
 
-const assertAccountReceiptsComplete = readVariable => {
-  const setName = ACCOUNT_RECEIPT_VARIABLES.find(name => readVariable(name));
+const assertReceiptVariablesComplete = readVariable => {
+  const setName = GATEWAY_ACCOUNT_RECEIPT_VARIABLES.find(name =>
+    readVariable(name),
+  );
   const missingName = [
-    ...ACCOUNT_RECEIPT_VARIABLES,
+    ...GATEWAY_ACCOUNT_RECEIPT_VARIABLES,
     'SMS_GATEWAY_MESSAGE_ID_FIELD',
   ].find(name => !readVariable(name));
   if (setName && missingName) {
@@ -99,9 +101,9 @@ const assertAccountReceiptsComplete = readVariable => {
   }
 };
 
-export const readSmsGateway = readVariable => {
+export const readSmsGatewayConfig = readVariable => {
   assertPlaceholdersValid(readVariable);
-  assertAccountReceiptsComplete(readVariable);
+  assertReceiptVariablesComplete(readVariable);
   return {
     url: readVariable('SMS_GATEWAY_URL', parseHttpUrl),
     headers: readVariable('SMS_GATEWAY_HEADERS', parseHeaders),
@@ -115,8 +117,14 @@ export const readSmsGateway = readVariable => {
     concurrency: readVariable('SMS_GATEWAY_CONCURRENCY'),
     receiptQuery: readVariable('SMS_GATEWAY_RECEIPT_QUERY'),
     receiptStatusField: readVariable('SMS_GATEWAY_RECEIPT_STATUS_FIELD'),
-    deliveredStatuses: readVariable('SMS_GATEWAY_RECEIPT_DELIVERED', parseList),
-    failedStatuses: readVariable('SMS_GATEWAY_RECEIPT_FAILED', parseList),
+    deliveredStatuses: readVariable(
+      'SMS_GATEWAY_RECEIPT_DELIVERED',
+      parseLowerCaseList,
+    ),
+    failedStatuses: readVariable(
+      'SMS_GATEWAY_RECEIPT_FAILED',
+      parseLowerCaseList,
+    ),
     receiptResponse: readVariable('SMS_GATEWAY_RECEIPT_RESPONSE'),
     receiptSecret: readVariable('SMS_GATEWAY_RECEIPT_SECRET'),
     receiptIdField: readVariable('SMS_GATEWAY_RECEIPT_ID_FIELD'),

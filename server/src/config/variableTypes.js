@@ -1,4 +1,4 @@
-export const TEXT = { type: 'string' };
+export const STRING = { type: 'string' };
 export const PORT = { type: 'integer', minimum: 0, maximum: 65535 };
 export const createCountSchema = defaultValue => ({
   type: 'integer',
@@ -14,7 +14,7 @@ export const parseHttpUrl = text => {
   return text;
 };
 
-export const parseList = text =>
+export const parseLowerCaseList = text =>
   text
     .toLowerCase()
     .trim()

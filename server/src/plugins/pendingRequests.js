@@ -45,8 +45,8 @@ export const addGracefulClose = (app, responsesBySocket) => {
   const hasPendingResponses = () =>
     [...responsesBySocket.values()].some(({ size }) => size > 0);
   app.addHook('preClose', async () => {
-    const deadline = performance.now() + CLOSE_TIMEOUT_MS;
-    while (hasPendingResponses() && performance.now() < deadline) {
+    const timeoutAt = performance.now() + CLOSE_TIMEOUT_MS;
+    while (hasPendingResponses() && performance.now() < timeoutAt) {
       await sleep(POLL_INTERVAL_MS);
     }
   });

@@ -10,7 +10,7 @@ const registerSchema = {
   response: EMPTY_RESPONSE,
 };
 
-const removeSchema = {
+const deleteSchema = {
   summary: "Remove this device's push token",
   response: EMPTY_RESPONSE,
 };
@@ -22,7 +22,7 @@ export const registerPushTokenRoutes = async (app, { context }) => {
   });
   app.delete(
     '/push-token',
-    { schema: removeSchema },
+    { schema: deleteSchema },
     async (request, reply) => {
       await setPushToken(context, request.device, null);
       reply.code(204);

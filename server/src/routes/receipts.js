@@ -1,7 +1,7 @@
 import formBody from '@fastify/formbody';
 
 import {
-  handleAccountReceipt,
+  handleGatewayAccountReceipt,
   handleMessageReceipt,
   logUnreadableReceipt,
 } from '../application/sms/receipts.js';
@@ -16,17 +16,18 @@ const RECEIPT_ROUTES = [
   {
     url: '/sms/receipts/:id/:leaseCount/:signature',
     summary:
-      "Take the SMS gateway's receipt for one send, as query, form or JSON",
+      "Record the SMS gateway's receipt for one send, as query, form or JSON",
     params: createObjectSchema({ id: ID, leaseCount: ID, signature: ID }),
     verifyUrl: verifyMessageReceiptUrl,
     handleReceipt: handleMessageReceipt,
   },
   {
     url: '/sms/receipts/:secret',
-    summary: "Take the SMS gateway's receipt for the message id that it names",
+    summary:
+      "Record the SMS gateway's receipt for the message id that it names",
     params: createObjectSchema({ secret: STRING }),
     verifyUrl: verifyAccountReceiptUrl,
-    handleReceipt: handleAccountReceipt,
+    handleReceipt: handleGatewayAccountReceipt,
   },
 ];
 

@@ -10,7 +10,7 @@ import { lockAccountByNumber } from './users.js';
 // Makes a form that is submitted twice a retry. No `id` of the API can equal it.
 const DELETION_REQUEST_ID = '#deletion';
 
-/** Frees the number, signs out every device and leaves the rest to the erasure job. */
+/** Clears `phoneE164`, deletes the devices and makes the account due for erasure. */
 export const applyDeletion = async (tx, account) => {
   const { user, now } = account;
   await applyWithdrawal(tx, account, { messageBody: '' });

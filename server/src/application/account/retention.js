@@ -85,7 +85,7 @@ const claimUsersToPurge = (db, now, maxTrueTime) =>
 // Measured from the account's last use, so that its last device stays signed in.
 const purgeDevices = (tx, userIds, heartbeat) => {
   const ageMs = RETENTION_DAYS.unusedDevice * DAY_MS;
-  const cutoffTime = tx
+  const cutoffAt = tx
     .select({
       time: sql`least(${users.lastUsedAt} - ${ageMs}, ${getAgeCutoff(heartbeat, ageMs)})`,
     })
@@ -94,10 +94,7 @@ const purgeDevices = (tx, userIds, heartbeat) => {
   return tx
     .delete(devices)
     .where(
-      and(
-        inArray(devices.userId, userIds),
-        lte(devices.lastUsedAt, cutoffTime),
-      ),
+      and(inArray(devices.userId, userIds), lte(devices.lastUsedAt, cutoffAt)),
     );
 };
 

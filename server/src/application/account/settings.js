@@ -73,9 +73,9 @@ export const updateSettings = (context, userId, input) => {
   const hasChanges = Object.keys(changes).length > 0;
   // The language can be chosen before the consent is read.
   const runUpdate = hasChanges ? updateConsentedAccount : updateAccount;
-  return runUpdate(context, userId, async (tx, previous) => {
-    assertTimeZoneUsable(previous, report);
-    const account = await saveDeviceLocale(tx, previous, report);
+  return runUpdate(context, userId, async (tx, previousAccount) => {
+    assertTimeZoneUsable(previousAccount, report);
+    const account = await saveDeviceLocale(tx, previousAccount, report);
     return hasChanges ? saveSettings(tx, account, changes) : account;
   }).then(account => ({
     ...serializeSettings(account),

@@ -16,7 +16,7 @@ import { readCurrentHeartbeat } from '../cycle/heartbeat.js';
 import { lockAccount, lockCycles } from './accounts.js';
 import { PURGE_INTERVAL_MS, UNCONSENTED_RETENTION_MS } from './retention.js';
 
-export const findUser = async (db, phoneE164) => {
+export const findUserByNumber = async (db, phoneE164) => {
   const [user] = await db
     .select()
     .from(users)
@@ -29,13 +29,13 @@ const isAccountDormant = ({ lastUsedAt, createdAt }, heartbeat) =>
 
 /** Locks and returns the account of `phoneE164` with `isDormant` set, or null. */
 export const lockAccountByNumber = async (context, tx, phoneE164) => {
-  const userId = (await findUser(tx, phoneE164))?.id;
+  const userId = (await findUserByNumber(tx, phoneE164))?.id;
   if (!userId) {
     return null;
   }
   await lockCycles(tx, [userId]);
   // The number may have been changed or deleted during the wait for the lock.
-  const user = await findUser(tx, phoneE164);
+  const user = await findUserByNumber(tx, phoneE164);
   if (!user) {
     return null;
   }

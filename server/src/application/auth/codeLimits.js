@@ -1,7 +1,7 @@
 import { DomainError, getPhoneNumberDetails } from '@stillwell/domain';
 
 import { runTransaction } from '../../db/client.js';
-import { findUser } from '../account/users.js';
+import { findUserByNumber } from '../account/users.js';
 import {
   createDailyLimit,
   createHourlyLimit,
@@ -32,7 +32,7 @@ const listSignUpLimits = (config, country) => {
 /** Consumes the server-wide limits for `phoneE164`, and returns {limits, error}. */
 const consumeGlobalLimits = async (tx, config, phoneE164, now) => {
   const { country } = getPhoneNumberDetails(phoneE164);
-  const isSignUp = !(await findUser(tx, phoneE164));
+  const isSignUp = !(await findUserByNumber(tx, phoneE164));
   if (isSignUp && config.signUpCountries?.includes(country) === false) {
     return {
       error: new DomainError(
@@ -71,7 +71,7 @@ export const consumeCodeLimits = async (
   ];
   const { error, limits: globalLimits } = await runTransaction(db, async tx => {
     const now = clock.now();
-    // A code would be useless while wrong codes lock the number out.
+    // No code can be redeemed while a wrong-code limit is exhausted.
     const counters = await lockRateLimits(
       tx,
       config,

@@ -74,15 +74,15 @@ const listValidHashes = (row, now) =>
 /** Invalidates both codes of `row`, except for a retry of `attempt`. */
 const markRedeemed = async (tx, config, row, attempt) => {
   const tokenSeed = generateSecret();
-  const isRow = eq(signInCodes.phoneHash, row.phoneHash);
+  const hasPhoneHash = eq(signInCodes.phoneHash, row.phoneHash);
   if (attempt.requestId) {
     const codeHash = hashRedemption(config, attempt);
     await tx
       .update(signInCodes)
       .set({ codeHash, previousCodeHash: null, tokenSeed })
-      .where(isRow);
+      .where(hasPhoneHash);
   } else {
-    await tx.delete(signInCodes).where(isRow);
+    await tx.delete(signInCodes).where(hasPhoneHash);
   }
   return tokenSeed;
 };

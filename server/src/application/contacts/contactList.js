@@ -34,11 +34,11 @@ export const findLastResult = (deliveries, contactId) =>
   );
 
 const serializeContact = (contact, deliveries) => {
-  const ownDeliveries = deliveries.filter(
+  const contactDeliveries = deliveries.filter(
     delivery =>
       delivery.contactId === contact.id && !isAwaitingAlertResult(delivery),
   );
-  const notice = ownDeliveries.findLast(({ kind }) => kind === 'notice');
+  const notice = contactDeliveries.findLast(({ kind }) => kind === 'notice');
   // noticeSentAt still tells the result after retention has purged the row.
   const noticeStatus =
     notice?.status ?? (contact.noticeSentAt === null ? 'failed' : 'sent');
@@ -52,7 +52,7 @@ const serializeContact = (contact, deliveries) => {
       notice && isDeliveryDelayed(notice)
         ? formatIsoTime(notice.nextAttemptAt)
         : null,
-    lastSmsStatus: ownDeliveries.at(-1)?.status ?? noticeStatus,
+    lastSmsStatus: contactDeliveries.at(-1)?.status ?? noticeStatus,
     reachable: (lastResult?.status ?? noticeStatus) !== 'failed',
     retryPending: lastResult !== undefined && hasExtendedRetry(lastResult),
     mayNotReceiveTexts: getPhoneNumberDetails(contact.phoneE164)

@@ -8,12 +8,12 @@ import { updateAccount } from '../account/accounts.js';
 import { buildStoppedDelivery, saveDeliveries } from '../sms/deliveries.js';
 import { addToBlockList } from './blockList.js';
 import { listContactRows } from './contactList.js';
-import { removeContact } from './contacts.js';
+import { applyContactDeletion } from './contacts.js';
 
 // An upsert, because a client can reuse the id of a removed contact.
 const saveRemovals = prepareUpsert(contactRemovals);
 
-const removeNumber = (context, userId, phoneE164) =>
+const removeContactByNumber = (context, userId, phoneE164) =>
   updateAccount(context, userId, async (tx, account) => {
     const rows = await listContactRows(tx, [userId]);
     const contact = rows.find(row => row.phoneE164 === phoneE164);
@@ -22,7 +22,7 @@ const removeNumber = (context, userId, phoneE164) =>
     }
     const { id, name } = contact;
     await saveRemovals(tx, [{ userId, id, name, removedAt: account.now }]);
-    if (await removeContact(tx, account, contact)) {
+    if (await applyContactDeletion(tx, account, contact)) {
       await saveDeliveries(tx, [
         buildStoppedDelivery(
           account,
@@ -41,7 +41,7 @@ export const blockNumber = async (context, phoneE164) => {
     .where(eq(contacts.phoneE164, phoneE164))
     .for('update');
   for (const { userId } of owners) {
-    await removeNumber(context, userId, phoneE164);
+    await removeContactByNumber(context, userId, phoneE164);
   }
   return owners.length;
 };

@@ -31,8 +31,8 @@ const parseContactNumber = ({ phoneE164, country }, { user }) =>
     country ?? getPhoneNumberDetails(user.phoneE164).country,
   );
 
-const findContact = (contactList, contactId) => {
-  const contact = contactList.find(({ id }) => id === contactId);
+const requireContact = (userContacts, contactId) => {
+  const contact = userContacts.find(({ id }) => id === contactId);
   if (!contact) {
     throw new DomainError('notFound', `No contact has id ${contactId}`);
   }
@@ -40,11 +40,11 @@ const findContact = (contactList, contactId) => {
 };
 
 /** Runs `callback(tx, account)` with `account.contacts` set, and returns contact `id`. */
-const changeContact = (context, userId, id, callback) =>
+const runContactTransaction = (context, userId, id, callback) =>
   updateConsentedAccount(context, userId, async (tx, account) => {
     const rows = await listContactRows(tx, [userId]);
     await callback(tx, { ...account, contacts: rows });
-    return findContact(await listContacts({ db: tx }, userId), id);
+    return requireContact(await listContacts({ db: tx }, userId), id);
   });
 
 /** Checks the newly stored number of `contact` and queues its notice. */
@@ -84,25 +84,28 @@ const insertContactRow = async (context, tx, account, input, ipAddress) => {
 };
 
 const updateContactRow = async (context, tx, account, input, ipAddress) => {
-  const previous = findContact(account.contacts, input.id);
+  const previousContact = requireContact(account.contacts, input.id);
   const phoneE164 =
     'phoneE164' in input
       ? parseContactNumber(input, account)
-      : previous.phoneE164;
-  const isNewNumber = phoneE164 !== previous.phoneE164;
-  const confirmedAt = isNewNumber ? null : previous.numberConfirmedAt;
+      : previousContact.phoneE164;
+  const isNewNumber = phoneE164 !== previousContact.phoneE164;
+  const confirmedAt = isNewNumber ? null : previousContact.numberConfirmedAt;
   const isConfirmed = input.numberConfirmed ?? confirmedAt !== null;
   const changes = {
-    name: parseTextField('name', input.name ?? previous.name),
+    name: parseTextField('name', input.name ?? previousContact.name),
     phoneE164,
     ...(isNewNumber && { noticeSentAt: null }),
     numberConfirmedAt: isConfirmed ? (confirmedAt ?? account.now) : null,
   };
-  const otherContacts = account.contacts.filter(row => row !== previous);
+  const otherContacts = account.contacts.filter(row => row !== previousContact);
   assertContactAllowed(phoneE164, otherContacts, account.user.phoneE164);
-  await tx.update(contacts).set(changes).where(eq(contacts.id, previous.id));
+  await tx
+    .update(contacts)
+    .set(changes)
+    .where(eq(contacts.id, previousContact.id));
   if (isNewNumber) {
-    const contact = { ...previous, ...changes };
+    const contact = { ...previousContact, ...changes };
     await redirectDeliveries(context, tx, account, contact);
     await registerNumber(context, tx, account, contact, ipAddress);
   }
@@ -111,7 +114,7 @@ const updateContactRow = async (context, tx, account, input, ipAddress) => {
 /** A known `input.id` is a retry, which may hold a later edit of the same form. */
 export const addContact = (context, userId, input, ipAddress) => {
   const id = input.id ?? createId();
-  return changeContact(context, userId, id, (tx, account) => {
+  return runContactTransaction(context, userId, id, (tx, account) => {
     const isRetry = account.contacts.some(contact => contact.id === id);
     const saveRow = isRetry ? updateContactRow : insertContactRow;
     return saveRow(context, tx, account, { ...input, id }, ipAddress);
@@ -119,18 +122,18 @@ export const addContact = (context, userId, input, ipAddress) => {
 };
 
 export const updateContact = (context, userId, id, input, ipAddress) =>
-  changeContact(context, userId, id, (tx, account) =>
+  runContactTransaction(context, userId, id, (tx, account) =>
     updateContactRow(context, tx, account, { ...input, id }, ipAddress),
   );
 
 export const resendNotice = (context, userId, id, ipAddress) =>
-  changeContact(context, userId, id, (tx, account) => {
-    const contact = findContact(account.contacts, id);
+  runContactTransaction(context, userId, id, (tx, account) => {
+    const contact = requireContact(account.contacts, id);
     return queueNotice(tx, context.config, account, contact, ipAddress);
   });
 
 /** Deletes `contact`, and returns true if that stopped monitoring. */
-export const removeContact = async (tx, account, contact) => {
+export const applyContactDeletion = async (tx, account, contact) => {
   const { cycle } = account;
   await tx.delete(contacts).where(eq(contacts.id, contact.id));
   await detachDeliveries(tx, account, contact, 'deleted');
@@ -143,6 +146,6 @@ export const removeContact = async (tx, account, contact) => {
 
 export const deleteContact = (context, userId, id) =>
   updateAccount(context, userId, async (tx, account) => {
-    const contact = findContact(await listContactRows(tx, [userId]), id);
-    await removeContact(tx, account, contact);
+    const contact = requireContact(await listContactRows(tx, [userId]), id);
+    await applyContactDeletion(tx, account, contact);
   });

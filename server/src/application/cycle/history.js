@@ -32,10 +32,10 @@ export const queryHistoryEvents = prepareQuery(db =>
 
 /** Omits an unsent "all is well" whose alert has not reached the contact. */
 const findRecovery = (alert, deliveries) => {
-  const isAlertLost = alert.status === 'failed' && !isRecoveryDue(alert);
+  const isAlertUndelivered = alert.status === 'failed' && !isRecoveryDue(alert);
   return deliveries.find(
     ({ id, leaseCount }) =>
-      id === alert.recoveryId && (!isAlertLost || leaseCount > 0),
+      id === alert.recoveryId && (!isAlertUndelivered || leaseCount > 0),
   );
 };
 

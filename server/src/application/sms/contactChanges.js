@@ -6,7 +6,7 @@ import { consumeRateLimits, createDailyLimit } from '../auth/rateLimits.js';
 import { buildAlerts } from './alerts.js';
 import { lockUserDeliveries, saveDeliveries } from './deliveries.js';
 
-// Otherwise one alert could carry a user's text to any number of strangers.
+// Bounds the recipients to which one alert event can send the user's text.
 const MAX_ALERT_REDIRECTS_PER_DAY = 10;
 
 /**

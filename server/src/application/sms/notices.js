@@ -27,7 +27,7 @@ const MAX_NOTICES_PER_SENDER_PER_DAY = 20;
 const MAX_NOTICES_PER_RECIPIENT_PER_DAY = 10;
 
 /** Consumes `limits` and returns 0, or returns the milliseconds until they allow a notice. */
-const consumeOrGetDelay = async (tx, config, limits, now) =>
+const consumeLimitsOrGetDelay = async (tx, config, limits, now) =>
   (await tryConsumeRateLimits(tx, config, limits, now))?.retryAfterMs ?? 0;
 
 // Keyed by the user's number, so that recreating the account resets nothing.
@@ -70,7 +70,7 @@ export const queueNotice = async (tx, config, account, contact, ipAddress) => {
     ...listNoticeLimits(config, user.phoneE164, contact.phoneE164),
     createSmsLimitPerIp(config, 'notice', ipAddress),
   ];
-  const delayMs = await consumeOrGetDelay(tx, config, limits, now);
+  const delayMs = await consumeLimitsOrGetDelay(tx, config, limits, now);
   await saveDeliveries(tx, [
     ...earlierNotices.map(notice => cancelDelivery(notice, now)),
     buildDelivery(account, {
@@ -108,7 +108,7 @@ export const limitDelayedNotices = async ({ clock, config }, tx, ids) => {
   for (const notice of notices) {
     const sender = senders.find(({ id }) => id === notice.userId);
     const limits = listNoticeLimits(config, sender.phoneE164, notice.phoneE164);
-    const delayMs = await consumeOrGetDelay(tx, config, limits, now);
+    const delayMs = await consumeLimitsOrGetDelay(tx, config, limits, now);
     updatedNotices.push({
       ...notice,
       nextAttemptAt: now + delayMs,

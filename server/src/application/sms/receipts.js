@@ -69,7 +69,7 @@ const findDeliveryByMessageId = async ({ db, clock }, messageId) => {
     lte(deliveries.lastAttemptAt, receivedAt),
     gt(deliveries.nextAttemptAt, receivedAt),
   );
-  const findAfterResults = async () => {
+  const findDeliveryOrThrowIfPending = async () => {
     const isResultPending = await hasPendingDelivery(
       db,
       SMS_KINDS,
@@ -83,12 +83,12 @@ const findDeliveryByMessageId = async ({ db, clock }, messageId) => {
   };
   return (
     (await findDelivery(db, hasMessageId)) ??
-    pRetry(findAfterResults, LOOKUP_RETRY_OPTIONS)
+    pRetry(findDeliveryOrThrowIfPending, LOOKUP_RETRY_OPTIONS)
   );
 };
 
 /** Applies `fields` from the gateway account's one receipt URL, by message id. */
-export const handleAccountReceipt = async (context, fields) => {
+export const handleGatewayAccountReceipt = async (context, fields) => {
   const receipt = parseFinalReceipt(context, fields);
   if (receipt?.messageId === null) {
     logUnreadableReceipt(context, 'No value at SMS_GATEWAY_RECEIPT_ID_FIELD');
