@@ -1,9 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
 import { submitOperation } from '../../src/application/commands/operations.js';
+import { pauseMonitoring } from '../../src/application/commands/pause.js';
 import { saveSettings } from '../../src/application/commands/settings.js';
 import {
   dismissErrorToast,
+  showErrorToast,
   showToast,
 } from '../../src/application/commands/toasts.js';
 import { selectToast } from '../../src/application/store/selectors/toast.js';
@@ -34,6 +36,27 @@ test.each([
   expect(phone.select(selectToast)).toBeNull();
 });
 
+test.each([
+  ['a confirmed check-in', true, submitOperation('checkIn'), fetch],
+  ['a confirmation', true, showToast(SAVED_MESSAGE), fetch],
+  [
+    'an unsent check-in',
+    false,
+    submitOperation('checkIn'),
+    NETWORK_FAULTS.connectionError,
+  ],
+  ['an error', false, showErrorToast({ code: 'unreachable' }), fetch],
+])(
+  'the toast of %s persists across a screen exit: %s',
+  async (_, expected, command, phoneFetch) => {
+    phone.fetch = phoneFetch;
+    await phone.dispatch(command);
+    expect(phone.select(selectToast)).not.toBeNull();
+    phone.dispatch(dismissErrorToast());
+    expect(phone.select(selectToast) !== null).toBe(expected);
+  },
+);
+
 test('a confirmed check-in is not shown after its deadline', async () => {
   await phone.dispatch(submitOperation('checkIn'));
   server.clock.advanceBy(12 * HOUR_MS);
@@ -57,20 +80,37 @@ describe('a snooze that is still queued after the alert', () => {
     const results = [{ kind: 'snooze', outcome: 'rejected' }];
     expect(phone.select(selectToast)).toMatchObject({
       isError: true,
-      message: SAVED_MESSAGE,
+      confirmation: { message: SAVED_MESSAGE },
       results,
     });
 
     phone.device.setState({ isAppActive: false });
     expect(phone.select(selectToast)).toMatchObject({ results });
-    expect(phone.select(selectToast).message).toBeUndefined();
+    expect(phone.select(selectToast).confirmation).toBeNull();
   });
 
-  test('is not mentioned after a confirmed check-in', async () => {
-    await phone.dispatch(submitOperation('checkIn'));
+  test('stays rejected on screen with the error of the mutation that flushed it', async () => {
+    await phone
+      .dispatch(pauseMonitoring(1))
+      .catch(error => phone.dispatch(showErrorToast(error)));
     expect(phone.select(selectToast)).toMatchObject({
-      isError: false,
-      results: [{ kind: 'checkIn', outcome: 'confirmed' }],
+      error: { code: 'checkInRequired' },
+      results: [{ kind: 'snooze', outcome: 'rejected' }],
     });
   });
+
+  test.each([
+    ['still queued', () => {}],
+    ['flushed by a save', saveSettings({ graceHours: 3 })],
+  ])(
+    'is not mentioned after a confirmed check-in, if %s',
+    async (_, command) => {
+      await phone.dispatch(command);
+      await phone.dispatch(submitOperation('checkIn'));
+      expect(phone.select(selectToast)).toMatchObject({
+        isError: false,
+        results: [{ kind: 'checkIn', outcome: 'confirmed' }],
+      });
+    },
+  );
 });

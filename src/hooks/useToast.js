@@ -17,19 +17,22 @@ const MESSAGES = defineMessages({
   },
 });
 
-const formatToast = (toast, formatter, now) => {
-  const { message, values, error, isFromPreviousScreen, results = [] } = toast;
-  if (!error) {
-    return [
-      ...results.map(result => formatOperationResult(result, formatter, now)),
-      ...(message ? [formatter.formatMessage(message, values)] : []),
-    ].join('\n');
-  }
+const formatToastError = (error, formatter) => {
   const errorText = formatError(error, formatter);
-  return isFromPreviousScreen
+  return error.isFromPreviousScreen
     ? formatter.formatMessage(MESSAGES.lateError, { errorText })
     : errorText;
 };
+
+const formatToast = ({ results, error, confirmation }, formatter, now) =>
+  [
+    ...results.map(result => formatOperationResult(result, formatter, now)),
+    error && formatToastError(error, formatter),
+    confirmation &&
+      formatter.formatMessage(confirmation.message, confirmation.values),
+  ]
+    .filter(Boolean)
+    .join('\n');
 
 /** Returns the current toast's {text, isError, onRetry}, or null. */
 export const useToast = () => {
@@ -40,7 +43,7 @@ export const useToast = () => {
     toast && {
       text: formatToast(toast, formatter, now),
       isError: toast.isError,
-      onRetry: toast.canResend ? sendPendingOperations : toast.onRetry,
+      onRetry: toast.canResend ? sendPendingOperations : toast.error?.onRetry,
     }
   );
 };

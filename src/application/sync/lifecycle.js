@@ -7,7 +7,7 @@ import {
 } from '../store/selectors/device.js';
 import { selectIsQueueBlocked } from '../store/selectors/operations.js';
 import { updateRuntime } from '../store/slices/runtime.js';
-import { removeConfirmations } from '../store/slices/toast.js';
+import { dismissConfirmationToast } from '../store/slices/toast.js';
 import { readDeviceState } from './deviceState.js';
 import { showUnsentNotification } from './errorReporting.js';
 import { cancelSyncRetry, syncAccount } from './syncAccount.js';
@@ -22,8 +22,8 @@ const handleAppState =
       return;
     }
     dispatch(cancelSyncRetry());
-    // They would be out of date by the next opening.
-    dispatch(removeConfirmations());
+    // A confirmation would be out of date by the next opening.
+    dispatch(dismissConfirmationToast());
     // The user has seen no result yet, and the OS may now suspend the process.
     if (wasActive && !selectIsQueueBlocked(getState())) {
       await dispatch(showUnsentNotification());

@@ -2,13 +2,13 @@
 import { formatOperationResult } from '../../i18n/messages/operations.js';
 import { runOptionalStep, serializeError } from '../store/errors.js';
 import { selectIsAppActive } from '../store/selectors/device.js';
-import { setToast } from '../store/slices/toast.js';
+import { dismissToast, setToast } from '../store/slices/toast.js';
 import {
   showOpenAppNotification,
   updateErrorNotification,
 } from './errorReporting.js';
 
-const FAILURE_OUTCOMES = ['rejected', 'tooOld', 'beforePause'];
+const FINAL_FAILURE_OUTCOMES = ['rejected', 'tooOld', 'beforePause'];
 
 const isConfirmedCheckIn = ({ kind, outcome }) =>
   kind === 'checkIn' && outcome === 'confirmed';
@@ -26,7 +26,7 @@ const listLatestResults = results =>
     }));
 
 export const showResultsToast = results =>
-  setToast({ results: listLatestResults(results) });
+  setToast({ results: listLatestResults(results), pinnedResults: [] });
 
 const vibrateDevice = () =>
   runOptionalStep('vibrateDevice', (dispatch, getState, { haptics }) =>
@@ -38,14 +38,14 @@ export const reportResults = results => async (dispatch, getState) => {
   const isAppActive = selectIsAppActive(getState());
   const latestResults = listLatestResults(results);
   const failure = latestResults.findLast(({ outcome }) =>
-    FAILURE_OUTCOMES.includes(outcome),
+    FINAL_FAILURE_OUTCOMES.includes(outcome),
   );
   // A background sync can run at night.
   if (isAppActive && latestResults.some(isConfirmedCheckIn)) {
     dispatch(vibrateDevice());
   }
   // A confirmation would be out of date by the next opening.
-  dispatch(isAppActive || failure ? showResultsToast(results) : setToast(null));
+  dispatch(isAppActive || failure ? showResultsToast(results) : dismissToast());
   await dispatch(
     failure && !isAppActive
       ? showOpenAppNotification(formatter =>

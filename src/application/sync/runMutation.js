@@ -5,7 +5,7 @@ import { createTransientError, isRetryableError } from '../store/errors.js';
 import { saveState } from '../store/persistence.js';
 import { selectIsOnline, selectServerTime } from '../store/selectors/device.js';
 import { removeMutations, setMutationStatus } from '../store/slices/account.js';
-import { setToast } from '../store/slices/toast.js';
+import { dismissToast, pinFailedResults } from '../store/slices/toast.js';
 import { applyRejection } from './accountRequests.js';
 import { readDeviceState } from './deviceState.js';
 import { assertAllSent, flushQueue } from './operationQueue.js';
@@ -13,7 +13,7 @@ import { publishState } from './publish.js';
 import { handleSyncError, syncAccount } from './syncAccount.js';
 
 // Queued operations must count under the settings that they were made under.
-const drainQueue = async dispatch => {
+const flushQueueOrThrow = async dispatch => {
   try {
     await dispatch(readDeviceState());
     assertAllSent(await dispatch(flushQueue()));
@@ -74,8 +74,9 @@ const recoverMutation =
 export const runMutation =
   ({ request, isApplied, storesResult = false }) =>
   async (dispatch, getState) => {
-    dispatch(setToast(null));
-    await dispatch(drainQueue);
+    dispatch(dismissToast());
+    await dispatch(flushQueueOrThrow);
+    dispatch(pinFailedResults());
     const id = nanoid();
     const wasOnline = selectIsOnline(getState());
     try {

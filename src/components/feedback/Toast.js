@@ -63,7 +63,7 @@ const Toast = () => {
         </ScrollView>
         <Touchable
           aria-label={formatMessage(MESSAGES.dismiss)}
-          onPress={dismissToast}
+          onPress={() => dismissToast()}
           style={styles.dismiss}
         >
           <Icon icon={X} />

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getCycleState } from '@stillwell/domain';
 
-import { SUCCESS_OUTCOMES } from '../slices/toast.js';
+import { isFailedResult } from '../slices/toast.js';
 import { selectConfirmedCycle, selectNow } from './cycle.js';
 import { selectIsOnline } from './device.js';
 import { selectPendingOperations } from './operations.js';
@@ -24,7 +24,10 @@ const isResultCurrent = ({ id, kind, outcome }, operations, cycleState) => {
   }[outcome];
 };
 
-/** Returns the toast with `isError`, without the results that are no longer true. */
+/**
+ * Returns {confirmation, error, results, isError, canResend} without the results
+ * that are no longer true, or null if nothing remains.
+ */
 export const selectToast = createSelector(
   [
     state => state.toast,
@@ -34,25 +37,24 @@ export const selectToast = createSelector(
     selectNow,
   ],
   (toast, operations, cycle, isOnline, now) => {
-    if (!toast?.results) {
-      return toast && { ...toast, isError: 'error' in toast };
-    }
     const cycleState = getCycleState(cycle, now);
     const dueAt = MONITORED_STATES.includes(cycleState) && cycle.graceEndsAt;
-    const results = toast.results
+    const results = [...toast.pinnedResults, ...toast.results]
       .filter(result => isResultCurrent(result, operations, cycleState))
       .map(result =>
         result.outcome === 'unsent' ? { ...result, dueAt } : result,
       );
-    if (results.length === 0) {
+    const { confirmation, error } = toast;
+    if (!confirmation && !error && results.length === 0) {
       return null;
     }
-    const outcomes = results.map(({ outcome }) => outcome);
     return {
-      ...toast,
+      confirmation,
+      error,
       results,
-      isError: !outcomes.every(outcome => SUCCESS_OUTCOMES.includes(outcome)),
-      canResend: isOnline && outcomes.includes('unsent'),
+      isError: error !== null || results.some(isFailedResult),
+      canResend:
+        isOnline && results.some(({ outcome }) => outcome === 'unsent'),
     };
   },
 );

@@ -1,30 +1,55 @@
-// The toast holds no text, which is formatted at each render. It is null or:
-// - {message, values}: a confirmation, with a FormatJS descriptor;
-// - {error, onRetry, isFromPreviousScreen}: a serialized error;
-// - {results}: the {id, kind, outcome, error} of check-ins and snoozes. If one
-//   failed, a later confirmation's {message, values} is added to them.
+// The toast holds no text, which is formatted at each render.
 import { createSlice } from '@reduxjs/toolkit';
 
 import { resetAccount } from './account.js';
 
-export const SUCCESS_OUTCOMES = ['sending', 'confirmed', 'superseded'];
+const NON_FAILURE_OUTCOMES = ['sending', 'confirmed', 'superseded'];
+
+export const isFailedResult = ({ outcome }) =>
+  !NON_FAILURE_OUTCOMES.includes(outcome);
+
+const initialState = {
+  // {message, values}, where `message` is a FormatJS descriptor.
+  confirmation: null,
+  // A serialized error, with `onRetry` or `isFromPreviousScreen`.
+  error: null,
+  // The {id, kind, outcome, error} of check-ins and snoozes.
+  results: [],
+  // The failed results of the flush before a mutation. They persist across the
+  // mutation's own toast and the closing of its screen.
+  pinnedResults: [],
+};
 
 export const toastSlice = createSlice({
   name: 'toast',
-  initialState: null,
+  initialState,
   reducers: {
-    setToast: (state, { payload }) => payload,
-    removeConfirmations: toast => {
-      if (toast?.error) {
-        return toast;
-      }
-      const results = toast?.results?.filter(
-        ({ outcome }) => !SUCCESS_OUTCOMES.includes(outcome),
-      );
-      return results?.length > 0 ? { results } : null;
+    setToast: ({ pinnedResults }, { payload }) => ({
+      ...initialState,
+      pinnedResults,
+      ...payload,
+    }),
+    pinFailedResults: toast => {
+      toast.pinnedResults = toast.results.filter(isFailedResult);
+      toast.results = toast.results.filter(result => !isFailedResult(result));
+    },
+    dismissToast: () => initialState,
+    dismissErrorToast: toast => {
+      toast.error = null;
+      toast.results = toast.results.filter(result => !isFailedResult(result));
+    },
+    dismissConfirmationToast: toast => {
+      toast.confirmation = null;
+      toast.results = toast.results.filter(isFailedResult);
     },
   },
-  extraReducers: builder => builder.addCase(resetAccount, () => null),
+  extraReducers: builder => builder.addCase(resetAccount, () => initialState),
 });
 
-export const { removeConfirmations, setToast } = toastSlice.actions;
+export const {
+  dismissConfirmationToast,
+  dismissErrorToast,
+  dismissToast,
+  pinFailedResults,
+  setToast,
+} = toastSlice.actions;
