@@ -10,7 +10,7 @@ import {
 } from './src/adapters/backgroundFetch.js';
 import { registerSyncTask } from './src/adapters/backgroundSync.js';
 import { createAdapters } from './src/adapters/index.js';
-import { selectPendingOperations } from './src/application/store/selectors/operations.js';
+import { selectIsQueueEmpty } from './src/application/store/selectors/operations.js';
 import { createAppStore } from './src/application/store/store.js';
 import { startApp } from './src/application/sync/lifecycle.js';
 import { syncAccount } from './src/application/sync/syncAccount.js';
@@ -22,8 +22,7 @@ const runSync = async () => {
   await store.dispatch(syncAccount());
 };
 
-const isQueueEmpty = () =>
-  selectPendingOperations(store.getState()).length === 0;
+const isQueueEmpty = () => selectIsQueueEmpty(store.getState());
 
 const Root = () => {
   useEffect(() => {

@@ -121,6 +121,20 @@ describe("Android's worker", () => {
     expect(phone.modules.RNBackgroundFetch.configure).not.toHaveBeenCalled();
   });
 
+  test('asks for a retry while the stored queue cannot be read', async () => {
+    const phone = await createDuePhone('android');
+    const { RNAsyncStorage, StillwellBackgroundSync } = phone.modules;
+    phone.network.mode = 'offline';
+    await phone.pressCheckInAction('deadline');
+
+    phone.network.mode = 'online';
+    RNAsyncStorage.getValues = () => Promise.reject(new Error('SQLITE_BUSY'));
+    await phone.runSyncWorker();
+    expect(StillwellBackgroundSync.reportQueueState).toHaveBeenLastCalledWith(
+      false,
+    );
+  });
+
   test("sends the widget's queued check-in", async () => {
     const phone = await createDuePhone('android');
     phone.network.mode = 'offline';

@@ -4,7 +4,11 @@ import { getConfirmationEndTime } from '@stillwell/domain';
 import { selectSettings } from './account.js';
 import { selectConfirmedCycle, selectHasUnconfirmedChange } from './cycle.js';
 import { selectFormatter } from './locale.js';
-import { selectIsQueueBlocked, selectPendingOperations } from './operations.js';
+import {
+  selectIsQueueBlocked,
+  selectIsQueueEmpty,
+  selectPendingOperations,
+} from './operations.js';
 
 export const selectConfirmationEndTime = createSelector(
   [selectConfirmedCycle, selectSettings, selectFormatter],
@@ -15,7 +19,7 @@ export const selectConfirmationEndTime = createSelector(
 /** True while the server has a recent check-in and nothing since is unconfirmed. */
 export const selectIsCheckInConfirmed = (state, now) =>
   now < selectConfirmationEndTime(state) &&
-  selectPendingOperations(state).length === 0 &&
+  selectIsQueueEmpty(state) &&
   !selectHasUnconfirmedChange(state);
 
 export const selectIsCheckInUnsent = state =>

@@ -10,6 +10,10 @@ export const selectPendingOperations = createSelector(
     operations.filter(({ accountId }) => accountId === user?.id),
 );
 
+/** False until the stored state is loaded, because it may hold operations. */
+export const selectIsQueueEmpty = state =>
+  state.runtime.isStateLoaded && selectPendingOperations(state).length === 0;
+
 /** True if the queue is not empty, and the phone is offline or a send has failed. */
 export const selectIsQueueBlocked = state =>
   selectPendingOperations(state).some(
