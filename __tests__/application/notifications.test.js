@@ -19,16 +19,21 @@ const findErrorNotification = () =>
   phone.device.getState().displayedNotifications.find(({ kind }) => !kind);
 
 describe('while Due', () => {
-  const DUE_IDS = ['deadline', 'lead', 'evening'];
-
   beforeEach(() => phone.advanceTime(12 * HOUR_MS));
 
-  test('a sync that changes nothing leaves the displayed reminders', async () => {
+  test('a sync that changes nothing leaves only the latest reminder', async () => {
+    expect(phone.listDisplayedIds()).toEqual(['deadline', 'lead', 'evening']);
     await phone.dispatch(syncAccount());
     await phone.dispatch(saveSettings({ recoverySmsEnabled: false }));
     await phone.launchApp();
     await phone.openApp();
-    expect(phone.listDisplayedIds()).toEqual(DUE_IDS);
+    expect(phone.listDisplayedIds()).toEqual(['deadline']);
+  });
+
+  test('a reminder stays while no later one is displayed', async () => {
+    await phone.adapters.pushGateway.dismissNotifications(['deadline']);
+    await phone.dispatch(syncAccount());
+    expect(phone.listDisplayedIds()).toEqual(['lead']);
   });
 
   test.each([
@@ -40,11 +45,22 @@ describe('while Due', () => {
     expect(phone.listDisplayedIds()).toEqual([]);
   });
 
-  test('the last reminder after a snooze persists across a sync', async () => {
+  test('the last reminder after a snooze persists across a sync and a change of wording', async () => {
     await phone.dispatch(submitOperation('snooze'));
     await phone.advanceTime(1.5 * HOUR_MS);
     await phone.dispatch(syncAccount());
     expect(phone.listDisplayedIds()).toEqual(['final']);
+
+    phone.device.setState({ hourCycle: 'h23' });
+    await phone.dispatch(syncAccount());
+    expect(phone.listDisplayedIds()).toEqual(['final']);
+  });
+
+  test('a snooze dismisses the last reminder, which it moves', async () => {
+    await phone.advanceTime(0.5 * HOUR_MS);
+    expect(phone.listDisplayedIds()).toContain('final');
+    await phone.dispatch(submitOperation('snooze'));
+    expect(phone.listDisplayedIds()).toEqual([]);
   });
 
   test('after the alert only the latest notification stays, also offline', async () => {
@@ -76,7 +92,7 @@ describe('while Due', () => {
       title: 'Your check-in has not reached us yet',
       body: 'Unless it arrives first, we will text your contacts at 1:00 AM.',
     });
-    expect(phone.listDisplayedIds()).toEqual(['error', ...DUE_IDS]);
+    expect(phone.listDisplayedIds()).toEqual(['error', 'deadline']);
 
     gate.release();
     expect(await submission).toMatchObject({ outcome: 'confirmed' });
@@ -109,6 +125,29 @@ describe('while Due', () => {
     await phone.launchApp();
     expect(phone.listDisplayedIds()).toEqual([]);
   });
+});
+
+test('a snooze dismisses an evening reminder that followed the deadline', async () => {
+  await server.advanceTime(8 * HOUR_MS);
+  await phone.dispatch(saveSettings({ cycleHours: 24, graceHours: 3 }));
+  await phone.dispatch(submitOperation('checkIn'));
+  await phone.advanceTime(DAY_MS);
+  await phone.dispatch(submitOperation('snooze'));
+  await phone.advanceTime(HOUR_MS);
+  await phone.dispatch(syncAccount());
+  expect(phone.listDisplayedIds()).toEqual(['evening']);
+
+  await phone.dispatch(submitOperation('snooze'));
+  expect(phone.listDisplayedIds()).toEqual([]);
+});
+
+test('a warning before midnight gives the date of the alert', async () => {
+  await phone.advanceTime(9 * HOUR_MS);
+  phone.fetch = NETWORK_FAULTS.connectionError;
+  await phone.pressReminderAction('checkIn');
+  expect(findErrorNotification().body).toBe(
+    'Unless it arrives first, we will text your contacts at 1:00 AM on Fri, Jan 8.',
+  );
 });
 
 test('an action that cannot be stored asks the user to open the app', async () => {

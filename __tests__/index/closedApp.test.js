@@ -59,7 +59,10 @@ describe.each(['android', 'ios'])('on %s', platform => {
     expect(phone.listDisplayedTitles()).toEqual(DUE_TITLES);
 
     await phone.advanceTimers(pressedAt + 3 * SECOND_MS - Date.now());
-    expect(phone.listDisplayedTitles()).toEqual([...DUE_TITLES, WARNING_TITLE]);
+    expect(phone.listDisplayedTitles()).toEqual([
+      REMINDER_TITLE,
+      WARNING_TITLE,
+    ]);
     expect(phone.widget.getContent().status).toBe('Unsent');
     await expectServerReminders(server, phone);
 
@@ -108,7 +111,10 @@ describe("Android's worker", () => {
       phone.modules.StillwellBackgroundSync;
     phone.network.mode = 'offline';
     await phone.pressCheckInAction('deadline');
-    expect(phone.listDisplayedTitles()).toEqual([...DUE_TITLES, WARNING_TITLE]);
+    expect(phone.listDisplayedTitles()).toEqual([
+      REMINDER_TITLE,
+      WARNING_TITLE,
+    ]);
     await phone.runSyncWorker();
     expect(reportQueueState).toHaveBeenLastCalledWith(false);
 

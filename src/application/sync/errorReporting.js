@@ -1,5 +1,7 @@
 // Tells the user of an error: by a toast and, with the app closed, by the one
 // error notification.
+import { getNotificationReferenceTime } from '@stillwell/domain';
+
 import { formatError } from '../../i18n/messages/errors/index.js';
 import { formatNotificationLabels } from '../../i18n/messages/native.js';
 import {
@@ -42,7 +44,16 @@ const getUnsentContent = (dispatch, getState, { clock }) => {
   const state = getState();
   const now = selectServerTime(state, clock.now());
   const status = selectUnsentStatus(state, now);
-  return status && formatUnsentStatus(status, selectFormatter(state), now);
+  if (!status) {
+    return null;
+  }
+  const formatter = selectFormatter(state);
+  const referenceTime = getNotificationReferenceTime(
+    status.alertAt ?? now,
+    now,
+    formatter,
+  );
+  return formatUnsentStatus(status, formatter, referenceTime);
 };
 
 /** With the app closed and the queue not empty, says that it has not arrived. */

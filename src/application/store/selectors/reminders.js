@@ -5,6 +5,9 @@ import { selectSettings } from './account.js';
 import { selectConfirmedCycle } from './cycle.js';
 import { selectFormatter } from './locale.js';
 
+// A snooze changes the alert time in these, and only their text shows that.
+const KINDS_UNMOVED_BY_SNOOZE = ['evening', 'lead', 'deadline'];
+
 /**
  * Every reminder of the confirmed cycle, past and future. The phone schedules
  * from this list and Home promises from it.
@@ -24,17 +27,23 @@ export const selectCanRemind = ({ runtime: { reminderStatus } }) =>
     'isScheduled',
   ].every(key => reminderStatus?.[key] === true);
 
-/** True while the text of the displayed reminder `notification` is true. */
-export const selectIsReminderCurrent = (state, notification, now) => {
+/** Returns the id of the latest reminder in `notifications` whose text is true, if any. */
+export const selectCurrentReminderId = (state, notifications, now) => {
   const { lastCheckInAt, snoozeCount } = selectConfirmedCycle(state);
-  return selectReminders(state).some(
-    ({ id, at, expiresAt, body }) =>
-      id === notification.id &&
-      lastCheckInAt < at &&
-      at <= now &&
-      now < (expiresAt ?? Infinity) &&
-      // A push can be worded differently, so texts are compared only after a
-      // snooze, which changes the alert time in a reminder that stays due.
-      (snoozeCount === 0 || body === notification.body),
-  );
+  const isDisplayed = ({ id, kind, body }) => {
+    // Otherwise texts are not compared, because a push can be worded differently.
+    const mustMatchText =
+      snoozeCount > 0 && KINDS_UNMOVED_BY_SNOOZE.includes(kind);
+    return notifications.some(
+      notification =>
+        notification.id === id &&
+        (!mustMatchText || notification.body === body),
+    );
+  };
+  return selectReminders(state)
+    .filter(
+      ({ at, expiresAt }) =>
+        lastCheckInAt < at && at <= now && now < (expiresAt ?? Infinity),
+    )
+    .findLast(isDisplayed)?.id;
 };
