@@ -77,3 +77,7 @@ test('none of 1,001 users is alerted after the hold', async () => {
   await advanceUptime(server, HOUR_MS);
   expect(server.smsSender.listAttempts()).toEqual([]);
 });
+
+test('the command succeeds on an empty batch', async () => {
+  expect(await runRestartCommand()).toContain('Accounts: 0.');
+});

@@ -149,6 +149,11 @@ export const prepareQuery = createPreparer('query');
  */
 export const prepareStatement = createPreparer('execute');
 
-/** Like inArray, for the non-empty array that a prepareQuery gets as `placeholderName`. */
-export const isInList = (column, placeholderName) =>
-  sql`${column} in (${sql.placeholder(placeholderName)})`;
+// `in ()` is a syntax error, and `in (null)` matches no row.
+const LIST_ENCODER = {
+  mapToDriverValue: values => (values.length > 0 ? values : [null]),
+};
+
+/** Like sql.placeholder, for the array of an inArray() within prepareQuery. */
+export const createListPlaceholder = name =>
+  sql`(${sql.param(sql.placeholder(name), LIST_ENCODER)})`;

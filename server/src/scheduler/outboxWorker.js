@@ -36,8 +36,14 @@ export const createOutboxWorker = (context, kind, concurrency, shouldYield) => {
     const result = await sendSms(context, delivery);
     sendWindow.recordResult(result);
     const { id, contactId, leaseCount, nextAttemptAt: leaseEndsAt } = delivery;
-    const lease = { id, kind, contactId, leaseCount, leaseEndsAt };
-    unrecordedResults.push({ ...lease, ...result });
+    unrecordedResults.push({
+      id,
+      kind,
+      contactId,
+      leaseCount,
+      leaseEndsAt,
+      ...result,
+    });
   };
 
   // Results stay in the list until stored, so they persist across a database outage.

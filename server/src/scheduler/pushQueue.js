@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 
 import { dropPushToken } from '../application/auth/devices.js';
 import { recordEvent } from '../application/cycle/events.js';
+import { createListPlaceholder, prepareQuery } from '../db/client.js';
 import { devices } from '../db/schema.js';
 
 const MAX_CONCURRENT_PUSHES = 256;
@@ -11,6 +12,13 @@ const MAX_CONCURRENT_PUSHES = 256;
 const MAX_QUEUED_PUSHES = 100_000;
 // The next reminder can follow 30 minutes after this one.
 const MAX_PUSH_DELAY_MS = 15 * MINUTE_MS;
+
+const queryPushTokens = prepareQuery(db =>
+  db
+    .select({ userId: devices.userId, pushToken: devices.pushToken })
+    .from(devices)
+    .where(inArray(devices.userId, createListPlaceholder('userIds'))),
+);
 
 /** Sends pushes outside the scheduler's passes, so a stalled one delays no alert. */
 export const createPushQueue = ({
@@ -58,10 +66,9 @@ export const createPushQueue = ({
       const pushesByUserId = new Map(
         pushes.map(push => [push.account.user.id, push]),
       );
-      const rows = await db
-        .select({ userId: devices.userId, pushToken: devices.pushToken })
-        .from(devices)
-        .where(inArray(devices.userId, [...pushesByUserId.keys()]));
+      const rows = await queryPushTokens(db, {
+        userIds: [...pushesByUserId.keys()],
+      });
       for (const { userId, pushToken } of rows.filter(row => row.pushToken)) {
         limitConcurrency(startPush, pushToken, pushesByUserId.get(userId));
       }

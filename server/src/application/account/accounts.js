@@ -15,7 +15,7 @@ import {
 import { eq, inArray, sql } from 'drizzle-orm';
 
 import {
-  isInList,
+  createListPlaceholder,
   prepareQuery,
   prepareStatement,
   runTransaction,
@@ -54,7 +54,7 @@ const selectAccounts = (db, condition) =>
     .leftJoin(consents, eq(consents.userId, cycles.userId))
     .where(condition);
 
-const IS_LISTED_USER = isInList(cycles.userId, 'userIds');
+const IS_LISTED_USER = inArray(cycles.userId, createListPlaceholder('userIds'));
 
 const selectAccount = db =>
   selectAccounts(db, eq(cycles.userId, sql.placeholder('userId')));
@@ -68,16 +68,22 @@ const claimAccountRows = prepareQuery(db =>
 
 export const saveCycleRows = prepareUpsert(cycles);
 
-export const listAccounts = (db, userIds) =>
-  selectAccounts(db, inArray(cycles.userId, userIds));
+/** Lists the accounts {userIds}. */
+export const queryAccounts = prepareQuery(db =>
+  selectAccounts(db, IS_LISTED_USER),
+);
+
+const queryCyclesForUpdate = prepareQuery(db =>
+  db
+    .select({ userId: cycles.userId })
+    .from(cycles, { forceIndex: 'PRIMARY' })
+    .where(IS_LISTED_USER)
+    .for('update'),
+);
 
 /** Locks the cycle rows of `userIds`, waiting for any request that holds one. */
 export const lockCycles = (tx, userIds) =>
-  tx
-    .select({ userId: cycles.userId })
-    .from(cycles, { forceIndex: 'PRIMARY' })
-    .where(inArray(cycles.userId, userIds))
-    .for('update');
+  queryCyclesForUpdate(tx, { userIds });
 
 const resolveAccount = ({ config }, row, { heartbeat, now }) => ({
   now,

@@ -3,10 +3,14 @@ import {
   formatIsoTime,
   LAST_USE_PRECISION_MS,
 } from '@stillwell/domain';
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 
 import { batchCalls } from '../../db/batchCalls.js';
-import { isInList, prepareQuery, runTransaction } from '../../db/client.js';
+import {
+  createListPlaceholder,
+  prepareQuery,
+  runTransaction,
+} from '../../db/client.js';
 import { devices } from '../../db/schema.js';
 import { generateSecret, hashToken } from '../../lib/hashing.js';
 import { recordAccountUse } from '../account/retention.js';
@@ -16,7 +20,10 @@ const WIDGET_TOKEN_PREFIX = 'widget.';
 /** Returns `(db, hash) => device`, which searches the column `hashField`. */
 const createDeviceLookup = hashField => {
   const queryDevices = prepareQuery(db =>
-    db.select().from(devices).where(isInList(devices[hashField], 'hashes')),
+    db
+      .select()
+      .from(devices)
+      .where(inArray(devices[hashField], createListPlaceholder('hashes'))),
   );
   return batchCalls(async (db, hashes) => {
     const rows = await queryDevices(db, { hashes });

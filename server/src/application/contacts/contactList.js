@@ -5,8 +5,9 @@ import {
   isAwaitingAlertResult,
   isDeliveryDelayed,
 } from '@stillwell/domain';
+import { inArray } from 'drizzle-orm';
 
-import { isInList, prepareQuery } from '../../db/client.js';
+import { createListPlaceholder, prepareQuery } from '../../db/client.js';
 import { contacts } from '../../db/schema.js';
 import { queryDeliveryStatuses } from '../sms/deliveries.js';
 
@@ -14,7 +15,7 @@ const queryContacts = prepareQuery(db =>
   db
     .select()
     .from(contacts)
-    .where(isInList(contacts.userId, 'userIds'))
+    .where(inArray(contacts.userId, createListPlaceholder('userIds')))
     .orderBy(contacts.createdAt, contacts.id),
 );
 

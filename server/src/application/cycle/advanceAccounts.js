@@ -11,8 +11,8 @@ import {
 import { getUserFormatter } from '../../lib/formatter.js';
 import {
   buildCycleRow,
-  listAccounts,
   lockCycles,
+  queryAccounts,
   saveCycleRows,
 } from '../account/accounts.js';
 import { listContactRows } from '../contacts/contactList.js';
@@ -87,7 +87,7 @@ const buildPush = ({ account: { user, now }, cycle, reminder }) => ({
  */
 export const advanceAccounts = async (context, tx, userIds) => {
   await lockCycles(tx, userIds);
-  const accounts = await listAccounts(tx, userIds);
+  const accounts = await queryAccounts(tx, { userIds });
   if (accounts.length === 0) {
     return [];
   }

@@ -6,7 +6,7 @@ import { cycles } from '../../db/schema.js';
 import { listUserIds } from '../../lib/rows.js';
 import {
   buildCycleRow,
-  listAccounts,
+  queryAccounts,
   saveCycleRows,
 } from '../account/accounts.js';
 import { cancelUnsentSms } from '../sms/deliveries.js';
@@ -24,7 +24,7 @@ const restartBatch = async (tx, afterUserId, now) => {
     .limit(BATCH_SIZE)
     .for('update');
   const userIds = listUserIds(rows);
-  const accounts = await listAccounts(tx, userIds);
+  const accounts = await queryAccounts(tx, { userIds });
   await saveCycleRows(
     tx,
     accounts.map(account => ({

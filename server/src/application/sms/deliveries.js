@@ -8,7 +8,7 @@ import {
 import { and, eq, gt, inArray, isNotNull, sql } from 'drizzle-orm';
 import { v7 as createId } from 'uuid';
 
-import { isInList, prepareQuery } from '../../db/client.js';
+import { createListPlaceholder, prepareQuery } from '../../db/client.js';
 import { deliveries } from '../../db/schema.js';
 import { prepareUpsert } from '../../db/upsert.js';
 
@@ -42,7 +42,7 @@ export const lockDeliveries = prepareQuery(db =>
   db
     .select()
     .from(deliveries, { forceIndex: 'PRIMARY' })
-    .where(isInList(deliveries.id, 'ids'))
+    .where(inArray(deliveries.id, createListPlaceholder('ids')))
     .for('update'),
 );
 
@@ -53,6 +53,17 @@ export const lockUserDeliveries = (tx, userIds, condition) =>
     .from(deliveries, { forceIndex: 'sms_deliveries_user' })
     .where(and(inArray(deliveries.userId, userIds), condition))
     .for('update');
+
+const lockRetryableDeliveries = prepareQuery(db =>
+  lockUserDeliveries(
+    db,
+    createListPlaceholder('userIds'),
+    and(
+      inArray(deliveries.kind, createListPlaceholder('kinds')),
+      eq(deliveries.isRetryEnabled, true),
+    ),
+  ),
+);
 
 /** Returns true if a scheduled or leased SMS of `kinds` meets `condition`. */
 export const hasPendingDelivery = async (db, kinds, condition) => {
@@ -78,11 +89,7 @@ export const cancelUnsentSms = async (tx, userIds, kinds) => {
   if (userIds.length === 0) {
     return;
   }
-  const rows = await lockUserDeliveries(
-    tx,
-    userIds,
-    and(inArray(deliveries.kind, kinds), eq(deliveries.isRetryEnabled, true)),
-  );
+  const rows = await lockRetryableDeliveries(tx, { userIds, kinds });
   await saveDeliveries(
     tx,
     rows.map(row => cancelDelivery(row, row.updatedAt)),
