@@ -8,6 +8,7 @@ import {
   getSchedulerLagMs,
 } from './application/cycleStatistics.js';
 import { deliveries } from './db/schema.js';
+import { getElapsedMs } from './lib/elapsedTime.js';
 
 // 5 minutes at a million accounts, so the scan's share of the database's time
 // is the same at every size and scrape interval.
@@ -30,7 +31,7 @@ const createAccountCollector = () => {
   let countedAt = 0;
   let cacheDurationMs = 0;
   return async (gauge, { db, clock }) => {
-    if (Math.abs(clock.now() - countedAt) < cacheDurationMs) {
+    if (getElapsedMs(clock, countedAt) < cacheDurationMs) {
       return;
     }
     countedAt = clock.now();

@@ -6,7 +6,7 @@ import {
   logUnreadableReceipt,
 } from '../application/sms/receipts.js';
 import {
-  verifyAccountReceiptUrl,
+  verifyGatewayAccountReceiptUrl,
   verifyMessageReceiptUrl,
 } from '../application/sms/receiptUrls.js';
 import { createObjectSchema, ID, STRING } from '../lib/schemas.js';
@@ -26,7 +26,7 @@ const RECEIPT_ROUTES = [
     summary:
       "Record the SMS gateway's receipt for the message id that it names",
     params: createObjectSchema({ secret: STRING }),
-    verifyUrl: verifyAccountReceiptUrl,
+    verifyUrl: verifyGatewayAccountReceiptUrl,
     handleReceipt: handleGatewayAccountReceipt,
   },
 ];

@@ -6,6 +6,7 @@ import { recordHeartbeat } from '../application/cycle/heartbeat.js';
 import { prepareQuery, runTransaction } from '../db/client.js';
 import { cycles } from '../db/schema.js';
 import { FAILED_ROW_DELAY_MS, runBatch } from '../lib/batches.js';
+import { getElapsedMs } from '../lib/elapsedTime.js';
 import { listUserIds } from '../lib/rows.js';
 
 const BATCH_SIZE = 100;
@@ -74,7 +75,7 @@ export const createCyclePass = (context, pushQueue) => {
   let lastBeatAt = -Infinity;
   return async () => {
     const hasMoreCycles = await advanceDueCycles(context, pushQueue);
-    if (Math.abs(context.clock.now() - lastBeatAt) >= HEARTBEAT_INTERVAL_MS) {
+    if (getElapsedMs(context.clock, lastBeatAt) >= HEARTBEAT_INTERVAL_MS) {
       const { now } = await runTransaction(context.db, tx =>
         recordHeartbeat(context, tx),
       );

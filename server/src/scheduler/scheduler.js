@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SECOND_MS } from '@stillwell/domain';
 
+import { getElapsedMs } from '../lib/elapsedTime.js';
 import { createJobs } from './jobs.js';
 
 const ERROR_DELAY_MS = SECOND_MS;
@@ -19,9 +20,8 @@ export const createScheduler = context => {
     metrics.jobErrors.inc({ task: job.name });
   };
 
-  // The absolute value allows for a clock that was set back.
   const isStalled = job =>
-    Math.abs(clock.now() - lastSuccessTimes.get(job)) > STALL_THRESHOLD_MS;
+    getElapsedMs(clock, lastSuccessTimes.get(job)) > STALL_THRESHOLD_MS;
 
   const runLoop = async job => {
     // One signal per loop stays within Node's listener limit.

@@ -1,5 +1,7 @@
 import { SECOND_MS } from '@stillwell/domain';
 
+import { getElapsedMs } from '../lib/elapsedTime.js';
+
 const RECENT_RESULT_AGE_MS = 3 * SECOND_MS;
 
 export const isThrottled = result => result.rejectionCause === 'throttling';
@@ -13,8 +15,7 @@ export const createSendWindow = (clock, maxSize) => {
   let size = maxSize;
   let lastThrottledAt = -Infinity;
   let lastUnthrottledAt = -Infinity;
-  // The absolute value covers a clock that has stepped back.
-  const isRecent = time => Math.abs(clock.now() - time) < RECENT_RESULT_AGE_MS;
+  const isRecent = time => getElapsedMs(clock, time) < RECENT_RESULT_AGE_MS;
   return {
     getSize: () => size,
     recordResult: result => {

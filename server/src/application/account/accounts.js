@@ -85,7 +85,8 @@ const queryCyclesForUpdate = prepareQuery(db =>
 export const lockCycles = (tx, userIds) =>
   queryCyclesForUpdate(tx, { userIds });
 
-const resolveAccount = ({ config }, row, { heartbeat, now }) => ({
+/** Applies `heartbeat` and the consent version to the cycle of `row`, and adds `now`. */
+export const resolveAccount = ({ config }, row, { heartbeat, now }) => ({
   now,
   ...row,
   cycle: enforceConsentVersion(
@@ -95,12 +96,16 @@ const resolveAccount = ({ config }, row, { heartbeat, now }) => ({
   ),
 });
 
-const isAccountDeleted = row => !row?.user.phoneE164;
+const isUserDeleted = user => !user?.phoneE164;
 
-const requireAccountRow = ([row]) => {
-  if (isAccountDeleted(row)) {
+export const assertUserNotDeleted = user => {
+  if (isUserDeleted(user)) {
     throw new DomainError('unauthorized', 'The account has been deleted');
   }
+};
+
+const requireAccountRow = ([row]) => {
+  assertUserNotDeleted(row?.user);
   return row;
 };
 
@@ -121,7 +126,7 @@ export const lockAccount = async (context, tx, userId) => {
 export const claimAccounts = async (context, tx, userIds) => {
   // The outer join returns null for a locked consent row, as for an absent one.
   const rows = (await claimAccountRows(tx, { userIds })).filter(
-    row => row.consent && !isAccountDeleted(row),
+    row => row.consent && !isUserDeleted(row.user),
   );
   if (rows.length === 0) {
     return [];

@@ -1,7 +1,6 @@
 import {
   buildDefaultMessage,
   DEFAULT_SETTINGS,
-  DomainError,
   DORMANCY_AGE_MS,
   formatIsoTime,
   getAgeCutoff,
@@ -13,7 +12,7 @@ import { v7 as createId } from 'uuid';
 import { cycles, settings, users } from '../../db/schema.js';
 import { getUserFormatter } from '../../lib/formatter.js';
 import { readCurrentHeartbeat } from '../cycle/heartbeat.js';
-import { lockAccount, lockCycles } from './accounts.js';
+import { assertUserNotDeleted, lockAccount, lockCycles } from './accounts.js';
 import { PURGE_INTERVAL_MS, UNCONSENTED_RETENTION_MS } from './retention.js';
 
 export const findUserByNumber = async (db, phoneE164) => {
@@ -46,9 +45,7 @@ export const lockAccountByNumber = async (context, tx, phoneE164) => {
 
 export const getUser = async ({ db }, userId) => {
   const [user] = await db.select().from(users).where(eq(users.id, userId));
-  if (!user?.phoneE164) {
-    throw new DomainError('unauthorized', 'The account has been deleted');
-  }
+  assertUserNotDeleted(user);
   return { ...user, createdAt: formatIsoTime(user.createdAt) };
 };
 

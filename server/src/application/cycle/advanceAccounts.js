@@ -2,9 +2,7 @@ import {
   advanceCycle,
   buildConsentOutdatedText,
   buildReminder,
-  enforceConsentVersion,
   listObsoleteSmsKinds,
-  reconcileCycle,
   takeDueUserSms,
 } from '@stillwell/domain';
 
@@ -13,6 +11,7 @@ import {
   buildCycleRow,
   lockCycles,
   queryAccounts,
+  resolveAccount,
   saveCycleRows,
 } from '../account/accounts.js';
 import { listContactRows } from '../contacts/contactList.js';
@@ -26,16 +25,12 @@ import {
 import { buildEvent, saveEvents } from './events.js';
 import { resolveHeartbeat } from './heartbeat.js';
 
-const planAdvance = (account, heartbeat, consentVersion) => {
-  const { cycle, consent, settings, user, now } = account;
-  const currentCycle = enforceConsentVersion(
-    reconcileCycle(cycle, heartbeat, now),
-    consent,
-    consentVersion,
-  );
-  const result = advanceCycle(currentCycle, settings, now);
+/** The plan's `account` keeps the stored cycle, and its `cycle` is the next one. */
+const planAdvance = (context, row, time) => {
+  const { cycle, settings, user, now } = resolveAccount(context, row, time);
+  const result = advanceCycle(cycle, settings, now);
   return {
-    account,
+    account: { now, ...row },
     ...result,
     ...takeDueUserSms(result.cycle, settings, now, getUserFormatter(user)),
   };
@@ -87,18 +82,12 @@ const buildPush = ({ account: { user, now }, cycle, reminder }) => ({
  */
 export const advanceAccounts = async (context, tx, userIds) => {
   await lockCycles(tx, userIds);
-  const accounts = await queryAccounts(tx, { userIds });
-  if (accounts.length === 0) {
+  const rows = await queryAccounts(tx, { userIds });
+  if (rows.length === 0) {
     return [];
   }
-  const { heartbeat, now } = await resolveHeartbeat(
-    context,
-    tx,
-    accounts[0].heartbeat,
-  );
-  const plans = accounts.map(account =>
-    planAdvance({ ...account, now }, heartbeat, context.config.consentVersion),
-  );
+  const time = await resolveHeartbeat(context, tx, rows[0].heartbeat);
+  const plans = rows.map(row => planAdvance(context, row, time));
   const alertedUserIds = listPlanUserIds(plans.filter(plan => plan.isAlertDue));
   const contacts = await listContactRows(tx, alertedUserIds);
   const writes = plans.map(plan => buildWrites(plan, contacts, context.logger));

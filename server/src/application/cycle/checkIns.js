@@ -21,21 +21,24 @@ import { findEvent, recordEvent } from './events.js';
 const MAX_STALE_CHECK_INS_PER_DAY = 1000;
 
 /** Returns the new `account`, and the time `at` which `operation` is recorded. */
-const storeCheckIn = async (context, tx, previous, operation) => {
+const storeCheckIn = async (context, tx, previousAccount, operation) => {
   const { id, source } = operation;
-  const { user, settings, now } = previous;
+  const { user, settings, now } = previousAccount;
   const { cycle, at, effect } = applyCheckIn(
-    previous.cycle,
+    previousAccount.cycle,
     settings,
     operation,
     now,
   );
   if (effect === 'duplicate') {
-    return { account: previous, at };
+    return { account: previousAccount, at };
   }
   const event = { type: 'checkIn', id, source, at };
-  if (!(await recordEvent(tx, previous, event))) {
-    return { account: previous, at: (await findEvent(tx, user.id, event)).at };
+  if (!(await recordEvent(tx, previousAccount, event))) {
+    return {
+      account: previousAccount,
+      at: (await findEvent(tx, user.id, event)).at,
+    };
   }
   if (effect === 'recorded') {
     const limit = createDailyLimit(
@@ -44,21 +47,21 @@ const storeCheckIn = async (context, tx, previous, operation) => {
       user.id,
     );
     await consumeRateLimits(tx, context.config, [limit], now);
-    return { account: await saveCycle(tx, previous, cycle), at };
+    return { account: await saveCycle(tx, previousAccount, cycle), at };
   }
 
-  const account = await saveCycle(tx, previous, cycle);
-  if (previous.cycle.state === 'Paused') {
-    await recordEvent(tx, previous, { type: 'resume', source, at });
+  const account = await saveCycle(tx, previousAccount, cycle);
+  if (previousAccount.cycle.state === 'Paused') {
+    await recordEvent(tx, previousAccount, { type: 'resume', source, at });
   }
   return { account, at };
 };
 
-const processCheckIn = async (context, tx, previous, operation) => {
+const processCheckIn = async (context, tx, previousAccount, operation) => {
   const { account: stored, at } = await storeCheckIn(
     context,
     tx,
-    previous,
+    previousAccount,
     operation,
   );
   const outcome = getCheckInOutcome(
@@ -72,7 +75,7 @@ const processCheckIn = async (context, tx, previous, operation) => {
     outcome === 'superseded'
       ? stored
       : await saveDeviceLocale(tx, stored, operation);
-  if (hasOpenAlert(previous.cycle) && !hasOpenAlert(account.cycle)) {
+  if (hasOpenAlert(previousAccount.cycle) && !hasOpenAlert(account.cycle)) {
     await closeAlerts(tx, account);
   }
   return { account, outcome };

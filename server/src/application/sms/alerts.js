@@ -16,16 +16,20 @@ import {
 } from './deliveries.js';
 
 const formatAlertText = ({ user, settings, cycle }, logger) => {
-  const formatForReader = reader =>
-    buildAlertText(settings, cycle.lastCheckInAt, getUserFormatter(reader));
+  const formatForLocale = localeFields =>
+    buildAlertText(
+      settings,
+      cycle.lastCheckInAt,
+      getUserFormatter(localeFields),
+    );
   try {
-    return formatForReader(user);
+    return formatForLocale(user);
   } catch (error) {
     logger.error(
       { err: error, userId: user.id },
       'Formatting an alert failed; using English and UTC',
     );
-    return formatForReader({ timezone: 'UTC' });
+    return formatForLocale({ timezone: 'UTC' });
   }
 };
 

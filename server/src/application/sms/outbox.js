@@ -118,7 +118,7 @@ const saveNoticeTimes = async (tx, changedDeliveries) => {
 };
 
 /** Transforms the rows of `targets`, then updates the rows that depend on them. */
-const applyReports = async (context, tx, targets, getNextRow) => {
+const applyDeliveryResults = async (context, tx, targets, getNextRow) => {
   await lockNoticeContacts(tx, targets);
   const result = await transformRows(context, tx, listIds(targets), getNextRow);
   await saveNoticeTimes(tx, result.changedRows);
@@ -130,7 +130,7 @@ const applyReports = async (context, tx, targets, getNextRow) => {
 /** Records `receipt` ({leaseCount, isDelivered}) on the current row of `delivery`. */
 export const recordReceipt = async (context, delivery, receipt) => {
   const result = await runTransaction(context.db, tx =>
-    applyReports(context, tx, [delivery], (row, now) =>
+    applyDeliveryResults(context, tx, [delivery], (row, now) =>
       applyReceipt(row, receipt, now),
     ),
   );
@@ -143,7 +143,7 @@ export const recordSendResults = async (context, kind, results) => {
   const { failedIds } = await runBatch(context, `${kind}Outbox`, {
     selectIds: () => [...resultsById.keys()],
     processIds: (tx, ids) =>
-      applyReports(
+      applyDeliveryResults(
         context,
         tx,
         ids.map(id => resultsById.get(id)),

@@ -40,7 +40,7 @@ export const verifyMessageReceiptUrl = (
   }
 };
 
-export const verifyAccountReceiptUrl = ({ smsGateway }, { secret }) => {
+export const verifyGatewayAccountReceiptUrl = ({ smsGateway }, { secret }) => {
   if (
     !smsGateway.receiptSecret ||
     !isHashEqual(secret, smsGateway.receiptSecret)
