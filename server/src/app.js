@@ -57,6 +57,13 @@ const allowEmptyJsonBody = app => {
   );
 };
 
+// React Native's fetch has a disk cache, which would keep contacts after a deletion.
+const forbidCaching = app =>
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
 /** `context` is {db, clock, smsSender, config, logger, metrics, scheduler}. */
 export const buildApp = async context => {
   const app = Fastify({
@@ -76,6 +83,7 @@ export const buildApp = async context => {
   app.setNotFoundHandler(() => {
     throw new DomainError('notFound', 'No route has this method and path');
   });
+  forbidCaching(app);
   const responsesBySocket = trackPendingResponses(app);
   addPipelineLimit(app, responsesBySocket);
   addGracefulClose(app, responsesBySocket);

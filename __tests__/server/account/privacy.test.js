@@ -111,6 +111,14 @@ test('a sign-in to a dormant account leaves nothing of it', async () => {
   expect(JSON.stringify(await dumpDatabase(server.db))).not.toContain(user.id);
 });
 
+test('responses of private, public and unknown routes forbid caching', async () => {
+  const client = await createMonitoredUser(server);
+  for (const path of ['/contacts', '/settings', '/operator', '/unknown']) {
+    const { headers } = await client.get(path);
+    expect(headers.get('cache-control')).toBe('no-store');
+  }
+});
+
 describe('deletion', () => {
   test("also erases the user's number from every column at once", async () => {
     await (await createUserWithActivity()).post('/account/deletion');

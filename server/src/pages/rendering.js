@@ -56,7 +56,7 @@ export const addPageRendering = async (app, config) => {
     request.formatter = getUserFormatter({ locale });
   });
   app.decorateReply('sendPage', function sendPage({ template, ...values }) {
-    return this.header('cache-control', 'no-store').viewAsync(template, {
+    return this.viewAsync(template, {
       ...buildLayoutView(config, this.request.formatter),
       ...values,
     });
