@@ -1,9 +1,10 @@
 // The workload of the fault tests, and the audit of each alert's outcome.
-import { HOUR_MS, isDeliveryAccepted, MINUTE_MS } from '@stillwell/domain';
+import { isDeliveryAccepted, MINUTE_MS } from '@stillwell/domain';
 import { ne } from 'drizzle-orm';
 
 import { getSeededContact, seedUsers } from '../../bench/seedUsers.js';
 import { deliveries } from '../../server/src/db/schema.js';
+import { GRACE_END_MS } from '../support/alertScenario.js';
 import { printCounts } from '../support/setUpCluster.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -12,7 +13,7 @@ export const CONTACT_INDEXES = [0, 1, 2];
 export const ALERT_COUNT = OVERDUE_USER_COUNT * CONTACT_INDEXES.length;
 const IN_GRACE_USER_COUNT = 25;
 const REMAINING_GRACE_MS = 15 * MINUTE_MS + 1;
-// Keeps every send slot busy, so that each fault hits sends in flight.
+// Keeps every send slot busy, so that each fault occurs with sends in flight.
 const GATEWAY_LATENCY_MS = 100;
 const DRAIN_TIMEOUT_MS = 150_000;
 
@@ -21,10 +22,10 @@ export const acceptSms = (response, request) => {
   setTimeout(() => response.end(), GATEWAY_LATENCY_MS);
 };
 
-/** Seeds the overdue users, and others in grace whose contacts must get nothing. */
+/** Seeds the overdue users, and others in grace whose contacts must receive no SMS. */
 export const seedBacklog = ({ db, gateway, clock }) => {
   gateway.respond = acceptSms;
-  const lastCheckInAt = clock.now() - 13 * HOUR_MS;
+  const lastCheckInAt = clock.now() - GRACE_END_MS;
   return seedUsers(db, {
     userCount: OVERDUE_USER_COUNT + IN_GRACE_USER_COUNT,
     contactCount: CONTACT_INDEXES.length,
@@ -34,7 +35,7 @@ export const seedBacklog = ({ db, gateway, clock }) => {
   });
 };
 
-/** Calls `injectFault(index)` at the first alert and at even steps through the backlog. */
+/** Calls `injectFault(index)` at the first alert and at equal intervals through the backlog. */
 export const injectFaults = async ({ gateway }, faultCount, injectFault) => {
   for (let index = 0; index < faultCount; index += 1) {
     await waitUntil(
@@ -60,7 +61,7 @@ const countOutcomes = async ({ db, gateway }) => {
     );
   }
   const counts = {
-    texted: 0,
+    sent: 0,
     failed: 0,
     lost: 0,
     early: 0,
@@ -80,7 +81,7 @@ const countOutcomes = async ({ db, gateway }) => {
   for (const [phoneE164, outcomes] of outcomesByNumber) {
     const row = rowsByNumber.get(phoneE164) ?? {};
     if (isDeliveryAccepted(row) && outcomes.includes('sent')) {
-      counts.texted += 1;
+      counts.sent += 1;
     } else if (row.status === 'failed' && outcomes.length === 4) {
       counts.failed += 1;
     } else {

@@ -73,7 +73,7 @@ test('no alert is lost when every connection is destroyed, 5 times', async () =>
   await seedBacklog(cluster);
   const { proxy } = await startProxiedInstance(cluster.databaseUrl);
   await injectFaults(cluster, 5, proxy.destroyConnections);
-  expect((await auditAlerts(cluster)).texted).toBe(ALERT_COUNT);
+  expect((await auditAlerts(cluster)).sent).toBe(ALERT_COUNT);
 });
 
 test('stalled connections are logged and replaced', async () => {
@@ -81,20 +81,20 @@ test('stalled connections are logged and replaced', async () => {
   await waitForStatus(instance, '/health', 200);
   proxy.stallConnections();
   await seedBacklog(cluster);
-  expect((await auditAlerts(cluster)).texted).toBe(ALERT_COUNT);
+  expect((await auditAlerts(cluster)).sent).toBe(ALERT_COUNT);
   await instance.waitForOutput(/No response from the database/);
   await waitForStatus(instance, '/health', 200);
 });
 
 test('no alert is lost when the database restarts after SIGKILL, then after SIGTERM', async () => {
   const signals = ['SIGKILL', 'SIGTERM'];
-  const ownCluster = await createClusterOn(databaseServer);
-  await seedBacklog(ownCluster);
-  await cluster.startInstance({ DATABASE_URL: ownCluster.databaseUrl });
-  await injectFaults(ownCluster, signals.length, index =>
+  const restartableCluster = await createClusterOn(databaseServer);
+  await seedBacklog(restartableCluster);
+  await cluster.startInstance({ DATABASE_URL: restartableCluster.databaseUrl });
+  await injectFaults(restartableCluster, signals.length, index =>
     databaseServer.restart(signals[index]),
   );
-  expect((await auditAlerts(ownCluster)).texted).toBe(ALERT_COUNT);
+  expect((await auditAlerts(restartableCluster)).sent).toBe(ALERT_COUNT);
 });
 
 test('check-ins reach the new primary when a failover leaves the old one read-only', async () => {

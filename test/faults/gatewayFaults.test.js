@@ -50,13 +50,13 @@ const waitForAttemptResults = ({ db, clock }) => {
   );
 };
 
-const runBacklog = async (outcome, respond, variables, minutes) => {
+const runBacklog = async (outcome, respond, variables, attemptTimesMin) => {
   await cluster.setTime(START_TIME);
   await seedBacklog(cluster);
   failRequests(outcome, respond);
   await cluster.startInstance(variables);
-  for (const minute of minutes) {
-    await cluster.setTime(START_TIME + minute * MINUTE_MS);
+  for (const elapsedMin of attemptTimesMin) {
+    await cluster.setTime(START_TIME + elapsedMin * MINUTE_MS);
     await waitForAttemptResults(cluster);
   }
 };
@@ -70,12 +70,15 @@ test.each([
     () => {},
     { SMS_GATEWAY_TIMEOUT_MS: '4000', SMS_GATEWAY_CONCURRENCY: '400' },
   ],
-])('the gateway %s', async (_, outcome, respond, variables) => {
-  await runBacklog(outcome, respond, variables, [0, 5, 10, 15]);
-  expect((await auditAlerts(cluster)).failed).toBe(OVERDUE_USER_COUNT / 5);
-});
+])(
+  'when the gateway %s, an alert fails only after 4 attempts',
+  async (_, outcome, respond, variables) => {
+    await runBacklog(outcome, respond, variables, [0, 5, 10, 15]);
+    expect((await auditAlerts(cluster)).failed).toBe(OVERDUE_USER_COUNT / 5);
+  },
+);
 
-test('the gateway returns 429', async () => {
+test('every alert is sent after up to 4 responses with status 429', async () => {
   await runBacklog('rejected', respondWith(429), {}, [0, 1, 2, 3, 4]);
-  expect((await auditAlerts(cluster)).texted).toBe(ALERT_COUNT);
+  expect((await auditAlerts(cluster)).sent).toBe(ALERT_COUNT);
 });

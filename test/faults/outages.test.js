@@ -1,5 +1,5 @@
 import { DAY_MS, formatIsoTime, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
-import { eq, isNotNull, lte } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 
 import {
   getSeededContact,
@@ -7,17 +7,18 @@ import {
   listIndexes,
   seedUsers,
 } from '../../bench/seedUsers.js';
-import { cycles, deliveries, heartbeats } from '../../server/src/db/schema.js';
+import { cycles, heartbeats } from '../../server/src/db/schema.js';
+import { GRACE_END_MS } from '../support/alertScenario.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { setUpCluster } from '../support/setUpCluster.js';
 import { createTestClient } from '../support/testClient.js';
 import { formatElapsedTime, START_TIME } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { isSchedulerIdle } from './schedulerIdle.js';
 
 const cluster = setUpCluster();
 const USER_INDEXES = listIndexes(100);
-const SILENT_USER_INDEXES = USER_INDEXES.slice(0, 4);
-const GRACE_END_MS = 13 * HOUR_MS;
+const NO_CHECK_IN_USER_INDEXES = USER_INDEXES.slice(0, 4);
 const OUTAGE_DURATION_MS = 30 * HOUR_MS;
 const HOLD_END_MS = OUTAGE_DURATION_MS + 30 * MINUTE_MS;
 
@@ -40,8 +41,7 @@ const waitUntilIdle = () =>
         heartbeats,
         isNotNull(heartbeats.reconciliationCursor),
       )) === 0 &&
-      (await db.$count(cycles, lte(cycles.nextActionAt, clock.now()))) === 0 &&
-      (await db.$count(deliveries, eq(deliveries.status, 'queued'))) === 0
+      isSchedulerIdle(cluster)
     );
   });
 
@@ -75,11 +75,13 @@ const expectHoldAfterOutage = async instances => {
   const at = formatIsoTime(cluster.clock.now() - 6 * HOUR_MS);
   await Promise.all(
     clients
-      .slice(SILENT_USER_INDEXES.length)
+      .slice(NO_CHECK_IN_USER_INDEXES.length)
       .map(client => client.checkIn({ at })),
   );
   expect(await listAlertedUsersAt(HOLD_END_MS - MINUTE_MS)).toEqual([]);
-  expect(await listAlertedUsersAt(HOLD_END_MS)).toEqual(SILENT_USER_INDEXES);
+  expect(await listAlertedUsersAt(HOLD_END_MS)).toEqual(
+    NO_CHECK_IN_USER_INDEXES,
+  );
 };
 
 beforeEach(async () => {
@@ -91,7 +93,7 @@ beforeEach(async () => {
   });
 });
 
-test('the server down for 30 hours, then three instances at once', async () => {
+test('three instances that start together after a 30-hour outage hold the alerts', async () => {
   const [instance] = await startInstances(1);
   await waitUntilIdle();
   await instance.stop('SIGKILL');
@@ -99,7 +101,7 @@ test('the server down for 30 hours, then three instances at once', async () => {
   await expectHoldAfterOutage(await startInstances(3));
 });
 
-test('the database unreachable for 30 hours under two instances', async () => {
+test('two instances hold the alerts after a 30-hour database outage', async () => {
   const proxy = await startDatabaseProxy(cluster.databaseUrl);
   try {
     const instances = await startInstances(2, {
@@ -151,7 +153,7 @@ test('one of two instances down for 20 minutes causes no hold', async () => {
 });
 
 test.each([365, -365])(
-  'the clock of two instances wrong by %i days for 4 minutes',
+  'a clock error of %i days on two instances for 4 minutes sends no alert and moves no grace end',
   async errorDays => {
     await startInstances(2);
     const errorMs = errorDays * DAY_MS;

@@ -7,7 +7,7 @@ import {
   createTestClient,
   USER_PHONE,
 } from '../support/testClient.js';
-import { waitUntil } from '../support/waitUntil.js';
+import { waitForStatus, waitUntil } from '../support/waitUntil.js';
 import {
   ALERT_COUNT,
   auditAlerts,
@@ -20,7 +20,7 @@ const cluster = setUpCluster();
 const RESTART_COUNT = 3;
 // Shortens the lease that the sends of a killed or suspended instance wait for.
 const SHORT_LEASE_VARIABLES = { SMS_GATEWAY_TIMEOUT_MS: '2500' };
-const EXACTLY_ONCE = { texted: ALERT_COUNT, unknownOutcomeDuplicates: 0 };
+const EXACTLY_ONCE = { sent: ALERT_COUNT, unknownOutcomeDuplicates: 0 };
 
 const startThreeInstances = () =>
   Promise.all(Array.from({ length: 3 }, () => cluster.startInstance()));
@@ -56,7 +56,7 @@ const suspendInTransaction = ({ child }) =>
 
 test('no alert is lost across 3 SIGKILL restarts', async () => {
   await restartRepeatedly('SIGKILL');
-  expect((await auditAlerts(cluster)).texted).toBe(ALERT_COUNT);
+  expect((await auditAlerts(cluster)).sent).toBe(ALERT_COUNT);
 });
 
 test('each alert is sent once across 3 SIGTERM restarts', async () => {
@@ -78,12 +78,9 @@ test('no alert is lost when one of two instances is suspended with row locks', a
   await waitForEmptyOutbox(cluster);
 
   suspendedInstance.child.kill('SIGCONT');
-  await waitUntil(
-    async () =>
-      (await createTestClient(suspendedInstance).get('/health')).status === 200,
-  );
+  await waitForStatus(suspendedInstance, '/health', 200);
   await suspendedInstance.stop();
-  expect((await auditAlerts(cluster)).texted).toBe(ALERT_COUNT);
+  expect((await auditAlerts(cluster)).sent).toBe(ALERT_COUNT);
 });
 
 test('three instances share one rate limit', async () => {

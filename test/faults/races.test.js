@@ -1,19 +1,17 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { HOUR_MS } from '@stillwell/domain';
-import { eq, lte } from 'drizzle-orm';
-
 import {
   getSeededContact,
   getSeededUser,
   seedUsers,
 } from '../../bench/seedUsers.js';
-import { cycles, deliveries } from '../../server/src/db/schema.js';
+import { GRACE_END_MS, RECOVERY } from '../support/alertScenario.js';
 import { printCounts, setUpCluster } from '../support/setUpCluster.js';
 import { createTestClient } from '../support/testClient.js';
 import { START_TIME } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { acceptSms, CONTACT_INDEXES } from './alertBacklog.js';
+import { isSchedulerIdle } from './schedulerIdle.js';
 
 const cluster = setUpCluster();
 const ROUND_COUNT = 5;
@@ -24,12 +22,14 @@ const GRACE_END_DELAY_MS = 100;
 
 const getGraceEndTime = roundIndex => START_TIME + roundIndex + 1;
 
-const waitForIdleScheduler = ({ db, clock }) =>
-  waitUntil(
-    async () =>
-      (await db.$count(cycles, lte(cycles.nextActionAt, clock.now()))) === 0 &&
-      (await db.$count(deliveries, eq(deliveries.status, 'queued'))) === 0,
+const waitForIdleScheduler = () => waitUntil(() => isSchedulerIdle(cluster));
+
+const listTextsByContact = userIndex =>
+  CONTACT_INDEXES.map(index =>
+    cluster.gateway.listTexts(getSeededContact(userIndex, index).phoneE164),
   );
+
+const countTexts = userIndex => listTextsByContact(userIndex).flat().length;
 
 /** Calls `sendRequest(client, userIndex)` near each user's grace end, and lists the results. */
 const raceGraceEnd = async sendRequest => {
@@ -41,13 +41,13 @@ const raceGraceEnd = async sendRequest => {
     contactCount: CONTACT_INDEXES.length,
     settings: { reminderSmsEnabled: false },
     getLastCheckInAt: userIndex =>
-      getGraceEndTime(Math.floor(userIndex / USERS_PER_ROUND)) - 13 * HOUR_MS,
+      getGraceEndTime(Math.floor(userIndex / USERS_PER_ROUND)) - GRACE_END_MS,
   });
   const instances = await Promise.all([
     cluster.startInstance(),
     cluster.startInstance(),
   ]);
-  await waitForIdleScheduler(cluster);
+  await waitForIdleScheduler();
 
   const results = [];
   for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex += 1) {
@@ -56,7 +56,11 @@ const raceGraceEnd = async sendRequest => {
       async (_, index) => {
         const userIndex = roundIndex * USERS_PER_ROUND + index;
         const { url } = instances[index % instances.length];
-        await sleep(index * REQUEST_INTERVAL_MS);
+        // The first request precedes the grace end and the last follows its
+        // user's alert, so both outcomes occur at any machine speed.
+        await (index === USERS_PER_ROUND - 1
+          ? waitUntil(() => countTexts(userIndex) > 0)
+          : sleep(index * REQUEST_INTERVAL_MS));
         return sendRequest(
           createTestClient({ url, clock }, getSeededUser(userIndex).token),
           userIndex,
@@ -67,29 +71,24 @@ const raceGraceEnd = async sendRequest => {
     await cluster.setTime(getGraceEndTime(roundIndex));
     results.push(...(await Promise.all(requests)));
   }
-  await waitForIdleScheduler(cluster);
+  await waitForIdleScheduler();
   await Promise.all(instances.map(({ stop }) => stop()));
   return results;
 };
 
-const listTextsByContact = userIndex =>
-  CONTACT_INDEXES.map(index =>
-    cluster.gateway.listTexts(getSeededContact(userIndex, index).phoneE164),
-  );
-
 /** Prints the count of each outcome, and fails unless both occurred. */
 const expectBothOutcomes = alertFlags => {
-  const alerted = alertFlags.filter(Boolean).length;
-  printCounts({ alerted, notAlerted: alertFlags.length - alerted });
+  const alertedCount = alertFlags.filter(Boolean).length;
+  printCounts({
+    alerted: alertedCount,
+    notAlerted: alertFlags.length - alertedCount,
+  });
   expect(new Set(alertFlags)).toEqual(new Set([true, false]));
 };
 
 test('a check-in gives no alert, or an alert and then "all is well"', async () => {
   const responses = await raceGraceEnd(client => client.checkIn());
-  const alertAndRecovery = [
-    expect.stringContaining('Last check-in'),
-    expect.stringContaining('All is well'),
-  ];
+  const alertAndRecovery = [expect.stringContaining('Last check-in'), RECOVERY];
   expectBothOutcomes(
     responses.map(({ body }, userIndex) => {
       const isAlerted = body.lastAlertAt !== null;
@@ -108,7 +107,7 @@ test('a pause succeeds with no alert, or is rejected with an alert', async () =>
   );
   expectBothOutcomes(
     responses.map(({ status }, userIndex) => {
-      const textCount = listTextsByContact(userIndex).flat().length;
+      const textCount = countTexts(userIndex);
       expect([
         [200, 0],
         [409, CONTACT_INDEXES.length],
@@ -153,9 +152,7 @@ describe('no alert is leased after', () => {
           status: 204,
           leaseCount: await countLeases(userIndex),
         });
-        expect(listTextsByContact(userIndex).flat().length).toBeLessThanOrEqual(
-          result.leaseCount,
-        );
+        expect(countTexts(userIndex)).toBeLessThanOrEqual(result.leaseCount);
       }
       expectBothOutcomes(results.map(({ leaseCount }) => leaseCount > 0));
     },

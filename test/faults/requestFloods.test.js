@@ -1,13 +1,14 @@
 import { connect } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 
-import { formatIsoTime, HOUR_MS, SECOND_MS } from '@stillwell/domain';
+import { formatIsoTime, SECOND_MS } from '@stillwell/domain';
 
 import {
   getSeededContact,
   getSeededUser,
   seedUsers,
 } from '../../bench/seedUsers.js';
+import { GRACE_END_MS } from '../support/alertScenario.js';
 import { printCounts, setUpCluster } from '../support/setUpCluster.js';
 import { createTestClient } from '../support/testClient.js';
 import { START_TIME } from '../support/testServer.js';
@@ -24,7 +25,7 @@ const seedUser = lastCheckInAt =>
 
 test("an alert is sent while 64 parallel requests replay its user's check-in", async () => {
   const concurrency = 64;
-  const lastCheckInAt = START_TIME - 13 * HOUR_MS + SECOND_MS;
+  const lastCheckInAt = START_TIME - GRACE_END_MS + SECOND_MS;
   await cluster.setTime(START_TIME);
   await seedUser(lastCheckInAt);
   const { url } = await cluster.startInstance();
@@ -62,13 +63,13 @@ test('40,000 pipelined requests on one connection fit in a 256 MB heap', async (
   socket.write(`${requestHead}Connection: close\r\n\r\n`);
 
   const responseText = await readText(socket);
-  const [accepted, rejected] = [200, 429].map(
+  const [acceptedCount, rejectedCount] = [200, 429].map(
     status => responseText.split(`HTTP/1.1 ${status}`).length - 1,
   );
-  printCounts({ accepted, rejected });
-  expect(accepted + rejected).toBe(requestCount);
-  expect(accepted).toBeGreaterThanOrEqual(16);
-  expect(rejected).toBeGreaterThan(accepted);
+  printCounts({ accepted: acceptedCount, rejected: rejectedCount });
+  expect(acceptedCount + rejectedCount).toBe(requestCount);
+  expect(acceptedCount).toBeGreaterThanOrEqual(16);
+  expect(rejectedCount).toBeGreaterThan(acceptedCount);
   expect(
     (await createTestClient({ url, clock: Date }, token).checkIn()).status,
   ).toBe(200);

@@ -1,4 +1,3 @@
-import { HOUR_MS } from '@stillwell/domain';
 import { createFormatter } from '@stillwell/i18n';
 
 import {
@@ -6,6 +5,7 @@ import {
   getSeededUser,
   seedUsers,
 } from '../../bench/seedUsers.js';
+import { GRACE_END_MS } from '../support/alertScenario.js';
 import { findFreePorts } from '../support/ports.js';
 import { setUpCluster } from '../support/setUpCluster.js';
 import { createTestClient, USER_PHONE } from '../support/testClient.js';
@@ -46,10 +46,10 @@ test.each([
   ['emoji', '🏠👵🚪', 8],
 ])(
   'the longest alert in %s arrives intact and is marked delivered',
-  async (_, sample, segmentCount) => {
-    const senderName = repeatToLength(sample, 20);
-    const messageBody = repeatToLength(sample, 200);
-    const lastCheckInAt = Date.now() - 13 * HOUR_MS;
+  async (_, sampleText, segmentCount) => {
+    const senderName = repeatToLength(sampleText, 20);
+    const messageBody = repeatToLength(sampleText, 200);
+    const lastCheckInAt = Date.now() - GRACE_END_MS;
     await seedUsers(cluster.db, {
       userCount: 1,
       contactCount: 1,

@@ -7,7 +7,7 @@ import { startProcess } from '../support/childProcess.js';
 import { findFreePorts, waitForPort } from '../support/ports.js';
 import { listReceivedMessages } from './fakeSmscLog.js';
 
-// Where Debian's kannel and kannel-extras packages put their programs.
+// Adds the program directories of Debian's kannel and kannel-extras packages.
 const PATH = `${process.env.PATH}:/usr/sbin:/usr/lib/kannel/test`;
 
 const buildSmscGroup = port => `
