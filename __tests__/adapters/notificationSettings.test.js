@@ -1,6 +1,6 @@
 import { setUpGateway } from '../../test/native/pushGatewaySetup.js';
 
-const listFailingKeys = async gateway =>
+const listFalseStatusKeys = async gateway =>
   Object.entries(await gateway.getStatus())
     .filter(([, value]) => value === false)
     .map(([key]) => key);
@@ -14,28 +14,30 @@ describe('on Android', () => {
   ])('a channel with %p fails %j', async (changes, expected) => {
     const { gateway, notifee } = setUpGateway('android');
     Object.assign(notifee.channel, changes);
-    expect(await listFailingKeys(gateway)).toEqual(expected);
+    expect(await listFalseStatusKeys(gateway)).toEqual(expected);
   });
 
   test('a channel that does not exist yet fails nothing', async () => {
     const { gateway, notifee } = setUpGateway('android');
     notifee.getChannel = async () => null;
-    expect(await listFailingKeys(gateway)).toEqual([]);
+    expect(await listFalseStatusKeys(gateway)).toEqual([]);
   });
 
   test('reports denied exact alarms', async () => {
     const { gateway, notifee } = setUpGateway('android');
     notifee.settings.android.alarm = 0;
-    expect(await listFailingKeys(gateway)).toEqual(['isExactAlarmAllowed']);
+    expect(await listFalseStatusKeys(gateway)).toEqual(['isExactAlarmAllowed']);
   });
 
   test('distinguishes restricted from optimized battery use', async () => {
     const { gateway, notifee } = setUpGateway('android');
     const { StillwellBackgroundSync } = require('react-native').NativeModules;
     notifee.isBatteryOptimizationEnabled.mockResolvedValue(true);
-    expect(await listFailingKeys(gateway)).toEqual(['isBatteryUnrestricted']);
+    expect(await listFalseStatusKeys(gateway)).toEqual([
+      'isBatteryUnrestricted',
+    ]);
     StillwellBackgroundSync.isRestricted.mockResolvedValue(true);
-    expect(await listFailingKeys(gateway)).toContain('isBackgroundAllowed');
+    expect(await listFalseStatusKeys(gateway)).toContain('isBackgroundAllowed');
   });
 
   test.each([
@@ -56,7 +58,7 @@ test.each(['sound', 'alert', 'lockScreen'])(
   async name => {
     const { gateway, notifee } = setUpGateway('ios');
     notifee.settings.ios[name] = 0;
-    expect(await listFailingKeys(gateway)).toEqual(['isAudible']);
+    expect(await listFalseStatusKeys(gateway)).toEqual(['isAudible']);
   },
 );
 

@@ -15,7 +15,7 @@ import fixture from '../../test/fixtures/widgetStates.json';
 
 const { active, snoozed, stopped } = fixture.cycles;
 
-const createStandIn = ({
+const setUpWidget = ({
   cycle = 'active',
   snapshot,
   deviceTime = active.serverTime,
@@ -116,7 +116,7 @@ describe('the stand-in widget', () => {
     testCase => {
       const { status, label, caption, buttonLabel, countdownEndsAt } =
         testCase.expected;
-      expect(createStandIn(testCase).widget.getContent()).toMatchObject({
+      expect(setUpWidget(testCase).widget.getContent()).toMatchObject({
         status,
         label,
         caption,
@@ -127,7 +127,7 @@ describe('the stand-in widget', () => {
   );
 
   test("sends the zone, and schedules the response's reminders", async () => {
-    const { device, fetch, pressCheckIn } = createStandIn();
+    const { device, fetch, pressCheckIn } = setUpWidget();
     device.setState({ timeZone: 'GMT+09:00' });
     await pressCheckIn({ status: 200, body: snoozed });
     expect(JSON.parse(fetch.mock.lastCall[1].body)).toMatchObject({
@@ -146,7 +146,7 @@ describe('the stand-in widget', () => {
   test.each(fixture.inconclusiveResponses)(
     'keeps the operation after $status $body',
     async response => {
-      const { widget, pressCheckIn } = createStandIn();
+      const { widget, pressCheckIn } = setUpWidget();
       await pressCheckIn(response);
       expect(widget.getContent().status).toBe('Unsent');
     },
@@ -163,7 +163,7 @@ describe('the stand-in widget', () => {
   ])(
     'shows %s with %i queued after a rejection',
     async (status, operationCount, responses) => {
-      const { widget, pressCheckIn } = createStandIn();
+      const { widget, pressCheckIn } = setUpWidget();
       await pressCheckIn(...responses);
       expect(widget.getContent().status).toBe(status);
       expect(await widget.listOperations()).toHaveLength(operationCount);

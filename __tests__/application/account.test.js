@@ -37,7 +37,7 @@ import { waitUntil } from '../../test/support/waitUntil.js';
 const server = setUpTestServer();
 
 const CLEARED_DEVICE = {
-  token: null,
+  signInToken: null,
   widgetToken: null,
   widgetSnapshot: null,
   scheduledReminders: [],
@@ -74,7 +74,7 @@ describe('with a monitored account', () => {
   });
 
   test('a 401 leads to sign-in and keeps the queue for that account only', async () => {
-    await createTestClient(server, phone.device.getState().token).delete(
+    await createTestClient(server, phone.device.getState().signInToken).delete(
       '/auth/token',
     );
     await phone.dispatch(submitOperation('checkIn'));
@@ -146,11 +146,11 @@ describe('with a monitored account', () => {
   });
 
   test('sign-out revokes and clears this device, and monitoring continues', async () => {
-    const { token, widgetToken } = phone.device.getState();
+    const { signInToken, widgetToken } = phone.device.getState();
     await phone.dispatch(signOut());
 
     expect(phone.device.getState()).toMatchObject(CLEARED_DEVICE);
-    for (const revokedToken of [token, widgetToken]) {
+    for (const revokedToken of [signInToken, widgetToken]) {
       expect(
         (await createTestClient(server, revokedToken).get('/cycle')).status,
       ).toBe(401);

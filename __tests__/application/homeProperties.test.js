@@ -133,13 +133,15 @@ const createActions = phone => {
 const readHome = phone => {
   const { cycle, state } = phone.select(selectCycleView);
   const nextEvent = phone.select(selectNextEvent);
-  const problems = phone.select(selectProtectionChecks).filter(isCheckUrgent);
+  const urgentChecks = phone
+    .select(selectProtectionChecks)
+    .filter(isCheckUrgent);
   const alertTimes = [
     ['Due', 'InGrace'].includes(state) && cycle.graceEndsAt,
     nextEvent?.alertAt,
-    ...problems.map(({ unsentStatus }) => unsentStatus?.alertAt),
+    ...urgentChecks.map(({ unsentStatus }) => unsentStatus?.alertAt),
   ].filter(at => at > server.clock.now());
-  const isUnconfirmed = problems.some(
+  const isUnconfirmed = urgentChecks.some(
     ({ code }) => code === 'changeUnconfirmed',
   );
   expect(alertTimes.length > 0).toBe(state !== 'Alerted');
@@ -167,7 +169,7 @@ test(
       idleWaits: 0,
     };
 
-    const checkHome = async (phone, client) => {
+    const expectAccurateHome = async (phone, client) => {
       const { alertAt, reminderAt, reminderSmsAt, isQueueBlocked } =
         readHome(phone);
       if (alertAt) {
@@ -189,8 +191,8 @@ test(
       }
     };
 
-    // Confirms on the real scheduler what checkHome reads from the server's cycle.
-    const checkIdleUser = async (phone, client) => {
+    // Confirms on the real scheduler what expectAccurateHome reads from the server's cycle.
+    const expectNoEarlyAlert = async (phone, client) => {
       const { alertAt } = readHome(phone);
       if (alertAt) {
         const alertCount = await countAlertEvents(client);
@@ -218,9 +220,9 @@ test(
         for (const { type, value } of steps) {
           server.clock.advanceBy(10 * SECOND_MS);
           await actions[type](value);
-          await checkHome(phone, client);
+          await expectAccurateHome(phone, client);
         }
-        await checkIdleUser(phone, client);
+        await expectNoEarlyAlert(phone, client);
       },
     );
     await fc.assert(property, { seed: 20270108, numRuns: 20 });

@@ -36,7 +36,7 @@ test('format version 1 is migrated whole, with no connection', async () => {
   };
   const phone = createTestPhone(server, {
     isOnline: false,
-    token: 'token',
+    signInToken: 'token',
     storedItems: { state: JSON.stringify({ ...storedStateV1, state }) },
   });
   // The second launch reads the document that the first one wrote.
@@ -64,10 +64,10 @@ test('format version 1 is migrated whole, with no connection', async () => {
 });
 
 test('a sign-in token that persisted across a reinstall is cleared', async () => {
-  const phone = createTestPhone(server, { token: 'previous-install' });
+  const phone = createTestPhone(server, { signInToken: 'previous-install' });
   await phone.launchApp();
   expect(phone.select(selectPhase)).toBe('signIn');
-  expect(phone.device.getState().token).toBeNull();
+  expect(phone.device.getState().signInToken).toBeNull();
 });
 
 describe('with a monitored account', () => {
@@ -135,17 +135,17 @@ describe('with a monitored account', () => {
   });
 
   test('a failed storage write is a protection check until a write succeeds', async () => {
-    const listProblems = () =>
+    const listUrgentChecks = () =>
       phone.select(selectProtectionChecks).filter(isCheckUrgent);
     const setItem = jest
       .spyOn(phone.adapters.storage, 'setItem')
       .mockRejectedValue(new Error('ENOSPC'));
     await phone.dispatch(submitOperation('checkIn'));
-    expect(listProblems()).toMatchObject([{ code: 'saveFailed' }]);
+    expect(listUrgentChecks()).toMatchObject([{ code: 'saveFailed' }]);
 
     setItem.mockRestore();
     await phone.dispatch(syncAccount());
-    expect(listProblems()).toEqual([]);
+    expect(listUrgentChecks()).toEqual([]);
   });
 
   test.each([

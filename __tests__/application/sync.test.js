@@ -1,4 +1,4 @@
-import { formatIsoTime, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
+import { formatIsoTime, HOUR_MS, SECOND_MS } from '@stillwell/domain';
 import fc from 'fast-check';
 
 import { submitOperation } from '../../src/application/commands/operations.js';
@@ -162,8 +162,8 @@ test.each([
   ],
   ['a check-in', submitOperation('checkIn'), 'Active', []],
 ])(
-  'a late snooze sent by %s blocks nothing, and is reported while it matters',
-  async (_, command, state, expectedNotifications) => {
+  'a late snooze sent by %s blocks nothing, and is reported unless a check-in follows',
+  async (_, command, expectedState, expectedNotifications) => {
     await server.advanceTime(11 * HOUR_MS);
     phone.fetch = NETWORK_FAULTS.connectionError;
     await phone.dispatch(submitOperation('snooze'));
@@ -172,7 +172,9 @@ test.each([
     await phone.dispatch(command);
 
     expect(await listEventTimes('snooze')).toEqual([]);
-    expect(await client.getBody('/cycle')).toMatchObject({ state });
+    expect(await client.getBody('/cycle')).toMatchObject({
+      state: expectedState,
+    });
     expect(phone.device.getState().displayedNotifications).toMatchObject(
       expectedNotifications,
     );
@@ -202,7 +204,7 @@ test('a cycle with a lower revision is ignored', async () => {
 
 test('every check-in is recorded exactly once, through any restarts and faults', async () => {
   const createStep = type => fc.constant({ type });
-  const step = fc.oneof(
+  const stepArbitrary = fc.oneof(
     createStep('checkInFromApp'),
     createStep('checkInFromWidget'),
     createStep('restart'),
@@ -216,7 +218,7 @@ test('every check-in is recorded exactly once, through any restarts and faults',
   );
 
   const property = fc.asyncProperty(
-    fc.array(step, { minLength: 10, maxLength: 30 }),
+    fc.array(stepArbitrary, { minLength: 10, maxLength: 30 }),
     async steps => {
       await server.reset();
       await recreateAccount();
@@ -224,7 +226,7 @@ test('every check-in is recorded exactly once, through any restarts and faults',
       const checkInTimes = [START_TIME];
       const pendingPromises = [];
       const advanceToCheckIn = () => {
-        server.clock.advanceBy(MINUTE_MS / 6);
+        server.clock.advanceBy(10 * SECOND_MS);
         checkInTimes.push(server.clock.now());
       };
       const actions = {

@@ -27,14 +27,17 @@ beforeEach(async () => {
 test.each([
   ['a check-in', submitOperation('checkIn')],
   ['a save', showToast(SAVED_MESSAGE)],
-])('the confirmation of %s ends with the foreground', async (_, command) => {
-  await phone.dispatch(command);
-  expect(phone.select(selectToast).isError).toBe(false);
-  phone.device.setState({ isAppActive: false });
-  expect(phone.select(selectToast)).toBeNull();
-  await phone.dispatch(command);
-  expect(phone.select(selectToast)).toBeNull();
-});
+])(
+  'the confirmation of %s is shown only in the foreground',
+  async (_, command) => {
+    await phone.dispatch(command);
+    expect(phone.select(selectToast).isError).toBe(false);
+    phone.device.setState({ isAppActive: false });
+    expect(phone.select(selectToast)).toBeNull();
+    await phone.dispatch(command);
+    expect(phone.select(selectToast)).toBeNull();
+  },
+);
 
 test.each([
   ['a confirmed check-in', true, submitOperation('checkIn'), fetch],

@@ -8,11 +8,18 @@ const CONTACTS = [1, 2, 3, 4, 5].map(digit => ({
   phoneE164: `+1201555011${digit}`,
 }));
 
-test.each([0, 4])('allows a new number beside %i contacts', contactCount => {
-  expect(() =>
-    assertContactAllowed(NEW_PHONE, CONTACTS.slice(0, contactCount), OWN_PHONE),
-  ).not.toThrow();
-});
+test.each([0, 4])(
+  'allows a new number with %i existing contacts',
+  contactCount => {
+    expect(() =>
+      assertContactAllowed(
+        NEW_PHONE,
+        CONTACTS.slice(0, contactCount),
+        OWN_PHONE,
+      ),
+    ).not.toThrow();
+  },
+);
 
 test('rejects a sixth contact', () => {
   expect(() => assertContactAllowed(NEW_PHONE, CONTACTS, OWN_PHONE)).toThrow(

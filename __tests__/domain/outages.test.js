@@ -84,7 +84,7 @@ describe('the outage hold', () => {
   );
 });
 
-const selectUserVisibleFields = ({
+const pickUserVisibleFields = ({
   state,
   lastCheckInAt,
   deadlineAt,
@@ -126,8 +126,8 @@ describe.each([-YEAR_MS, -3 * DAY_MS, -HOUR_MS, HOUR_MS, 3 * DAY_MS, YEAR_MS])(
             ).cycle,
           initialCycle,
         );
-        expect(selectUserVisibleFields(cycle)).toEqual(
-          selectUserVisibleFields(initialCycle),
+        expect(pickUserVisibleFields(cycle)).toEqual(
+          pickUserVisibleFields(initialCycle),
         );
         expect(reconcileAfterBeats(cycle, times)).toBe(cycle);
       },
@@ -142,8 +142,8 @@ describe.each([-YEAR_MS, -3 * DAY_MS, -HOUR_MS, HOUR_MS, 3 * DAY_MS, YEAR_MS])(
         createCycle(at + errorMs),
         listBeatTimes(CHECK_IN_AT),
       );
-      expect(selectUserVisibleFields(cycle)).toEqual(
-        selectUserVisibleFields(createCycle(at)),
+      expect(pickUserVisibleFields(cycle)).toEqual(
+        pickUserVisibleFields(createCycle(at)),
       );
     });
   },
@@ -164,7 +164,7 @@ test('a future cycle without a recorded clock step restarts from now', () => {
   );
 });
 
-test('an outage over a week after a step back is not taken for its reversal', () => {
+test('an outage over a week after a step back is not treated as its reversal', () => {
   const stepAt = CHECK_IN_AT - 8 * DAY_MS;
   const beatTimes = Array.from(
     { length: 8 * 24 * 12 + 1 },

@@ -35,7 +35,7 @@ describe('parsePhoneInput', () => {
   });
 
   test.each(['+44 7400 123456', '0044 7400 123456'])(
-    'reads %s alike in every country',
+    'parses %s identically in every country',
     input => {
       const numbers = COUNTRIES.map(country => parsePhoneInput(input, country));
       expect(new Set(numbers)).toEqual(new Set(['+447400123456']));

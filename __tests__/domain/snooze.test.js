@@ -68,11 +68,11 @@ describe('applySnooze', () => {
   test.each([
     ['deadline', DEADLINE_AT, ['rejected', 'applied', 'applied']],
     ['grace end', GRACE_ENDS_AT, ['applied', 'rejected', 'rejected']],
-  ])('changes outcome at the %s', (_, boundaryAt, expected) => {
-    const outcomes = [boundaryAt - 1, boundaryAt, boundaryAt + 1].map(
-      at => applySnooze(ACTIVE_CYCLE, { at }, at).outcome,
+  ])('changes effect at the %s', (_, boundaryAt, expected) => {
+    const effects = [boundaryAt - 1, boundaryAt, boundaryAt + 1].map(
+      at => applySnooze(ACTIVE_CYCLE, { at }, at).effect,
     );
-    expect(outcomes).toEqual(expected);
+    expect(effects).toEqual(expected);
   });
 
   test.each([
@@ -81,10 +81,10 @@ describe('applySnooze', () => {
     [1001, 'applied', 2],
   ])(
     'a snooze %i ms after the previous one is %s',
-    (delayMs, outcome, snoozeCount) => {
+    (delayMs, effect, snoozeCount) => {
       const at = DEADLINE_AT + delayMs;
       expect(applySnooze(SNOOZED_ONCE, { at }, at)).toMatchObject({
-        outcome,
+        effect,
         cycle: { snoozeCount },
       });
     },
@@ -96,28 +96,28 @@ describe('applySnooze', () => {
     [1, 'applied'],
   ])(
     'a snooze %i ms from the 10-minute clock tolerance is %s',
-    (offsetMs, outcome) => {
+    (offsetMs, effect) => {
       const at = DEADLINE_AT - 10 * MINUTE_MS + offsetMs;
       expect(
-        applySnooze(ACTIVE_CYCLE, { at }, DEADLINE_AT + MINUTE_MS).outcome,
-      ).toBe(outcome);
+        applySnooze(ACTIVE_CYCLE, { at }, DEADLINE_AT + MINUTE_MS).effect,
+      ).toBe(effect);
     },
   );
 
   test('accepts a snooze whose fast clock is past the grace end', () => {
     const at = GRACE_ENDS_AT + 5 * MINUTE_MS;
-    expect(applySnooze(ACTIVE_CYCLE, { at }, GRACE_ENDS_AT - 1).outcome).toBe(
+    expect(applySnooze(ACTIVE_CYCLE, { at }, GRACE_ENDS_AT - 1).effect).toBe(
       'applied',
     );
   });
 
   test('accepts a snooze synced after the grace end while no alert is queued', () => {
-    const { outcome } = applySnooze(
+    const { effect } = applySnooze(
       ACTIVE_CYCLE,
       { at: GRACE_ENDS_AT - 1 },
       GRACE_ENDS_AT + MINUTE_MS,
     );
-    expect(outcome).toBe('applied');
+    expect(effect).toBe('applied');
   });
 
   const changedAt = GRACE_ENDS_AT - MINUTE_MS;
@@ -134,7 +134,7 @@ describe('applySnooze', () => {
   ])('rejects a late snooze when the cycle has been %s', (_, cycle) => {
     const at = DEADLINE_AT + 30 * MINUTE_MS;
     expect(applySnooze(cycle, { at }, GRACE_ENDS_AT)).toEqual({
-      outcome: 'rejected',
+      effect: 'rejected',
       at,
       cycle,
     });
@@ -142,7 +142,7 @@ describe('applySnooze', () => {
 
   test('rejects a snooze from the previous cycle during this grace time', () => {
     const at = CHECK_IN_AT - MINUTE_MS;
-    expect(applySnooze(ACTIVE_CYCLE, { at }, DEADLINE_AT).outcome).toBe(
+    expect(applySnooze(ACTIVE_CYCLE, { at }, DEADLINE_AT).effect).toBe(
       'rejected',
     );
   });

@@ -30,7 +30,7 @@ const renderHome = async now => {
   };
   const device = createDeviceState({
     isOnline: false,
-    token: 'token',
+    signInToken: 'token',
     storedItems: { state: JSON.stringify({ ...storedState, state }) },
   });
   const adapters = createFakeAdapters(device, { clock: { now: Date.now } });

@@ -49,10 +49,10 @@ export const createFakeAdapters = (device, { clock, fetch, ...apiOptions }) => {
         if (getState().isKeychainLocked) {
           throw new Error('The keychain is locked');
         }
-        return getState().token;
+        return getState().signInToken;
       },
-      saveToken: async token => setState({ token }),
-      clearToken: async () => setState({ token: null }),
+      saveToken: async signInToken => setState({ signInToken }),
+      clearToken: async () => setState({ signInToken: null }),
     },
     storage: {
       getItem: async key => getState().storedItems[key] ?? null,

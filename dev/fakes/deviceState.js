@@ -1,6 +1,6 @@
 const INITIAL_STATE = {
   storedItems: {},
-  token: null,
+  signInToken: null,
   isKeychainLocked: false,
   isOnline: true,
   isAppActive: true,

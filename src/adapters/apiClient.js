@@ -18,7 +18,6 @@ export const createApiClient = ({
   fetch,
   timeoutMs = REQUEST_TIMEOUT_MS,
 }) => ({
-  apiUrl,
   sendRequest: async ({ method = 'GET', path, token, body }) => {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);

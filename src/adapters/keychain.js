@@ -7,7 +7,7 @@ import {
 } from 'react-native-keychain';
 
 const SERVICE = 'app.stillwell';
-const ACCOUNT = 'signInToken';
+const USERNAME = 'signInToken';
 
 export const createKeychain = () => ({
   readToken: async () => {
@@ -16,7 +16,7 @@ export const createKeychain = () => ({
   },
   saveToken: async signInToken => {
     // Notification actions and background syncs read the token on a locked phone.
-    await setGenericPassword(ACCOUNT, signInToken, {
+    await setGenericPassword(USERNAME, signInToken, {
       service: SERVICE,
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,

@@ -82,7 +82,7 @@ const checkConnection = ({ isOnline, syncError }) => {
 export const checkSync = syncStatus => {
   const { unsentStatus, isQueueBlocked, hasUnconfirmedChange, hasSaveFailed } =
     syncStatus;
-  const failedChecks = [
+  const checks = [
     unsentStatus && {
       code: 'operationUnsent',
       severity: isQueueBlocked ? 'warning' : 'pending',
@@ -91,7 +91,7 @@ export const checkSync = syncStatus => {
     hasUnconfirmedChange && { code: 'changeUnconfirmed', severity: 'warning' },
     hasSaveFailed && { code: 'saveFailed', severity: 'warning' },
   ].filter(Boolean);
-  return failedChecks.length > 0 ? failedChecks : [checkConnection(syncStatus)];
+  return checks.length > 0 ? checks : [checkConnection(syncStatus)];
 };
 
 /** `status` is the push gateway's, or null before it has been read. */

@@ -16,12 +16,12 @@ export const isRepeatedSnooze = (previousAt, at) =>
 
 /**
  * Applies the snooze `operation` ({at, deviceTime}) and returns
- * {cycle, at, outcome}, where outcome is applied, duplicate or rejected.
+ * {cycle, at, effect}, where effect is applied, duplicate or rejected.
  */
 export const applySnooze = (cycle, operation, now) => {
   const at = resolveOperationTime(operation, now);
   if (isRepeatedSnooze(cycle.lastSnoozeAt, at)) {
-    return { cycle, at, outcome: 'duplicate' };
+    return { cycle, at, effect: 'duplicate' };
   }
   // `at` must fall in this cycle's grace time, within MAX_CLOCK_SKEW_MS. `now`
   // may be past the grace end, as long as no alert has been queued.
@@ -29,7 +29,7 @@ export const applySnooze = (cycle, operation, now) => {
     isSnoozeAllowed(cycle, Math.min(time, now)),
   );
   if (!isAllowed) {
-    return { cycle, at, outcome: 'rejected' };
+    return { cycle, at, effect: 'rejected' };
   }
   return {
     cycle: {
@@ -39,6 +39,6 @@ export const applySnooze = (cycle, operation, now) => {
       lastSnoozeAt: at,
     },
     at,
-    outcome: 'applied',
+    effect: 'applied',
   };
 };

@@ -98,7 +98,7 @@ test('a sign-in on a new phone offers to sign out the other one', async ({
   page,
   panel,
 }) => {
-  const { token: oldSignInToken } = await app.getDeviceState();
+  const { signInToken: oldSignInToken } = await app.getDeviceState();
   await panel.pressButton('Fully set up');
   await app.expectText('Another phone is still signed in');
   await app.pressButton('Sign out other phones');

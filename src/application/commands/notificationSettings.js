@@ -1,6 +1,6 @@
 import { publishState } from '../sync/publish.js';
 
-export const requestReminderPermission =
+export const requestNotificationPermission =
   () =>
   async (dispatch, getState, { pushGateway }) => {
     const isGranted = await pushGateway.requestPermission();
@@ -15,7 +15,7 @@ export const enableNotificationSetting =
     // After a denial, the OS no longer shows its prompt.
     if (
       settingName !== 'permission' ||
-      !(await dispatch(requestReminderPermission()))
+      !(await dispatch(requestNotificationPermission()))
     ) {
       await pushGateway.openSettings(settingName);
     }

@@ -56,7 +56,7 @@ const waitWithTimeout = (promise, timeoutMs) => {
 };
 
 // An ordinary confirmation has stored the cycle, so only History is out of date.
-const refreshAfter = results => async (dispatch, getState) => {
+const refreshAfterFlush = results => async (dispatch, getState) => {
   const { reportedLocale, mutationStatuses } = getState().account;
   const isAccountCurrent =
     results.every(({ outcome }) => outcome === 'confirmed') &&
@@ -89,7 +89,7 @@ export const sendPendingOperations = () => async (dispatch, getState) => {
     dispatch(showResultsToast(results));
     await dispatch(handleSyncError(lastResult.error));
   } else if (lastResult) {
-    await dispatch(refreshAfter(results));
+    await dispatch(refreshAfterFlush(results));
   }
   return results.find(result => result.id === id);
 };

@@ -1,5 +1,5 @@
 import { setDraft } from '../store/slices/drafts.js';
-import { requestReminderPermission } from './notificationSettings.js';
+import { requestNotificationPermission } from './notificationSettings.js';
 import { submitOperation } from './operations.js';
 import { saveSettings } from './settings.js';
 
@@ -8,5 +8,5 @@ export const completeSetup = settings => async dispatch => {
   await dispatch(saveSettings(settings));
   await dispatch(submitOperation('checkIn'));
   dispatch(setDraft({ name: 'setupValues', value: undefined }));
-  await dispatch(requestReminderPermission());
+  await dispatch(requestNotificationPermission());
 };

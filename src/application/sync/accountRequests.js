@@ -108,15 +108,16 @@ export const putPhoneNumber = body => async dispatch => {
   dispatch(storeUser(user));
 };
 
-/** Sends `request`, and dispatches `store(body)` unless `select(state)` changed meanwhile. */
-const refreshValue = (request, select, store) => async (dispatch, getState) => {
-  const previousValue = select(getState());
-  const body = await dispatch(sendRequest(request));
-  // The response to a mutation that overlapped `request` may be the newer one.
-  if (select(getState()) === previousValue) {
-    dispatch(store(body));
-  }
-};
+/** Sends `request`, and dispatches `storeValue(body)` unless `selectValue(state)` changed meanwhile. */
+const refreshValue =
+  (request, selectValue, storeValue) => async (dispatch, getState) => {
+    const previousValue = selectValue(getState());
+    const body = await dispatch(sendRequest(request));
+    // The response to a mutation that overlapped `request` may be the newer one.
+    if (selectValue(getState()) === previousValue) {
+      dispatch(storeValue(body));
+    }
+  };
 
 const fetchSettings = refreshValue(
   { path: '/settings', isValidBody: body => body?.cycleHours },

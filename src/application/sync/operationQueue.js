@@ -113,15 +113,15 @@ const publishResults = results => dispatch =>
 export const flushQueue =
   () =>
   async (dispatch, getState, { enqueueFlush }) => {
-    const run = await enqueueFlush(async () => {
+    const flush = await enqueueFlush(async () => {
       const results = await dispatch(
         sendOperations(selectPendingOperations(getState())),
       );
       // Not awaited here: a slow native call must not delay the next operation.
       return { results, publishing: dispatch(publishResults(results)) };
     });
-    await run.publishing;
-    return run.results;
+    await flush.publishing;
+    return flush.results;
   };
 
 /** Throws the error that blocked the queue, if any. */

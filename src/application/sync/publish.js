@@ -20,7 +20,7 @@ import {
 import { updateRuntime } from '../store/slices/runtime.js';
 import { updateErrorNotification } from './errorReporting.js';
 
-// Until the account is known, the reminders from an earlier run are the best there are.
+// Until the account is known, the reminders and the snapshot of an earlier run are kept.
 const UNPUBLISHED_PHASES = ['loading', 'unavailable'];
 
 const publishWidget = (dispatch, getState, { widget }) => {

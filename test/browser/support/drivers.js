@@ -36,7 +36,7 @@ export const createAppDriver = page => {
   const pressDialogButton = name =>
     pressControl(dialog.getByRole('button', { name, exact: true }));
   const sendUserRequest = async (route, data) =>
-    sendRequest(page, route, (await getDeviceState(page)).token, data);
+    sendRequest(page, route, (await getDeviceState(page)).signInToken, data);
   const expectTitle = name =>
     expect(root.getByRole('heading', { name, exact: true })).toBeVisible();
   const submitContact = async (name, phoneInput) => {

@@ -11,15 +11,15 @@ export const recordSnooze = (context, userId, operation) =>
   updateConsentedAccount(context, userId, async (tx, account) => {
     const { id } = operation;
     const { now } = account;
-    const { cycle, at, outcome } = applySnooze(account.cycle, operation, now);
+    const { cycle, at, effect } = applySnooze(account.cycle, operation, now);
     const event = { type: 'snooze', source: 'app', id, at };
     if (
-      outcome === 'duplicate' ||
+      effect === 'duplicate' ||
       (id && (await findEvent(tx, userId, event)))
     ) {
       return account;
     }
-    if (outcome === 'rejected') {
+    if (effect === 'rejected') {
       throw new DomainError(
         'snoozeNotAllowed',
         `Cannot snooze: state is ${getCycleState(cycle, now)} and snoozeCount is ${cycle.snoozeCount}`,
