@@ -19,6 +19,7 @@ import {
   selectCycleView,
   selectHasUnconfirmedChange,
 } from '../../src/application/store/selectors/cycle.js';
+import { selectSyncError } from '../../src/application/store/selectors/device.js';
 import { selectToast } from '../../src/application/store/selectors/toast.js';
 import { syncAccount } from '../../src/application/sync/syncAccount.js';
 import {
@@ -115,6 +116,15 @@ test('a Settings switch costs 1 request, and reschedules the reminders', async (
   await phone.dispatch(saveSettings({ eveningReminderEnabled: false }));
   expect(phone.requests).toEqual(['PATCH /settings']);
   expect(listKinds()).not.toContain('evening');
+});
+
+test('saved settings clear the error of an earlier sync', async () => {
+  phone.fetch = NETWORK_FAULTS.connectionError;
+  await phone.dispatch(syncAccount());
+  expect(phone.select(selectSyncError).code).toBe('unreachable');
+  phone.fetch = fetch;
+  await phone.dispatch(saveSettings({ cycleHours: 48 }));
+  expect(phone.select(selectSyncError)).toBeNull();
 });
 
 test('a late GET /settings response does not revert a saved setting', async () => {

@@ -42,6 +42,12 @@ export const storeCycle = cycle => (dispatch, getState) => {
   }
 };
 
+/** Stores a `cycle` that the server has just sent, which ends any `syncError`. */
+const storeResponseCycle = cycle => dispatch => {
+  dispatch(updateRuntime({ syncError: null }));
+  dispatch(storeCycle(cycle));
+};
+
 /** Stops the stored cycle if the API's `error` shows that nothing is monitored. */
 export const applyRejection = error => (dispatch, getState) => {
   const { cycle } = getState().account;
@@ -65,8 +71,7 @@ export const requestCycle =
     dispatch(
       updateClockOffset({ serverTime, sentAt, receivedAt: clock.now() }),
     );
-    dispatch(updateRuntime({ syncError: null }));
-    dispatch(storeCycle(cycle));
+    dispatch(storeResponseCycle(cycle));
     return cycle;
   };
 
@@ -81,7 +86,7 @@ const sendSettings = body =>
 export const patchSettings = changes => async dispatch => {
   const { cycle, ...settings } = await dispatch(sendSettings(changes));
   dispatch(setSettings(settings));
-  dispatch(storeCycle(cycle));
+  dispatch(storeResponseCycle(cycle));
 };
 
 const isUser = body => body?.id;
@@ -140,7 +145,7 @@ const reportLocale = async (dispatch, getState) => {
       sendSettings(report),
     );
     dispatch(mergeSettings({ timezone, utcOffsetMin, locale, hourCycle }));
-    dispatch(storeCycle(cycle));
+    dispatch(storeResponseCycle(cycle));
   } catch (error) {
     // A rejected report must not stop every sync.
     if (!isFinalRejection(error)) {

@@ -14,7 +14,7 @@ export const runtimeSlice = createSlice({
     activatedAt: null,
     // A response is discarded if this changed since its request was made.
     signInGeneration: 0,
-    // The error that ended the last sync, until the server next responds.
+    // The error that ended the last sync, until the server next sends the cycle.
     syncError: null,
     // The push gateway's status, with `isScheduled`, as of the last publishing.
     reminderStatus: null,
