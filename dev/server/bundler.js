@@ -29,10 +29,6 @@ const loadWebConfig = async () =>
     },
     transformer: {
       assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
-      // The text-size control needs every style sheet to exist at start-up.
-      getTransformOptions: async () => ({
-        transform: { inlineRequires: false },
-      }),
     },
   });
 
