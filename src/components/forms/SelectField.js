@@ -11,36 +11,38 @@ import {
 import Field from './Field.js';
 import WheelDisclosure from './WheelDisclosure.js';
 
-/** A picker over `options`, each labelled by `formatOption`. */
-const SelectField = ({
+const OptionPicker = ({
   label,
-  hint,
   options,
   formatOption,
   value,
   onChange,
   disabled,
-}) => {
-  const picker = (
-    <Picker
-      accessibilityLabel={label}
-      selectedValue={String(value)}
-      onValueChange={(_, index) => onChange(options[index])}
-      enabled={!disabled}
-      prompt={label}
-      dropdownIconColor={colors.text}
-      style={styles.picker}
-      itemStyle={styles.wheel}
-    >
-      {options.map(option => (
-        <Picker.Item
-          key={option}
-          value={String(option)}
-          label={formatOption(option)}
-        />
-      ))}
-    </Picker>
-  );
+}) => (
+  <Picker
+    accessibilityLabel={label}
+    selectedValue={String(value)}
+    onValueChange={(_, index) => onChange(options[index])}
+    enabled={!disabled}
+    prompt={label}
+    dropdownIconColor={colors.text}
+    style={styles.picker}
+    itemStyle={styles.wheel}
+  >
+    {options.map(option => (
+      <Picker.Item
+        key={option}
+        value={String(option)}
+        label={formatOption(option)}
+      />
+    ))}
+  </Picker>
+);
+
+/** A picker over `options`, each labelled by `formatOption`. */
+const SelectField = ({ hint, ...pickerProps }) => {
+  const { label, formatOption, value, disabled } = pickerProps;
+  const picker = <OptionPicker {...pickerProps} />;
   return (
     <Field label={label} hint={hint}>
       <View style={styles.box}>
