@@ -1,4 +1,5 @@
 import { defineMessages } from '@formatjs/intl';
+import { useNavigation } from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import SignOutButton from '../../components/account/SignOutButton.js';
@@ -45,8 +46,9 @@ const OtherDevices = ({ openDialog }) => {
   );
 };
 
-const AccountCard = ({ openDialog, onChangeNumber }) => {
+const AccountCard = ({ openDialog }) => {
   const { formatMessage } = useFormatter();
+  const navigation = useNavigation();
   const formatPhoneNumber = usePhoneNumberFormatter();
   const phoneNumber = formatPhoneNumber(useUser().phoneE164);
   return (
@@ -57,7 +59,7 @@ const AccountCard = ({ openDialog, onChangeNumber }) => {
       <Button
         variant="outline"
         label={formatMessage(SETTINGS_MESSAGES.changeNumber)}
-        onPress={onChangeNumber}
+        onPress={() => navigation.navigate('ChangeNumber')}
       />
       <SignOutButton openDialog={() => openDialog('signOut')} />
       <Divider />

@@ -9,16 +9,8 @@ import UnsavedChangesGuard from '../../components/forms/UnsavedChangesGuard.js';
 import Screen from '../../components/layout/Screen.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
-import AboutCard from './AboutCard.js';
-import AccountCard from './AccountCard.js';
-import AlertsCard from './AlertsCard.js';
-import PauseCard from './PauseCard.js';
-import PreferencesCard from './PreferencesCard.js';
-import PrivacyCard from './PrivacyCard.js';
-import RemindersCard from './RemindersCard.js';
-import ScheduleCard from './ScheduleCard.js';
+import SettingsCards from './SettingsCards.js';
 import SignOutDialog from './SignOutDialog.js';
-import SleepHoursCard from './SleepHoursCard.js';
 import { useScheduleForm } from './useScheduleForm.js';
 import WithdrawalDialog from './WithdrawalDialog.js';
 
@@ -34,7 +26,7 @@ const DIALOGS = {
   otherDevices: OtherDevicesDialog,
 };
 
-const SettingsScreen = ({ navigation }) => {
+const SettingsScreen = () => {
   const { formatMessage } = useFormatter();
   const { form, submission } = useScheduleForm();
   const [dialogName, openDialog] = useState(null);
@@ -47,18 +39,7 @@ const SettingsScreen = ({ navigation }) => {
   );
   return (
     <Screen title={formatMessage(SETTINGS_MESSAGES.title)} footer={footer}>
-      <PauseCard openDialog={openDialog} />
-      <ScheduleCard control={form.control} />
-      <SleepHoursCard control={form.control} />
-      <RemindersCard control={form.control} />
-      <AlertsCard />
-      <PreferencesCard />
-      <AccountCard
-        openDialog={openDialog}
-        onChangeNumber={() => navigation.navigate('ChangeNumber')}
-      />
-      <PrivacyCard openDialog={openDialog} />
-      <AboutCard />
+      <SettingsCards control={form.control} openDialog={openDialog} />
       <UnsavedChangesGuard control={form.control} />
       {OpenDialog && (
         <OpenDialog openDialog={openDialog} onClose={() => openDialog(null)} />
