@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@stillwell/domain';
-import { formatError } from '@stillwell/i18n';
+import { createFormatter, formatError, LANGUAGES } from '@stillwell/i18n';
 
 import { formatPauseHeadline } from '../../src/i18n/messages/pause.js';
 import { formatSmsStatus } from '../../src/i18n/messages/statuses.js';
@@ -51,6 +51,44 @@ test.each([
     expectedText,
   );
 });
+
+test.each([
+  ['es', 'h23', '01:05', 'En pausa hasta la 01:05'],
+  ['es', 'h23', '13:05', 'En pausa hasta las 13:05'],
+  ['es', 'h12', '13:05', 'En pausa hasta la 1:05 PM'],
+  ['it', 'h23', '01:05', 'In pausa fino all’01:05'],
+  ['it', 'h23', '02:05', 'In pausa fino alle 02:05'],
+  ['pt-BR', 'h23', '01:05', 'Em pausa até a 01:05'],
+  ['pt-BR', 'h12', '00:05', 'Em pausa até as 12:05 AM'],
+])(
+  'formatPauseHeadline in %s with %s agrees with the hour of %s',
+  (locale, hourCycle, timeOfDay, expectedText) => {
+    expect(
+      formatPauseHeadline(
+        Date.parse(`2027-01-08T${timeOfDay}Z`),
+        createFormatter({ locale, hourCycle, getUtcOffsetMin: () => 0 }),
+        Date.parse('2027-01-08T00:00Z'),
+      ),
+    ).toBe(expectedText);
+  },
+);
+
+test.each([
+  ['es', /\blas \{\w*time\}/i],
+  ['it', /le \{\w*time\}/i],
+  ['pt-BR', /[aà]s \{\w*time\}/i],
+])(
+  'each plural article before a time in %s has a singular form',
+  (language, articlePattern) => {
+    const texts = Object.values(LANGUAGES[language].getCatalog()).filter(text =>
+      articlePattern.test(text),
+    );
+    expect(texts).not.toEqual([]);
+    expect(texts.filter(text => !text.includes('{hour, plural, one'))).toEqual(
+      [],
+    );
+  },
+);
 
 test('an unknown SMS status has a text', () => {
   expect(formatSmsStatus('expired', formatter)).toBe('status not known');

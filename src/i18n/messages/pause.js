@@ -1,5 +1,7 @@
 import { defineMessages } from '@formatjs/intl';
-import { getLocalDayIndex } from '@stillwell/domain';
+import { getLocalDayIndex, getLocalHour } from '@stillwell/domain';
+
+import { getDisplayedHour } from './times.js';
 
 const DAYS_PER_WEEK = 7;
 
@@ -12,9 +14,9 @@ const MESSAGES = defineMessages({
   headline: {
     id: 'pause.headline',
     defaultMessage:
-      '{relativeDay, select, today {Paused until {time}} tomorrow {Paused until tomorrow} nextWeek {Paused until next {weekday}} other {Paused until {weekday}}}',
+      '{relativeDay, select, today {Paused until {hour, plural, one {{time}} other {{time}}}} tomorrow {Paused until tomorrow} nextWeek {Paused until next {weekday}} other {Paused until {weekday}}}',
     description:
-      "A large headline of two lines, each up to 14 characters. In nextWeek, {weekday} is also today's weekday, and may be left out.",
+      "A large headline of two lines, each up to 14 characters. {hour} selects the article of {time}. In nextWeek, {weekday} is also today's weekday, and may be left out.",
   },
   resumeTime: {
     id: 'pause.resumeTime',
@@ -33,6 +35,10 @@ export const formatPauseHeadline = (pausedUntil, formatter, now) =>
       ? 'nextWeek'
       : formatter.getRelativeDay(pausedUntil, now),
     time: formatter.formatTimeOfDay(pausedUntil),
+    hour: getDisplayedHour(
+      getLocalHour(pausedUntil, formatter.getUtcOffsetMin),
+      formatter,
+    ),
     weekday: formatter.formatWeekday(pausedUntil),
   });
 

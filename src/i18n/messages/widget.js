@@ -69,7 +69,7 @@ const MESSAGES = defineMessages({
     id: 'widget.captionDue',
     defaultMessage: 'We will text your contacts at {time}.',
     description:
-      'Under a countdown, in at most 55 characters. {time} is "5:00 PM".',
+      'Under a countdown, in at most 55 characters. {time} is "5:00 PM", and can have no article that depends on the hour.',
   },
   captionAlerted: {
     id: 'widget.captionAlerted',

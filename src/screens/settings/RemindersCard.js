@@ -7,6 +7,7 @@ import Card from '../../components/ui/Card.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useFormSettings } from '../../hooks/useFormSettings.js';
 import { useReminderAvailability } from '../../hooks/useTimeline.js';
+import { getDisplayedHour } from '../../i18n/messages/times.js';
 import Divider from './Divider.js';
 import SettingSwitch from './SettingSwitch.js';
 
@@ -20,7 +21,8 @@ const MESSAGES = defineMessages({
   eveningHint: {
     id: 'remindersCard.eveningHint',
     defaultMessage:
-      'An extra reminder at about {time}, if your time to check in would run out while you sleep.',
+      'An extra reminder at about {hour, plural, one {{time}} other {{time}}}, if your time to check in would run out while you sleep.',
+    description: '{hour} selects the article of {time}.',
   },
   eveningWithoutSleepHours: {
     id: 'remindersCard.eveningWithoutSleepHours',
@@ -44,10 +46,12 @@ const formatEveningHint = (settings, availability, formatter) => {
   if (availability !== 'available') {
     return formatter.formatMessage(MESSAGES.eveningUnavailable);
   }
+  const eveningHour = getEveningHour(settings);
   return countSleepHours(settings) === 0
     ? formatter.formatMessage(MESSAGES.eveningWithoutSleepHours)
     : formatter.formatMessage(MESSAGES.eveningHint, {
-        time: formatter.formatHour(getEveningHour(settings)),
+        time: formatter.formatHour(eveningHour),
+        hour: getDisplayedHour(eveningHour, formatter),
       });
 };
 

@@ -15,14 +15,14 @@
     <string name="widget_captionUnsent">Su confirmación no nos ha llegado.</string>
     <string name="widget_captionUnconfirmed">Abra Stillwell para ver su estado.</string>
     <string name="widget_captionActive">Tiempo que queda para confirmar</string>
-    <string name="widget_captionDue">Avisaremos a sus contactos a las {time}.</string>
+    <string name="widget_captionDue">Hora del aviso a sus contactos: {time}</string>
     <string name="widget_captionAlerted">No confirmó a tiempo.</string>
     <string name="widget_captionPaused">En pausa hasta el {day}</string>
     <string name="widget_checkedIn">✓ Confirmado</string>
     <string name="widget_openApp">Abrir Stillwell</string>
     <string name="widget_pickerTitle">Estoy bien</string>
     <string name="widget_pickerDescription">Vea cuánto falta y confirme que está bien con un toque.</string>
-    <string name="widget_captionInGrace">Avisaremos a sus contactos a las {time}.</string>
+    <string name="widget_captionInGrace">Hora del aviso a sus contactos: {time}</string>
     <string name="widget_checkIn">Estoy bien</string>
     <string name="widget_endPauseAndCheckIn">Estoy bien, terminar pausa</string>
     <string name="widget_language">es</string>

@@ -15,14 +15,14 @@
     <string name="widget_captionUnsent">La sua conferma non ci è arrivata.</string>
     <string name="widget_captionUnconfirmed">Apra Stillwell per vedere lo stato.</string>
     <string name="widget_captionActive">Tempo rimasto per dare conferma</string>
-    <string name="widget_captionDue">Invieremo un SMS ai suoi contatti alle {time}.</string>
+    <string name="widget_captionDue">Ora dell’SMS ai suoi contatti: {time}</string>
     <string name="widget_captionAlerted">Ha saltato la conferma.</string>
     <string name="widget_captionPaused">In pausa fino a {day}</string>
     <string name="widget_checkedIn">✓ Conferma data</string>
     <string name="widget_openApp">Apri Stillwell</string>
     <string name="widget_pickerTitle">Sto bene</string>
     <string name="widget_pickerDescription">Veda il tempo rimasto e confermi di stare bene con un tocco.</string>
-    <string name="widget_captionInGrace">Invieremo un SMS ai suoi contatti alle {time}.</string>
+    <string name="widget_captionInGrace">Ora dell’SMS ai suoi contatti: {time}</string>
     <string name="widget_checkIn">Sto bene</string>
     <string name="widget_endPauseAndCheckIn">Termina la pausa e dai conferma</string>
     <string name="widget_language">it</string>

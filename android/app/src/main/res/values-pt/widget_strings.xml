@@ -15,14 +15,14 @@
     <string name="widget_captionUnsent">Sua confirmação não chegou até nós.</string>
     <string name="widget_captionUnconfirmed">Abra o Stillwell para ver sua situação.</string>
     <string name="widget_captionActive">Tempo restante para confirmar</string>
-    <string name="widget_captionDue">Avisaremos seus contatos às {time}.</string>
+    <string name="widget_captionDue">Horário do aviso aos seus contatos: {time}</string>
     <string name="widget_captionAlerted">Você não confirmou no prazo.</string>
     <string name="widget_captionPaused">Em pausa até {day}</string>
     <string name="widget_checkedIn">✓ Confirmado</string>
     <string name="widget_openApp">Abrir o Stillwell</string>
     <string name="widget_pickerTitle">Estou bem</string>
     <string name="widget_pickerDescription">Veja quanto falta e confirme que está bem com um toque.</string>
-    <string name="widget_captionInGrace">Avisaremos seus contatos às {time}.</string>
+    <string name="widget_captionInGrace">Horário do aviso aos seus contatos: {time}</string>
     <string name="widget_checkIn">Estou bem</string>
     <string name="widget_endPauseAndCheckIn">Estou bem, encerrar pausa</string>
     <string name="widget_language">pt-BR</string>
