@@ -42,7 +42,6 @@ export const sizes = {
 };
 
 export const typography = {
-  display: { fontSize: 40, lineHeight: 48, fontWeight: '700' },
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   label: { fontSize: 18, lineHeight: 24, fontWeight: '600' },
@@ -67,6 +66,17 @@ export const footerStyle = {
   gap: spacing.small,
   paddingHorizontal: spacing.large,
   paddingVertical: spacing.medium,
+};
+
+/** Two cells of equal width per row. A cell that needs more gets its own row. */
+export const twoColumnStyles = {
+  row: {
+    columnGap: '2%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.small,
+  },
+  cell: { flexGrow: 1, maxWidth: '100%', minWidth: '48.9%' },
 };
 
 export const controlStyle = {

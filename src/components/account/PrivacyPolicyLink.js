@@ -8,11 +8,10 @@ const MESSAGES = defineMessages({
   label: { id: 'privacyPolicy.link', defaultMessage: 'Privacy policy' },
 });
 
-const PrivacyPolicyLink = ({ isCentered }) => (
+const PrivacyPolicyLink = () => (
   <ActionLink
     label={useFormatter().formatMessage(MESSAGES.label)}
     action={useCommands().openPrivacyPolicy}
-    isCentered={isCentered}
   />
 );
 

@@ -6,7 +6,7 @@ import AppText from '../ui/AppText.js';
 import Touchable from '../ui/Touchable.js';
 
 /** Underlined text for an asynchronous `action`, with its error toast. */
-const ActionLink = ({ label, action, isCentered, role = 'link' }) => {
+const ActionLink = ({ label, action, role = 'link' }) => {
   const { run, isRunning } = useAsyncAction(action);
   return (
     <Touchable
@@ -15,12 +15,7 @@ const ActionLink = ({ label, action, isCentered, role = 'link' }) => {
       onPress={run}
       style={styles.link}
     >
-      <AppText
-        variant="label"
-        color="link"
-        isCentered={isCentered}
-        style={styles.label}
-      >
+      <AppText variant="label" color="link" style={styles.label}>
         {label}
       </AppText>
     </Touchable>

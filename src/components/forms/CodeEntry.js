@@ -42,7 +42,7 @@ const getIntroductionMessage = codeRequest => {
 };
 
 /** The screen after requestSignInCode(phoneE164); `onSubmit(code)` redeems the code. */
-const CodeEntry = ({ phoneE164, submitLabel, onSubmit, children }) => {
+const CodeEntry = ({ phoneE164, submitLabel, onSubmit }) => {
   const { formatMessage } = useFormatter();
   const formatPhoneNumber = usePhoneNumberFormatter();
   const { requestSignInCode, showToast, trackCodeRateLimit } = useCommands();
@@ -71,7 +71,6 @@ const CodeEntry = ({ phoneE164, submitLabel, onSubmit, children }) => {
         </>
       }
     >
-      {children}
       <TextField
         control={form.control}
         name="code"

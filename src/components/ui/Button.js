@@ -12,7 +12,6 @@ const getLabelColor = variant =>
 const Button = ({
   label,
   icon,
-  onPress,
   variant = 'primary',
   isBusy,
   style,
@@ -20,7 +19,6 @@ const Button = ({
 }) => (
   <Touchable
     aria-busy={isBusy}
-    onPress={onPress}
     style={[
       styles.button,
       styles[variant],

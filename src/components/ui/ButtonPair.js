@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme.js';
+import { twoColumnStyles } from '../../theme.js';
 
 /** Two buttons of equal width, which stack when a label needs more than half. */
 const ButtonPair = ({ children }) => (
@@ -12,14 +12,6 @@ const ButtonPair = ({ children }) => (
   </View>
 );
 
-const styles = StyleSheet.create({
-  row: {
-    columnGap: '2%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.small,
-  },
-  cell: { flexGrow: 1, maxWidth: '100%', minWidth: '48.9%' },
-});
+const styles = StyleSheet.create(twoColumnStyles);
 
 export default ButtonPair;

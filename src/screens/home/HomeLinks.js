@@ -11,7 +11,7 @@ import Tile from '../../components/ui/Tile.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { SETTINGS_MESSAGES } from '../../i18n/messages/settings.js';
 import { TITLE_MESSAGES } from '../../i18n/messages/titles.js';
-import { spacing } from '../../theme.js';
+import { twoColumnStyles } from '../../theme.js';
 
 const LINKS = [
   { screen: 'Contacts', icon: Users, message: TITLE_MESSAGES.contacts },
@@ -29,28 +29,20 @@ const HomeLinks = () => {
   const { formatMessage } = useFormatter();
   const navigation = useNavigation();
   return (
-    <View style={styles.links}>
+    <View style={styles.row}>
       {LINKS.map(({ screen, icon, message }) => (
         <Tile
           key={screen}
           icon={icon}
           label={formatMessage(message)}
           onPress={() => navigation.navigate(screen)}
-          style={styles.link}
+          style={styles.cell}
         />
       ))}
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: '2%',
-    rowGap: spacing.small,
-  },
-  link: { flexGrow: 1, minWidth: '48.9%' },
-});
+const styles = StyleSheet.create(twoColumnStyles);
 
 export default memo(HomeLinks);

@@ -10,10 +10,14 @@ const createMetrics = ({ fontSize, lineHeight, ...buttonMetrics }) => ({
   ...buttonMetrics,
   headlineHeight: 2 * lineHeight,
   displayTextProps: {
-    variant: 'display',
     isCentered: true,
     allowFontScaling: false,
-    style: { fontSize, lineHeight, fontVariant: ['tabular-nums'] },
+    style: {
+      fontSize,
+      lineHeight,
+      fontWeight: '700',
+      fontVariant: ['tabular-nums'],
+    },
   },
 });
 
