@@ -75,7 +75,7 @@ test('a dialog that replaces another in one commit uses the same Modal', () => {
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });
 
-test('of two open dialogs the later shows, and the earlier after it closes', () => {
+test('only the last mounted dialog is rendered', () => {
   render(createDialogs('First'), { wrapper: Providers });
   screen.rerender(createDialogs('Second', 'First'));
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);

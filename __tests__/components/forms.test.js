@@ -54,7 +54,7 @@ describe('SelectField on iOS', () => {
     expect(queryWheel()).toBeNull();
   });
 
-  test('takes no touches while disabled', async () => {
+  test('ignores touches while disabled', async () => {
     render(createField());
     await pressElement(getButton());
     screen.rerender(createField({ disabled: true }));
@@ -63,7 +63,7 @@ describe('SelectField on iOS', () => {
   });
 });
 
-test('a switch changes by itself and by its label', async () => {
+test('a press on a switch or on its label calls onChange', async () => {
   const onChange = jest.fn();
   render(<ToggleRow role="switch" label="Reminder" isOn onChange={onChange} />);
   fireEvent(

@@ -35,7 +35,7 @@ export const useIsCheckInUnsent = () => useSelector(selectIsCheckInUnsent);
 export const useHasUnconfirmedChange = () =>
   useSelector(selectHasUnconfirmedChange);
 
-/** Says what happens next if the user does nothing, or returns null. */
+/** Returns the text for selectNextEvent, or null. */
 export const useNextEventText = () => {
   const formatter = useFormatter();
   const [nextEvent, now] = useTimedSelector(selectNextEvent);

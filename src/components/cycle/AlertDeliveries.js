@@ -77,7 +77,7 @@ const Delivery = ({ delivery, contact }) => {
 };
 
 /**
- * Says who was told about one alert, and whether "all is well" followed. The
+ * Renders the alert and recovery SMS status of each of `deliveries`. The
  * `contactId` of a delivery with a `contactChange` is null, so it has no Call button.
  */
 const AlertDeliveries = ({ deliveries, dialableContacts = [] }) =>

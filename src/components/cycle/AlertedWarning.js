@@ -13,7 +13,7 @@ const MESSAGES = defineMessages({
   },
 });
 
-/** For a step that would leave alerted contacts without their "all is well". */
+/** In state Alerted, warns that an action would prevent the recovery SMS. */
 const AlertedWarning = () => {
   const { formatMessage } = useFormatter();
   const { state } = useCycle();

@@ -65,7 +65,7 @@ const STEP_COLORS = {
   alert: colors.error,
 };
 
-/** Draws what would follow a check-in made now, or the pause, under the settings in a form. */
+/** Renders the steps of useTimeline for the values of the form `control`. */
 const Timeline = ({ control }) => {
   const { formatMessage, formatClockTime } = useFormatter();
   const { steps, isPaused, availability, now } = useTimeline(

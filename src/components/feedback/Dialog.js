@@ -14,7 +14,7 @@ import AppText from '../ui/AppText.js';
 import Button from '../ui/Button.js';
 
 /**
- * Asks before running `onConfirm`, and stays open to show its error. A danger
+ * Confirmation dialog for `onConfirm`; stays open to show its error. A danger
  * button starts disabled, so that a repeat of the opening tap cannot confirm.
  */
 const Dialog = ({

@@ -5,7 +5,7 @@ import ActionButton from '../forms/ActionButton.js';
 import AppText from '../ui/AppText.js';
 import Card from '../ui/Card.js';
 
-/** Names a problem, with a button for `onFix` if that is set. */
+/** A warning card with `title` and `text`, and a button for `onFix` if that is set. */
 const Warning = ({ title, text, severity, fixLabel, onFix }) => {
   useAnnouncement(title ? `${title}\n${text}` : text);
   return (

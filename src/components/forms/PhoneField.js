@@ -60,7 +60,7 @@ const CountryField = memo(props => {
   );
 });
 
-/** The form fields `country` and `phoneE164`, with the number that they make. */
+/** The form fields `country` and `phoneE164`, with the parsed number as the hint. */
 const PhoneField = ({ control, ...inputProps }) => {
   const formatter = useFormatter();
   const formatPhoneNumber = usePhoneNumberFormatter();

@@ -22,7 +22,7 @@ const MESSAGES = defineMessages({
   },
 });
 
-/** Asks before a form's edits are discarded; `closesOnSave` leaves once they are saved. */
+/** Confirms leaving while the form `control` is dirty. `closesOnSave` goes back after a save. */
 const UnsavedChangesGuard = ({ control, closesOnSave = false }) => {
   const { formatMessage } = useFormatter();
   const navigation = useNavigation();

@@ -14,7 +14,7 @@ import AppText from '../ui/AppText.js';
 /** A card whose `footer` is always in view, below content that scrolls. */
 const DialogFrame = ({ title, errorMessage, footer, children }) => {
   const scrollRef = useRef(null);
-  const revealContent = () =>
+  const handleContentSizeChange = () =>
     errorMessage
       ? scrollRef.current?.scrollToEnd({ animated: false })
       : scrollRef.current?.flashScrollIndicators();
@@ -29,7 +29,7 @@ const DialogFrame = ({ title, errorMessage, footer, children }) => {
             indicatorStyle="white"
             persistentScrollbar
             keyboardShouldPersistTaps="handled"
-            onContentSizeChange={revealContent}
+            onContentSizeChange={handleContentSizeChange}
             contentContainerStyle={styles.content}
           >
             <AppText variant="heading">{title}</AppText>

@@ -18,7 +18,7 @@ const InsetList = props => {
   );
 };
 
-/** A screen for a long list of `items`; `children` stand between title and list. */
+/** A virtualized list of `items`; renders `children` between `title` and the list. */
 const ListScreen = ({ title, items, renderItem, children }) => (
   <ScreenFrame>
     <InsetList

@@ -11,7 +11,7 @@ const isDoubleTap = ({ time, pageX, pageY }) =>
   Math.hypot(pageX - previousPress.pageX, pageY - previousPress.pageY) <
     doubleTap.distance;
 
-/** The base of every control: shows the press, and takes a double tap as one. */
+/** The base of every control: applies pressedStyle, and ignores the second press of a double tap. */
 const Touchable = ({ onPress, style, ...props }) => {
   const handlePress = ({ nativeEvent: { pageX, pageY } }) => {
     const press = { time: globalThis.performance.now(), pageX, pageY };

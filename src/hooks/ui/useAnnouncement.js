@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `text` each time it changes. */
+/** Announces `text` to the screen reader each time it changes. */
 export const useAnnouncement = text =>
   useEffect(() => {
     if (text) {

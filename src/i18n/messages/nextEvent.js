@@ -66,6 +66,6 @@ const FORMATTERS_BY_CODE = {
     }),
 };
 
-/** Says what happens next if the user does nothing. */
+/** Formats `nextEvent`, a result of selectNextEvent or getScheduledEvent. */
 export const formatNextEventText = (nextEvent, formatter, now) =>
   FORMATTERS_BY_CODE[nextEvent.code](nextEvent, formatter, now);

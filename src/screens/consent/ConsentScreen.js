@@ -75,7 +75,7 @@ const ConsentScreen = ({ navigation, route }) => {
   });
   const submission = useFormSubmit(form, values => giveConsent(values));
   const scrollRef = useRef(null);
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isRenewal = route.name === 'ConsentRenewal';
   const isOutdated = useCycle().cycle.stopReason === 'consentOutdated';
 
@@ -117,9 +117,11 @@ const ConsentScreen = ({ navigation, route }) => {
       <Button
         variant="dangerOutline"
         label={formatMessage(SETTINGS_MESSAGES.requestDeletion)}
-        onPress={() => setIsDeleting(true)}
+        onPress={() => setIsDialogOpen(true)}
       />
-      {isDeleting && <DeletionDialog onClose={() => setIsDeleting(false)} />}
+      {isDialogOpen && (
+        <DeletionDialog onClose={() => setIsDialogOpen(false)} />
+      )}
     </Screen>
   );
 };

@@ -40,11 +40,11 @@ const ContactCard = ({ contact, isLastContact = false }) => {
   const { formatMessage } = useFormatter();
   const navigation = useNavigation();
   const { deleteContact } = useCommands();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { id, name, phoneE164 } = contact;
   return (
     <>
-      <SwipeToDelete onSwipe={() => setIsDeleting(true)}>
+      <SwipeToDelete onSwipe={() => setIsDialogOpen(true)}>
         <Card tone={getContactFailure(contact) ? 'warning' : 'neutral'}>
           <View>
             <AppText variant="heading">{name}</AppText>
@@ -62,12 +62,12 @@ const ContactCard = ({ contact, isLastContact = false }) => {
               variant="dangerOutline"
               label={formatMessage(MESSAGES.delete)}
               aria-label={formatMessage(MESSAGES.deleteName, { name })}
-              onPress={() => setIsDeleting(true)}
+              onPress={() => setIsDialogOpen(true)}
             />
           </ButtonPair>
         </Card>
       </SwipeToDelete>
-      {isDeleting && (
+      {isDialogOpen && (
         <Dialog
           title={formatMessage(MESSAGES.deleteTitle, { name })}
           text={formatMessage(
@@ -75,7 +75,7 @@ const ContactCard = ({ contact, isLastContact = false }) => {
           )}
           confirmLabel={formatMessage(MESSAGES.deleteConfirm)}
           onConfirm={() => deleteContact(id)}
-          onClose={() => setIsDeleting(false)}
+          onClose={() => setIsDialogOpen(false)}
         >
           <AlertedWarning />
         </Dialog>

@@ -54,7 +54,7 @@ const AlertCard = ({ dueAt, isOngoing, now }) => {
   );
 };
 
-/** Says who was told, during an alert and for a while after it. */
+/** Renders the deliveries of the alert that findRecentAlert returns, if any. */
 const AlertSummary = () => {
   const { cycle, now } = useConfirmedCycle();
   const recentAlert = findRecentAlert(cycle, now);

@@ -30,7 +30,7 @@ const Caption = ({ text }) =>
     </AppText>
   );
 
-/** The last check-in that the server has, and what happens next. */
+/** Renders the confirmed `lastCheckInAt` and the next event. */
 const CheckInSummary = () => {
   const formatter = useFormatter();
   const { cycle, state, now } = useConfirmedCycle();

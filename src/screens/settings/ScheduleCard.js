@@ -23,7 +23,7 @@ const MESSAGES = defineMessages({
   },
 });
 
-/** Says when the values in the form take effect. */
+/** Renders when the values of the form `control` take effect. */
 const ChangeCaption = ({ control }) => {
   const { formatMessage, formatClockTime } = useFormatter();
   const { cycle, state, now } = useCycle();

@@ -29,8 +29,8 @@ const DIALOGS = {
 const SettingsScreen = () => {
   const { formatMessage } = useFormatter();
   const { form, submission } = useScheduleForm();
-  const [dialogName, openDialog] = useState(null);
-  const OpenDialog = DIALOGS[dialogName];
+  const [dialogName, setDialogName] = useState(null);
+  const ActiveDialog = DIALOGS[dialogName];
   const footer = form.formState.isDirty && (
     <SubmitButton
       label={formatMessage(MESSAGES.save)}
@@ -39,10 +39,13 @@ const SettingsScreen = () => {
   );
   return (
     <Screen title={formatMessage(SETTINGS_MESSAGES.title)} footer={footer}>
-      <SettingsCards control={form.control} openDialog={openDialog} />
+      <SettingsCards control={form.control} openDialog={setDialogName} />
       <UnsavedChangesGuard control={form.control} />
-      {OpenDialog && (
-        <OpenDialog openDialog={openDialog} onClose={() => openDialog(null)} />
+      {ActiveDialog && (
+        <ActiveDialog
+          openDialog={setDialogName}
+          onClose={() => setDialogName(null)}
+        />
       )}
     </Screen>
   );

@@ -34,7 +34,7 @@ const MESSAGES = defineMessages({
   },
 });
 
-/** Shows the signed-in number, and the two ways to leave Setup. */
+/** Shows the signed-in number, with buttons to sign out and to withdraw consent. */
 const AccountSection = () => {
   const { formatMessage } = useFormatter();
   const formatPhoneNumber = usePhoneNumberFormatter();

@@ -36,11 +36,11 @@ const SetupScreen = () => {
   const [stepIndex = 0, setStepIndex] = useDraft('setupStepIndex');
   const contactsQuery = useContactsQuery();
   const hasNoContacts = contactsQuery.data?.length === 0;
-  const [hasTriedToStart, setHasTriedToStart] = useState(false);
+  const [hasAttemptedSubmit, setHasAttemptedSubmit] = useState(false);
 
   const submission = useFormSubmit(form, completeSetup);
   const startMonitoring = () => {
-    setHasTriedToStart(true);
+    setHasAttemptedSubmit(true);
     if (!hasNoContacts) {
       submission.run();
     }
@@ -58,7 +58,7 @@ const SetupScreen = () => {
       <>
         <FieldError
           message={
-            hasTriedToStart &&
+            hasAttemptedSubmit &&
             hasNoContacts &&
             formatMessage(MESSAGES.noContacts)
           }
