@@ -1,4 +1,6 @@
+import { listBounds } from './support/bounds.js';
 import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
+import { installRobotoFont } from './support/robotoFont.js';
 import { advanceToLastStep, openSetup } from './support/setup.js';
 
 test('a restart opens a working Home while every request hangs', async ({
@@ -113,6 +115,46 @@ test.describe('at 360 x 640', () => {
         .getText('Offline – will sync')
         .boundingBox();
       expect(y + height).toBeLessThanOrEqual(bannerBounds.y);
+    });
+  }
+});
+
+test.describe('at 320 x 568 with 200% text', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+  test.beforeEach(({ context }) => installRobotoFont(context));
+
+  for (const [kind, buttonName, expectedText] of [
+    ['check-in', "I'm OK", /^Must arrive by 3:0\d\sAM$/],
+    ['snooze', 'Snooze 1 hour', /^Snooze must arrive by 3:0\d\sAM$/],
+  ]) {
+    test(`an unsent ${kind} has the alert time in view until the alert`, async ({
+      app,
+      page,
+      panel,
+    }) => {
+      await panel.setOption('200% text', true);
+      await panel.advanceClock('+12 hours');
+      await panel.setOption('Offline', true);
+      await app.pressButton(buttonName);
+      await app.expectText(`Your ${kind} has not reached us yet`);
+      await page.reload();
+      await app.expectState('Due');
+      await page.evaluate(() => scrollTo(0, 0));
+
+      const alertTime = app.getText(expectedText);
+      await expect(alertTime).toBeInViewport({ ratio: 1 });
+      const [{ y, height }, labelBounds, bannerBounds] = await listBounds([
+        alertTime,
+        app.getText(/^I'm OK$/),
+        app.getText('Offline – will sync'),
+      ]);
+      expect(y + height).toBeLessThanOrEqual(
+        Math.min(labelBounds.y, bannerBounds.y),
+      );
+
+      await panel.advanceClock('+1 hour');
+      await app.expectState('Alerted');
+      await app.expectNoText(expectedText);
     });
   }
 });

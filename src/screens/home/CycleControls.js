@@ -8,6 +8,7 @@ import { useCommands } from '../../hooks/useCommands.js';
 import { ACTION_MESSAGES } from '../../i18n/messages/native.js';
 import { PAUSE_MESSAGES } from '../../i18n/messages/pause.js';
 import { spacing } from '../../theme.js';
+import ArrivalDeadlineBadge from './ArrivalDeadlineBadge.js';
 import CheckInButton from './CheckInButton.js';
 import UnsentBadge from './UnsentBadge.js';
 
@@ -29,7 +30,8 @@ const PausedControls = ({ onCheckIn, onExtend }) => {
   );
 };
 
-const CycleControls = ({ state, canSnooze }) => {
+/** `offscreenUnsentStatus` is the `unsentStatus` of a warning that is out of view. */
+const CycleControls = ({ state, canSnooze, offscreenUnsentStatus, now }) => {
   const { formatMessage } = useFormatter();
   const { submitOperation } = useCommands();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -45,6 +47,12 @@ const CycleControls = ({ state, canSnooze }) => {
         <View>
           <CheckInButton onPress={submitCheckIn} />
           <UnsentBadge />
+          {offscreenUnsentStatus && state !== 'Alerted' && (
+            <ArrivalDeadlineBadge
+              unsentStatus={offscreenUnsentStatus}
+              now={now}
+            />
+          )}
         </View>
       )}
       {canSnooze && (

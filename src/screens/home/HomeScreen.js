@@ -18,6 +18,7 @@ import HomeLinks from './HomeLinks.js';
 import Prompt from './prompts/Prompt.js';
 import StatusRow from './StatusRow.js';
 import { useCheckInButtonBounds } from './useCheckInButtonBounds.js';
+import { useExceedsViewport } from './useExceedsViewport.js';
 
 const HomeScreen = ({ navigation }) => {
   const { syncAccount } = useCommands();
@@ -28,7 +29,9 @@ const HomeScreen = ({ navigation }) => {
   // that row, and so move the button that the user has just pressed.
   const syncProblems = problems.filter(isSyncProblem);
   const otherProblems = problems.filter(problem => !isSyncProblem(problem));
+  const unsentCheck = problems.find(({ code }) => code === 'operationUnsent');
   const [buttonBounds, measureHeader] = useCheckInButtonBounds(state);
+  const [isWarningOffscreen, measureTopSection] = useExceedsViewport();
   const scrollRef = useRef(null);
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
@@ -56,14 +59,25 @@ const HomeScreen = ({ navigation }) => {
   return (
     <Screen scrollRef={scrollRef} reservedBounds={buttonBounds}>
       <View style={styles.main}>
-        <View>
-          <View onLayout={measureHeader} style={styles.header}>
-            <StatusRow state={state} problems={otherProblems} />
-            {state && <Countdown cycle={cycle} state={state} now={now} />}
+        <View onLayout={measureTopSection} style={styles.topSection}>
+          <View>
+            <View onLayout={measureHeader} style={styles.header}>
+              <StatusRow state={state} problems={otherProblems} />
+              {state && <Countdown cycle={cycle} state={state} now={now} />}
+            </View>
+            {state && (
+              <CycleControls
+                state={state}
+                canSnooze={canSnooze}
+                offscreenUnsentStatus={
+                  isWarningOffscreen && unsentCheck?.unsentStatus
+                }
+                now={now}
+              />
+            )}
           </View>
-          {state && <CycleControls state={state} canSnooze={canSnooze} />}
+          <WarningList problems={syncProblems} />
         </View>
-        <WarningList problems={syncProblems} />
         {state && <CheckInSummary />}
         {isAlerted && <AlertSummary />}
         <WarningList problems={otherProblems} />
@@ -77,6 +91,7 @@ const HomeScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   main: { flexGrow: 1, gap: spacing.large },
+  topSection: { gap: spacing.large },
   header: { gap: spacing.tiny, paddingBottom: spacing.tiny },
 });
 
