@@ -54,12 +54,19 @@ describe('SelectField on iOS', () => {
     expect(queryWheel()).toBeNull();
   });
 
+  test('formats only the value while the wheel is closed', () => {
+    const formatOption = jest.fn(String);
+    render(createField({ formatOption }));
+    expect(formatOption.mock.calls).toEqual([[24]]);
+  });
+
   test('ignores touches while disabled', async () => {
     render(createField());
     await pressElement(getButton());
     screen.rerender(createField({ disabled: true }));
     expect(getButton()).toBeDisabled();
-    expect(queryWheel().parent).toHaveProp('pointerEvents', 'none');
+    const container = screen.UNSAFE_getByProps({ pointerEvents: 'none' });
+    expect(container.findByType(Picker)).toBe(queryWheel());
   });
 });
 

@@ -4,38 +4,22 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@stillwell/domain';
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { createFakeAdapters } from '../../dev/fakes/adapters.js';
-import { createDeviceState } from '../../dev/fakes/deviceState.js';
 import App from '../../src/App.js';
-import { createAppStore } from '../../src/application/store/store.js';
-import { startApp } from '../../src/application/sync/lifecycle.js';
-import storedState from '../../test/fixtures/storedStateV1.json';
+import { startOfflineApp, STORED_CYCLE } from './startOfflineApp.js';
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-const DEADLINE_AT = Date.parse(storedState.state.cycle.deadlineAt);
+const DEADLINE_AT = Date.parse(STORED_CYCLE.deadlineAt);
 
 const advanceTime = durationMs =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 const renderHome = async now => {
   jest.useFakeTimers({ now });
-  const state = {
-    ...storedState.state,
-    pendingOperations: [],
-    clockOffsetMs: 0,
-  };
-  const device = createDeviceState({
-    isOnline: false,
-    signInToken: 'token',
-    storedItems: { state: JSON.stringify({ ...storedState, state }) },
-  });
-  const adapters = createFakeAdapters(device, { clock: { now: Date.now } });
-  const store = createAppStore(adapters);
-  await store.dispatch(startApp());
+  const { device, adapters, store } = await startOfflineApp();
   render(<App store={store} adapters={adapters} />);
   await advanceTime(SECOND_MS);
   return { device, adapters };
@@ -84,7 +68,7 @@ test('reaching the deadline requests the current cycle', async () => {
   // The first request is the locale report, which format version 1 lacks.
   const sendRequest = jest
     .spyOn(adapters.apiClient, 'sendRequest')
-    .mockResolvedValueOnce({ cycle: storedState.state.cycle });
+    .mockResolvedValueOnce({ cycle: STORED_CYCLE });
   await advanceTime(0.4 * SECOND_MS);
   expect(sendRequest).not.toHaveBeenCalled();
 

@@ -1,22 +1,26 @@
 import { DEFAULT_SETTINGS } from '@stillwell/domain';
 import { act, renderHook } from '@testing-library/react-native';
 import { useController } from 'react-hook-form';
+import { Provider } from 'react-redux';
 
-import { useSettings } from '../../src/hooks/useStoreState.js';
+import { setSettings } from '../../src/application/store/slices/account.js';
 import { useScheduleForm } from '../../src/screens/settings/useScheduleForm.js';
+import { startOfflineApp, STORED_CYCLE } from './startOfflineApp.js';
 
-const mockCommands = {
-  dismissRetryToast: jest.fn(),
-  saveSettings: jest.fn(),
-  showToast: jest.fn(),
+jest.useFakeTimers();
+
+const startSignedInStore = async () => {
+  const { adapters, store } = await startOfflineApp();
+  store.dispatch(setSettings(DEFAULT_SETTINGS));
+  jest
+    .spyOn(adapters.apiClient, 'sendRequest')
+    .mockImplementation(async ({ body }) => ({
+      ...DEFAULT_SETTINGS,
+      ...body,
+      cycle: STORED_CYCLE,
+    }));
+  return store;
 };
-
-jest.mock('../../src/hooks/useCommands.js', () => ({
-  useCommands: () => mockCommands,
-}));
-jest.mock('../../src/hooks/useStoreState.js', () => ({
-  useSettings: jest.fn(),
-}));
 
 const useCycleField = () => {
   const { form, submission } = useScheduleForm();
@@ -28,13 +32,17 @@ const useCycleField = () => {
 };
 
 test('a sync keeps an unsaved value, and replaces it once it is saved', async () => {
-  useSettings.mockReturnValue(DEFAULT_SETTINGS);
-  const { result, rerender } = renderHook(useCycleField);
-  const syncSettings = changes => {
-    useSettings.mockReturnValue({ ...DEFAULT_SETTINGS, ...changes });
-    rerender();
+  const store = await startSignedInStore();
+  const { result } = renderHook(useCycleField, {
+    wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
+  });
+  const getFormState = () => {
     const { form, field, isDirty } = result.current;
     return [field.value, form.getValues('graceHours'), isDirty];
+  };
+  const syncSettings = changes => {
+    act(() => store.dispatch(setSettings({ ...DEFAULT_SETTINGS, ...changes })));
+    return getFormState();
   };
 
   await act(async () => result.current.field.onChange(48));
@@ -42,11 +50,7 @@ test('a sync keeps an unsaved value, and replaces it once it is saved', async ()
   expect(syncSettings({ graceHours: 1 })).toEqual([48, 1, true]);
 
   await act(() => result.current.submission.run());
-  expect(syncSettings(mockCommands.saveSettings.mock.lastCall[0])).toEqual([
-    48,
-    1,
-    false,
-  ]);
+  expect(getFormState()).toEqual([48, 1, false]);
   expect(syncSettings({ cycleHours: 12, graceHours: 1 })).toEqual([
     12,
     1,
