@@ -68,18 +68,6 @@ const BODY_MESSAGES = defineMessages({
 
 export const REMINDER_KINDS = Object.keys(TITLE_MESSAGES);
 
-const textsByFormatter = new WeakMap();
-
-// Every cycle response has about 20 texts without values, so these are cached.
-const formatConstantMessage = (formatter, message) => {
-  if (!textsByFormatter.has(formatter)) {
-    textsByFormatter.set(formatter, {});
-  }
-  const texts = textsByFormatter.get(formatter);
-  texts[message.id] ??= formatter.formatMessage(message);
-  return texts[message.id];
-};
-
 /**
  * Returns the `now` with which formatClockTime words `time` for a notification.
  * "Tomorrow" would become untrue on display, so for a `time` on another day than
@@ -104,13 +92,13 @@ export const buildReminder = (cycle, reminderTime, formatter) => {
             getNotificationReferenceTime(announcedAt, at, formatter),
           ),
         })
-      : formatConstantMessage(formatter, BODY_MESSAGES[kind]);
+      : formatter.formatMessage(BODY_MESSAGES[kind]);
   return {
     id,
     at,
     kind,
     expiresAt,
-    title: formatConstantMessage(formatter, TITLE_MESSAGES[kind]),
+    title: formatter.formatMessage(TITLE_MESSAGES[kind]),
     body,
     snoozeAllowed: isSnoozeAllowed(cycle, at),
   };
