@@ -134,7 +134,7 @@ describe('with a monitored account', () => {
       await signingIn;
       await otherClient.addContact(CONTACT_PHONES[0]);
       Object.assign(phone.adapters.widget, {
-        readCycle: async () => ({ accountId, cycle }),
+        readResponse: async () => ({ accountId, cycle }),
         listOperations: async () => [
           { id: 'operation-1', at: server.clock.now(), accountId },
         ],

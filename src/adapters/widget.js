@@ -11,7 +11,7 @@ export const createWidget = () => {
         JSON.stringify({ ...snapshot, writtenAt: Date.now() }),
       ),
     // Resolves to the last {accountId, cycle} that the widget received, or null.
-    readCycle: async () => {
+    readResponse: async () => {
       const json = await StillwellWidget.readResponse();
       return json ? JSON.parse(json) : null;
     },

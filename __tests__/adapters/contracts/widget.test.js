@@ -25,9 +25,9 @@ describe.each(DEVICE_FACTORIES)('%s', (_, createDevice) => {
   });
 
   test('returns only a cycle that the widget received', async () => {
-    expect(await widget.readCycle()).toBeNull();
+    expect(await widget.readResponse()).toBeNull();
     widgetStore.saveCycle(ACCOUNT_ID, fixture.cycles.paused);
-    expect(await widget.readCycle()).toMatchObject({
+    expect(await widget.readResponse()).toMatchObject({
       accountId: ACCOUNT_ID,
       cycle: fixture.cycles.paused,
     });

@@ -24,7 +24,7 @@ export const createFakeWidget = (device, adapters) => {
     hasToken: async () => store.readToken() !== null,
     writeSnapshot: async snapshot =>
       store.writeSnapshot({ ...snapshot, writtenAt: clock.now() }),
-    readCycle: async () => device.getState().widgetResponse,
+    readResponse: async () => device.getState().widgetResponse,
     listOperations: async () => device.getState().widgetOperations,
     removeOperation: async id => store.removeOperation(id),
     clear: async () => store.clear(),

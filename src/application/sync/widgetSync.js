@@ -15,7 +15,7 @@ export const importWidgetState = async (dispatch, getState, { widget }) => {
       }),
     );
   }
-  const response = await widget.readCycle();
+  const response = await widget.readResponse();
   const { user, cycle } = getState().account;
   if (
     response &&
