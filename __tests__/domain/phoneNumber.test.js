@@ -1,5 +1,5 @@
 import {
-  CALLING_CODES_BY_COUNTRY,
+  getCountries,
   getPhoneNumberDetails,
   parsePhoneInput,
   parsePossibleNumber,
@@ -9,7 +9,7 @@ import fc from 'fast-check';
 import PHONE_CASES from '../../test/fixtures/phoneNumbers.json';
 import { matchError, PROPERTY_OPTIONS } from './fixtures.js';
 
-const COUNTRIES = Object.keys(CALLING_CODES_BY_COUNTRY);
+const COUNTRIES = getCountries();
 
 describe('parsePhoneInput', () => {
   test.each(PHONE_CASES.filter(({ expected }) => expected))(

@@ -1,4 +1,4 @@
-import { CALLING_CODES_BY_COUNTRY } from '@stillwell/domain';
+import { getCountries } from '@stillwell/domain';
 import { LANGUAGES } from '@stillwell/i18n';
 
 import {
@@ -20,7 +20,7 @@ const NAMES_OF_GERMANY = {
 };
 
 test.each(Object.keys(LANGUAGES))('%s names every country', language => {
-  const unnamedCountries = Object.keys(CALLING_CODES_BY_COUNTRY).filter(
+  const unnamedCountries = getCountries().filter(
     country => !formatCountryName(country, language),
   );
   expect(unnamedCountries).toEqual([]);

@@ -1,6 +1,4 @@
 import {
-  getCountries,
-  getCountryCallingCode,
   isValidPhoneNumber,
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
@@ -9,9 +7,11 @@ import {
 import { canonicalizeCharacters } from './characters.js';
 import { DomainError } from './errors.js';
 
-export const CALLING_CODES_BY_COUNTRY = Object.fromEntries(
-  getCountries().map(country => [country, getCountryCallingCode(country)]),
-);
+export {
+  getCountries,
+  getCountryCallingCode,
+  isSupportedCountry,
+} from 'libphonenumber-js/max';
 
 const MOBILE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 const VISIBLE_DIGIT_COUNT = 4;

@@ -1,7 +1,4 @@
-import {
-  CALLING_CODES_BY_COUNTRY,
-  getPhoneNumberDetails,
-} from '@stillwell/domain';
+import { getCountries, getPhoneNumberDetails } from '@stillwell/domain';
 
 // require() defers each file to its first use. CLDR's `pt` is Brazilian.
 const TERRITORY_LOADERS = {
@@ -26,7 +23,7 @@ export const formatCountryName = (country, language) => {
 /** Lists the countries that have a calling code, in the collation order of `language`. */
 export const listCountries = language => {
   const collator = new Intl.Collator(language);
-  return Object.keys(CALLING_CODES_BY_COUNTRY)
+  return getCountries()
     .map(country => ({ country, name: formatCountryName(country, language) }))
     .sort((first, second) => collator.compare(first.name, second.name))
     .map(({ country }) => country);

@@ -1,4 +1,4 @@
-import { CALLING_CODES_BY_COUNTRY } from '@stillwell/domain';
+import { isSupportedCountry } from '@stillwell/domain';
 
 import {
   createCountSchema,
@@ -15,7 +15,7 @@ export const ACCOUNT_VARIABLES = {
 
 const parseCountry = text => {
   const country = text.toUpperCase();
-  if (!(country in CALLING_CODES_BY_COUNTRY)) {
+  if (!isSupportedCountry(country)) {
     throw new Error(
       `"${country}" is not an ISO 3166-1 alpha-2 code, such as GB or KR`,
     );

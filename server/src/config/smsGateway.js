@@ -1,6 +1,6 @@
 import { validateHeaderName, validateHeaderValue } from 'node:http';
 
-import { CALLING_CODES_BY_COUNTRY } from '@stillwell/domain';
+import { isSupportedCountry } from '@stillwell/domain';
 
 import {
   createCountSchema,
@@ -79,7 +79,7 @@ const assertPlaceholdersValid = readVariable => {
     );
   }
   const { country } = recipient.groups;
-  if (country && !Object.hasOwn(CALLING_CODES_BY_COUNTRY, country)) {
+  if (country && !isSupportedCountry(country)) {
     throw new Error(
       `${subject} names ${country}; expected an ISO 3166-1 code such as KR`,
     );

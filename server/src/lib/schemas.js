@@ -1,10 +1,10 @@
 // JSON Schema fragments that several routes share. A response schema is also
 // the allow-list of the fields that leave the server.
 import {
-  CALLING_CODES_BY_COUNTRY,
   CHECK_IN_OUTCOMES,
   CYCLE_STATES,
   DELIVERY_STATUSES,
+  getCountries,
   REMINDER_KINDS,
   STOP_REASONS,
   TEXT_LIMITS,
@@ -53,7 +53,7 @@ export const PHONE_INPUT = {
 };
 
 export const COUNTRY = {
-  ...createEnumSchema(Object.keys(CALLING_CODES_BY_COUNTRY)),
+  ...createEnumSchema(getCountries()),
   description: 'ISO 3166-1 country of a number written without country code',
 };
 

@@ -1,14 +1,18 @@
-import { CALLING_CODES_BY_COUNTRY } from '@stillwell/domain';
+import {
+  getCountries,
+  getCountryCallingCode,
+  isSupportedCountry,
+} from '@stillwell/domain';
 import { LANGUAGES } from '@stillwell/i18n';
 import { LRUCache } from 'lru-cache';
 
 const buildCountryOptions = language => {
   const countryNames = new Intl.DisplayNames(language, { type: 'region' });
   const { compare } = new Intl.Collator(language);
-  return Object.entries(CALLING_CODES_BY_COUNTRY)
-    .map(([country, callingCode]) => ({
+  return getCountries()
+    .map(country => ({
       country,
-      label: `${countryNames.of(country)} (+${callingCode})`,
+      label: `${countryNames.of(country)} (+${getCountryCallingCode(country)})`,
     }))
     .sort((first, second) => compare(first.label, second.label));
 };
@@ -28,5 +32,5 @@ export const listCountryOptions = (language, selectedCountry) =>
 export const inferCountry = (locales, language) =>
   locales
     .flatMap(locale => locale.toUpperCase().split('-').slice(1))
-    .find(subtag => subtag in CALLING_CODES_BY_COUNTRY) ??
+    .find(subtag => isSupportedCountry(subtag)) ??
   new Intl.Locale(language).maximize().region;

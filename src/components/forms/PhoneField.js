@@ -1,6 +1,6 @@
 import { defineMessages } from '@formatjs/intl';
 import {
-  CALLING_CODES_BY_COUNTRY,
+  getCountryCallingCode,
   getPhoneNumberDetails,
   parsePhoneInput,
 } from '@stillwell/domain';
@@ -53,7 +53,7 @@ const CountryField = memo(props => {
       label={formatMessage(MESSAGES.country)}
       options={useMemo(() => listCountries(language), [language])}
       formatOption={country =>
-        `${formatCountryName(country, language)} (+${CALLING_CODES_BY_COUNTRY[country]})`
+        `${formatCountryName(country, language)} (+${getCountryCallingCode(country)})`
       }
       {...props}
     />

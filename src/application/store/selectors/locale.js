@@ -1,8 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  CALLING_CODES_BY_COUNTRY,
-  getPhoneNumberDetails,
-} from '@stillwell/domain';
+import { getPhoneNumberDetails, isSupportedCountry } from '@stillwell/domain';
 
 import { createFormatter } from '../../../i18n/formatter.js';
 import { resolveLanguage } from '../../../i18n/languages.js';
@@ -21,7 +18,7 @@ const selectLanguage = state =>
 
 const selectDeviceCountry = state => {
   const { country } = selectDeviceLocale(state);
-  return country in CALLING_CODES_BY_COUNTRY ? country : DEFAULT_COUNTRY;
+  return isSupportedCountry(country) ? country : DEFAULT_COUNTRY;
 };
 
 /** The country of the signed-in number, or without one the device's. */
