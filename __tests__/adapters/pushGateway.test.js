@@ -9,6 +9,7 @@ import {
   DEADLINE,
   LABELS,
   LEAD,
+  NOW,
   setUpGateway,
 } from '../../test/native/pushGatewaySetup.js';
 
@@ -126,6 +127,18 @@ describe('iOS only', () => {
     expect(restored).toMatchObject(push);
     expect(restored.ios.interruptionLevel).toBe('passive');
     expect(restored.ios.sound).toBeUndefined();
+  });
+
+  test('lists pushReceivedAt only for a remote notification', async () => {
+    const { gateway, notifee } = setUpGateway('ios');
+    notifee.getDisplayedNotifications = async () => [
+      { id: 'lead', date: NOW, notification: { title: 'Local' } },
+      { id: 'final', date: NOW, notification: { title: 'Push', remote: {} } },
+    ];
+    expect(await gateway.listDisplayedNotifications()).toMatchObject([
+      { id: 'lead', pushReceivedAt: undefined },
+      { id: 'final', pushReceivedAt: NOW },
+    ]);
   });
 
   test("uses the same categories as the server's pushes", async () => {

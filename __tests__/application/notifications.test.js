@@ -127,6 +127,40 @@ describe('while Due', () => {
   });
 });
 
+describe.each([-HOUR_MS, 0, HOUR_MS])(
+  "a push for another device's check-in, with a clock skew of %i ms",
+  clockSkewMs => {
+    beforeEach(async () => {
+      phone.clockSkewMs = clockSkewMs;
+      await phone.dispatch(syncAccount());
+      await server.advanceTime(6 * HOUR_MS);
+      await client.checkIn();
+      await phone.advanceTime(12 * HOUR_MS);
+      const { clock, pushGateway } = phone.adapters;
+      await pushGateway.deliverReminders(
+        clock.now(),
+        server.pushGateway.drainQueue(),
+      );
+    });
+
+    test('is the only reminder after a sync', async () => {
+      await phone.launchApp();
+      expect(phone.listDisplayedIds()).toEqual(['deadline']);
+    });
+
+    test('persists across a failed sync', async () => {
+      phone.fetch = NETWORK_FAULTS.connectionError;
+      await phone.launchApp();
+      expect(phone.listDisplayedIds()).toContain('deadline');
+    });
+
+    test('is dismissed by a confirmed check-in', async () => {
+      await phone.dispatch(submitOperation('checkIn'));
+      expect(phone.listDisplayedIds()).toEqual([]);
+    });
+  },
+);
+
 test('a snooze dismisses an evening reminder that followed the deadline', async () => {
   await server.advanceTime(8 * HOUR_MS);
   await phone.dispatch(saveSettings({ cycleHours: 24, graceHours: 3 }));

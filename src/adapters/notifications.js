@@ -41,15 +41,17 @@ export const registerNotificationTypes = labels =>
 export const displayNotification = notification =>
   notifee.displayNotification(addBigTextStyle(notification));
 
+/** Only a server push has `pushReceivedAt`, which is on the device clock. */
 export const listDisplayedNotifications = async () =>
   (await notifee.getDisplayedNotifications())
     // Android also lists its own group summary, which has no title.
     .filter(({ notification }) => notification.title)
-    .map(({ id, notification: { title, body, data } }) => ({
+    .map(({ id, date, notification: { title, body, data, remote } }) => ({
       id,
       kind: data?.kind ?? null,
       title,
       body,
+      pushReceivedAt: remote && Number(date),
     }));
 
 /** Removes the displayed notifications with `ids`, or all if it is undefined. */

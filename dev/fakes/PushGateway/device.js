@@ -85,12 +85,15 @@ export const createFakePushGateway = (
     showErrorNotification: async ({ title, body }) =>
       displayNotification({ id: 'error', kind: null, title, body }),
     listDisplayedNotifications: async () =>
-      getState().displayedNotifications.map(({ id, kind, title, body }) => ({
-        id,
-        kind,
-        title,
-        body,
-      })),
+      getState().displayedNotifications.map(
+        ({ id, kind, title, body, pushReceivedAt }) => ({
+          id,
+          kind,
+          title,
+          body,
+          pushReceivedAt,
+        }),
+      ),
     dismissNotifications: async ids =>
       setState({ displayedNotifications: listDisplayedExcept(ids) }),
     getStatus: async () => ({
@@ -118,7 +121,10 @@ export const createFakePushGateway = (
       const isDue = ({ at }) => at + delayMs <= now;
       const dueReminders = [
         // Only Android delays alarms, and it receives no push.
-        ...(delayMs === 0 ? pushes : []),
+        ...(delayMs === 0 ? pushes : []).map(push => ({
+          ...push,
+          pushReceivedAt: now,
+        })),
         ...scheduledReminders.filter(isDue),
       ];
       if (dueReminders.length === 0) {

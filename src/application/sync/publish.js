@@ -14,7 +14,7 @@ import {
 import { selectFormatter } from '../store/selectors/locale.js';
 import { selectPendingOperations } from '../store/selectors/operations.js';
 import {
-  selectCurrentReminderId,
+  selectObsoleteReminderIds,
   selectReminders,
 } from '../store/selectors/reminders.js';
 import { updateRuntime } from '../store/slices/runtime.js';
@@ -73,10 +73,7 @@ const dismissObsoleteReminders = async (
   const notifications = await pushGateway.listDisplayedNotifications();
   const state = getState();
   const now = selectServerTime(state, clock.now());
-  const currentId = selectCurrentReminderId(state, notifications, now);
-  const obsoleteIds = notifications
-    .filter(({ id, kind }) => kind && id !== currentId)
-    .map(({ id }) => id);
+  const obsoleteIds = selectObsoleteReminderIds(state, notifications, now);
   if (obsoleteIds.length > 0) {
     await pushGateway.dismissNotifications(obsoleteIds);
   }

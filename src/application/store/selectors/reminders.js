@@ -3,6 +3,7 @@ import { listReminders } from '@stillwell/domain';
 
 import { selectSettings } from './account.js';
 import { selectConfirmedCycle } from './cycle.js';
+import { selectServerTime } from './device.js';
 import { selectFormatter } from './locale.js';
 
 // A snooze changes the alert time in these, and only their text shows that.
@@ -28,7 +29,7 @@ export const selectCanRemind = ({ runtime: { reminderStatus } }) =>
   ].every(key => reminderStatus?.[key] === true);
 
 /** Returns the id of the latest reminder in `notifications` whose text is true, if any. */
-export const selectCurrentReminderId = (state, notifications, now) => {
+const selectCurrentReminderId = (state, notifications, now) => {
   const { lastCheckInAt, snoozeCount } = selectConfirmedCycle(state);
   const isDisplayed = ({ id, kind, body }) => {
     // Otherwise texts are not compared, because a push can be worded differently.
@@ -46,4 +47,20 @@ export const selectCurrentReminderId = (state, notifications, now) => {
         lastCheckInAt < at && at <= now && now < (expiresAt ?? Infinity),
     )
     .findLast(isDisplayed)?.id;
+};
+
+/**
+ * Returns the ids of the reminders in `notifications` to dismiss. A push received
+ * after the stored cycle's `serverTime` stays, because another device may have
+ * changed the cycle in between.
+ */
+export const selectObsoleteReminderIds = (state, notifications, now) => {
+  const currentId = selectCurrentReminderId(state, notifications, now);
+  const cycleFetchedAt = Date.parse(state.account.cycle?.serverTime);
+  const isNewerThanCycle = ({ pushReceivedAt }) =>
+    pushReceivedAt && selectServerTime(state, pushReceivedAt) > cycleFetchedAt;
+  return notifications
+    .filter(({ id, kind }) => kind && id !== currentId)
+    .filter(notification => !isNewerThanCycle(notification))
+    .map(({ id }) => id);
 };
