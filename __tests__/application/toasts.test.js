@@ -10,9 +10,13 @@ import {
 } from '../../src/application/commands/toasts.js';
 import { selectToast } from '../../src/application/store/selectors/toast.js';
 import { cancelSyncRetry } from '../../src/application/sync/syncAccount.js';
-import { NETWORK_FAULTS } from '../../test/app/networkFaults.js';
+import {
+  createResponseGate,
+  NETWORK_FAULTS,
+} from '../../test/app/networkFaults.js';
 import { setUpMonitoredAccount } from '../../test/app/testPhone.js';
 import { setUpTestServer } from '../../test/support/setUpTestServer.js';
+import { waitUntil } from '../../test/support/waitUntil.js';
 
 const SAVED_MESSAGE = { id: 'schedule.saved' };
 
@@ -59,6 +63,26 @@ test.each([
     expect(phone.select(selectToast) !== null).toBe(expected);
   },
 );
+
+test("a check-in that fails during a save persists across the save's confirmation and screen exit", async () => {
+  const gate = createResponseGate();
+  phone.fetch = gate.fetch;
+  const saving = phone.dispatch(saveSettings({ graceHours: 3 }));
+  await waitUntil(() => gate.responseCount);
+  phone.fetch = NETWORK_FAULTS.connectionError;
+  await phone.dispatch(submitOperation('checkIn'));
+  gate.release();
+  await saving;
+
+  phone.dispatch(showToast(SAVED_MESSAGE));
+  phone.dispatch(dismissErrorToast());
+  expect(phone.select(selectToast)).toMatchObject({
+    isError: true,
+    canResend: true,
+    confirmation: { message: SAVED_MESSAGE },
+    results: [{ kind: 'checkIn', outcome: 'unsent' }],
+  });
+});
 
 test('a confirmed check-in is not shown after its deadline', async () => {
   await phone.dispatch(submitOperation('checkIn'));

@@ -3,6 +3,7 @@ import { selectIsAppActive } from '../store/selectors/device.js';
 import {
   dismissErrorToast,
   dismissToast,
+  pinFailedResults,
   setToast,
 } from '../store/slices/toast.js';
 
@@ -11,6 +12,7 @@ export { dismissErrorToast, dismissToast };
 /** Shows a confirmation, in the foreground only; `message` is a FormatJS descriptor. */
 export const showToast = (message, values) => (dispatch, getState) => {
   if (selectIsAppActive(getState())) {
+    dispatch(pinFailedResults());
     dispatch(setToast({ confirmation: { message, values } }));
   }
 };

@@ -15,8 +15,8 @@ const initialState = {
   error: null,
   // The {id, kind, outcome, error} of check-ins and snoozes.
   results: [],
-  // The failed results of the flush before a mutation. They persist across the
-  // mutation's own toast and the closing of its screen.
+  // The failed results that preceded a mutation or a confirmation. They persist
+  // across its toast and the closing of its screen.
   pinnedResults: [],
 };
 
@@ -30,7 +30,7 @@ export const toastSlice = createSlice({
       ...payload,
     }),
     pinFailedResults: toast => {
-      toast.pinnedResults = toast.results.filter(isFailedResult);
+      toast.pinnedResults.push(...toast.results.filter(isFailedResult));
       toast.results = toast.results.filter(result => !isFailedResult(result));
     },
     dismissToast: () => initialState,
