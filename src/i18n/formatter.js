@@ -1,6 +1,7 @@
 import { createIntl, createIntlCache, defineMessages } from '@formatjs/intl';
 import {
   getLocalDayIndex,
+  getLocalHour,
   HOUR_MS,
   MINUTE_MS,
   toWallTime,
@@ -40,7 +41,6 @@ const MESSAGES = defineMessages({
 });
 
 const RELATIVE_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
-const HOUR_PATTERNS = { h12: 'h', h23: 'H' };
 // Only the space beside the day's number: a whole date can be wider than a line.
 const DAY_NUMBER_SPACE_PATTERN = /M월? D|D\.? /;
 
@@ -110,6 +110,8 @@ export const createFormatter = ({
       getLocalDayIndex(time, getUtcOffsetMin) -
         getLocalDayIndex(now, getUtcOffsetMin)
     ] ?? 'other';
+  const getDisplayedHour = hour =>
+    resolvedHourCycle === 'h12' ? hour % 12 || 12 : hour;
 
   return {
     language,
@@ -118,6 +120,8 @@ export const createFormatter = ({
     formatMessage,
     /** Returns yesterday, today, tomorrow or other, for an ICU select. */
     getRelativeDay,
+    /** Returns the number that the clock shows for `hour` (0 to 23), for an ICU plural. */
+    getDisplayedHour,
     /** "9:05 PM" */
     formatTimeOfDay,
     /** "10:00 PM" for the `hour` 22. */
@@ -128,7 +132,7 @@ export const createFormatter = ({
       return formatMessage(MESSAGES.clockTime, {
         relativeDay,
         time: formatMessage(MESSAGES.clockHour, {
-          hour: Number(formatLocalTime(time, HOUR_PATTERNS[resolvedHourCycle])),
+          hour: getDisplayedHour(getLocalHour(time, getUtcOffsetMin)),
           time: formatTimeOfDay(time),
         }),
         day: relativeDay === 'other' && formatLocalTime(time, shortDayPattern),

@@ -1,8 +1,6 @@
 import { defineMessages } from '@formatjs/intl';
 import { getLocalDayIndex, getLocalHour } from '@stillwell/domain';
 
-import { getDisplayedHour } from './times.js';
-
 const DAYS_PER_WEEK = 7;
 
 export const PAUSE_MESSAGES = defineMessages({
@@ -35,9 +33,8 @@ export const formatPauseHeadline = (pausedUntil, formatter, now) =>
       ? 'nextWeek'
       : formatter.getRelativeDay(pausedUntil, now),
     time: formatter.formatTimeOfDay(pausedUntil),
-    hour: getDisplayedHour(
+    hour: formatter.getDisplayedHour(
       getLocalHour(pausedUntil, formatter.getUtcOffsetMin),
-      formatter,
     ),
     weekday: formatter.formatWeekday(pausedUntil),
   });

@@ -53,13 +53,6 @@ const MESSAGES = defineMessages({
 export const formatDuration = (count, unit, { formatMessage }) =>
   formatMessage(DURATION_MESSAGES[unit], { count });
 
-/**
- * Returns the number that the clock shows for `hour` (0 to 23), with which an
- * article can agree: "la 1:05", "las 2:05".
- */
-export const getDisplayedHour = (hour, { hourCycle }) =>
-  hourCycle === 'h12' ? hour % 12 || 12 : hour;
-
 const getCountdownMessages = (hours, minutes) => {
   if (hours === 0) {
     return minutes === 0

@@ -7,7 +7,6 @@ import Card from '../../components/ui/Card.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useFormSettings } from '../../hooks/useFormSettings.js';
 import { useReminderAvailability } from '../../hooks/useTimeline.js';
-import { getDisplayedHour } from '../../i18n/messages/times.js';
 import Divider from './Divider.js';
 import SettingSwitch from './SettingSwitch.js';
 
@@ -51,7 +50,7 @@ const formatEveningHint = (settings, availability, formatter) => {
     ? formatter.formatMessage(MESSAGES.eveningWithoutSleepHours)
     : formatter.formatMessage(MESSAGES.eveningHint, {
         time: formatter.formatHour(eveningHour),
-        hour: getDisplayedHour(eveningHour, formatter),
+        hour: formatter.getDisplayedHour(eveningHour),
       });
 };
 
