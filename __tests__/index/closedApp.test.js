@@ -135,7 +135,13 @@ describe("Android's worker", () => {
 
     phone.network.mode = 'online';
     RNAsyncStorage.getValues = () => Promise.reject(new Error('SQLITE_BUSY'));
+    const logError = jest.spyOn(console, 'error').mockReturnValue();
     await phone.runSyncWorker();
+    expect(logError).toHaveBeenLastCalledWith(
+      'syncAccount failed:',
+      expect.objectContaining({ code: 'storageUnavailable' }),
+    );
+    logError.mockRestore();
     expect(StillwellBackgroundSync.reportQueueState).toHaveBeenLastCalledWith(
       false,
     );
