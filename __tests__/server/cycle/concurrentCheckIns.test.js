@@ -1,5 +1,12 @@
 // Most of these call the use case, since HTTP requests may arrive in different batches.
-import { formatIsoTime, HOUR_MS } from '@stillwell/domain';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import {
+  formatIsoTime,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from '@stillwell/domain';
 import { eq } from 'drizzle-orm';
 
 import {
@@ -13,6 +20,7 @@ import { authenticateDevice } from '../../../server/src/application/auth/devices
 import { recordCheckIn } from '../../../server/src/application/cycle/checkIns.js';
 import { runTransaction } from '../../../server/src/db/client.js';
 import * as tables from '../../../server/src/db/schema.js';
+import { GRACE_END_MS } from '../../../test/support/alertScenario.js';
 import { withConstraint } from '../../../test/support/constraints.js';
 import { recordStatements } from '../../../test/support/recordStatements.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
@@ -26,6 +34,8 @@ import {
 } from '../../../test/support/testServer.js';
 
 const USER_COUNT = 40;
+// Below the database's lock wait timeout.
+const UNLOCKED_CHECK_IN_TIMEOUT_MS = 5 * SECOND_MS;
 const COUNTED = {
   outcome: 'counted',
   deadlineAt: formatElapsedTime(12 * HOUR_MS),
@@ -95,28 +105,44 @@ test('a check-in that occurs twice in a batch is stored once', async () => {
   expect(await listCheckInUserIds()).toEqual([0, 1].map(getUserId));
 });
 
-test.each([
-  ['cycle', tables.cycles.userId],
-  ['settings', tables.settings.userId],
-  ['user', tables.users.id],
-  ['consent', tables.consents.userId],
-])(
-  'a locked %s row delays only the check-in of its user',
-  async (_, column) => {
+describe('only the check-in of its user is delayed by', () => {
+  const expectOnlyLockedUserDelayed = async userIdColumn => {
     let delayedCheckIn;
     await runTransaction(server.db, async tx => {
       await tx
         .select()
-        .from(column.table)
-        .where(eq(column, getUserId(1)))
+        .from(userIdColumn.table)
+        .where(eq(userIdColumn, getUserId(1)))
         .for('update');
       delayedCheckIn = submitCheckIn(1);
-      await Promise.all([0, 2].map(submitCheckIn));
+      await Promise.race([
+        Promise.all([0, 2].map(submitCheckIn)),
+        sleep(UNLOCKED_CHECK_IN_TIMEOUT_MS, null, { ref: false }),
+      ]);
       expect(await listCheckInUserIds()).toEqual([0, 2].map(getUserId));
     });
     expect(await delayedCheckIn).toMatchObject(COUNTED);
-  },
-);
+  };
+
+  test.each([
+    ['cycle', tables.cycles.userId],
+    ['settings', tables.settings.userId],
+    ['user', tables.users.id],
+    ['consent', tables.consents.userId],
+  ])('a locked %s row', (_, column) => expectOnlyLockedUserDelayed(column));
+
+  test.each([
+    ['reminder', GRACE_END_MS - 20 * MINUTE_MS],
+    ['alert', GRACE_END_MS],
+  ])('a locked SMS row of kind %s', async (kind, checkInAgeMs) => {
+    await backdateCheckIns(server.db, [1], () => START_TIME - checkInAgeMs);
+    await server.runScheduler();
+    expect(await server.db.select().from(tables.deliveries)).toContainEqual(
+      expect.objectContaining({ userId: getUserId(1), kind }),
+    );
+    await expectOnlyLockedUserDelayed(tables.deliveries.userId);
+  });
+});
 
 test.each([
   ['/consent/withdraw', 'consentRequired'],
@@ -153,7 +179,7 @@ test('a rejected write stores nothing of its check-in, and all of the others', a
 });
 
 test('a batch sends "all is well" for its Alerted user only', async () => {
-  await backdateCheckIns(server.db, [1], () => START_TIME - 13 * HOUR_MS);
+  await backdateCheckIns(server.db, [1], () => START_TIME - GRACE_END_MS);
   await server.runScheduler();
   server.smsSender.reset();
   await Promise.all([0, 1].map(submitCheckIn));

@@ -122,7 +122,10 @@ export const lockAccount = async (context, tx, userId) => {
   );
 };
 
-/** Like lockAccount, for those accounts of `userIds` that no transaction has locked. */
+/**
+ * Like lockAccount, for those accounts of `userIds` that no transaction has locked.
+ * Each has `noWait` set, so that its locked SMS rows throw instead of blocking `tx`.
+ */
 export const claimAccounts = async (context, tx, userIds) => {
   // The outer join returns null for a locked consent row, as for an absent one.
   const rows = (await claimAccountRows(tx, { userIds })).filter(
@@ -131,8 +134,15 @@ export const claimAccounts = async (context, tx, userIds) => {
   if (rows.length === 0) {
     return [];
   }
-  const time = await resolveHeartbeat(context, tx, rows[0].heartbeat);
-  return rows.map(row => resolveAccount(context, row, time));
+  const heartbeatResult = await resolveHeartbeat(
+    context,
+    tx,
+    rows[0].heartbeat,
+  );
+  return rows.map(row => ({
+    noWait: true,
+    ...resolveAccount(context, row, heartbeatResult),
+  }));
 };
 
 /** Like lockAccount, with no lock unless a heartbeat gap has to be recorded. */
@@ -188,7 +198,7 @@ export const saveCycle = async (tx, account, cycle) => {
   await saveCycleRows(tx, [row]);
   const smsKinds = listObsoleteSmsKinds(account.cycle, cycle, account.settings);
   if (smsKinds.length > 0) {
-    await cancelUnsentSms(tx, [account.user.id], smsKinds);
+    await cancelUnsentSms(tx, [account.user.id], smsKinds, account.noWait);
   }
   return { ...account, cycle: row };
 };

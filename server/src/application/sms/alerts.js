@@ -70,6 +70,7 @@ export const closeAlerts = async (tx, account) => {
     tx,
     [account.user.id],
     and(eq(deliveries.kind, 'alert'), eq(deliveries.isRetryEnabled, true)),
+    account.noWait,
   );
   const rows = openAlerts.flatMap(openAlert => {
     // A throttled first attempt must not go out after "all is well" has expired.

@@ -46,24 +46,31 @@ export const lockDeliveries = prepareQuery(db =>
     .for('update'),
 );
 
-/** Locks and lists the deliveries of `userIds` that meet `condition`. */
-export const lockUserDeliveries = (tx, userIds, condition) =>
+/**
+ * Locks and lists the deliveries of `userIds` that meet `condition`. With `noWait`,
+ * it throws if another transaction has locked one.
+ */
+export const lockUserDeliveries = (tx, userIds, condition, noWait = false) =>
   tx
     .select()
     .from(deliveries, { forceIndex: 'sms_deliveries_user' })
     .where(and(inArray(deliveries.userId, userIds), condition))
-    .for('update');
+    .for('update', { noWait });
 
-const lockRetryableDeliveries = prepareQuery(db =>
-  lockUserDeliveries(
-    db,
-    createListPlaceholder('userIds'),
-    and(
-      inArray(deliveries.kind, createListPlaceholder('kinds')),
-      eq(deliveries.isRetryEnabled, true),
+const prepareRetryableLock = noWait =>
+  prepareQuery(db =>
+    lockUserDeliveries(
+      db,
+      createListPlaceholder('userIds'),
+      and(
+        inArray(deliveries.kind, createListPlaceholder('kinds')),
+        eq(deliveries.isRetryEnabled, true),
+      ),
+      noWait,
     ),
-  ),
-);
+  );
+const lockRetryableDeliveries = prepareRetryableLock(false);
+const lockRetryableDeliveriesNoWait = prepareRetryableLock(true);
 
 /** Returns true if a scheduled or leased SMS of `kinds` meets `condition`. */
 export const hasPendingDelivery = async (db, kinds, condition) => {
@@ -85,11 +92,14 @@ export const hasPendingDelivery = async (db, kinds, condition) => {
  * Prevents every further attempt of the SMS of `kinds` that `userIds` have,
  * including the retry that a later "not delivered" receipt would cause.
  */
-export const cancelUnsentSms = async (tx, userIds, kinds) => {
+export const cancelUnsentSms = async (tx, userIds, kinds, noWait) => {
   if (userIds.length === 0) {
     return;
   }
-  const rows = await lockRetryableDeliveries(tx, { userIds, kinds });
+  const lockRows = noWait
+    ? lockRetryableDeliveriesNoWait
+    : lockRetryableDeliveries;
+  const rows = await lockRows(tx, { userIds, kinds });
   await saveDeliveries(
     tx,
     rows.map(row => cancelDelivery(row, row.updatedAt)),
