@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@stillwell/domain';
 
 import { getSeededUser, seedUsers } from '../../../bench/seedUsers.js';
+import { advanceUptime } from '../../../test/support/advanceUptime.js';
 import { advanceMinutes } from '../../../test/support/alertScenario.js';
 import { dumpDatabase } from '../../../test/support/databaseDump.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
@@ -100,6 +101,24 @@ describe('after the purge of an alert that failed for one contact', () => {
   });
 });
 
+test('a contact stays reachable when a sent notice is purged before an earlier failed alert', async () => {
+  const client = await createMonitoredUser(server);
+  server.smsSender.setFailure(CONTACT_PHONES[0], 'rejected');
+  await server.advanceTime(13 * HOUR_MS);
+  server.smsSender.reset();
+  await client.post(`/contacts/${client.contacts[0].id}/notice`);
+  await server.runScheduler();
+  server.smsSender.setFailure(CONTACT_PHONES[0], 'rejected');
+  await advanceMinutes(server, 15);
+  for (const durationMs of [90 * DAY_MS - MINUTE_MS, 7 * DAY_MS, 7 * DAY_MS]) {
+    await server.advanceTime(durationMs);
+    expect((await client.getBody('/contacts'))[0].reachable).toBe(true);
+  }
+  expect((await dumpDatabase(server.db)).sms_deliveries).not.toContainEqual(
+    expect.objectContaining({ contact_id: client.contacts[0].id }),
+  );
+});
+
 test.each([
   ['sign_in_codes', 10 * MINUTE_MS],
   ['rate_limits', DAY_MS],
@@ -178,6 +197,16 @@ describe('a clock that is 10 years ahead for 12 hours', () => {
     for (const tableName of ['users', 'sign_in_codes', 'rate_limits']) {
       expect(await countRows(tableName)).toBe(0);
     }
+  });
+
+  test('does not extend the 400 days of an unused account', async () => {
+    await createConsentedUser(server);
+    await runWithClockAhead();
+    await advanceUptime(server, 399 * DAY_MS);
+    await advanceUptime(server, DAY_MS);
+    expect(await countRows('users')).toBe(1);
+    await advanceUptime(server, DAY_MS);
+    expect(await countRows('users')).toBe(0);
   });
 
   test('postpones no purge', async () => {

@@ -115,6 +115,16 @@ test.each([
   },
 );
 
+test('an account that is marked as abandoned on the 7th day after an outage is erased a whole day later', async () => {
+  await advanceUptime(server, 393 * DAY_MS + HOUR_MS);
+  await server.advanceTime(20 * DAY_MS);
+  await advanceUptime(server, 7 * DAY_MS - HOUR_MS);
+  await advanceUptime(server, DAY_MS - 1);
+  expect((await dumpDatabase(server.db)).users).toHaveLength(1);
+  await advanceUptime(server, 1);
+  expect((await dumpDatabase(server.db)).users).toEqual([]);
+});
+
 test.each(CLOCK_ERRORS)(
   'a sign-in keeps the account 20 days after the clock was 10 years %s for 20 days',
   async (_, errorMs) => {
@@ -175,3 +185,15 @@ test.each([
     expect((await signIn(server, OTHER_USER_PHONE)).user.id).toBe(user.id);
   },
 );
+
+test('an account without consent, created while the clock was ahead, is erased 7 days after the correction', async () => {
+  await server.advanceTime(STEP_MS);
+  await signIn(server, OTHER_USER_PHONE);
+  await server.advanceTime(-STEP_MS);
+  await advanceUptime(server, 7 * DAY_MS - 1);
+  expect((await dumpDatabase(server.db)).users).toHaveLength(2);
+  await advanceUptime(server, 1);
+  expect((await dumpDatabase(server.db)).users).toMatchObject([
+    { id: client.user.id },
+  ]);
+});

@@ -22,7 +22,11 @@ const scheduleAbandonedErasures = (db, heartbeat) =>
     tx
       .update(users)
       .set({
-        eraseAt: getErasureCutoff(heartbeat) + ABANDONED_ERASURE_DELAY_MS,
+        // The cutoff can skip a gap during the delay, so this is its later value.
+        eraseAt: getErasureCutoff({
+          ...heartbeat,
+          lastBeatAt: heartbeat.lastBeatAt + ABANDONED_ERASURE_DELAY_MS,
+        }),
       })
       .where(
         and(

@@ -21,6 +21,9 @@ export const UNCONSENTED_RETENTION_MS =
 export const PURGE_INTERVAL_MS = PURGE_INTERVAL_DAYS * DAY_MS;
 const BATCH_SIZE = 100;
 
+// Any earlier eraseAt is that of a deleted or an unconsented account.
+const IS_MARKED_ABANDONED = sql`${users.eraseAt} > ${users.createdAt} + ${UNCONSENTED_RETENTION_MS}`;
+
 export const isOlderThan = (column, ageDays, heartbeat) =>
   lte(column, getAgeCutoff(heartbeat, ageDays * DAY_MS));
 
@@ -28,12 +31,12 @@ export const isOlderThan = (column, ageDays, heartbeat) =>
  * Cancels the erasure of an abandoned account, but not that of an unconsented
  * one. It never lowers lastUsedAt, so a clock that is behind erases no account.
  */
-export const recordAccountUse = (tx, userId, now) =>
+export const recordAccountUse = (tx, userId, usedAt) =>
   tx
     .update(users)
     .set({
-      lastUsedAt: sql`greatest(coalesce(${users.lastUsedAt}, 0), ${now})`,
-      eraseAt: sql`if(${users.eraseAt} > ${users.createdAt} + ${UNCONSENTED_RETENTION_MS}, null, ${users.eraseAt})`,
+      lastUsedAt: sql`greatest(coalesce(${users.lastUsedAt}, 0), ${usedAt})`,
+      eraseAt: sql`if(${IS_MARKED_ABANDONED}, null, ${users.eraseAt})`,
     })
     .where(eq(users.id, userId));
 
@@ -48,6 +51,15 @@ const purgeEvents = async (tx, userId, heartbeat) => {
         notInArray(events.id, listIds(history)),
       ),
     );
+};
+
+/**
+ * Returns the SQL for `eraseAt` without a fast clock's error. An abandoned account
+ * loses such a mark, and the erasure job marks it again when it is due.
+ */
+const buildCorrectedEraseTime = maxTrueTime => {
+  const maxEraseAt = maxTrueTime + UNCONSENTED_RETENTION_MS;
+  return sql`if(${users.eraseAt} > ${maxEraseAt}, if(${IS_MARKED_ABANDONED}, null, ${maxEraseAt}), ${users.eraseAt})`;
 };
 
 // Committed before the purge, so that no check-in waits for a user row's lock.
@@ -68,6 +80,7 @@ const claimUsersToPurge = (db, now, maxTrueTime) =>
       .set({
         nextPurgeAt: now + PURGE_INTERVAL_MS,
         lastUsedAt: sql`least(coalesce(${users.lastUsedAt}, ${users.createdAt}), ${maxTrueTime})`,
+        eraseAt: buildCorrectedEraseTime(maxTrueTime),
       })
       .where(inArray(users.id, userIds));
     await tx

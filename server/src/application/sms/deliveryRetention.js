@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNotNull, isNull, notInArray } from 'drizzle-orm';
 
 import { deliveries } from '../../db/schema.js';
+import { listIds } from '../../lib/rows.js';
 import { findLastResult } from '../contacts/contactList.js';
 import { queryDeliveryStatuses } from './deliveries.js';
 
@@ -13,31 +14,32 @@ const REDACTED_FIELDS = {
   isRetryEnabled: false,
 };
 
-/** Lists the ids of the failed rows that meet `condition` and are a contact's last result. */
-const listLastFailureIds = async (tx, condition) => {
-  const failures = await tx
-    .select()
+/** Lists the id of the last result of each contact of `userIds` that has a failed SMS. */
+const listLastResultIds = async (tx, userIds) => {
+  const failedContacts = await tx
+    .selectDistinct({
+      userId: deliveries.userId,
+      contactId: deliveries.contactId,
+    })
     .from(deliveries)
     .where(
       and(
-        condition,
+        inArray(deliveries.userId, userIds),
         eq(deliveries.status, 'failed'),
         isNotNull(deliveries.contactId),
       ),
     );
-  const ids = [];
-  for (const { id, userId, contactId } of failures) {
+  const lastResults = [];
+  for (const { userId, contactId } of failedContacts) {
     const userDeliveries = await queryDeliveryStatuses(tx, { userId });
-    if (findLastResult(userDeliveries, contactId)?.id === id) {
-      ids.push(id);
-    }
+    lastResults.push(findLastResult(userDeliveries, contactId));
   }
-  return ids;
+  return listIds(lastResults.filter(Boolean));
 };
 
 /**
- * Deletes the finished SMS of `userIds` that meet `ageCondition`. A contact's last
- * failure is redacted instead, since the contact counts as reachable without it.
+ * Deletes the finished SMS of `userIds` that meet `ageCondition`. While a contact has
+ * a failed SMS, its last result is redacted instead, since that decides `reachable`.
  */
 export const purgeDeliveries = async (tx, userIds, ageCondition) => {
   const isDue = and(
@@ -45,12 +47,12 @@ export const purgeDeliveries = async (tx, userIds, ageCondition) => {
     isNull(deliveries.nextAttemptAt),
     ageCondition,
   );
-  const lastFailureIds = await listLastFailureIds(tx, isDue);
+  const lastResultIds = await listLastResultIds(tx, userIds);
   await tx
     .update(deliveries)
     .set(REDACTED_FIELDS)
-    .where(and(isDue, inArray(deliveries.id, lastFailureIds)));
+    .where(and(isDue, inArray(deliveries.id, lastResultIds)));
   await tx
     .delete(deliveries)
-    .where(and(isDue, notInArray(deliveries.id, lastFailureIds)));
+    .where(and(isDue, notInArray(deliveries.id, lastResultIds)));
 };
