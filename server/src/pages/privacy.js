@@ -18,6 +18,7 @@ const RETENTION_MESSAGES = [
     MESSAGES.deliveryRetention,
     { dayCount: RETENTION_DAYS.delivery + PURGE_INTERVAL_DAYS },
   ],
+  [MESSAGES.failureRetention],
   [MESSAGES.codeRetention, { minuteCount: SIGN_IN_CODE_VALIDITY_MIN }],
   [
     MESSAGES.unconsentedRetention,
@@ -25,6 +26,7 @@ const RETENTION_MESSAGES = [
   ],
   [MESSAGES.dormantRetention, { dayCount: RETENTION_DAYS.dormantAccount }],
   [MESSAGES.abandonedRetention, { dayCount: RETENTION_DAYS.abandonedAccount }],
+  [MESSAGES.outageRetention],
 ];
 
 /** Returns the template name and values of the privacy policy. */

@@ -63,6 +63,11 @@ export const PRIVACY_MESSAGES = defineMessages({
     defaultMessage:
       'Our record of a text is erased within {dayCount, plural, one {# day} other {# days}}.',
   },
+  failureRetention: {
+    id: 'privacyPage.failureRetention',
+    defaultMessage:
+      'If a text to a contact fails, we keep the time and result of the latest one for longer, so that the app can show whether they can be reached.',
+  },
   codeRetention: {
     id: 'privacyPage.codeRetention',
     defaultMessage:
@@ -82,6 +87,11 @@ export const PRIVACY_MESSAGES = defineMessages({
     id: 'privacyPage.abandonedRetention',
     defaultMessage:
       'An account that no phone has used for {dayCount, plural, one {# day} other {# days}} is erased.',
+  },
+  outageRetention: {
+    id: 'privacyPage.outageRetention',
+    defaultMessage:
+      'If our service is down, these periods can be longer by that time.',
   },
   contactRightsHeading: {
     id: 'privacyPage.contactRightsHeading',
