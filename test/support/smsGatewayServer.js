@@ -6,7 +6,7 @@ import { text as readText } from 'node:stream/consumers';
 import { listenOnLoopback } from './ports.js';
 
 /** Enables the receipt URL for a whole gateway account. */
-export const ACCOUNT_RECEIPT_ENVIRONMENT = {
+export const GATEWAY_ACCOUNT_RECEIPT_ENVIRONMENT = {
   SMS_GATEWAY_MESSAGE_ID_FIELD: 'messageId',
   SMS_GATEWAY_RECEIPT_ID_FIELD: 'messageId',
   SMS_GATEWAY_RECEIPT_SECRET: 'receipt-secret-that-protects-nothing',

@@ -26,7 +26,7 @@ import {
 import { isGatewayFailing } from '../../../server/src/application/sms/outboxHealth.js';
 import * as tables from '../../../server/src/db/schema.js';
 import { recordStatements } from '../../../test/support/recordStatements.js';
-import { ACCOUNT_RECEIPT_ENVIRONMENT } from '../../../test/support/smsGatewayServer.js';
+import { GATEWAY_ACCOUNT_RECEIPT_ENVIRONMENT } from '../../../test/support/smsGatewayServer.js';
 import { createTestClient, signIn } from '../../../test/support/testClient.js';
 import {
   START_TIME,
@@ -125,7 +125,7 @@ const waitForSms = async phoneE164 => {
 };
 
 beforeAll(async () => {
-  server = await startTestServer(ACCOUNT_RECEIPT_ENVIRONMENT);
+  server = await startTestServer(GATEWAY_ACCOUNT_RECEIPT_ENVIRONMENT);
   await fillTables(server.db);
 });
 afterAll(() => server.close());

@@ -7,7 +7,7 @@ import {
 } from '../../../test/support/alertScenario.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import {
-  ACCOUNT_RECEIPT_ENVIRONMENT,
+  GATEWAY_ACCOUNT_RECEIPT_ENVIRONMENT,
   sendReceipt,
 } from '../../../test/support/smsGatewayServer.js';
 import {
@@ -15,7 +15,7 @@ import {
   createMonitoredUser,
 } from '../../../test/support/testClient.js';
 
-const server = setUpTestServer(ACCOUNT_RECEIPT_ENVIRONMENT);
+const server = setUpTestServer(GATEWAY_ACCOUNT_RECEIPT_ENVIRONMENT);
 const [FIRST_PHONE, SECOND_PHONE] = CONTACT_PHONES;
 const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 let client;
@@ -210,7 +210,7 @@ test.each([
 describe("the account's receipt URL", () => {
   const sendAccountReceipt = (
     query,
-    secret = ACCOUNT_RECEIPT_ENVIRONMENT.SMS_GATEWAY_RECEIPT_SECRET,
+    secret = GATEWAY_ACCOUNT_RECEIPT_ENVIRONMENT.SMS_GATEWAY_RECEIPT_SECRET,
   ) => fetch(`${server.url}/sms/receipts/${secret}?status=failed&${query}`);
 
   /** Runs `callback` while the next SMS, whose id is `next`, awaits its response. */

@@ -37,12 +37,12 @@ const updateDevice = (db, { tokenHash }, values) =>
   db.update(devices).set(values).where(eq(devices.tokenHash, tokenHash));
 
 /** Registers a device of `userId`, unless `signInToken` is already registered. */
-export const createDevice = async (tx, userId, signInToken, now) => {
-  await recordAccountUse(tx, userId, now);
+export const createDevice = async (tx, userId, signInToken, lastUsedAt) => {
+  await recordAccountUse(tx, userId, lastUsedAt);
   await tx
     .insert(devices)
     .ignore()
-    .values({ tokenHash: hashToken(signInToken), userId, lastUsedAt: now });
+    .values({ tokenHash: hashToken(signInToken), userId, lastUsedAt });
 };
 
 const recordDeviceUse = (db, device, now) =>

@@ -26,8 +26,12 @@ import { buildEvent, saveEvents } from './events.js';
 import { resolveHeartbeat } from './heartbeat.js';
 
 /** The plan's `account` keeps the stored cycle, and its `cycle` is the next one. */
-const planAdvance = (context, row, time) => {
-  const { cycle, settings, user, now } = resolveAccount(context, row, time);
+const planAdvance = (context, row, heartbeatResult) => {
+  const { cycle, settings, user, now } = resolveAccount(
+    context,
+    row,
+    heartbeatResult,
+  );
   const result = advanceCycle(cycle, settings, now);
   return {
     account: { now, ...row },
@@ -86,8 +90,12 @@ export const advanceAccounts = async (context, tx, userIds) => {
   if (rows.length === 0) {
     return [];
   }
-  const time = await resolveHeartbeat(context, tx, rows[0].heartbeat);
-  const plans = rows.map(row => planAdvance(context, row, time));
+  const heartbeatResult = await resolveHeartbeat(
+    context,
+    tx,
+    rows[0].heartbeat,
+  );
+  const plans = rows.map(row => planAdvance(context, row, heartbeatResult));
   const alertedUserIds = listPlanUserIds(plans.filter(plan => plan.isAlertDue));
   const contacts = await listContactRows(tx, alertedUserIds);
   const writes = plans.map(plan => buildWrites(plan, contacts, context.logger));

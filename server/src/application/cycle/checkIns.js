@@ -58,23 +58,23 @@ const storeCheckIn = async (context, tx, previousAccount, operation) => {
 };
 
 const processCheckIn = async (context, tx, previousAccount, operation) => {
-  const { account: stored, at } = await storeCheckIn(
+  const { account: storedAccount, at } = await storeCheckIn(
     context,
     tx,
     previousAccount,
     operation,
   );
   const outcome = getCheckInOutcome(
-    stored.cycle,
-    stored.settings,
+    storedAccount.cycle,
+    storedAccount.settings,
     at,
-    stored.now,
+    storedAccount.now,
   );
   // A superseded check-in may come from a second phone that was left at home.
   const account =
     outcome === 'superseded'
-      ? stored
-      : await saveDeviceLocale(tx, stored, operation);
+      ? storedAccount
+      : await saveDeviceLocale(tx, storedAccount, operation);
   if (hasOpenAlert(previousAccount.cycle) && !hasOpenAlert(account.cycle)) {
     await closeAlerts(tx, account);
   }
