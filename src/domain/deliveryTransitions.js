@@ -56,7 +56,7 @@ const scheduleRetry = (delivery, now) =>
     ? requeueDelivery(delivery, delivery.lastAttemptAt + RETRY_INTERVAL_MS, now)
     : setStatus(delivery, 'failed', now, getExtendedRetryTime(delivery));
 
-const getThrottlingDelay = ({ retryAfterMs = 0 }) =>
+export const getThrottlingDelay = ({ retryAfterMs = 0 }) =>
   Math.min(Math.max(retryAfterMs, MIN_THROTTLING_DELAY_MS), RETRY_INTERVAL_MS);
 
 /** Leases a due delivery, or fails it when it has expired. */

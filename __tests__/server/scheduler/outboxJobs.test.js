@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@stillwell/domain';
+
 import {
   getSeededUser,
   listIndexes,
@@ -9,9 +11,43 @@ import {
 } from '../../../server/src/application/sms/deliveries.js';
 import { createOutboxJobs } from '../../../server/src/scheduler/outboxJobs.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
-import { START_TIME } from '../../../test/support/testServer.js';
+import { runJobs, START_TIME } from '../../../test/support/testServer.js';
+
+const SENT = { outcome: 'sent' };
+const THROTTLED = { outcome: 'rejected', rejectionCause: 'throttling' };
 
 const server = setUpTestServer();
+let jobs;
+
+beforeEach(() => {
+  jobs = createOutboxJobs(server.context);
+  return seedUsers(server.db, {
+    userCount: 1,
+    getLastCheckInAt: () => START_TIME,
+  });
+});
+
+const findJob = kind => jobs.find(({ name }) => name === `${kind}Outbox`);
+
+/** Queues `smsCount` SMS whose text is their `kind`. */
+const queueSms = (kind, smsCount) =>
+  saveDeliveries(
+    server.db,
+    listIndexes(smsCount).map(() =>
+      buildUserDelivery(
+        { user: getSeededUser(0), now: START_TIME },
+        { kind, text: kind },
+      ),
+    ),
+  );
+
+/** Runs the reminder job, then the alert job, `roundCount` times `intervalMs` apart. */
+const runRounds = async (roundCount, intervalMs) => {
+  for (let roundIndex = 0; roundIndex < roundCount; roundIndex += 1) {
+    await runJobs(['reminder', 'alert'].map(findJob));
+    server.clock.advanceBy(intervalMs);
+  }
+};
 
 test.each([
   ['alert', 64],
@@ -20,23 +56,53 @@ test.each([
 ])(
   'a backlog of kind %s has %i sends in flight by default',
   async (kind, expectedCount) => {
-    await seedUsers(server.db, {
-      userCount: 1,
-      getLastCheckInAt: () => START_TIME,
-    });
-    const account = { user: getSeededUser(0), now: START_TIME };
-    await saveDeliveries(
-      server.db,
-      listIndexes(100).map(() =>
-        buildUserDelivery(account, { kind, text: 'Text' }),
-      ),
-    );
+    await queueSms(kind, 100);
     const sendSpy = jest
       .spyOn(server.smsSender, 'send')
       .mockReturnValue(new Promise(() => {}));
-    await createOutboxJobs(server.context)
-      .find(({ name }) => name === `${kind}Outbox`)
-      .runPass();
+    await findJob(kind).runPass();
     expect(sendSpy).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+test.each([1, 60])(
+  'at one SMS per %i s, an alert is the next SMS despite a reminder backlog',
+  async intervalSec => {
+    const retryAfterMs = intervalSec * SECOND_MS;
+    const textsByTime = new Map();
+    jest
+      .spyOn(server.smsSender, 'send')
+      .mockImplementation(async ({ text }) => {
+        if (textsByTime.has(server.clock.now())) {
+          return { ...THROTTLED, retryAfterMs };
+        }
+        textsByTime.set(server.clock.now(), text);
+        return SENT;
+      });
+    await queueSms('reminder', 5);
+    await queueSms('alert', 1);
+    await runRounds(4, retryAfterMs);
+    expect([...textsByTime.values()].slice(0, 3)).toEqual([
+      'reminder',
+      'alert',
+      'reminder',
+    ]);
+  },
+);
+
+test('an alert that is always throttled delays other SMS by at most 3 seconds', async () => {
+  const sentTimes = [];
+  jest.spyOn(server.smsSender, 'send').mockImplementation(async ({ text }) => {
+    if (text === 'alert') {
+      return THROTTLED;
+    }
+    sentTimes.push(server.clock.now());
+    return SENT;
+  });
+  await queueSms('alert', 1);
+  await queueSms('reminder', 1);
+  await runRounds(1, SECOND_MS);
+  await queueSms('reminder', 1);
+  await runRounds(4, SECOND_MS);
+  expect(sentTimes).toEqual([START_TIME, START_TIME + 3 * SECOND_MS]);
+});

@@ -1,6 +1,6 @@
 import { findMinimum } from '../../../server/src/db/findMinimum.js';
 import { deliveries } from '../../../server/src/db/schema.js';
-import { createOutboxWorker } from '../../../server/src/scheduler/outboxWorker.js';
+import { createOutboxJobs } from '../../../server/src/scheduler/outboxJobs.js';
 import {
   ALERT,
   GRACE_END_MS,
@@ -22,12 +22,13 @@ test.each([
 ])(
   'an alert with an unrecorded result is sent once when its lease expires %s',
   async (_, remainingLeaseMs) => {
-    const { context, db, clock, config, smsSender } = server;
+    const { context, db, clock, smsSender } = server;
     const client = await createMonitoredUser(server);
     clock.advanceBy(GRACE_END_MS);
     await runCyclePass(server);
-    const { concurrency } = config.smsGateway;
-    const worker = createOutboxWorker(context, 'alert', concurrency);
+    const worker = createOutboxJobs(context).find(
+      ({ name }) => name === 'alertOutbox',
+    );
     await worker.runPass();
     const leaseEndsAt = await findMinimum(db, deliveries.nextAttemptAt);
 

@@ -1,39 +1,30 @@
 import { SMS_KINDS } from '@stillwell/domain';
 
+import { createAlertPriority } from './alertPriority.js';
 import { createOutboxWorker } from './outboxWorker.js';
 
 const ALERT_INTERVAL_MS = 200;
 const ROUTINE_INTERVAL_MS = 500;
-const ROUTINE_CONCURRENCY_SHARE = 1 / 8;
-
 // After an outage, every overdue user needs the reminder SMS before the hold ends.
-const getRoutineConcurrency = (kind, alertConcurrency) =>
-  kind === 'reminder'
-    ? alertConcurrency
-    : Math.ceil(alertConcurrency * ROUTINE_CONCURRENCY_SHARE);
+const FULL_CONCURRENCY_KINDS = ['alert', 'reminder'];
+const REDUCED_CONCURRENCY_SHARE = 1 / 8;
 
-/**
- * Returns one job per SMS kind. Each has its own send slots, and the routine
- * kinds wait while the alerts use up the gateway's rate limit.
- */
+const getConcurrency = ({ concurrency }, kind) =>
+  FULL_CONCURRENCY_KINDS.includes(kind)
+    ? concurrency
+    : Math.ceil(concurrency * REDUCED_CONCURRENCY_SHARE);
+
+/** Returns one job per SMS kind, each with its own send slots. */
 export const createOutboxJobs = context => {
-  const { concurrency } = context.config.smsGateway;
-  const { isRateLimited, ...alertWorker } = createOutboxWorker(
-    context,
-    'alert',
-    concurrency,
-  );
-  return [
-    { name: 'alertOutbox', intervalMs: ALERT_INTERVAL_MS, ...alertWorker },
-    ...SMS_KINDS.filter(kind => kind !== 'alert').map(kind => ({
-      name: `${kind}Outbox`,
-      intervalMs: ROUTINE_INTERVAL_MS,
-      ...createOutboxWorker(
-        context,
-        kind,
-        getRoutineConcurrency(kind, concurrency),
-        isRateLimited,
-      ),
-    })),
-  ];
+  const alertPriority = createAlertPriority(context.clock);
+  return SMS_KINDS.map(kind => ({
+    name: `${kind}Outbox`,
+    intervalMs: kind === 'alert' ? ALERT_INTERVAL_MS : ROUTINE_INTERVAL_MS,
+    ...createOutboxWorker(
+      context,
+      kind,
+      getConcurrency(context.config.smsGateway, kind),
+      alertPriority,
+    ),
+  }));
 };

@@ -17,14 +17,19 @@ const BUSY_INTERVAL_MS = 20;
 
 /**
  * Sends the outbox rows of one `kind`, at most `concurrency` at a time. It
- * leases none while `shouldYield()` returns true.
+ * leases none while the instance's `alertPriority` makes that kind yield.
  */
-export const createOutboxWorker = (context, kind, concurrency, shouldYield) => {
+export const createOutboxWorker = (
+  context,
+  kind,
+  concurrency,
+  alertPriority,
+) => {
   const { clock, config } = context;
   const leaseDurationMs =
     PREFETCH_FACTOR * config.smsGateway.timeoutMs + LEASE_MARGIN_MS;
   const limitConcurrency = pLimit(concurrency);
-  const sendWindow = createSendWindow(clock, PREFETCH_FACTOR * concurrency);
+  const sendWindow = createSendWindow(PREFETCH_FACTOR * concurrency);
   const pendingSends = new Set();
   const unrecordedResults = [];
 
@@ -35,6 +40,7 @@ export const createOutboxWorker = (context, kind, concurrency, shouldYield) => {
     }
     const result = await sendSms(context, delivery);
     sendWindow.recordResult(result);
+    alertPriority.recordResult(kind, result);
     const { id, contactId, leaseCount, nextAttemptAt: leaseEndsAt } = delivery;
     unrecordedResults.push({
       id,
@@ -68,7 +74,7 @@ export const createOutboxWorker = (context, kind, concurrency, shouldYield) => {
     const hasExpiringLease = unrecordedResults.some(
       ({ leaseEndsAt }) => leaseEndsAt <= clock.now() + LEASE_MARGIN_MS,
     );
-    if (maxCount > 0 && !hasExpiringLease && !shouldYield?.()) {
+    if (maxCount > 0 && !hasExpiringLease && !alertPriority.shouldYield(kind)) {
       const lease = { kind, maxCount, leaseDurationMs };
       await leaseDueDeliveries(context, lease, startSend);
     }

@@ -1,9 +1,3 @@
-import { SECOND_MS } from '@stillwell/domain';
-
-import { getElapsedMs } from '../lib/elapsedTime.js';
-
-const RECENT_RESULT_AGE_MS = 3 * SECOND_MS;
-
 export const isThrottled = result => result.rejectionCause === 'throttling';
 
 /**
@@ -11,24 +5,14 @@ export const isThrottled = result => result.rejectionCause === 'throttling';
  * falls by one per throttled send and rises by one per other send, from 1 to
  * `maxSize`. A rate-limited gateway thus gets few surplus requests.
  */
-export const createSendWindow = (clock, maxSize) => {
+export const createSendWindow = maxSize => {
   let size = maxSize;
-  let lastThrottledAt = -Infinity;
-  let lastUnthrottledAt = -Infinity;
-  const isRecent = time => getElapsedMs(clock, time) < RECENT_RESULT_AGE_MS;
   return {
     getSize: () => size,
     recordResult: result => {
-      if (isThrottled(result)) {
-        size = Math.max(size - 1, 1);
-        lastThrottledAt = clock.now();
-      } else {
-        size = Math.min(size + 1, maxSize);
-        lastUnthrottledAt = clock.now();
-      }
+      size = isThrottled(result)
+        ? Math.max(size - 1, 1)
+        : Math.min(size + 1, maxSize);
     },
-    /** False while every send is throttled, since waiting for them could be endless. */
-    isRateLimited: () =>
-      isRecent(lastThrottledAt) && isRecent(lastUnthrottledAt),
   };
 };
