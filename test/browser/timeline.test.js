@@ -33,7 +33,7 @@ const expectStepKinds = (app, kinds) =>
   );
 
 const selectSleepHours = async (app, startHour, endHour) => {
-  await app.getField('In bed by').selectOption(String(startHour));
+  await app.getField('Earliest bedtime').selectOption(String(startHour));
   await app.getField('Up by, even at weekends').selectOption(String(endHour));
 };
 

@@ -26,8 +26,9 @@ const LABEL_MESSAGES = defineMessages({
   },
   sleepStartHour: {
     id: 'schedule.sleepStartHour',
-    defaultMessage: 'In bed by',
-    description: 'The label of a picker with times of day.',
+    defaultMessage: 'Earliest bedtime',
+    description:
+      'The label of a picker with times of day. It must ask for the earliest time, so that the bedtime reminder finds the user awake.',
   },
   sleepEndHour: {
     id: 'schedule.sleepEndHour',
