@@ -1,4 +1,5 @@
 import { DomainError } from '@stillwell/domain';
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 
@@ -12,6 +13,7 @@ import {
   typography,
 } from '../../theme.js';
 import Field from './Field.js';
+import FocusTarget from './FocusTarget.js';
 
 /** Turns a domain parser into a form rule that returns true or the error's code. */
 const createValidator =
@@ -34,6 +36,7 @@ const createValidator =
  */
 const TextField = ({ control, name, parse, label, hint, ...inputProps }) => {
   const formatter = useFormatter();
+  const inputRef = useRef(null);
   const { field, fieldState, formState } = useController({
     control,
     name,
@@ -43,24 +46,26 @@ const TextField = ({ control, name, parse, label, hint, ...inputProps }) => {
   const code = fieldState.error?.message;
   const errorMessage = code && formatError({ code, field: name }, formatter);
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage}>
-      <TextInput
-        ref={field.ref}
-        aria-label={label}
-        aria-invalid={fieldState.invalid}
-        value={field.value}
-        onChangeText={field.onChange}
-        readOnly={formState.isSubmitting}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        keyboardAppearance="dark"
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multiline,
-          fieldState.invalid && styles.invalid,
-        ]}
-        {...inputProps}
-      />
-    </Field>
+    <FocusTarget ref={field.ref} inputRef={inputRef}>
+      <Field label={label} hint={hint} errorMessage={errorMessage}>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          aria-invalid={fieldState.invalid}
+          value={field.value}
+          onChangeText={field.onChange}
+          readOnly={formState.isSubmitting}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          keyboardAppearance="dark"
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            fieldState.invalid && styles.invalid,
+          ]}
+          {...inputProps}
+        />
+      </Field>
+    </FocusTarget>
   );
 };
 

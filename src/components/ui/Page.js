@@ -1,14 +1,40 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useOverlayInset } from '../../hooks/ui/useOverlayInset.js';
 import { spacing } from '../../theme.js';
 import AppText from './AppText.js';
+import { PageViewportContext } from './usePageViewport.js';
+
+const SCROLL_THROTTLE_MS = 16;
 
 /** Scrolling content under an optional `title` and `introduction`. */
 const Page = ({ title, introduction, scrollRef, children }) => {
   const inset = useOverlayInset();
   const [height, setHeight] = useState(0);
+  const scrollViewRef = useRef(null);
+  const scrollOffsetRef = useRef(0);
+  useImperativeHandle(scrollRef, () => scrollViewRef.current, []);
+  // The range of the content that is in view and clear of the overlay.
+  const getVisibleBounds = () => ({
+    top: scrollOffsetRef.current,
+    bottom: scrollOffsetRef.current + height - inset,
+  });
+  const scrollTo = options => scrollViewRef.current?.scrollTo(options);
+  // Aligns `view` to the top, which an opening keyboard does not cover.
+  const scrollIntoView = view =>
+    view.measureLayout(
+      scrollViewRef.current.getInnerViewRef(),
+      (viewLeft, viewTop, viewWidth, viewHeight) => {
+        const { top, bottom } = getVisibleBounds();
+        if (viewTop < top || viewTop + viewHeight > bottom) {
+          scrollTo({ y: viewTop - spacing.large, animated: false });
+        }
+      },
+    );
+  const storeScrollOffset = ({ nativeEvent }) => {
+    scrollOffsetRef.current = nativeEvent.contentOffset.y;
+  };
   // The inset is added below the viewport, so stretched content keeps its size.
   const insetStyle = inset > 0 && {
     minHeight: height + inset,
@@ -16,16 +42,22 @@ const Page = ({ title, introduction, scrollRef, children }) => {
   };
   return (
     <ScrollView
-      ref={scrollRef}
+      ref={scrollViewRef}
       tabIndex={0}
       indicatorStyle="white"
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onScroll={storeScrollOffset}
+      scrollEventThrottle={SCROLL_THROTTLE_MS}
       contentContainerStyle={[styles.content, insetStyle]}
     >
       {title && <AppText variant="title">{title}</AppText>}
       {introduction && <AppText color="secondaryText">{introduction}</AppText>}
-      {children}
+      <PageViewportContext
+        value={{ getVisibleBounds, scrollTo, scrollIntoView }}
+      >
+        {children}
+      </PageViewportContext>
     </ScrollView>
   );
 };

@@ -1,16 +1,15 @@
 import { defineMessages } from '@formatjs/intl';
 import { CONSENT_VERSION, listConsentDataCategories } from '@stillwell/domain';
-import { useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import PrivacyPolicyLink from '../../components/account/PrivacyPolicyLink.js';
 import FieldError from '../../components/forms/FieldError.js';
+import FocusTarget from '../../components/forms/FocusTarget.js';
 import ToggleRow from '../../components/forms/ToggleRow.js';
 import AppText from '../../components/ui/AppText.js';
 import Card from '../../components/ui/Card.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
-import { spacing } from '../../theme.js';
 
 const MESSAGES = defineMessages({
   dataCategories: {
@@ -35,28 +34,15 @@ const MESSAGES = defineMessages({
   },
 });
 
-const AgreementField = ({ control, name, scrollRef }) => {
+const AgreementField = ({ control, name }) => {
   const { formatMessage } = useFormatter();
   const { field, fieldState, formState } = useController({
     control,
     name,
     rules: { required: true },
   });
-  const viewRef = useRef(null);
-  // A failed submission calls `focus` on the first invalid field.
-  useImperativeHandle(field.ref, () => ({
-    focus: () =>
-      viewRef.current?.measureLayout(
-        scrollRef.current.getInnerViewRef(),
-        (left, top) =>
-          scrollRef.current?.scrollTo({
-            y: top - spacing.large,
-            animated: false,
-          }),
-      ),
-  }));
   return (
-    <View ref={viewRef} style={styles.field}>
+    <FocusTarget ref={field.ref}>
       <ToggleRow
         role="checkbox"
         label={formatMessage(MESSAGES[name])}
@@ -67,13 +53,12 @@ const AgreementField = ({ control, name, scrollRef }) => {
       <FieldError
         message={fieldState.invalid && formatMessage(MESSAGES.required)}
       />
-    </View>
+    </FocusTarget>
   );
 };
 
 const ConsentForm = ({
   control,
-  scrollRef,
   version,
   dataCategories: serverCategories,
 }) => {
@@ -95,20 +80,10 @@ const ConsentForm = ({
         ))}
         <PrivacyPolicyLink />
       </Card>
-      <AgreementField
-        control={control}
-        scrollRef={scrollRef}
-        name="processingAgreed"
-      />
-      <AgreementField
-        control={control}
-        scrollRef={scrollRef}
-        name="smsAgreed"
-      />
+      <AgreementField control={control} name="processingAgreed" />
+      <AgreementField control={control} name="smsAgreed" />
     </>
   );
 };
-
-const styles = StyleSheet.create({ field: { gap: spacing.small } });
 
 export default ConsentForm;

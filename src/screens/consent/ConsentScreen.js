@@ -1,5 +1,5 @@
 import { defineMessages } from '@formatjs/intl';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import DeletionDialog from '../../components/account/DeletionDialog.js';
@@ -74,7 +74,6 @@ const ConsentScreen = ({ navigation, route }) => {
     },
   });
   const submission = useFormSubmit(form, values => giveConsent(values));
-  const scrollRef = useRef(null);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isRenewal = route.name === 'ConsentRenewal';
   const isOutdated = useCycle().cycle.stopReason === 'consentOutdated';
@@ -92,17 +91,13 @@ const ConsentScreen = ({ navigation, route }) => {
     />
   );
   return (
-    <Screen
-      title={formatMessage(MESSAGES.title)}
-      footer={footer}
-      scrollRef={scrollRef}
-    >
+    <Screen title={formatMessage(MESSAGES.title)} footer={footer}>
       <MonitoringStatus isRenewal={isRenewal} consent={query.data?.consent} />
       <QueryStatus query={query} />
       {query.data && (
         <ConsentForm
           control={form.control}
-          scrollRef={scrollRef}
+
           {...query.data}
         />
       )}

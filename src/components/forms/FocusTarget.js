@@ -1,0 +1,45 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme.js';
+import { usePageViewport } from '../ui/usePageViewport.js';
+
+/**
+ * Wraps a control and its error. `ref.focus()`, which a form calls on its first
+ * invalid field, scrolls both into view and focuses `inputRef`, if given.
+ */
+const FocusTarget = ({ ref, inputRef, children }) => {
+  const viewport = usePageViewport();
+  const viewRef = useRef(null);
+  const [requestCount, setRequestCount] = useState(0);
+  const applyFocus = useEffectEvent(() => {
+    inputRef?.current.focus();
+    viewport?.scrollIntoView(viewRef.current);
+  });
+
+  // Deferred to an effect, because the form calls `focus` before the error renders.
+  useImperativeHandle(ref, () => ({
+    focus: () => setRequestCount(count => count + 1),
+  }));
+  useEffect(() => {
+    if (requestCount > 0) {
+      applyFocus();
+    }
+  }, [requestCount]);
+
+  return (
+    <View ref={viewRef} style={styles.container}>
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ container: { gap: spacing.small } });
+
+export default FocusTarget;
