@@ -3,6 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import QueryStatus from '../../components/feedback/QueryStatus.js';
+import FieldError from '../../components/forms/FieldError.js';
+import FocusTarget from '../../components/forms/FocusTarget.js';
 import {
   AlertPreview,
   MessageBodyField,
@@ -27,6 +29,10 @@ const MESSAGES = defineMessages({
     id: 'setup.contactsHeading',
     defaultMessage: 'Who should we text?',
   },
+  noContacts: {
+    id: 'setup.noContacts',
+    defaultMessage: 'Add at least one contact',
+  },
   message: {
     id: 'setup.messageHeading',
     defaultMessage: 'What should we tell them?',
@@ -40,7 +46,12 @@ const Section = ({ title, children }) => (
   </View>
 );
 
-const ContactsStep = ({ form, contactsQuery }) => {
+const ContactsStep = ({
+  form,
+  contactsQuery,
+  addContactRef,
+  hasNoContactsError,
+}) => {
   const { formatMessage } = useFormatter();
   const navigation = useNavigation();
   const { saveSettings } = useCommands();
@@ -61,12 +72,17 @@ const ContactsStep = ({ form, contactsQuery }) => {
         {contacts.map(contact => (
           <ContactCard key={contact.id} contact={contact} />
         ))}
-        <AddContactButton
-          contactCount={contacts.length}
-          variant="outline"
-          onPress={addContactSubmission.run}
-          isBusy={addContactSubmission.isRunning}
-        />
+        <FocusTarget ref={addContactRef}>
+          <FieldError
+            message={hasNoContactsError && formatMessage(MESSAGES.noContacts)}
+          />
+          <AddContactButton
+            contactCount={contacts.length}
+            variant="outline"
+            onPress={addContactSubmission.run}
+            isBusy={addContactSubmission.isRunning}
+          />
+        </FocusTarget>
       </Section>
       <Section title={formatMessage(MESSAGES.message)}>
         <MessageBodyField control={form.control} />

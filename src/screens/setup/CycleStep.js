@@ -11,6 +11,7 @@ import Icon from '../../components/ui/Icon.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { colors, sizes, spacing, stateColors } from '../../theme.js';
 import SetupStep from './SetupStep.js';
+import StepFields from './StepFields.js';
 
 const DAYS_PER_WEEK = 7;
 
@@ -44,7 +45,7 @@ const Day = ({ checkInCount }) => (
   </View>
 );
 
-const CycleStep = ({ control }) => {
+const CycleStep = ({ control, fieldsRef }) => {
   const { formatMessage } = useFormatter();
   const cycleHours = useWatch({ control, name: 'cycleHours' });
   return (
@@ -52,7 +53,9 @@ const CycleStep = ({ control }) => {
       title={formatMessage(MESSAGES.title)}
       introduction={formatMessage(MESSAGES.introduction)}
     >
-      <ScheduleField control={control} name="cycleHours" />
+      <StepFields ref={fieldsRef}>
+        <ScheduleField control={control} name="cycleHours" />
+      </StepFields>
       <Card title={formatMessage(MESSAGES.week)}>
         <View style={styles.week}>
           {Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => (

@@ -8,6 +8,7 @@ import Card from '../../components/ui/Card.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { TITLE_MESSAGES } from '../../i18n/messages/titles.js';
 import SetupStep from './SetupStep.js';
+import StepFields from './StepFields.js';
 
 const MESSAGES = defineMessages({
   title: { id: 'setup.graceTitle', defaultMessage: 'How long should we wait?' },
@@ -23,20 +24,22 @@ const MESSAGES = defineMessages({
   },
 });
 
-const GraceStep = ({ control }) => {
+const GraceStep = ({ control, fieldsRef }) => {
   const { formatMessage } = useFormatter();
   return (
     <SetupStep
       title={formatMessage(MESSAGES.title)}
       introduction={formatMessage(MESSAGES.introduction)}
     >
-      <ScheduleField control={control} name="graceHours" />
-      <Card title={formatMessage(TITLE_MESSAGES.sleepHours)}>
-        <AppText color="secondaryText">
-          {formatMessage(MESSAGES.sleepIntroduction)}
-        </AppText>
-        <SleepHoursFields control={control} />
-      </Card>
+      <StepFields ref={fieldsRef}>
+        <ScheduleField control={control} name="graceHours" />
+        <Card title={formatMessage(TITLE_MESSAGES.sleepHours)}>
+          <AppText color="secondaryText">
+            {formatMessage(MESSAGES.sleepIntroduction)}
+          </AppText>
+          <SleepHoursFields control={control} />
+        </Card>
+      </StepFields>
       <Card>
         <Timeline control={control} />
       </Card>

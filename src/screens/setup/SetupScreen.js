@@ -1,7 +1,6 @@
 import { defineMessages } from '@formatjs/intl';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
-import FieldError from '../../components/forms/FieldError.js';
 import ScreenFrame from '../../components/layout/ScreenFrame.js';
 import Button from '../../components/ui/Button.js';
 import { useAndroidBackButton } from '../../hooks/ui/useAndroidBackButton.js';
@@ -22,10 +21,6 @@ const STEP_COUNT = 3;
 const MESSAGES = defineMessages({
   next: { id: 'setup.next', defaultMessage: 'Next' },
   start: { id: 'setup.start', defaultMessage: 'Start' },
-  noContacts: {
-    id: 'setup.noContacts',
-    defaultMessage: 'Add at least one contact',
-  },
 });
 
 const SetupScreen = () => {
@@ -37,12 +32,24 @@ const SetupScreen = () => {
   const contactsQuery = useContactsQuery();
   const hasNoContacts = contactsQuery.data?.length === 0;
   const [hasAttemptedSubmit, setHasAttemptedSubmit] = useState(false);
+  const cycleFieldsRef = useRef(null);
+  const graceFieldsRef = useRef(null);
+  const addContactRef = useRef(null);
 
   const submission = useFormSubmit(form, completeSetup);
   const startMonitoring = () => {
     setHasAttemptedSubmit(true);
-    if (!hasNoContacts) {
+    if (hasNoContacts) {
+      addContactRef.current.focus();
+    } else {
       submission.run();
+    }
+  };
+  // Every field has a default, so no validation stops one from being skipped unseen.
+  const goForward = () => {
+    const fieldsRef = [cycleFieldsRef, graceFieldsRef][stepIndex];
+    if (!fieldsRef.current.scrollForward()) {
+      setStepIndex(stepIndex + 1);
     }
   };
   const goBack = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
@@ -50,25 +57,13 @@ const SetupScreen = () => {
 
   const footer =
     stepIndex < STEP_COUNT - 1 ? (
-      <Button
-        label={formatMessage(MESSAGES.next)}
-        onPress={() => setStepIndex(stepIndex + 1)}
-      />
+      <Button label={formatMessage(MESSAGES.next)} onPress={goForward} />
     ) : (
-      <>
-        <FieldError
-          message={
-            hasAttemptedSubmit &&
-            hasNoContacts &&
-            formatMessage(MESSAGES.noContacts)
-          }
-        />
-        <Button
-          label={formatMessage(MESSAGES.start)}
-          onPress={startMonitoring}
-          isBusy={submission.isRunning}
-        />
-      </>
+      <Button
+        label={formatMessage(MESSAGES.start)}
+        onPress={startMonitoring}
+        isBusy={submission.isRunning}
+      />
     );
   // The indicator is above the frame, whose Back button is absent on step 1.
   return (
@@ -76,9 +71,14 @@ const SetupScreen = () => {
       <StepIndicator stepIndex={stepIndex} stepCount={STEP_COUNT} />
       <ScreenFrame onBack={goBack} footer={footer}>
         <Pager pageIndex={stepIndex}>
-          <CycleStep control={form.control} />
-          <GraceStep control={form.control} />
-          <ContactsStep form={form} contactsQuery={contactsQuery} />
+          <CycleStep control={form.control} fieldsRef={cycleFieldsRef} />
+          <GraceStep control={form.control} fieldsRef={graceFieldsRef} />
+          <ContactsStep
+            form={form}
+            contactsQuery={contactsQuery}
+            addContactRef={addContactRef}
+            hasNoContactsError={hasAttemptedSubmit && hasNoContacts}
+          />
         </Pager>
       </ScreenFrame>
     </>

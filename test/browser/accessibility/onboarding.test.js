@@ -1,5 +1,6 @@
 import { defineAuditTests } from '../support/audit.js';
 import { DAUGHTER_PHONE } from '../support/fixtures.js';
+import { advanceToStep } from '../support/setup.js';
 import { requestCode, submitCode } from '../support/signIn.js';
 
 const RATE_LIMITED_RESPONSE = {
@@ -44,9 +45,9 @@ defineAuditTests((test, displayName) => {
     await app.giveConsent();
     await app.expectText('Step 1 of 3');
     await auditScreen('setup-cycle');
-    await app.pressButton('Next');
+    await advanceToStep(app, 2);
     await auditScreen('setup-grace');
-    await app.pressButton('Next');
+    await advanceToStep(app, 3);
     await app.pressButton('Start');
     await auditScreen('setup-contacts');
     await app.pressButton('Sign out');

@@ -3,19 +3,27 @@ export const openSetup = async (app, panel) => {
   await app.giveConsent();
 };
 
+/** Presses Next, which first scrolls through a long step, until step `stepNumber` opens. */
+export const advanceToStep = async (app, stepNumber) => {
+  do {
+    await app.pressButton('Next');
+    await app.waitForDoubleTapInterval();
+  } while (await app.getText(`Step ${stepNumber} of 3`).isHidden());
+};
+
 /** Opens step 3 and enters the sender name. An omitted label keeps that picker's default. */
 export const advanceToLastStep = async (
   app,
   { cycleLabel, graceLabel } = {},
 ) => {
-  for (const [fieldLabel, optionLabel] of [
-    ['Check-in cycle', cycleLabel],
-    ['Grace time', graceLabel],
+  for (const [fieldLabel, optionLabel, nextStepNumber] of [
+    ['Check-in cycle', cycleLabel, 2],
+    ['Grace time', graceLabel, 3],
   ]) {
     if (optionLabel) {
       await app.getField(fieldLabel).selectOption(optionLabel);
     }
-    await app.pressButton('Next');
+    await advanceToStep(app, nextStepNumber);
   }
   await app.getField('Your name (the sender)').fill('Mina');
 };

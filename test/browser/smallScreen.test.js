@@ -1,0 +1,101 @@
+import { expect, test as base } from './support/fixtures.js';
+import { installRobotoFont } from './support/robotoFont.js';
+import { advanceToStep, openSetup } from './support/setup.js';
+import { readCode, requestCode, submitCode } from './support/signIn.js';
+
+const test = base.extend({
+  viewport: { width: 320, height: 568 },
+  context: async ({ context }, provide) => {
+    await installRobotoFont(context);
+    await provide(context);
+  },
+});
+
+const expectInView = async (...locators) => {
+  // Operating the dev panel scrolls the phone out of the browser's viewport.
+  await locators[0].page().evaluate(() => scrollTo(0, 0));
+  for (const locator of locators) {
+    await expect(locator).toBeInViewport({ ratio: 0.99 });
+  }
+};
+
+test.describe('at 360 x 640', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  test('Next shows the sleep hours and their warning before it leaves the step', async ({
+    newApp: app,
+    panel,
+  }) => {
+    await openSetup(app, panel);
+    await app.getField('Check-in cycle').selectOption('12 hours');
+    await app.pressButton('Next');
+    await app.getField('Grace time').selectOption('1 hour');
+    await app.pressButton('Next');
+    const sleepEndField = app.getField('Up by, even at weekends');
+    await expectInView(sleepEndField, app.getField('Earliest bedtime'));
+
+    await sleepEndField.selectOption('11');
+    await app.pressButton('Next');
+    await expectInView(app.getText('will not last until you are up'));
+    await app.pressButton('Next');
+    await app.expectText('Step 3 of 3');
+  });
+});
+
+test.describe('at 200% text', () => {
+  test.beforeEach(({ panel }) => panel.setOption('200% text', true));
+
+  test('Next shows the cycle before it leaves the step', async ({
+    newApp: app,
+    panel,
+  }) => {
+    await openSetup(app, panel);
+    await app.pressButton('Next');
+    await expectInView(app.getField('Check-in cycle'));
+    await app.pressButton('Next');
+    await app.expectText('Step 2 of 3');
+  });
+
+  test('Start leads to the missing contact, and from there to the missing name', async ({
+    newApp: app,
+    panel,
+  }) => {
+    await openSetup(app, panel);
+    await advanceToStep(app, 3);
+    await app.pressButton('Start');
+    await expectInView(
+      app.getText('Add at least one contact'),
+      app.getButton('Add a contact'),
+    );
+    await app.pressButton('Add a contact');
+    await expectInView(
+      app.getText('Enter the name'),
+      app.getField('Your name (the sender)'),
+    );
+  });
+
+  test("the server's error and its field scroll into view", async ({
+    newApp: app,
+    panel,
+  }) => {
+    await requestCode(app);
+    const code = await readCode(panel);
+    await submitCode(app, code === '111111' ? '222222' : '111111');
+    await expectInView(app.getText('code is not right'), app.getField('Code'));
+    await expect(app.getField('Code')).toBeFocused();
+  });
+
+  test('a validation error and its field scroll into view on every submission', async ({
+    app,
+  }) => {
+    const locators = [app.getText('too short'), app.getField('Mobile number')];
+    await app.pressButton('Contacts');
+    await app.pressButton('Add a contact');
+    await app.submitContact('Susan', '555-0143');
+    await expectInView(...locators);
+
+    await app.getText('New contact').scrollIntoViewIfNeeded();
+    await app.pressButton('Save');
+    await expectInView(...locators);
+  });
+});
