@@ -68,7 +68,7 @@ test.describe('an account from release 1.0', () => {
     await app.pressButton("I'm OK");
     await app.expectText('Checked in. Thank you.');
 
-    await app.getField('Earliest bedtime').selectOption('20');
+    await app.getField('In bed by, on an early night').selectOption('20');
     await app.pressButton('Save sleep hours');
     await expectNoPromptAfterRestart(app);
     expect(await app.fetchResource('/settings')).toMatchObject({

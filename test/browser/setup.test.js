@@ -25,7 +25,7 @@ test('Setup keeps its step and every value across restarts', async ({
   await app.expectText('at least every second day');
   await app.pressButton('Next');
   await app.getField('Grace time').selectOption('6 hours');
-  await app.getField('Earliest bedtime').selectOption('2');
+  await app.getField('In bed by, on an early night').selectOption('2');
   await app.getField('Up by, even at weekends').selectOption('11');
   await app.pressButton('Next');
   await app.getField('Your name (the sender)').fill('Mina');
@@ -56,7 +56,7 @@ test("the grace step's timeline follows the sleep hours", async ({
   await app.getField('Check-in cycle').selectOption('12 hours');
   await app.pressButton('Next');
   await app.expectText(/reminder at 9:00\sPM/);
-  await app.getField('Earliest bedtime').selectOption('20');
+  await app.getField('In bed by, on an early night').selectOption('20');
   await app.expectText(/reminder at 7:00\sPM/);
   await app.expectNoText(/reminder at 9:00\sPM/);
 });

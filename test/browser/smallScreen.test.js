@@ -32,7 +32,10 @@ test.describe('at 360 x 640', () => {
     await app.getField('Grace time').selectOption('1 hour');
     await app.pressButton('Next');
     const sleepEndField = app.getField('Up by, even at weekends');
-    await expectInView(sleepEndField, app.getField('Earliest bedtime'));
+    await expectInView(
+      sleepEndField,
+      app.getField('In bed by, on an early night'),
+    );
 
     await sleepEndField.selectOption('11');
     await app.pressButton('Next');

@@ -33,7 +33,9 @@ const expectStepKinds = (app, kinds) =>
   );
 
 const selectSleepHours = async (app, startHour, endHour) => {
-  await app.getField('Earliest bedtime').selectOption(String(startHour));
+  await app
+    .getField('In bed by, on an early night')
+    .selectOption(String(startHour));
   await app.getField('Up by, even at weekends').selectOption(String(endHour));
 };
 

@@ -26,7 +26,7 @@ const LABEL_MESSAGES = defineMessages({
   },
   sleepStartHour: {
     id: 'schedule.sleepStartHour',
-    defaultMessage: 'Earliest bedtime',
+    defaultMessage: 'In bed by, on an early night',
     description:
       'The label of a picker with times of day. It must ask for the earliest time, so that the bedtime reminder finds the user awake.',
   },

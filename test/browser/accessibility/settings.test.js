@@ -16,7 +16,7 @@ defineAuditTests(test => {
     await auditScreen('settings');
     await app.pressButton('Send test SMS to myself');
     await app.expectText('Your test text: sent');
-    await app.getField('Earliest bedtime').selectOption('20');
+    await app.getField('In bed by, on an early night').selectOption('20');
     await setNotificationPermission(panel, false);
     await app.expectText('This reminder cannot show');
     await auditScreen('settings-edited', {
