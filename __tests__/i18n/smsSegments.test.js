@@ -3,6 +3,10 @@ import {
   buildDefaultMessage,
   buildNoticeText,
   countSmsSegments,
+  DEFAULT_SETTINGS,
+  INITIAL_CYCLE,
+  MINUTE_MS,
+  takeDueUserSms,
 } from '@stillwell/domain';
 
 import { getUserFormatter } from '../../server/src/lib/formatter.js';
@@ -19,6 +23,17 @@ const EXPECTED_SEGMENT_COUNTS = {
   fr: { alert: 1, notice: 2 },
   it: { alert: 1, notice: 2 },
   'pt-BR': { alert: 1, notice: 2 },
+};
+const MAX_REMINDER_SEGMENT_COUNTS = {
+  en: 1,
+  ko: 2,
+  ja: 1,
+  'zh-Hans': 1,
+  es: 2,
+  de: 1,
+  fr: 3,
+  it: 1,
+  'pt-BR': 3,
 };
 
 const SENDER = { senderName: 'Mina', phoneE164: '+12015550100' };
@@ -50,3 +65,27 @@ describe.each(['h12', 'h23'])('with hour cycle %s', hourCycle => {
     },
   );
 });
+
+test.each(Object.keys(LANGUAGES))(
+  'the longest dated reminder SMS of a year in %s has the stated segment count',
+  locale => {
+    const formatter = getUserFormatter({
+      timezone: 'UTC',
+      locale,
+      hourCycle: 'h12',
+    });
+    const segmentCounts = Array.from({ length: 365 }, (_, dayIndex) => {
+      const graceEndsAt = Date.UTC(2027, 0, 1 + dayIndex, 0, 10);
+      const { sms } = takeDueUserSms(
+        { ...INITIAL_CYCLE, state: 'Active', graceEndsAt },
+        DEFAULT_SETTINGS,
+        graceEndsAt - 20 * MINUTE_MS,
+        formatter,
+      );
+      return countSmsSegments(sms.text);
+    });
+    expect(Math.max(...segmentCounts)).toBe(
+      MAX_REMINDER_SEGMENT_COUNTS[locale],
+    );
+  },
+);

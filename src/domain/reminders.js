@@ -69,11 +69,11 @@ const BODY_MESSAGES = defineMessages({
 export const REMINDER_KINDS = Object.keys(TITLE_MESSAGES);
 
 /**
- * Returns the `now` with which formatClockTime words `time` for a notification.
- * "Tomorrow" would become untrue on display, so for a `time` on another day than
- * `displayedAt` this is the epoch, which gives the date.
+ * Returns the `now` with which formatClockTime words `time` for a notification or
+ * an SMS. "Tomorrow" would become untrue at midnight, so for a `time` on another
+ * day than `displayedAt` this is the epoch, which gives the date.
  */
-export const getNotificationReferenceTime = (time, displayedAt, formatter) =>
+export const getDateReferenceTime = (time, displayedAt, formatter) =>
   formatter.getRelativeDay(time, displayedAt) === 'today' ? displayedAt : 0;
 
 /**
@@ -89,7 +89,7 @@ export const buildReminder = (cycle, reminderTime, formatter) => {
       ? formatter.formatMessage(BODY_MESSAGES[kind], {
           time: formatter.formatClockTime(
             announcedAt,
-            getNotificationReferenceTime(announcedAt, at, formatter),
+            getDateReferenceTime(announcedAt, at, formatter),
           ),
         })
       : formatter.formatMessage(BODY_MESSAGES[kind]);

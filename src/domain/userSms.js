@@ -4,6 +4,7 @@
 import { defineMessages } from '@formatjs/intl';
 
 import { isCycleRunning } from './cycle.js';
+import { getDateReferenceTime } from './reminders.js';
 import { deferPastSleepHours, findEveningTime } from './sleepHours.js';
 import { DAY_MS, MINUTE_MS } from './time.js';
 
@@ -77,7 +78,10 @@ export const takeDueUserSms = (cycle, settings, now, formatter) => {
     };
   }
   const text = formatter.formatMessage(MESSAGES.reminder, {
-    time: formatter.formatClockTime(cycle.graceEndsAt, now),
+    time: formatter.formatClockTime(
+      cycle.graceEndsAt,
+      getDateReferenceTime(cycle.graceEndsAt, now, formatter),
+    ),
   });
   return {
     cycle: { ...cycle, isReminderSmsQueued: true },

@@ -97,7 +97,9 @@ test('with notifications off, each SMS of a missed check-in is sent as Home stat
   await panel.repeatClockStep('+1 hour', 7);
   await expect(reminderSms).toHaveCount(0);
   await panel.repeatClockStep('+5 min', 6);
-  await expect(reminderSms).toContainText([/contacts at 3:0\d AM tomorrow/]);
+  await expect(reminderSms).toContainText([
+    /contacts at 3:0\d AM on \w{3}, \w{3} \d+/,
+  ]);
   await app.expectText(/^If you don't check in, we will text your contacts/);
 
   await panel.repeatClockStep('+1 hour', 5);

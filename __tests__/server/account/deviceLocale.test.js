@@ -79,7 +79,7 @@ test('the reminder SMS follows the zone of the phone with the latest check-in', 
   });
   await server.advanceTime(8.5 * HOUR_MS);
   expect(server.smsSender.listTexts(USER_PHONE)).toEqual([
-    expect.stringContaining('2:00 AM tomorrow'),
+    expect.stringContaining('2:00 AM on Fri, Jan 8'),
   ]);
 });
 

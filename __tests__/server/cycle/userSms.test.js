@@ -144,8 +144,8 @@ describe('the reminder SMS', () => {
 });
 
 test.each([
-  ['2027-03-13T15:00-05:00', '5:00 AM tomorrow'],
-  ['2027-11-06T15:00-04:00', '3:00 AM tomorrow'],
+  ['2027-03-13T15:00-05:00', '5:00 AM on Sun, Mar 14'],
+  ['2027-11-06T15:00-04:00', '3:00 AM on Sun, Nov 7'],
 ])(
   'after a check-in at %s, before a daylight-saving night, the SMS at 9:30 PM names %s',
   async (checkInTime, expected) => {

@@ -1,6 +1,6 @@
 // Tells the user of an error: by a toast and, with the app closed, by the one
 // error notification.
-import { getNotificationReferenceTime } from '@stillwell/domain';
+import { getDateReferenceTime } from '@stillwell/domain';
 
 import { formatError } from '../../i18n/messages/errors/index.js';
 import { formatNotificationLabels } from '../../i18n/messages/native.js';
@@ -48,7 +48,7 @@ const getUnsentContent = (dispatch, getState, { clock }) => {
     return null;
   }
   const formatter = selectFormatter(state);
-  const referenceTime = getNotificationReferenceTime(
+  const referenceTime = getDateReferenceTime(
     status.alertAt ?? now,
     now,
     formatter,
