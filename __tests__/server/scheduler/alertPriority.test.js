@@ -10,7 +10,6 @@ test.each([
   ['a sent and a throttled alert', true, 'alert', [SENT, THROTTLED], 0],
   ['a throttled and a sent alert', true, 'alert', [THROTTLED, SENT], 0],
   ['3 seconds without a result', false, 'alert', [SENT, THROTTLED], 3],
-  ['only throttled alerts', false, 'alert', [THROTTLED, THROTTLED], 0],
   ['a sent and a throttled notice', false, 'notice', [SENT, THROTTLED], 0],
 ])(
   'after %s, shouldYield is %s for a reminder and false for an alert',
@@ -25,3 +24,14 @@ test.each([
     ]);
   },
 );
+
+test('while every send is throttled, only the first alert result reserves the rate', () => {
+  let time;
+  const alertPriority = createAlertPriority({ now: () => time });
+  const yieldingTimesSec = [0, 1, 2, 3, 4, 5].filter(elapsedSec => {
+    time = elapsedSec * SECOND_MS;
+    alertPriority.recordResult('alert', THROTTLED);
+    return alertPriority.shouldYield('reminder');
+  });
+  expect(yieldingTimesSec).toEqual([0, 1, 2]);
+});

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@stillwell/domain';
+import { MINUTE_MS, SECOND_MS } from '@stillwell/domain';
 
 import {
   getSeededUser,
@@ -49,6 +49,22 @@ const runRounds = async (roundCount, intervalMs) => {
   }
 };
 
+/** Makes the gateway accept one SMS per `windowMs`, and returns a Map of the accepted texts. */
+const limitSendRate = windowMs => {
+  const textsByWindow = new Map();
+  jest.spyOn(server.smsSender, 'send').mockImplementation(async ({ text }) => {
+    const windowIndex = Math.floor(
+      (server.clock.now() - START_TIME) / windowMs,
+    );
+    if (textsByWindow.has(windowIndex)) {
+      return { ...THROTTLED, retryAfterMs: windowMs };
+    }
+    textsByWindow.set(windowIndex, text);
+    return SENT;
+  });
+  return textsByWindow;
+};
+
 test.each([
   ['alert', 64],
   ['reminder', 64],
@@ -69,20 +85,11 @@ test.each([1, 60])(
   'at one SMS per %i s, an alert is the next SMS despite a reminder backlog',
   async intervalSec => {
     const retryAfterMs = intervalSec * SECOND_MS;
-    const textsByTime = new Map();
-    jest
-      .spyOn(server.smsSender, 'send')
-      .mockImplementation(async ({ text }) => {
-        if (textsByTime.has(server.clock.now())) {
-          return { ...THROTTLED, retryAfterMs };
-        }
-        textsByTime.set(server.clock.now(), text);
-        return SENT;
-      });
+    const textsByWindow = limitSendRate(retryAfterMs);
     await queueSms('reminder', 5);
     await queueSms('alert', 1);
     await runRounds(4, retryAfterMs);
-    expect([...textsByTime.values()].slice(0, 3)).toEqual([
+    expect([...textsByWindow.values()].slice(0, 3)).toEqual([
       'reminder',
       'alert',
       'reminder',
@@ -105,4 +112,32 @@ test('an alert that is always throttled delays other SMS by at most 3 seconds', 
   await queueSms('reminder', 1);
   await runRounds(4, SECOND_MS);
   expect(sentTimes).toEqual([START_TIME, START_TIME + 3 * SECOND_MS]);
+});
+
+test('an alert that is throttled in the middle of a rate-limit window is the SMS of the next window', async () => {
+  const textsByWindow = limitSendRate(MINUTE_MS);
+  await queueSms('reminder', 20);
+  await runRounds(3, 10 * SECOND_MS);
+  await queueSms('alert', 1);
+  await runRounds(7, 10 * SECOND_MS);
+  expect([...textsByWindow.values()]).toEqual(['reminder', 'alert']);
+});
+
+test('a sent alert ends the reservation for an earlier, throttled alert', async () => {
+  const sendSpy = jest
+    .spyOn(server.smsSender, 'send')
+    .mockResolvedValue(SENT)
+    .mockResolvedValueOnce(SENT)
+    .mockResolvedValueOnce({ ...THROTTLED, retryAfterMs: MINUTE_MS });
+  for (const roundCount of [1, 2]) {
+    await queueSms('reminder', 1);
+    await queueSms('alert', 1);
+    await runRounds(roundCount, 10 * SECOND_MS);
+  }
+  expect(sendSpy.mock.calls.map(([{ text }]) => text)).toEqual([
+    'reminder',
+    'alert',
+    'alert',
+    'reminder',
+  ]);
 });

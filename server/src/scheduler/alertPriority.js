@@ -4,26 +4,36 @@ import { getElapsedMs } from '../lib/elapsedTime.js';
 import { isThrottled } from './sendWindow.js';
 
 const RETRY_MARGIN_MS = 2 * SECOND_MS;
+// Results this close together can be those of concurrent sends, in any order.
+const CONCURRENT_RESULT_INTERVAL_MS = 2 * SECOND_MS;
 
-/** Reserves the gateway's rate for a throttled alert until its retry. */
+/**
+ * Reserves the gateway's rate for a throttled alert, until its retry or a later
+ * unthrottled alert. Each reservation needs an unthrottled result since the
+ * previous one, so that an always throttled alert cannot starve the other kinds.
+ */
 export const createAlertPriority = clock => {
-  let lastUnthrottledAt = -Infinity;
-  let alertThrottledAt = -Infinity;
+  let canReserve = true;
+  let reservedAt = -Infinity;
   let reservationMs = 0;
-  const isRecent = time => getElapsedMs(clock, time) < reservationMs;
+  const getReservationAgeMs = () => getElapsedMs(clock, reservedAt);
   return {
     recordResult: (kind, result) => {
       if (!isThrottled(result)) {
-        lastUnthrottledAt = clock.now();
-      } else if (kind === 'alert') {
-        alertThrottledAt = clock.now();
+        canReserve = true;
+        if (
+          kind === 'alert' &&
+          getReservationAgeMs() > CONCURRENT_RESULT_INTERVAL_MS
+        ) {
+          reservationMs = 0;
+        }
+      } else if (kind === 'alert' && canReserve) {
+        canReserve = false;
+        reservedAt = clock.now();
         reservationMs = getThrottlingDelay(result) + RETRY_MARGIN_MS;
       }
     },
-    /** False while every send is throttled, since that wait could be endless. */
     shouldYield: kind =>
-      kind !== 'alert' &&
-      isRecent(alertThrottledAt) &&
-      isRecent(lastUnthrottledAt),
+      kind !== 'alert' && getReservationAgeMs() < reservationMs,
   };
 };

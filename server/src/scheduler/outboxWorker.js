@@ -105,6 +105,5 @@ export const createOutboxWorker = (
       await Promise.all(pendingSends);
       await recordResults();
     },
-    isRateLimited: sendWindow.isRateLimited,
   };
 };
