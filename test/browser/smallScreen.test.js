@@ -59,7 +59,7 @@ test.describe('at 200% text', () => {
     await app.expectText('Step 2 of 3');
   });
 
-  test('Start leads to the missing contact, and from there to the missing name', async ({
+  test('Start scrolls to the missing-contact error, and Add a contact to the missing-name error', async ({
     newApp: app,
     panel,
   }) => {

@@ -7,8 +7,8 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePageViewport } from '../../hooks/ui/usePageViewport.js';
 import { spacing } from '../../theme.js';
-import { usePageViewport } from '../ui/usePageViewport.js';
 
 /**
  * Wraps a control and its error. `ref.focus()`, which a form calls on its first
@@ -17,7 +17,7 @@ import { usePageViewport } from '../ui/usePageViewport.js';
 const FocusTarget = ({ ref, inputRef, children }) => {
   const viewport = usePageViewport();
   const viewRef = useRef(null);
-  const [requestCount, setRequestCount] = useState(0);
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
   const applyFocus = useEffectEvent(() => {
     inputRef?.current.focus();
     viewport?.scrollIntoView(viewRef.current);
@@ -25,13 +25,13 @@ const FocusTarget = ({ ref, inputRef, children }) => {
 
   // Deferred to an effect, because the form calls `focus` before the error renders.
   useImperativeHandle(ref, () => ({
-    focus: () => setRequestCount(count => count + 1),
+    focus: () => setFocusRequestCount(count => count + 1),
   }));
   useEffect(() => {
-    if (requestCount > 0) {
+    if (focusRequestCount > 0) {
       applyFocus();
     }
-  }, [requestCount]);
+  }, [focusRequestCount]);
 
   return (
     <View ref={viewRef} style={styles.container}>

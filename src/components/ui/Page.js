@@ -2,10 +2,11 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useOverlayInset } from '../../hooks/ui/useOverlayInset.js';
+import { PageViewportContext } from '../../hooks/ui/usePageViewport.js';
 import { spacing } from '../../theme.js';
 import AppText from './AppText.js';
-import { PageViewportContext } from './usePageViewport.js';
 
+// Above 16, Android can drop the last scroll event, which leaves a stale offset.
 const SCROLL_THROTTLE_MS = 16;
 
 /** Scrolling content under an optional `title` and `introduction`. */

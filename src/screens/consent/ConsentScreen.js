@@ -94,13 +94,7 @@ const ConsentScreen = ({ navigation, route }) => {
     <Screen title={formatMessage(MESSAGES.title)} footer={footer}>
       <MonitoringStatus isRenewal={isRenewal} consent={query.data?.consent} />
       <QueryStatus query={query} />
-      {query.data && (
-        <ConsentForm
-          control={form.control}
-
-          {...query.data}
-        />
-      )}
+      {query.data && <ConsentForm control={form.control} {...query.data} />}
       <ActionButton
         variant="outline"
         label={formatMessage(MESSAGES.decline)}

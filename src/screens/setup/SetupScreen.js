@@ -45,7 +45,7 @@ const SetupScreen = () => {
       submission.run();
     }
   };
-  // Every field has a default, so no validation stops one from being skipped unseen.
+  // Every field has a default, so validation cannot detect one that was never in view.
   const goForward = () => {
     const fieldsRef = [cycleFieldsRef, graceFieldsRef][stepIndex];
     if (!fieldsRef.current.scrollForward()) {

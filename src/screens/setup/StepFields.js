@@ -1,7 +1,7 @@
 import { useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePageViewport } from '../../components/ui/usePageViewport.js';
+import { usePageViewport } from '../../hooks/ui/usePageViewport.js';
 import { useReducedMotion } from '../../hooks/ui/useReducedMotion.js';
 import { sizes, spacing } from '../../theme.js';
 

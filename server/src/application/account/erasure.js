@@ -22,7 +22,7 @@ const scheduleAbandonedErasures = (db, heartbeat) =>
     tx
       .update(users)
       .set({
-        // The cutoff can skip a gap during the delay, so this is its later value.
+        // The cutoff after the delay, during which it can stop subtracting a gap.
         eraseAt: getErasureCutoff({
           ...heartbeat,
           lastBeatAt: heartbeat.lastBeatAt + ABANDONED_ERASURE_DELAY_MS,

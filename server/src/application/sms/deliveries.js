@@ -90,7 +90,8 @@ export const hasPendingDelivery = async (db, kinds, condition) => {
 
 /**
  * Prevents every further attempt of the SMS of `kinds` that `userIds` have,
- * including the retry that a later "not delivered" receipt would cause.
+ * including the retry that a later "not delivered" receipt would cause. `noWait`
+ * is as in lockUserDeliveries.
  */
 export const cancelUnsentSms = async (tx, userIds, kinds, noWait) => {
   if (userIds.length === 0) {
