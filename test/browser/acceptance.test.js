@@ -6,7 +6,7 @@ import {
   NEIGHBOUR_PHONE,
   test,
 } from './support/fixtures.js';
-import { advanceToLastStep } from './support/setup.js';
+import { advanceToLastStep, advanceToStep } from './support/setup.js';
 import { readCode, requestCode, submitCode } from './support/signIn.js';
 
 const getHoursUntil = (isoTime, { serverTime }) =>
@@ -62,8 +62,7 @@ test('1. First setup', async ({ newApp: app, panel }) => {
 
 test('2. Empty contacts', async ({ newApp: app, panel }) => {
   await signInAndConsent(app, panel);
-  await app.pressButton('Next');
-  await app.pressButton('Next');
+  await advanceToStep(app, 3);
   await app.pressButton('Start');
 
   await expect(app.root.getByRole('alert')).toHaveText(

@@ -2,6 +2,7 @@ import { DEV_ENVIRONMENT } from '../../dev/environment.js';
 import englishCatalog from '../../src/i18n/catalogs/en.json' with { type: 'json' };
 import { LANGUAGES } from '../../src/i18n/languages.js';
 import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
+import { pressNextUntilVisible } from './support/setup.js';
 import { readCode, SIGN_UP_PHONE } from './support/signIn.js';
 
 const listWords = text => text.match(/[\p{Script=Latin}\u00ad]+/gu) ?? [];
@@ -126,7 +127,12 @@ for (const { title, locale, catalog, ...testCase } of TEST_CASES) {
       await app.getField(catalog['schedule.cycleHours']).selectOption('12');
       await checkAndPressButton('setup.next');
       await app.getField(catalog['schedule.graceHours']).selectOption('1');
-      await checkAndPressButton('setup.next');
+      await expectNoEnglish();
+      await pressNextUntilVisible(
+        app,
+        app.getField(catalog['messageFields.senderName']),
+        catalog['setup.next'],
+      );
       await fillField('messageFields.senderName', testCase.senderName);
       await checkAndPressButton('common.addContact');
       await fillField('contactForm.name', testCase.contactName);

@@ -4,7 +4,11 @@ import { createFormatter } from '@stillwell/i18n';
 import { NEW_USER_PHONE } from '../../dev/testLogins.js';
 import { sendCheckIn } from './support/accounts.js';
 import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
-import { advanceToLastStep, openSetup } from './support/setup.js';
+import {
+  advanceToLastStep,
+  advanceToStep,
+  openSetup,
+} from './support/setup.js';
 
 const EDITED_MESSAGE = 'The key is with my neighbour.';
 
@@ -27,7 +31,7 @@ test('Setup keeps its step and every value across restarts', async ({
   await app.getField('Grace time').selectOption('6 hours');
   await app.getField('In bed by, on an early night').selectOption('2');
   await app.getField('Up by, even at weekends').selectOption('11');
-  await app.pressButton('Next');
+  await advanceToStep(app, 3);
   await app.getField('Your name (the sender)').fill('Mina');
   await page.reload();
   await app.addContact('Daughter', DAUGHTER_PHONE);
@@ -69,7 +73,7 @@ test('each step shows the status and the number under a fixed progress bar', asy
   const indicatorBounds = await app.getText('Step 1 of 3').boundingBox();
   for (const stepNumber of [1, 2, 3]) {
     if (stepNumber > 1) {
-      await app.pressButton('Next');
+      await advanceToStep(app, stepNumber);
     }
     expect(await app.getText(`Step ${stepNumber} of 3`).boundingBox()).toEqual(
       indicatorBounds,

@@ -3,13 +3,20 @@ export const openSetup = async (app, panel) => {
   await app.giveConsent();
 };
 
-/** Presses Next, which first scrolls through a long step, until step `stepNumber` opens. */
-export const advanceToStep = async (app, stepNumber) => {
+/** Presses Next, which first scrolls through a long step, until `locator` is visible. */
+export const pressNextUntilVisible = async (
+  app,
+  locator,
+  buttonLabel = 'Next',
+) => {
   do {
-    await app.pressButton('Next');
+    await app.pressButton(buttonLabel);
     await app.waitForDoubleTapInterval();
-  } while (await app.getText(`Step ${stepNumber} of 3`).isHidden());
+  } while (await locator.isHidden());
 };
+
+export const advanceToStep = (app, stepNumber) =>
+  pressNextUntilVisible(app, app.getText(`Step ${stepNumber} of 3`));
 
 /** Opens step 3 and enters the sender name. An omitted label keeps that picker's default. */
 export const advanceToLastStep = async (
