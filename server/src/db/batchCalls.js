@@ -6,12 +6,13 @@ const LOADER_OPTIONS = {
   cache: false,
   // A larger batch saves little, and one slow row would delay more requests.
   maxBatchSize: 8,
-  // The default dispatches before the next socket is read.
-  batchScheduleFn: dispatchBatch => setImmediate(dispatchBatch),
+  // The next event loop iteration reads the requests that arrive during this one.
+  batchScheduleFn: dispatchBatch =>
+    setImmediate(() => setImmediate(dispatchBatch)),
 };
 
 /**
- * Returns `(scope, item) => result`. The calls of one event loop iteration with
+ * Returns `(scope, item) => result`. The calls of two event loop iterations with
  * the same `scope` share one `processItems(scope, items)`, which resolves to a
  * result, or the promise of one, per item. No call waits for a later one.
  */
