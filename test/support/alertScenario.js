@@ -31,8 +31,10 @@ export const listAttemptMinutes = (server, phoneE164) =>
     .map(({ at }) => (at - START_TIME - GRACE_END_MS) / MINUTE_MS);
 
 /** Advances the due cycles, which queues their SMS without sending them. */
-export const runCyclePass = ({ context }) =>
-  advanceDueCycles(context, createPushQueue(context));
+export const runCyclePass = ({ context }) => {
+  const pushQueue = createPushQueue(context);
+  return advanceDueCycles(context, pushQueue).finally(pushQueue.stop);
+};
 
 /** Returns the client of a user whose alert has had the gateway `failure` for 15 minutes. */
 export const failAlert = async (server, failure) => {

@@ -1,24 +1,52 @@
 import { MINUTE_MS } from '@stillwell/domain';
-import { inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import pLimit from 'p-limit';
 
 import { dropPushToken } from '../application/auth/devices.js';
 import { recordEvent } from '../application/cycle/events.js';
+import { batchCalls } from '../db/batchCalls.js';
 import { createListPlaceholder, prepareQuery } from '../db/client.js';
-import { devices } from '../db/schema.js';
+import { cycles, devices } from '../db/schema.js';
 
-const MAX_CONCURRENT_PUSHES = 256;
+export const MAX_CONCURRENT_PUSHES = 256;
 // Bounds memory while APNs hangs. The devices' own reminders cover the rest.
 const MAX_QUEUED_PUSHES = 100_000;
 // The next reminder can follow 30 minutes after this one.
 const MAX_PUSH_DELAY_MS = 15 * MINUTE_MS;
 
-const queryPushTokens = prepareQuery(db =>
+const queryRecipients = prepareQuery(db =>
   db
-    .select({ userId: devices.userId, pushToken: devices.pushToken })
+    .select({
+      userId: devices.userId,
+      pushToken: devices.pushToken,
+      graceEndsAt: cycles.graceEndsAt,
+    })
     .from(devices)
-    .where(inArray(devices.userId, createListPlaceholder('userIds'))),
+    .innerJoin(cycles, eq(cycles.userId, devices.userId))
+    .where(
+      and(
+        inArray(devices.userId, createListPlaceholder('userIds')),
+        isNotNull(devices.pushToken),
+      ),
+    ),
 );
+
+/**
+ * `(db, account)` lists the current push tokens of `account`, or none if its grace
+ * end, which a reminder's text states, has changed since `account` was read.
+ */
+const listPushTokens = batchCalls(async (db, accounts) => {
+  const rows = await queryRecipients(db, {
+    userIds: accounts.map(({ user }) => user.id),
+  });
+  return accounts.map(({ user, cycle }) =>
+    rows
+      .filter(
+        row => row.userId === user.id && row.graceEndsAt === cycle.graceEndsAt,
+      )
+      .map(row => row.pushToken),
+  );
+});
 
 /** Sends pushes outside the scheduler's passes, so a stalled one delays no alert. */
 export const createPushQueue = ({
@@ -31,26 +59,31 @@ export const createPushQueue = ({
   const limitConcurrency = pLimit(MAX_CONCURRENT_PUSHES);
   const activePushes = new Set();
 
-  const sendPush = async (pushToken, { account, reminder }) => {
-    if (clock.now() > account.now + MAX_PUSH_DELAY_MS) {
-      return;
-    }
-    try {
-      await pushGateway.send(pushToken, {
-        ...reminder,
-        expiresAt: account.now + MAX_PUSH_DELAY_MS,
-      });
-    } catch (error) {
-      logger.warn({ err: error, userId: account.user.id }, 'Push failed');
-      metrics.failedPushes.inc();
-      await dropPushToken(db, pushToken);
-      await recordEvent(db, account, { type: 'reminder', source: 'server' });
-    }
+  const recordFailure = async (error, pushToken, account) => {
+    logger.warn({ err: error, userId: account.user.id }, 'Push failed');
+    metrics.failedPushes.inc();
+    await dropPushToken(db, pushToken);
+    await recordEvent(db, account, { type: 'reminder', source: 'server' });
   };
 
-  const startPush = async (pushToken, push) => {
-    const activePush = sendPush(pushToken, push).catch(error =>
-      logger.error({ err: error }, 'Recording a failed push failed'),
+  const sendPush = async ({ account, reminder }) => {
+    const expiresAt = account.now + MAX_PUSH_DELAY_MS;
+    if (clock.now() > expiresAt) {
+      return;
+    }
+    const pushTokens = await listPushTokens(db, account);
+    await Promise.all(
+      pushTokens.map(pushToken =>
+        pushGateway
+          .send(pushToken, { ...reminder, expiresAt })
+          .catch(error => recordFailure(error, pushToken, account)),
+      ),
+    );
+  };
+
+  const startPush = async push => {
+    const activePush = sendPush(push).catch(error =>
+      logger.error({ err: error }, 'Query for a push failed'),
     );
     activePushes.add(activePush);
     await activePush;
@@ -58,19 +91,9 @@ export const createPushQueue = ({
   };
 
   return {
-    enqueuePushes: async pushes => {
-      const isFull = limitConcurrency.pendingCount >= MAX_QUEUED_PUSHES;
-      if (!pushGateway || isFull || pushes.length === 0) {
-        return;
-      }
-      const pushesByUserId = new Map(
-        pushes.map(push => [push.account.user.id, push]),
-      );
-      const rows = await queryPushTokens(db, {
-        userIds: [...pushesByUserId.keys()],
-      });
-      for (const { userId, pushToken } of rows.filter(row => row.pushToken)) {
-        limitConcurrency(startPush, pushToken, pushesByUserId.get(userId));
+    enqueuePushes: pushes => {
+      if (pushGateway && limitConcurrency.pendingCount < MAX_QUEUED_PUSHES) {
+        pushes.forEach(push => limitConcurrency(startPush, push));
       }
     },
     /** Drops the backlog, which the devices' own reminders cover. */

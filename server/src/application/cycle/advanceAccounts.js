@@ -73,9 +73,13 @@ const listPlanUserIds = plans => plans.map(({ account }) => account.user.id);
 const hasObsoleteSms = ({ account, cycle }) =>
   listObsoleteSmsKinds(account.cycle, cycle, account.settings).length > 0;
 
-// A burst queues many pushes in memory, so `account` keeps only what an event needs.
+// A burst queues many pushes in memory, so `account` keeps only the fields in use.
 const buildPush = ({ account: { user, now }, cycle, reminder }) => ({
-  account: { user: { id: user.id }, cycle: { revision: cycle.revision }, now },
+  account: {
+    user: { id: user.id },
+    cycle: { revision: cycle.revision, graceEndsAt: cycle.graceEndsAt },
+    now,
+  },
   reminder: buildReminder(cycle, reminder, getUserFormatter(user)),
 });
 
