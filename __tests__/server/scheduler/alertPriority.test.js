@@ -1,9 +1,8 @@
 import { SECOND_MS } from '@stillwell/domain';
 
+import { listIndexes } from '../../../bench/seedUsers.js';
 import { createAlertPriority } from '../../../server/src/scheduler/alertPriority.js';
-
-const SENT = { outcome: 'sent' };
-const THROTTLED = { outcome: 'rejected', rejectionCause: 'throttling' };
+import { SENT, THROTTLED } from '../../../test/support/sendResults.js';
 
 test.each([
   ['a sent alert', false, 'alert', [SENT], 0],
@@ -25,13 +24,14 @@ test.each([
   },
 );
 
-test('while every send is throttled, only the first alert result reserves the rate', () => {
+test('alerts that are always throttled reserve the rate for half of the time', () => {
   let time;
   const alertPriority = createAlertPriority({ now: () => time });
-  const yieldingTimesSec = [0, 1, 2, 3, 4, 5].filter(elapsedSec => {
+  const yieldingTimesSec = listIndexes(12).filter(elapsedSec => {
     time = elapsedSec * SECOND_MS;
+    alertPriority.recordResult('notice', SENT);
     alertPriority.recordResult('alert', THROTTLED);
     return alertPriority.shouldYield('reminder');
   });
-  expect(yieldingTimesSec).toEqual([0, 1, 2]);
+  expect(yieldingTimesSec).toEqual([0, 1, 2, 6, 7, 8]);
 });

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { MINUTE_MS, SECOND_MS } from '@stillwell/domain';
 
 import {
@@ -10,11 +12,9 @@ import {
   saveDeliveries,
 } from '../../../server/src/application/sms/deliveries.js';
 import { createOutboxJobs } from '../../../server/src/scheduler/outboxJobs.js';
+import { SENT, THROTTLED } from '../../../test/support/sendResults.js';
 import { setUpTestServer } from '../../../test/support/setUpTestServer.js';
 import { runJobs, START_TIME } from '../../../test/support/testServer.js';
-
-const SENT = { outcome: 'sent' };
-const THROTTLED = { outcome: 'rejected', rejectionCause: 'throttling' };
 
 const server = setUpTestServer();
 let jobs;
@@ -60,6 +60,8 @@ const limitSendRate = windowMs => {
       return { ...THROTTLED, retryAfterMs: windowMs };
     }
     textsByWindow.set(windowIndex, text);
+    // A gateway returns the 429s of concurrent sends before the acceptance.
+    await sleep(5);
     return SENT;
   });
   return textsByWindow;
@@ -114,13 +116,19 @@ test('an alert that is always throttled delays other SMS by at most 3 seconds', 
   expect(sentTimes).toEqual([START_TIME, START_TIME + 3 * SECOND_MS]);
 });
 
-test('an alert that is throttled in the middle of a rate-limit window is the SMS of the next window', async () => {
+test('alerts that are throttled in the middle of a rate-limit window take the next windows', async () => {
   const textsByWindow = limitSendRate(MINUTE_MS);
-  await queueSms('reminder', 20);
-  await runRounds(3, 10 * SECOND_MS);
-  await queueSms('alert', 1);
-  await runRounds(7, 10 * SECOND_MS);
-  expect([...textsByWindow.values()]).toEqual(['reminder', 'alert']);
+  await queueSms('reminder', 200);
+  await runRounds(1, 30 * SECOND_MS);
+  await queueSms('alert', 3);
+  await runRounds(8, 30 * SECOND_MS);
+  expect([...textsByWindow.values()]).toEqual([
+    'reminder',
+    'alert',
+    'alert',
+    'alert',
+    'reminder',
+  ]);
 });
 
 test('a sent alert ends the reservation for an earlier, throttled alert', async () => {

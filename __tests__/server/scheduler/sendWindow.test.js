@@ -1,7 +1,5 @@
 import { createSendWindow } from '../../../server/src/scheduler/sendWindow.js';
-
-const SENT = { outcome: 'sent' };
-const THROTTLED = { outcome: 'rejected', rejectionCause: 'throttling' };
+import { SENT, THROTTLED } from '../../../test/support/sendResults.js';
 
 test.each([
   ['a sent SMS', 3, [SENT]],

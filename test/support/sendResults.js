@@ -1,0 +1,2 @@
+export const SENT = { outcome: 'sent' };
+export const THROTTLED = { outcome: 'rejected', rejectionCause: 'throttling' };
