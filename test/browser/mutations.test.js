@@ -67,12 +67,14 @@ test('retrying a contact whose result is unknown saves it once', async ({
   expect(await app.fetchResource('/contacts')).toHaveLength(3);
 });
 
-test('a text field is read-only during its save', async ({ app, page }) => {
+test('a text field rejects edits during its save', async ({ app, page }) => {
+  const field = app.getField('Your message');
   await app.pressButton('Message');
-  await app.getField('Your message').fill('Please ring the bell twice.');
+  await field.fill('Please ring the bell twice.');
   const releaseRequests = await delayRequests(page, '/settings');
   await app.pressButton('Save');
-  await expect(app.getField('Your message')).not.toBeEditable();
+  await field.pressSequentially(' Or knock.');
+  await expect(field).toHaveValue('Please ring the bell twice.');
   releaseRequests();
   await app.expectText('Message saved.');
 });

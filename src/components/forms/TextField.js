@@ -32,7 +32,7 @@ const createValidator =
 
 /**
  * The text input `name` of a form; `parse` is the domain function that validates
- * it. It is locked during a save, which would not include a later edit.
+ * it. It rejects edits during a save, which would not include them.
  */
 const TextField = ({ control, name, parse, label, hint, ...inputProps }) => {
   const formatter = useFormatter();
@@ -53,8 +53,8 @@ const TextField = ({ control, name, parse, label, hint, ...inputProps }) => {
           aria-label={label}
           aria-invalid={fieldState.invalid}
           value={field.value}
-          onChangeText={field.onChange}
-          readOnly={formState.isSubmitting}
+          // Not `readOnly`: Android runs an error's `focus` before it enables the view.
+          onChangeText={formState.isSubmitting ? undefined : field.onChange}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           keyboardAppearance="dark"
           style={[
