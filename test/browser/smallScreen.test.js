@@ -1,3 +1,4 @@
+import { getWrongCode } from '../support/testClient.js';
 import { expect, test as base } from './support/fixtures.js';
 import { installRobotoFont } from './support/robotoFont.js';
 import { advanceToStep, openSetup } from './support/setup.js';
@@ -83,7 +84,7 @@ test.describe('at 200% text', () => {
   }) => {
     await requestCode(app);
     const code = await readCode(panel);
-    await submitCode(app, code === '111111' ? '222222' : '111111');
+    await submitCode(app, getWrongCode(code));
     await expectInView(app.getText('code is not right'), app.getField('Code'));
     await expect(app.getField('Code')).toBeFocused();
   });

@@ -8,7 +8,7 @@ import { sizes, spacing } from '../../theme.js';
 /**
  * The fields of a step, as a direct child of its Page. `ref.scrollForward()`
  * scrolls up to one viewport towards their end, and returns false without
- * scrolling once that end has been reached.
+ * scrolling if that end is not below the viewport.
  */
 const StepFields = ({ ref, children }) => {
   const { getVisibleBounds, scrollTo } = usePageViewport();
