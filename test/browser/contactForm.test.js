@@ -143,6 +143,44 @@ test('the picker follows a pasted number, and the hint omits a rejected one', as
   await expect(app.getField('Country')).toHaveValue('US');
 });
 
+test('the country of a number with "+" applies to no other number', async ({
+  app,
+}) => {
+  await openForm(app);
+  for (const [inputs, expectedCountry, expectedNumber] of [
+    [['+9175550188', '9175550188'], 'US', '+1 917 555 0188'],
+    [['+2015550123', '2015550123'], 'US', '+1 201 555 0123'],
+    [['+44 7400 123456', '740 555 0123'], 'US', '+1 740 555 0123'],
+    [
+      ['+44 7862 345678', '44 7862 345678', '7862 345678'],
+      'GB',
+      '+44 7862 345678',
+    ],
+    [
+      ['+49 1512 3456789', '+ 1512 3456789', '1512 3456789'],
+      'DE',
+      '+49 1512 3456789',
+    ],
+  ]) {
+    await app.getField('Country').selectOption('US');
+    for (const input of inputs) {
+      await app.getField('Mobile number').fill(input);
+    }
+    await app.expectText(`We will text ${expectedNumber}`);
+    await expect(app.getField('Country')).toHaveValue(expectedCountry);
+  }
+});
+
+test('a picked country replaces the calling code that is then removed', async ({
+  app,
+}) => {
+  await openForm(app);
+  await app.getField('Mobile number').fill('+91 9175550188');
+  await app.getField('Country').selectOption('US');
+  await app.getField('Mobile number').fill('9175550188');
+  await app.expectText('We will text +1 917 555 0188');
+});
+
 test('a number typed under the wrong country is not saved without a confirmation', async ({
   app,
 }) => {

@@ -3,7 +3,7 @@ import { parsePhoneInput } from '@stillwell/domain';
 import { useForm } from 'react-hook-form';
 
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
-import { usePhoneInput } from '../../hooks/ui/usePhoneInput.js';
+import { usePhoneE164 } from '../../hooks/ui/usePhoneInput.js';
 import { useCommands } from '../../hooks/useCommands.js';
 import { useFormSubmit } from '../../hooks/useFormSubmit.js';
 import { useCodeRequest } from '../../hooks/useSignInCode.js';
@@ -41,7 +41,7 @@ const NumberEntry = ({
       phoneE164: codeRequest ? formatPhoneNumber(codeRequest.phoneE164) : '',
     },
   });
-  const input = usePhoneInput(form.control);
+  const enteredPhoneE164 = usePhoneE164(form.control);
   const submission = useFormSubmit(form, values => {
     const phoneE164 = parsePhoneInput(values.phoneE164, values.country);
     assertAllowed?.(phoneE164);
@@ -51,18 +51,18 @@ const NumberEntry = ({
     });
   });
   const mayHaveCode =
-    codeRequest?.phoneE164 === input.phoneE164 && !submission.isRunning;
+    codeRequest?.phoneE164 === enteredPhoneE164 && !submission.isRunning;
   return (
     <Screen
       {...screenProps}
       footer={
         <>
-          <CodeCountdown phoneE164={input.phoneE164} />
+          <CodeCountdown phoneE164={enteredPhoneE164} />
           {mayHaveCode && (
             <Button
               variant="outline"
               label={formatMessage(MESSAGES.enterCode)}
-              onPress={() => openCodeEntry(input.phoneE164)}
+              onPress={() => openCodeEntry(enteredPhoneE164)}
             />
           )}
           <SubmitButton

@@ -4,11 +4,14 @@ import {
   getPhoneNumberDetails,
   parsePhoneInput,
 } from '@stillwell/domain';
-import { memo, useEffect, useMemo } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { memo, useMemo } from 'react';
+import { useFormState } from 'react-hook-form';
 
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
-import { usePhoneInput } from '../../hooks/ui/usePhoneInput.js';
+import {
+  useCountryPicker,
+  usePhoneE164,
+} from '../../hooks/ui/usePhoneInput.js';
 import { usePhoneNumberFormatter } from '../../hooks/usePhoneNumberFormatter.js';
 import { FORM_MESSAGES } from '../../i18n/messages/forms.js';
 import { formatCountryName, listCountries } from '../../i18n/phoneNumbers.js';
@@ -64,27 +67,12 @@ const CountryField = memo(props => {
 const PhoneField = ({ control, ...inputProps }) => {
   const formatter = useFormatter();
   const formatPhoneNumber = usePhoneNumberFormatter();
-  const {
-    field: { value: country, onChange: setCountry },
-  } = useController({ control, name: 'country', rules: { deps: 'phoneE164' } });
   const { errors, isSubmitting } = useFormState({ control });
-  const { phoneE164, internationalE164 } = usePhoneInput(control);
-
-  useEffect(() => {
-    const numberCountry =
-      internationalE164 && getPhoneNumberDetails(internationalE164).country;
-    if (numberCountry) {
-      setCountry(numberCountry);
-    }
-  }, [internationalE164, setCountry]);
-
+  const pickerProps = useCountryPicker(control);
+  const phoneE164 = usePhoneE164(control);
   return (
     <>
-      <CountryField
-        value={country}
-        onChange={setCountry}
-        disabled={isSubmitting}
-      />
+      <CountryField {...pickerProps} disabled={isSubmitting} />
       <TextField
         control={control}
         name="phoneE164"
