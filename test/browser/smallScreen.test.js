@@ -89,6 +89,20 @@ test.describe('at 200% text', () => {
     await expect(app.getField('Code')).toBeFocused();
   });
 
+  test('a field scrolls into view below an error that fills the viewport', async ({
+    newApp: app,
+    panel,
+  }) => {
+    await openSetup(app, panel);
+    await advanceToStep(app, 3);
+    await panel.setLanguage('de');
+    await app.pressButton('Kontakt hinzufügen');
+    await expectInView(
+      app.getText('Geben Sie den Namen ein'),
+      app.getField('Ihr Name (Absender)'),
+    );
+  });
+
   test('a validation error and its field scroll into view on every submission', async ({
     app,
   }) => {

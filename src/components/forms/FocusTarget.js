@@ -20,7 +20,7 @@ const FocusTarget = ({ ref, inputRef, children }) => {
   const [focusRequestCount, setFocusRequestCount] = useState(0);
   const applyFocus = useEffectEvent(() => {
     inputRef?.current.focus();
-    viewport?.scrollIntoView(viewRef.current);
+    viewport?.scrollIntoView(viewRef.current, inputRef?.current);
   });
 
   // Deferred to an effect, because the form calls `focus` before the error renders.

@@ -22,17 +22,29 @@ const Page = ({ title, introduction, scrollRef, children }) => {
     bottom: scrollOffsetRef.current + height - inset,
   });
   const scrollTo = options => scrollViewRef.current?.scrollTo(options);
-  // Aligns `view` to the top, which an opening keyboard does not cover.
-  const scrollIntoView = view =>
-    view.measureLayout(
-      scrollViewRef.current.getInnerViewRef(),
-      (viewLeft, viewTop, viewWidth, viewHeight) => {
-        const { top, bottom } = getVisibleBounds();
-        if (viewTop < top || viewTop + viewHeight > bottom) {
-          scrollTo({ y: viewTop - spacing.large, animated: false });
-        }
-      },
+  const measureBounds = view =>
+    new Promise(resolve =>
+      view.measureLayout(
+        scrollViewRef.current.getInnerViewRef(),
+        (left, top, viewWidth, viewHeight) =>
+          resolve({ top, bottom: top + viewHeight }),
+      ),
     );
+  // Aligns `view` to the top, which an opening keyboard does not cover, or
+  // scrolls further if its descendant `control` would stay out of view.
+  const scrollIntoView = async (view, control = view) => {
+    const [viewBounds, controlBounds] = await Promise.all(
+      [view, control].map(measureBounds),
+    );
+    const { top, bottom } = getVisibleBounds();
+    if (viewBounds.top < top || viewBounds.bottom > bottom) {
+      const y = Math.max(
+        viewBounds.top - spacing.large,
+        controlBounds.bottom + spacing.tiny - (bottom - top),
+      );
+      scrollTo({ y, animated: false });
+    }
+  };
   const storeScrollOffset = ({ nativeEvent }) => {
     scrollOffsetRef.current = nativeEvent.contentOffset.y;
   };
