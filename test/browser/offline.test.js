@@ -132,17 +132,31 @@ test.describe('at 320 x 568 with 200% text', () => {
       page,
       panel,
     }) => {
+      const alertTime = app.getText(expectedText);
+      const expectBadgesInView = async () => {
+        await page.evaluate(() => scrollTo(0, 0));
+        // With the timer in view, the toast is above the badges.
+        for (const locator of [
+          app.root.getByRole('timer'),
+          alertTime,
+          app.getText(/^Not sent yet$/),
+        ]) {
+          await expect(locator).toBeInViewport({ ratio: 1 });
+        }
+      };
       await panel.setOption('200% text', true);
       await panel.advanceClock('+12 hours');
       await panel.setOption('Offline', true);
+      await app
+        .getButton(buttonName)
+        .evaluate(button => button.scrollIntoView());
       await app.pressButton(buttonName);
       await app.expectText(`Your ${kind} has not reached us yet`);
+      await expectBadgesInView();
       await page.reload();
       await app.expectState('Due');
-      await page.evaluate(() => scrollTo(0, 0));
+      await expectBadgesInView();
 
-      const alertTime = app.getText(expectedText);
-      await expect(alertTime).toBeInViewport({ ratio: 1 });
       const [{ y, height }, labelBounds, bannerBounds] = await listBounds([
         alertTime,
         app.getText(/^I'm OK$/),

@@ -5,6 +5,7 @@ import PauseDialog from '../../components/cycle/PauseDialog.js';
 import Button from '../../components/ui/Button.js';
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
 import { useCommands } from '../../hooks/useCommands.js';
+import { useIsCheckInUnsent } from '../../hooks/useCycle.js';
 import { ACTION_MESSAGES } from '../../i18n/messages/native.js';
 import { PAUSE_MESSAGES } from '../../i18n/messages/pause.js';
 import { spacing } from '../../theme.js';
@@ -34,6 +35,7 @@ const PausedControls = ({ onCheckIn, onExtend }) => {
 const CycleControls = ({ state, canSnooze, offscreenUnsentStatus, now }) => {
   const { formatMessage } = useFormatter();
   const { submitOperation } = useCommands();
+  const isCheckInUnsent = useIsCheckInUnsent();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const submitCheckIn = () => submitOperation('checkIn');
   return (
@@ -46,7 +48,7 @@ const CycleControls = ({ state, canSnooze, offscreenUnsentStatus, now }) => {
       ) : (
         <View>
           <CheckInButton onPress={submitCheckIn} />
-          <UnsentBadge />
+          {(isCheckInUnsent || offscreenUnsentStatus) && <UnsentBadge />}
           {offscreenUnsentStatus && state !== 'Alerted' && (
             <ArrivalDeadlineBadge
               unsentStatus={offscreenUnsentStatus}

@@ -1,5 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { isCheckUrgent, isSyncProblem } from '@stillwell/domain';
+import {
+  isCheckUrgent,
+  isSyncProblem,
+  SNOOZE_DEBOUNCE_MS,
+} from '@stillwell/domain';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +24,9 @@ import StatusRow from './StatusRow.js';
 import { useCheckInButtonBounds } from './useCheckInButtonBounds.js';
 import { useExceedsViewport } from './useExceedsViewport.js';
 
+const scrollToTop = scrollRef =>
+  scrollRef.current.scrollTo({ y: 0, animated: false });
+
 const HomeScreen = ({ navigation }) => {
   const { syncAccount } = useCommands();
   const { cycle, state, canSnooze, now } = useCycle();
@@ -32,6 +39,10 @@ const HomeScreen = ({ navigation }) => {
   const unsentCheck = problems.find(({ code }) => code === 'operationUnsent');
   const [buttonBounds, measureHeader] = useCheckInButtonBounds(state);
   const [isWarningOffscreen, measureTopSection] = useExceedsViewport();
+  const offscreenUnsentStatus = isWarningOffscreen
+    ? unsentCheck?.unsentStatus
+    : null;
+  const offscreenUnsentKind = offscreenUnsentStatus?.kind;
   const scrollRef = useRef(null);
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
@@ -40,8 +51,16 @@ const HomeScreen = ({ navigation }) => {
 
   // Home always opens on the state and the button.
   useEffect(() => {
-    scrollRef.current.scrollTo({ y: 0, animated: false });
+    scrollToTop(scrollRef);
   }, [isFocused, activatedAt]);
+
+  // Reveals the button's badges, once the second tap of a double tap cannot miss.
+  useEffect(() => {
+    if (offscreenUnsentKind) {
+      const timer = setTimeout(scrollToTop, SNOOZE_DEBOUNCE_MS, scrollRef);
+      return () => clearTimeout(timer);
+    }
+  }, [offscreenUnsentKind]);
 
   // Another device may have checked in while Home stayed open.
   useEffect(() => {
@@ -69,9 +88,7 @@ const HomeScreen = ({ navigation }) => {
               <CycleControls
                 state={state}
                 canSnooze={canSnooze}
-                offscreenUnsentStatus={
-                  isWarningOffscreen && unsentCheck?.unsentStatus
-                }
+                offscreenUnsentStatus={offscreenUnsentStatus}
                 now={now}
               />
             )}

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../hooks/ui/useFormatter.js';
-import { useIsCheckInUnsent } from '../../hooks/useCycle.js';
 import { UNSENT_MESSAGES } from '../../i18n/messages/operations.js';
 import { spacing } from '../../theme.js';
 import ButtonBadge from './ButtonBadge.js';
@@ -9,11 +8,9 @@ import ButtonBadge from './ButtonBadge.js';
 const UnsentBadge = () => {
   const { formatMessage } = useFormatter();
   return (
-    useIsCheckInUnsent() && (
-      <ButtonBadge containerStyle={styles.badge}>
-        {formatMessage(UNSENT_MESSAGES.label)}
-      </ButtonBadge>
-    )
+    <ButtonBadge containerStyle={styles.badge}>
+      {formatMessage(UNSENT_MESSAGES.label)}
+    </ButtonBadge>
   );
 };
 
