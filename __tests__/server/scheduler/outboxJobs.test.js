@@ -131,6 +131,16 @@ test('alerts that are throttled in the middle of a rate-limit window take the ne
   ]);
 });
 
+test('an alert reserves the rate again after another instance took its window', async () => {
+  const textsByWindow = limitSendRate(MINUTE_MS);
+  textsByWindow.set(0, 'other instance').set(1, 'other instance');
+  await queueSms('reminder', 200);
+  await runRounds(1, 30 * SECOND_MS);
+  await queueSms('alert', 1);
+  await runRounds(7, 30 * SECOND_MS);
+  expect(textsByWindow.get(3)).toBe('alert');
+});
+
 test('a sent alert ends the reservation for an earlier, throttled alert', async () => {
   const sendSpy = jest
     .spyOn(server.smsSender, 'send')
