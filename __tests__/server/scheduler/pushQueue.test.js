@@ -43,8 +43,6 @@ describe('a push that waits for a send slot', () => {
     await advanceDueCycles(server.context, pushQueue);
   });
 
-  afterEach(() => sendPush.mockRestore());
-
   /** Frees every send slot, and lists the tokens that are pushed afterwards. */
   const drainBacklog = async () => {
     resolveSends();
@@ -56,9 +54,17 @@ describe('a push that waits for a send slot', () => {
   test.each([
     ['a delay of 15 minutes', () => server.clock.advanceBy(15 * MINUTE_MS)],
     ['a settings change', () => client.patch('/settings', { graceHours: 6 })],
-  ])('is sent after %s', async (_, applyChange) => {
-    await applyChange();
+  ])('is sent after %s', async (_, runAction) => {
+    await runAction();
     expect(await drainBacklog()).toEqual([pushToken]);
+  });
+
+  test('is sent after a failed token lookup', async () => {
+    const querySpy = jest
+      .spyOn(server.db.$client, 'query')
+      .mockRejectedValueOnce(new Error('connect ECONNREFUSED'));
+    expect(await drainBacklog()).toEqual([pushToken]);
+    expect(querySpy).toHaveBeenCalledTimes(2);
   });
 
   test.each([
@@ -73,8 +79,8 @@ describe('a push that waits for a send slot', () => {
       'another account registers its token',
       () => otherClient.put('/push-token', { deviceToken: pushToken }),
     ],
-  ])('is dropped after %s', async (_, applyChange) => {
-    await applyChange();
+  ])('is dropped after %s', async (_, runAction) => {
+    await runAction();
     expect(await drainBacklog()).toEqual([]);
   });
 });

@@ -1,6 +1,7 @@
-import { MINUTE_MS } from '@stillwell/domain';
+import { MINUTE_MS, SECOND_MS } from '@stillwell/domain';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import pLimit from 'p-limit';
+import pRetry from 'p-retry';
 
 import { dropPushToken } from '../application/auth/devices.js';
 import { recordEvent } from '../application/cycle/events.js';
@@ -13,6 +14,8 @@ export const MAX_CONCURRENT_PUSHES = 256;
 const MAX_QUEUED_PUSHES = 100_000;
 // The next reminder can follow 30 minutes after this one.
 const MAX_PUSH_DELAY_MS = 15 * MINUTE_MS;
+// A retry holds its slot, so that a database outage does not empty the backlog.
+const LOOKUP_RETRY_OPTIONS = { minTimeout: 100, maxRetryTime: 5 * SECOND_MS };
 
 const queryRecipients = prepareQuery(db =>
   db
@@ -71,7 +74,10 @@ export const createPushQueue = ({
     if (clock.now() > expiresAt) {
       return;
     }
-    const pushTokens = await listPushTokens(db, account);
+    const pushTokens = await pRetry(
+      () => listPushTokens(db, account),
+      LOOKUP_RETRY_OPTIONS,
+    );
     await Promise.all(
       pushTokens.map(pushToken =>
         pushGateway
