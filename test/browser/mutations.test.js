@@ -67,12 +67,16 @@ test('retrying a contact whose result is unknown saves it once', async ({
   expect(await app.fetchResource('/contacts')).toHaveLength(3);
 });
 
-test('a text field rejects edits during its save', async ({ app, page }) => {
+test('a text field stays enabled during its save, and rejects edits', async ({
+  app,
+  page,
+}) => {
   const field = app.getField('Your message');
   await app.pressButton('Message');
   await field.fill('Please ring the bell twice.');
   const releaseRequests = await delayRequests(page, '/settings');
   await app.pressButton('Save');
+  await expect(field).toBeEditable();
   await field.pressSequentially(' Or knock.');
   await expect(field).toHaveValue('Please ring the bell twice.');
   releaseRequests();

@@ -103,6 +103,16 @@ test.describe('at 200% text', () => {
     );
   });
 
+  test('the error of a multiline field scrolls into view', async ({ app }) => {
+    await app.pressButton('Contacts');
+    await app.pressControl(app.getText('Tell my contacts'));
+    await app.getField('Your note').fill('');
+    await app.pressButton('Share');
+    await expect(app.getField('Your note')).toBeFocused();
+    await app.waitForDoubleTapInterval();
+    await expectInView(app.getText('Write a note first.'));
+  });
+
   test('a validation error and its field scroll into view on every submission', async ({
     app,
   }) => {

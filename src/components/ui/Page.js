@@ -3,11 +3,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useOverlayInset } from '../../hooks/ui/useOverlayInset.js';
 import { PageViewportContext } from '../../hooks/ui/usePageViewport.js';
-import { spacing } from '../../theme.js';
+import { sizes, spacing } from '../../theme.js';
 import AppText from './AppText.js';
 
 // Above 16, Android can drop the last scroll event, which leaves a stale offset.
 const SCROLL_THROTTLE_MS = 16;
+// More of a multiline input would displace the error above it.
+const MAX_REVEALED_CONTROL_HEIGHT = 2 * sizes.control;
 
 /** Scrolling content under an optional `title` and `introduction`. */
 const Page = ({ title, introduction, scrollRef, children }) => {
@@ -38,9 +40,13 @@ const Page = ({ title, introduction, scrollRef, children }) => {
     );
     const { top, bottom } = getVisibleBounds();
     if (viewBounds.top < top || viewBounds.bottom > bottom) {
+      const controlBottom = Math.min(
+        controlBounds.bottom,
+        controlBounds.top + MAX_REVEALED_CONTROL_HEIGHT,
+      );
       const y = Math.max(
         viewBounds.top - spacing.large,
-        controlBounds.bottom + spacing.tiny - (bottom - top),
+        controlBottom + spacing.tiny - (bottom - top),
       );
       scrollTo({ y, animated: false });
     }
