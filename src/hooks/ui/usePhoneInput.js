@@ -8,6 +8,9 @@ import {
 import { useCallback, useEffect, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
+// Fewer digits can be the common prefix of two unrelated numbers.
+const MIN_MATCHED_DIGIT_COUNT = 7;
+
 const parseOrNull = (parse, input, country) => {
   try {
     return parse(input, country);
@@ -23,9 +26,14 @@ const getCountry = phoneE164 =>
   phoneE164 && getPhoneNumberDetails(phoneE164).country;
 
 /** True if `text` is `phoneE164` without its "+" and its calling code. */
-const isNationalForm = (text, phoneE164) =>
-  `+${text.replace(/\D/g, '')}` !== phoneE164 &&
-  parseOrNull(parsePossibleNumber, text, getCountry(phoneE164)) === phoneE164;
+const isNationalForm = (text, phoneE164) => {
+  const digits = text.replace(/\D/g, '');
+  return (
+    digits.length >= MIN_MATCHED_DIGIT_COUNT &&
+    parseOrNull(parsePossibleNumber, `+${digits}`) !== phoneE164 &&
+    parseOrNull(parsePossibleNumber, text, getCountry(phoneE164)) === phoneE164
+  );
+};
 
 /** Returns the PhoneField of the form `control` in E.164, or null if it is invalid. */
 export const usePhoneE164 = control => {
