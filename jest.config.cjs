@@ -1,5 +1,5 @@
 const ES_MODULE_PACKAGES =
-  '@formatjs|intl-messageformat|is-network-error|p-limit|p-retry|uuid|yocto-queue';
+  '@formatjs|intl-messageformat|is-network-error|p-retry|uuid';
 const REACT_NATIVE_PACKAGES =
   '@?react-native|@formatjs|intl-messageformat|lucide-react-native|react-error-boundary|@react-navigation|@notifee|@reduxjs|@shopify|immer|react-redux';
 

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SECOND_MS } from '@stillwell/domain';
-import pLimit from 'p-limit';
+import fastq from 'fastq';
 
 import {
   leaseDueDeliveries,
@@ -28,9 +28,7 @@ export const createOutboxWorker = (
   const { clock, config } = context;
   const leaseDurationMs =
     PREFETCH_FACTOR * config.smsGateway.timeoutMs + LEASE_MARGIN_MS;
-  const limitConcurrency = pLimit(concurrency);
   const sendWindow = createSendWindow(PREFETCH_FACTOR * concurrency);
-  const pendingSends = new Set();
   const unrecordedResults = [];
 
   const sendDelivery = async delivery => {
@@ -61,22 +59,18 @@ export const createOutboxWorker = (
     }
   };
 
-  const startSend = delivery => {
-    const send = limitConcurrency(sendDelivery, delivery).finally(() =>
-      pendingSends.delete(send),
-    );
-    pendingSends.add(send);
-  };
+  const sendQueue = fastq.promise(sendDelivery, concurrency);
+  const countPendingSends = () => sendQueue.length() + sendQueue.running();
 
   const startDueSends = async () => {
-    const maxCount = sendWindow.getSize() - pendingSends.size;
+    const maxCount = sendWindow.getSize() - countPendingSends();
     // A row whose lease expires before its result is stored would be sent again.
     const hasExpiringLease = unrecordedResults.some(
       ({ leaseEndsAt }) => leaseEndsAt <= clock.now() + LEASE_MARGIN_MS,
     );
     if (maxCount > 0 && !hasExpiringLease && !alertPriority.shouldYield(kind)) {
       const lease = { kind, maxCount, leaseDurationMs };
-      await leaseDueDeliveries(context, lease, startSend);
+      await leaseDueDeliveries(context, lease, sendQueue.push);
     }
   };
 
@@ -95,14 +89,14 @@ export const createOutboxWorker = (
         Promise.allSettled(transactions),
       );
       const isBusy =
-        hasResults || pendingSends.size + unrecordedResults.length > 0;
+        hasResults || countPendingSends() + unrecordedResults.length > 0;
       if (isBusy) {
         await minimumDuration;
       }
       return isBusy;
     },
     stop: async () => {
-      await Promise.all(pendingSends);
+      await sendQueue.drained();
       await recordResults();
     },
   };

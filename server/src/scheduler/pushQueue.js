@@ -1,6 +1,8 @@
+import { callbackify } from 'node:util';
+
 import { MINUTE_MS, SECOND_MS } from '@stillwell/domain';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
-import pLimit from 'p-limit';
+import fastq from 'fastq';
 import pRetry from 'p-retry';
 
 import { dropPushToken } from '../application/auth/devices.js';
@@ -59,7 +61,6 @@ export const createPushQueue = ({
   logger,
   metrics,
 }) => {
-  const limitConcurrency = pLimit(MAX_CONCURRENT_PUSHES);
   const activePushes = new Set();
 
   const recordFailure = async (error, pushToken, account) => {
@@ -96,15 +97,18 @@ export const createPushQueue = ({
     activePushes.delete(activePush);
   };
 
+  // A callback queue, because promises would double the memory of a waiting push.
+  const queue = fastq(callbackify(startPush), MAX_CONCURRENT_PUSHES);
+
   return {
     enqueuePushes: pushes => {
-      if (pushGateway && limitConcurrency.pendingCount < MAX_QUEUED_PUSHES) {
-        pushes.forEach(push => limitConcurrency(startPush, push));
+      if (pushGateway && queue.length() < MAX_QUEUED_PUSHES) {
+        pushes.forEach(push => queue.push(push));
       }
     },
     /** Drops the backlog, which the devices' own reminders cover. */
     stop: async () => {
-      limitConcurrency.clearQueue();
+      queue.kill();
       await Promise.all(activePushes);
     },
   };
