@@ -84,7 +84,8 @@ test('alerts that failed with the gateway down are sent within 15 minutes of its
   await panel.advanceClock('+1 hour', '+1 hour');
   await app.expectState('Alerted');
   await expectSentAlertCount(panel, 0);
-  expect(await fetchStatusCode(page, '/health')).toBe(200);
+  // After a clock step, each job counts as stalled until its next pass.
+  await expect.poll(() => fetchStatusCode(page, '/health')).toBe(200);
   expect(await fetchStatusCode(page, '/health/alerts')).toBe(503);
 
   await panel.setOption('Gateway down', false);
