@@ -1,4 +1,4 @@
-import { listBounds } from './support/bounds.js';
+import { expectInViewport, listBounds } from './support/bounds.js';
 import { DAUGHTER_PHONE, expect, test } from './support/fixtures.js';
 import { installRobotoFont } from './support/robotoFont.js';
 import { advanceToLastStep, openSetup } from './support/setup.js';
@@ -133,17 +133,12 @@ test.describe('at 320 x 568 with 200% text', () => {
       panel,
     }) => {
       const alertTime = app.getText(expectedText);
-      const expectBadgesInView = async () => {
-        await page.evaluate(() => scrollTo(0, 0));
-        // With the timer in view, the toast is above the badges.
-        for (const locator of [
-          app.root.getByRole('timer'),
-          alertTime,
-          app.getText(/^Not sent yet$/),
-        ]) {
-          await expect(locator).toBeInViewport({ ratio: 1 });
-        }
-      };
+      // With the timer in view, the toast is above the badges.
+      const locators = [
+        app.root.getByRole('timer'),
+        alertTime,
+        app.getText(/^Not sent yet$/),
+      ];
       await panel.setOption('200% text', true);
       await panel.advanceClock('+12 hours');
       await panel.setOption('Offline', true);
@@ -152,10 +147,10 @@ test.describe('at 320 x 568 with 200% text', () => {
         .evaluate(button => button.scrollIntoView());
       await app.pressButton(buttonName);
       await app.expectText(`Your ${kind} has not reached us yet`);
-      await expectBadgesInView();
+      await expectInViewport(locators, 1);
       await page.reload();
       await app.expectState('Due');
-      await expectBadgesInView();
+      await expectInViewport(locators, 1);
 
       const [{ y, height }, labelBounds, bannerBounds] = await listBounds([
         alertTime,

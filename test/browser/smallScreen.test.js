@@ -1,4 +1,5 @@
 import { getWrongCode } from '../support/testClient.js';
+import { expectInViewport } from './support/bounds.js';
 import { expect, test as base } from './support/fixtures.js';
 import { installRobotoFont } from './support/robotoFont.js';
 import { advanceToStep, openSetup } from './support/setup.js';
@@ -12,13 +13,7 @@ const test = base.extend({
   },
 });
 
-const expectInView = async (...locators) => {
-  // Operating the dev panel scrolls the phone out of the browser's viewport.
-  await locators[0].page().evaluate(() => scrollTo(0, 0));
-  for (const locator of locators) {
-    await expect(locator).toBeInViewport({ ratio: 0.99 });
-  }
-};
+const expectInView = (...locators) => expectInViewport(locators, 0.99);
 
 test.describe('at 360 x 640', () => {
   test.use({ viewport: { width: 360, height: 640 } });
