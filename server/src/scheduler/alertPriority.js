@@ -12,8 +12,8 @@ const EMPTY_PERIOD = { startedAt: -Infinity, durationMs: 0 };
 
 /**
  * Reserves the gateway's rate for a throttled alert, until its retry or a later
- * unthrottled alert. If neither gets through, the gateway may be throttling only
- * those numbers, so a cooldown follows, which a throttled SMS of another kind ends.
+ * unthrottled alert. If the retry is throttled too, the limit may be per
+ * number, so a cooldown follows, which a throttled SMS of another kind ends.
  */
 export const createAlertPriority = clock => {
   let lastRetryPeriod = EMPTY_PERIOD;

@@ -55,7 +55,7 @@ export const useCountryPicker = control => {
   } = useController({ control, name: 'country', rules: { deps: 'phoneE164' } });
   const text = canonicalizeCharacters(useWatch({ control, name: 'phoneE164' }));
   const [typedCountry, setTypedCountry] = useState(null);
-  // All of them, since deleting a calling code digit by digit can form other numbers.
+  // Every "+" number entered, since a partly deleted calling code can parse as another.
   const [internationalNumbers] = useState(() => new Set());
 
   useEffect(() => {

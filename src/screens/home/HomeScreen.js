@@ -54,7 +54,7 @@ const HomeScreen = ({ navigation }) => {
     scrollToTop(scrollRef);
   }, [isFocused, activatedAt]);
 
-  // Reveals the button's badges, once the second tap of a double tap cannot miss.
+  // Scrolls to the button's badges. The delay keeps a double tap on one button.
   useEffect(() => {
     if (offscreenUnsentKind) {
       const timer = setTimeout(scrollToTop, SNOOZE_DEBOUNCE_MS, scrollRef);
